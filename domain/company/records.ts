@@ -1,0 +1,75 @@
+import type {Permissions} from '../access/permissions';
+import type {PresetName} from '../access/presets';
+import type {Currency} from '../core/currencies';
+import type {Timestamp} from '../core/dates';
+import type {Decimal} from '../core/decimal';
+import type {Language} from '../core/languages';
+import type {RecordDefinitions, StoredRecord} from '../core/records';
+
+/** The stored data format that this release reads and writes. */
+export const DATA_VERSION = 1;
+
+export const DEFAULT_WAREHOUSE_ID = 'main';
+
+export interface NamedEntry {
+  id: string;
+  name: string;
+}
+
+export interface User extends StoredRecord {
+  email: string;
+  name: string;
+  roleId: string;
+  teamId: string | null;
+  isActive: boolean;
+  /** Null follows the company's language. */
+  language: Language | null;
+}
+
+/** What colleagues may know about a user. Mirrored from the user record. */
+export type Member = Pick<User, 'id' | 'name' | 'roleId' | 'teamId' | 'isActive'>;
+
+/** Read by every call and every phone, so it holds only small, non-confidential settings. */
+export interface Company extends StoredRecord {
+  dataVersion: number;
+  name: string;
+  baseCurrency: Currency;
+  language: Language;
+  /** An IANA name, such as "Asia/Shanghai". */
+  timeZone: string;
+  /** Units of the base currency per unit of each other currency; prefills new documents. */
+  exchangeRates: Partial<Record<Currency, Decimal>>;
+  members: Member[];
+  teams: NamedEntry[];
+  warehouses: NamedEntry[];
+}
+
+export interface Role extends StoredRecord, Permissions {
+  /** Empty while the role goes by its preset's translated name. */
+  name: string;
+  preset: PresetName | null;
+}
+
+export interface Invitation extends StoredRecord {
+  email: string;
+  name: string;
+  roleId: string;
+  teamId: string | null;
+  status: 'pending' | 'accepted' | 'withdrawn';
+  expiresAt: Timestamp;
+}
+
+export interface CompanyRecords {
+  /** The company document itself, addressed by the company id. */
+  company: Company;
+  users: User;
+  roles: Role;
+  invitations: Invitation;
+}
+
+export const companyRecords: RecordDefinitions<CompanyRecords> = {
+  company: {modules: ['people'], isScoped: false},
+  users: {modules: ['people'], isScoped: false},
+  roles: {modules: ['people'], isScoped: false},
+  invitations: {modules: ['people'], isScoped: false},
+};

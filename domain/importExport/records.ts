@@ -1,0 +1,5 @@
+import type {RecordDefinitions} from '../core/records';
+
+export type ImportExportRecords = Record<never, never>;
+
+export const importExportRecords: RecordDefinitions<ImportExportRecords> = {};

@@ -1,0 +1,5 @@
+import type {RecordDefinitions} from '../core/records';
+
+export type PlanningRecords = Record<never, never>;
+
+export const planningRecords: RecordDefinitions<PlanningRecords> = {};

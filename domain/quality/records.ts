@@ -1,0 +1,5 @@
+import type {RecordDefinitions} from '../core/records';
+
+export type QualityRecords = Record<never, never>;
+
+export const qualityRecords: RecordDefinitions<QualityRecords> = {};
