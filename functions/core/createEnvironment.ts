@@ -1,0 +1,20 @@
+import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {createAuthMailer, type AuthEndpoint} from '../company/authMailer';
+import {registry} from '../registry/modules';
+import type {ServerEnvironment} from './environment';
+
+/** Call it once, and not at import time: function discovery runs without credentials. */
+export function createEnvironment(authEndpoint: AuthEndpoint): ServerEnvironment {
+  const app = initializeApp({projectId: authEndpoint.projectId});
+  const firestore = getFirestore(app);
+  firestore.settings({ignoreUndefinedProperties: true});
+  return {
+    firestore,
+    auth: getAuth(app),
+    registry,
+    getNow: Date.now,
+    sendPasswordSetupMail: createAuthMailer(authEndpoint),
+  };
+}

@@ -1,0 +1,4 @@
+import type {purchasingOperations} from '../../domain/purchasing/operations';
+import type {ServerModule} from '../core/serverModule';
+
+export const purchasingServer: ServerModule<typeof purchasingOperations> = {handlers: {}};

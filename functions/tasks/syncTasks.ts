@@ -1,0 +1,72 @@
+import {getRecordNumber, type PendingStep} from '../../domain/core/records';
+import type {RecordLink} from '../../domain/registry/records';
+import type {CompanyContext} from '../core/context';
+import {getReminderTime} from '../core/timeZone';
+
+function getTaskId(source: RecordLink, step: PendingStep): string {
+  return `${source.id}_${source.collection}_${step.type}`;
+}
+
+function isSameStep(first: PendingStep, second: PendingStep): boolean {
+  return (
+    first.assignee === second.assignee &&
+    first.dueDate === second.dueDate &&
+    first.hasReminder === second.hasReminder
+  );
+}
+
+function openTask(
+  {store, company, actorId}: CompanyContext,
+  source: RecordLink,
+  reference: string,
+  step: PendingStep,
+): void {
+  const {type, assignee, dueDate = null} = step;
+  const fields = {id: getTaskId(source, step), type, assignee, source, reference};
+  store.create('tasks', {
+    ...fields,
+    dueDate,
+    requesterId: actorId,
+    status: 'open',
+    completedAt: null,
+    completedById: null,
+  });
+  if (step.hasReminder && dueDate) {
+    store.create('reminders', {
+      ...fields,
+      dueDate,
+      fireAt: getReminderTime(dueDate, company.timeZone),
+      isRead: false,
+    });
+  }
+}
+
+/** Makes open tasks and reminders match the pending steps of every changed record. Needs no reads. */
+export function syncTasks(context: CompanyContext): void {
+  const {store, now, actorId} = context;
+  for (const {before, after, ...source} of store.getNetChanges()) {
+    const previousSteps = before?.pendingSteps ?? [];
+    const currentSteps = after?.pendingSteps ?? [];
+
+    for (const previous of previousSteps) {
+      const current = currentSteps.find(step => step.type === previous.type);
+      if (!current) {
+        store.merge('tasks', getTaskId(source, previous), {
+          status: 'done',
+          completedAt: now,
+          completedById: actorId,
+        });
+      }
+      if (previous.hasReminder && !(current && isSameStep(previous, current))) {
+        store.delete('reminders', getTaskId(source, previous));
+      }
+    }
+
+    for (const current of currentSteps) {
+      const previous = previousSteps.find(step => step.type === current.type);
+      if (after && !(previous && isSameStep(previous, current))) {
+        openTask(context, source, getRecordNumber(after) ?? '', current);
+      }
+    }
+  }
+}
