@@ -1,0 +1,27 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {Caller} from '../../domain/access/scope';
+
+const CACHE_PREFIX = 'cache/';
+
+/** Raise it when a reply changes shape, so that cached replies of an earlier release are dropped. */
+const CACHE_FORMAT_VERSION = 1;
+
+/** Changes whenever what the member may see changes. */
+export function getCacheNamespace({user, role}: Caller): string {
+  return (
+    CACHE_PREFIX + [CACHE_FORMAT_VERSION, user.id, role.id, role.version, user.teamId].join(':')
+  );
+}
+
+export async function clearOtherCaches(
+  storage: AsyncStorage,
+  keptNamespace: string | null,
+): Promise<void> {
+  const keys = await storage.getAllKeys();
+  const staleKeys = keys.filter(
+    key => key.startsWith(CACHE_PREFIX) && !(keptNamespace && key.startsWith(`${keptNamespace}/`)),
+  );
+  if (staleKeys.length > 0) {
+    await storage.removeMany(staleKeys);
+  }
+}

@@ -1,0 +1,34 @@
+import {Children, useState, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {spacing} from '../../constants/theme';
+
+interface GridProps {
+  /** At the default text size. Larger text gives fewer columns. */
+  minCellWidth: number;
+  gap?: number;
+  children: ReactNode;
+}
+
+/** Equal cells in as many columns as fit. */
+export function Grid({minCellWidth, gap = spacing.sm, children}: GridProps): ReactNode {
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width - 2 * spacing.gutter + gap);
+  const columnCount = Math.max(1, Math.floor(width / (minCellWidth * window.fontScale)));
+  return (
+    <View
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}
+      style={[styles.grid, {marginHorizontal: spacing.gutter - gap / 2}]}>
+      {Children.map(
+        children,
+        child =>
+          child && (
+            <View style={{width: Math.floor(width / columnCount), padding: gap / 2}}>{child}</View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+});

@@ -1,0 +1,73 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, spacing} from '../../constants/theme';
+import {Icon, type IconName} from '../base/Icon';
+import {layout} from '../base/layout';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
+
+/** A pale blue row under the top bar, holding one or two StripItems or filters. */
+export function Strip({children}: {children: ReactNode}): ReactNode {
+  return <View style={styles.strip}>{children}</View>;
+}
+
+export interface StripItemProps {
+  icon: IconName;
+  label: string;
+  onPress?: () => void;
+  /** Shown when the item can be pressed. */
+  trailingIcon?: IconName;
+}
+
+export function StripItem({
+  icon,
+  label,
+  onPress,
+  trailingIcon = 'chevron-right',
+}: StripItemProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={[layout.row, styles.item]}>
+      <Icon name={icon} />
+      <Text variant="label" numberOfLines={2} style={layout.fill}>
+        {label}
+      </Text>
+      {onPress && <Icon name={trailingIcon} />}
+    </Touchable>
+  );
+}
+
+/** The yellow strip that names the product a screen is about. */
+export function ProductStrip({
+  sku,
+  name,
+  onPress,
+}: {
+  sku: string;
+  name: string;
+  onPress?: () => void;
+}): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={[layout.row, styles.product]}>
+      <Icon name="cube-outline" />
+      <Text variant="title" numberOfLines={2} style={layout.fill}>{`${sku} ${name}`}</Text>
+      {onPress && <Icon name="chevron-right" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.strip,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.stripRule,
+  },
+  item: {flex: 1, minHeight: sizes.touchTarget},
+  product: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.accentSoft,
+  },
+});

@@ -1,0 +1,55 @@
+import {compact} from 'es-toolkit';
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, sizes, spacing} from '../../constants/theme';
+import {Icon} from '../base/Icon';
+import {layout} from '../base/layout';
+import type {OptionalItems} from '../base/optionalItems';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
+import {DetailList, type Detail} from '../blocks/DetailList';
+
+interface TotalsBandProps {
+  label: string;
+  value: string;
+  breakdown?: OptionalItems<Detail>;
+}
+
+export function TotalsBand({label, value, breakdown = []}: TotalsBandProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasBreakdown = compact(breakdown).length > 0;
+  return (
+    <View>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={hasBreakdown ? () => setIsExpanded(!isExpanded) : undefined}
+        style={[layout.row, styles.band]}>
+        <Text variant="label" color="white" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="total" color="white">
+          {value}
+        </Text>
+        {hasBreakdown && (
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} color="white" />
+        )}
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.breakdown}>
+          <DetailList details={breakdown} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.navy,
+  },
+  label: {flex: 1, fontWeight: '600', textTransform: 'uppercase'},
+  breakdown: {paddingVertical: spacing.xs, backgroundColor: colors.strip},
+});

@@ -1,0 +1,80 @@
+import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent, useId, type ReactNode} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {create} from 'zustand';
+import {colors} from '../../constants/theme';
+import {layout} from '../base/layout';
+
+/** The ids of the open overlays, lowest first. Screen readers see only the top one. */
+export const useOverlayStore = create<{ids: string[]}>(() => ({ids: []}));
+
+interface OverlayProps {
+  label: string;
+  onClose: () => unknown;
+  children: ReactNode;
+}
+
+/** A layer over the whole app. It is not a native modal, because iOS presents only one of those at a time. */
+export function Overlay({label, onClose, children}: OverlayProps): ReactNode {
+  const id = useId();
+  // A portal renders outside its screen, so the screen's navigation contexts are passed on.
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isCovered = useOverlayStore(({ids}) => ids.includes(id) && ids[ids.length - 1] !== id);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    useOverlayStore.setState(({ids}) => ({ids: [...ids, id]}));
+    const subscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
+        : undefined;
+    return () => {
+      subscription?.remove();
+      useOverlayStore.setState(({ids}) => ({ids: ids.filter(other => other !== id)}));
+    };
+  }, [id]);
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View
+            role="dialog"
+            aria-modal={!isCovered}
+            aria-hidden={isCovered}
+            aria-label={label}
+            style={StyleSheet.absoluteFill}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : void onClose())}
+              style={[StyleSheet.absoluteFill, styles.scrim]}
+            />
+            <KeyboardAvoidingView behavior="padding" style={[layout.fill, styles.content]}>
+              {children}
+            </KeyboardAvoidingView>
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: colors.scrim},
+  content: {pointerEvents: 'box-none'},
+});

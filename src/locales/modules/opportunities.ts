@@ -1,0 +1,5 @@
+import type {ChineseMessages} from '../types';
+
+export const en = {};
+
+export const zh: ChineseMessages<typeof en> = {};

@@ -1,0 +1,7 @@
+import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
+
+export type FinanceScreenParams = {
+  MoneyDocDetail: RecordParams;
+};
+
+export const financeScreens: ScreenTable<FinanceScreenParams> = {};

@@ -1,0 +1,8 @@
+import type {ScreenTable} from '../../navigation/screenTable';
+
+export type ImportExportScreenParams = {
+  ImportExport: undefined;
+  Import: {entity: 'products' | 'openingStock' | 'bomLines' | 'customers' | 'suppliers' | 'leads'};
+};
+
+export const importExportScreens: ScreenTable<ImportExportScreenParams> = {};

@@ -1,0 +1,7 @@
+import type {ScreenTable} from '../../navigation/screenTable';
+
+export type OutboxScreenParams = {
+  UnsentWork: undefined;
+};
+
+export const outboxScreens: ScreenTable<OutboxScreenParams> = {};

@@ -1,0 +1,7 @@
+import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
+
+export type StockDocsScreenParams = {
+  StockDocDetail: RecordParams;
+};
+
+export const stockDocsScreens: ScreenTable<StockDocsScreenParams> = {};

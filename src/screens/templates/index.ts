@@ -1,0 +1,7 @@
+import type {ScreenTable} from '../../navigation/screenTable';
+
+export type TemplatesScreenParams = {
+  TemplateList: undefined;
+};
+
+export const templatesScreens: ScreenTable<TemplatesScreenParams> = {};

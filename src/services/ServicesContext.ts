@@ -1,0 +1,4 @@
+import {createRequiredContext} from '../hooks/createRequiredContext';
+import type {AppServices} from './types';
+
+export const [ServicesContext, useServices] = createRequiredContext<AppServices>('ServicesContext');
