@@ -1,0 +1,4 @@
+/** Defined by viteConfig.ts. */
+declare const EMULATOR_PORTS: import('../emulators/address').Ports;
+
+declare module '*.css';

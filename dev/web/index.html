@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Axleport</title>
+  </head>
+  <body>
+    <aside id="panel"></aside>
+    <main id="app"></main>
+    <script type="module" src="./index.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,37 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  transform: {
+    '\\.tsx?$': [
+      '@swc/jest',
+      {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
+    ],
+  },
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: Number(process.env.AXLEPORT_TEST_WORKERS ?? 2),
+  workerIdleMemoryLimit: '1GB',
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'domain',
+      testRegex: '(?<!\\.server|\\.native)\\.test\\.tsx?$',
+      setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testRegex: '\\.server\\.test\\.tsx?$',
+      setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/serverSetup.ts'],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/test'],
+      testRegex: '\\.native\\.test\\.tsx?$',
+    },
+  ],
+};

@@ -1,0 +1,36 @@
+import {mkdirSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import type {BuildOptions} from 'esbuild';
+import {pick} from 'es-toolkit';
+import manifest from '../package.json';
+
+/** Everything else is bundled. */
+const RUNTIME_DEPENDENCIES = ['firebase-admin', 'firebase-functions'] as const;
+
+/** Writes the package.json of `outputDirectory` and returns the esbuild options that fill it. */
+export function prepareFunctionsBuild(entryPoint: string, outputDirectory: string): BuildOptions {
+  const functionsManifest = {
+    name: 'axleport-functions',
+    version: manifest.version,
+    private: true,
+    main: 'index.js',
+    engines: {node: '22'},
+    dependencies: pick(manifest.dependencies, RUNTIME_DEPENDENCIES),
+  };
+  mkdirSync(outputDirectory, {recursive: true});
+  writeFileSync(
+    path.join(outputDirectory, 'package.json'),
+    JSON.stringify(functionsManifest, null, 2),
+  );
+  return {
+    entryPoints: [entryPoint],
+    outfile: path.join(outputDirectory, 'index.js'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    jsx: 'automatic',
+    define: {'process.env.NODE_ENV': '"production"'},
+    external: [...RUNTIME_DEPENDENCIES],
+    logLevel: 'warning',
+  };
+}

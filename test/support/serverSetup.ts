@@ -1,0 +1,3 @@
+import {getEmulatorEnvironment} from '../../dev/server/environment';
+
+afterAll(() => getEmulatorEnvironment().firestore.terminate());
