@@ -1,10 +1,10 @@
-import type {Permissions} from '../access/permissions';
+import {MODULES, type Permissions} from '../access/permissions';
 import type {PresetName} from '../access/presets';
 import type {Currency} from '../core/currencies';
 import type {Timestamp} from '../core/dates';
 import type {Decimal} from '../core/decimal';
 import type {Language} from '../core/languages';
-import type {RecordDefinitions, StoredRecord} from '../core/records';
+import type {Photo, RecordDefinitions, StoredRecord} from '../core/records';
 
 /** The stored data format that this release reads and writes. */
 export const DATA_VERSION = 1;
@@ -59,9 +59,32 @@ export interface Invitation extends StoredRecord {
   expiresAt: Timestamp;
 }
 
+/** The id of a company's only profile. */
+export const COMPANY_PROFILE_ID = 'main';
+
+export interface BankDetails {
+  bankName: string;
+  bankAddress: string;
+  accountName: string;
+  accountNumber: string;
+  swiftCode: string;
+}
+
+/** What trade documents print about the company. A detail that was not given is empty. */
+export interface CompanyProfile {
+  address: string;
+  phone: string;
+  email: string;
+  taxNumber: string;
+  bank: BankDetails;
+  /** The logo, if any. */
+  photos: Photo[];
+}
+
 export interface CompanyRecords {
   /** The company document itself, addressed by the company id. */
   company: Company;
+  companyProfiles: StoredRecord & CompanyProfile;
   users: User;
   roles: Role;
   invitations: Invitation;
@@ -69,6 +92,12 @@ export interface CompanyRecords {
 
 export const companyRecords: RecordDefinitions<CompanyRecords> = {
   company: {modules: ['people'], isScoped: false},
+  // Every role may read the logo, because it is printed on documents.
+  companyProfiles: {
+    modules: MODULES,
+    isScoped: false,
+    photos: {maxCount: 1, actions: ['administer']},
+  },
   users: {modules: ['people'], isScoped: false},
   roles: {modules: ['people'], isScoped: false},
   invitations: {modules: ['people'], isScoped: false},

@@ -2,6 +2,7 @@ import type {companyOperations} from '../../domain/company/operations';
 import type {ServerModule} from '../core/serverModule';
 import {inviteMember} from './invitations';
 import {listMembers, mirrorUser} from './members';
+import {createEmptyProfile} from './profile';
 import {saveTeam} from './teams';
 
 export const companyServer: ServerModule<typeof companyOperations> = {
@@ -10,5 +11,5 @@ export const companyServer: ServerModule<typeof companyOperations> = {
     'company.saveTeam': saveTeam,
     'company.listMembers': listMembers,
   },
-  triggers: {users: mirrorUser},
+  triggers: {company: createEmptyProfile, users: mirrorUser},
 };

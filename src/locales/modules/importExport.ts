@@ -1,5 +1,5 @@
 import type {ChineseMessages} from '../types';
 
-export const en = {};
+export const en = {export: 'Export'};
 
-export const zh: ChineseMessages<typeof en> = {};
+export const zh: ChineseMessages<typeof en> = {export: '导出'};

@@ -1,0 +1,25 @@
+import {isExportListName} from '../../../domain/importExport/exportLists';
+import type {InputOf, PagedQueryName} from '../../../domain/registry/operations';
+import type {MenuItem} from '../../components/overlays/MenuSheet';
+import {useAccess} from '../../hooks/useAccess';
+import {useTranslate} from '../../locales/i18n';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+
+/** The menu item that exports the list `name` with the filters in `input`, or false when it cannot be exported. */
+export function useExportMenuItem<Name extends PagedQueryName>(
+  name: Name,
+  input: InputOf<Name>,
+): MenuItem | false {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {hasModule, canCall} = useAccess();
+  return (
+    hasModule('importExport') &&
+    canCall(name) &&
+    isExportListName(name) && {
+      icon: 'tray-arrow-up',
+      label: t('importExport.export'),
+      onPress: () => navigation.push('Export', {list: name, filters: input}),
+    }
+  );
+}
