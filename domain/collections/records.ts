@@ -1,5 +1,99 @@
-import type {RecordDefinitions} from '../core/records';
+import type {Currency} from '../core/currencies';
+import type {CalendarDate} from '../core/dates';
+import type {Decimal} from '../core/decimal';
+import type {OwnedRecord, PendingStep, Photo, RecordDefinitions} from '../core/records';
+import type {OrderChildFields} from '../orders/orderChild';
 
-export type CollectionsRecords = Record<never, never>;
+export const COLLECTION_STATUSES = [
+  'pending',
+  'submitted',
+  'rejected',
+  'confirmed',
+  'writtenOff',
+  'reversed',
+  'cancelled',
+] as const;
 
-export const collectionsRecords: RecordDefinitions<CollectionsRecords> = {};
+export type CollectionStatus = (typeof COLLECTION_STATUSES)[number];
+
+/** The statuses in which an item waits for sales to submit a payment. */
+export const UNPAID_STATUSES: readonly CollectionStatus[] = ['pending', 'rejected'];
+
+export const MAX_PROOF_PHOTOS = 6;
+
+/** One item of an order's collection plan, together with its payment. Amounts are in `currency`. */
+export interface CollectionItem extends OwnedRecord, OrderChildFields {
+  /** The order's number and `sequence`, such as "SO-0140/2". */
+  number: string;
+  sequence: number;
+  kind: 'deposit' | 'installment' | 'balance' | 'full' | 'remainder' | 'unplanned' | 'writeOff';
+  status: CollectionStatus;
+  currency: Currency;
+  exchangeRate: Decimal;
+  dueDate: CalendarDate;
+  /** Once the item is confirmed or written off, the amount that it settled. */
+  plannedAmount: Decimal;
+  /** `plannedAmount` in the base currency. */
+  plannedBaseCents: number;
+  /** Null until a payment is submitted. */
+  paidAmount: Decimal | null;
+  bankFee: Decimal;
+  /** The date on which the money arrived or the balance was written off. */
+  paidDate: CalendarDate | null;
+  /** The submitter's note, such as the bank's reference. */
+  note: string;
+  /** Why the item was rejected, written off or reversed. */
+  reason: string;
+  submittedById: string | null;
+  /** The part-paid or reversed item whose amount this one takes over. */
+  previousItemId: string | null;
+  photos: Photo[];
+}
+
+export function isUnpaid({status}: Pick<CollectionItem, 'status'>): boolean {
+  return UNPAID_STATUSES.includes(status);
+}
+
+export function isOverdue(
+  item: Pick<CollectionItem, 'status' | 'dueDate'>,
+  today: CalendarDate,
+): boolean {
+  return isUnpaid(item) && item.dueDate < today;
+}
+
+function getPendingSteps({status, ownerId, dueDate}: CollectionItem): PendingStep[] {
+  if (status === 'submitted') {
+    return [{type: 'collections.confirm', assignee: 'confirmPayments'}];
+  }
+  if (status === 'pending' && ownerId) {
+    return [{type: 'collections.collect', assignee: ownerId, dueDate, hasReminder: true}];
+  }
+  if (status === 'rejected' && ownerId) {
+    return [{type: 'collections.resubmit', assignee: ownerId, dueDate}];
+  }
+  return [];
+}
+
+export interface CollectionsRecords {
+  collectionItems: CollectionItem;
+}
+
+export const collectionsRecords: RecordDefinitions<CollectionsRecords> = {
+  collectionItems: {
+    modules: ['collections', 'orders'],
+    isScoped: true,
+    inheritsOrderAudience: true,
+    photos: {maxCount: MAX_PROOF_PHOTOS, actions: ['submitPayments', 'confirmPayments']},
+    canRemovePhotos: isUnpaid,
+    steps: {
+      'collections.collect': {},
+      'collections.resubmit': {},
+      'collections.confirm': {
+        approveOperation: 'collections.confirmPayment',
+        rejectOperation: 'collections.rejectPayment',
+      },
+    },
+    getPendingSteps,
+    unindexedFields: ['photos', 'note', 'reason'],
+  },
+};

@@ -1,5 +1,85 @@
-import type {RecordDefinitions} from '../core/records';
+import type {Action} from '../access/permissions';
+import type {Currency} from '../core/currencies';
+import type {CalendarDate} from '../core/dates';
+import type {Decimal} from '../core/decimal';
+import type {OwnedRecord, PendingStep, RecordDefinitions} from '../core/records';
+import type {DocumentLink} from '../registry/records';
 
-export type FinanceRecords = Record<never, never>;
+export const MONEY_DOC_PREFIXES = {payable: 'PAY', receivable: 'REC'} as const;
 
-export const financeRecords: RecordDefinitions<FinanceRecords> = {};
+export type MoneyDocKind = keyof typeof MONEY_DOC_PREFIXES;
+
+/** The action that decides each kind of document. */
+export const MONEY_DOC_ACTIONS: Record<MoneyDocKind, Action> = {
+  payable: 'makePayments',
+  receivable: 'confirmPayments',
+};
+
+/** Purposes whose amounts reveal purchase prices. */
+const SUPPLIER_PURPOSES = [
+  'purchase',
+  'purchaseDeposit',
+  'purchaseBalance',
+  'supplierRefund',
+] as const;
+
+/** `excessCollection` is money collected beyond what a cancelled or short-closed order shipped. */
+export type MoneyDocPurpose =
+  (typeof SUPPLIER_PURPOSES)[number] | 'refund' | 'priceDifference' | 'excessCollection';
+
+export function isSupplierPurpose(purpose: MoneyDocPurpose): boolean {
+  return SUPPLIER_PURPOSES.some(supplierPurpose => supplierPurpose === purpose);
+}
+
+/** Money to pay or receive outside a collection plan. Replies carry it as a MoneyDocRow. */
+export interface MoneyDoc extends OwnedRecord {
+  number: string;
+  kind: MoneyDocKind;
+  purpose: MoneyDocPurpose;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
+  date: CalendarDate;
+  source: DocumentLink;
+  orderId: string | null;
+  customerId: string | null;
+  /** The customer or supplier. */
+  partyName: string;
+  currency: Currency;
+  exchangeRate: Decimal;
+  /** Always positive; `kind` gives the direction. */
+  amount: Decimal;
+  approvedDate: CalendarDate | null;
+  /** Why finance last rejected the document. */
+  reason: string;
+}
+
+function getPendingSteps({status, kind, purpose, ownerId}: MoneyDoc): PendingStep[] {
+  if (status === 'pending') {
+    const type = kind === 'payable' ? 'finance.pay' : 'finance.receive';
+    return [{type, assignee: MONEY_DOC_ACTIONS[kind]}];
+  }
+  // Other rejected documents are corrected on their purchase order or after-sales case.
+  if (status === 'rejected' && purpose === 'excessCollection' && ownerId) {
+    return [{type: 'finance.resubmit', assignee: ownerId}];
+  }
+  return [];
+}
+
+export interface FinanceRecords {
+  moneyDocs: MoneyDoc;
+}
+
+export const financeRecords: RecordDefinitions<FinanceRecords> = {
+  moneyDocs: {
+    modules: ['collections', 'purchasing', 'afterSales'],
+    isScoped: true,
+    inheritsOrderAudience: true,
+    numberPrefixes: Object.values(MONEY_DOC_PREFIXES),
+    steps: {
+      'finance.pay': {approveOperation: 'finance.approve', rejectOperation: 'finance.reject'},
+      'finance.receive': {approveOperation: 'finance.approve', rejectOperation: 'finance.reject'},
+      'finance.resubmit': {},
+    },
+    getPendingSteps,
+    unindexedFields: ['reason'],
+  },
+};
