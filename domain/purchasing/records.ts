@@ -5,6 +5,7 @@ import type {Demand} from '../stock/supplies';
 
 export interface PurchasePlanLine extends ProductSnapshot {
   quantity: number;
+  orderedQuantity: number;
   receivedQuantity: number;
   /** What is still expected, whether or not it has been ordered yet. */
   incomingQuantity: number;
@@ -16,6 +17,7 @@ export interface PurchasePlan extends OwnedRecord {
   demand: Demand | null;
   warehouseId: string;
   dueDate: CalendarDate | null;
+  note: string;
   lines: PurchasePlanLine[];
 }
 

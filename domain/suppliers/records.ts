@@ -1,5 +1,29 @@
-import type {RecordDefinitions} from '../core/records';
+import type {CountryCode} from '../core/countries';
+import type {Currency} from '../core/currencies';
+import type {RecordDefinitions, StoredRecord} from '../core/records';
 
-export type SuppliersRecords = Record<never, never>;
+export interface SupplierFields {
+  name: string;
+  country: CountryCode | null;
+  /** The name of the person who takes orders. */
+  representative: string;
+  email: string;
+  phone: string;
+  address: string;
+  /** Prefills new purchase orders. */
+  currency: Currency;
+  note: string;
+}
 
-export const suppliersRecords: RecordDefinitions<SuppliersRecords> = {};
+export interface Supplier extends StoredRecord, SupplierFields {
+  /** `name` after normalizeSearchText. Sorts the list and detects duplicates. */
+  searchName: string;
+}
+
+export interface SuppliersRecords {
+  suppliers: Supplier;
+}
+
+export const suppliersRecords: RecordDefinitions<SuppliersRecords> = {
+  suppliers: {modules: ['suppliers', 'purchasing'], isScoped: false},
+};

@@ -1,0 +1,37 @@
+import {getWarehouse} from '../../domain/company/directory';
+import {getOrderChildFields} from '../../domain/orders/orderChild';
+import type {Order} from '../../domain/orders/records';
+import {toProductSnapshot} from '../../domain/products/records';
+import type {ShippingPlan} from '../../domain/shipping/records';
+import {addHistory} from '../activity/history';
+import type {CompanyContext} from '../core/context';
+import {allocateNumber} from '../core/documentNumbers';
+
+/** Plans the shipment of every line of `order`, which must have no plan yet. */
+export async function createShippingPlan(
+  context: CompanyContext,
+  order: Order,
+  {warehouseId, shipDate}: Pick<ShippingPlan, 'warehouseId' | 'shipDate'>,
+): Promise<ShippingPlan> {
+  const plan = context.store.create('shippingPlans', {
+    ...getOrderChildFields(order),
+    warehouseId: getWarehouse(context.company, warehouseId).id,
+    number: await allocateNumber(context, 'SP'),
+    status: 'planned',
+    shipDate,
+    shippedDate: null,
+    backorderOf: null,
+    outbound: null,
+    supplies: [],
+    hasArrivals: false,
+    lines: order.lines.map(line => ({
+      ...toProductSnapshot(line),
+      orderLineId: line.id,
+      quantity: line.quantity,
+      lockedQuantity: 0,
+    })),
+    photos: [],
+  });
+  addHistory(context, 'shippingPlans', plan.id, 'core.created');
+  return plan;
+}
