@@ -3,6 +3,7 @@ import type {Currency} from '../core/currencies';
 import type {OwnedRecord, RecordDefinitions} from '../core/records';
 import type {Channel} from '../leads/channels';
 import type {Incoterm, PaymentTerms} from '../orders/terms';
+import type {NameIndex} from './nameSearch';
 
 export interface Contact {
   name: string;
@@ -15,7 +16,7 @@ export interface Address {
   text: string;
 }
 
-export interface Customer extends OwnedRecord {
+export interface Customer extends OwnedRecord, NameIndex {
   name: string;
   country: CountryCode | null;
   channel: Channel;
@@ -26,6 +27,7 @@ export interface Customer extends OwnedRecord {
   paymentTerms: PaymentTerms;
   incoterm: Incoterm;
   incotermPlace: string;
+  note: string;
   fromLeadId: string | null;
 }
 
@@ -34,5 +36,9 @@ export interface CustomersRecords {
 }
 
 export const customersRecords: RecordDefinitions<CustomersRecords> = {
-  customers: {modules: ['customers'], isScoped: true, unindexedFields: ['contacts', 'addresses']},
+  customers: {
+    modules: ['customers'],
+    isScoped: true,
+    unindexedFields: ['contacts', 'addresses', 'note'],
+  },
 };

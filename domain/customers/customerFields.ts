@@ -1,0 +1,81 @@
+import {
+  countrySchema,
+  createArraySchema,
+  createEnumSchema,
+  createObjectSchema,
+  currencySchema,
+  emailSchema,
+  nameSchema,
+  noteSchema,
+  reasonSchema,
+  shortTextSchema,
+  type SchemaKeys,
+} from '../core/schemas';
+import {CHANNELS} from '../leads/channels';
+import {INCOTERMS, PAYMENT_TERMS} from '../orders/terms';
+import type {Address, Contact, Customer} from './records';
+
+export const MAX_CONTACTS = 20;
+export const MAX_ADDRESSES = 10;
+const MAX_ADDRESS_LENGTH = 500;
+
+/** What a customer's owner edits. */
+export type CustomerFields = Pick<
+  Customer,
+  | 'name'
+  | 'country'
+  | 'channel'
+  | 'contacts'
+  | 'addresses'
+  | 'currency'
+  | 'paymentTerms'
+  | 'incoterm'
+  | 'incotermPlace'
+  | 'note'
+>;
+
+export const EMPTY_CONTACT: Contact = {name: '', email: '', phone: ''};
+
+export const CUSTOMER_DEFAULTS: CustomerFields = {
+  name: '',
+  country: null,
+  channel: 'other',
+  contacts: [],
+  addresses: [],
+  currency: 'USD',
+  paymentTerms: 'deposit30',
+  incoterm: 'FOB',
+  incotermPlace: '',
+  note: '',
+};
+
+export const channelSchema = createEnumSchema(CHANNELS);
+
+export const contactSchema = createObjectSchema<Contact>({
+  name: shortTextSchema,
+  email: emailSchema.allow(''),
+  phone: shortTextSchema,
+});
+
+export const customerKeys: SchemaKeys<CustomerFields> = {
+  name: nameSchema,
+  country: countrySchema.allow(null),
+  channel: channelSchema,
+  contacts: createArraySchema(contactSchema, MAX_CONTACTS),
+  addresses: createArraySchema(
+    createObjectSchema<Address>({
+      label: shortTextSchema,
+      text: reasonSchema.max(MAX_ADDRESS_LENGTH),
+    }),
+    MAX_ADDRESSES,
+  ),
+  currency: currencySchema,
+  paymentTerms: createEnumSchema(PAYMENT_TERMS),
+  incoterm: createEnumSchema(INCOTERMS),
+  incotermPlace: shortTextSchema,
+  note: noteSchema,
+};
+
+export function omitEmptyContacts(contacts: readonly Contact[]): Contact[] {
+  return contacts.filter(({name, email, phone}) => name || email || phone);
+}
