@@ -1,10 +1,10 @@
 import type {Timestamp} from '../core/dates';
-import type {Reminder, Task} from './records';
+import type {Task} from './records';
 
-/** A phone listens to this many open tasks, oldest first. */
+/** A phone listens to this many open tasks, earliest first. */
 export const MAX_OPEN_TASKS = 500;
 
-/** A task with a reminder, such as a balance due next month, needs no attention until the reminder fires. */
-export function isTodoOn(task: Task, reminders: readonly Reminder[], now: Timestamp): boolean {
-  return !reminders.some(reminder => reminder.id === task.id && reminder.fireAt > now);
+export function isTaskAvailable({availableAt, createdAt}: Task, now: Timestamp): boolean {
+  // `createdAt` covers a phone whose clock is behind the server's.
+  return availableAt <= Math.max(now, createdAt);
 }

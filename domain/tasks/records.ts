@@ -9,13 +9,15 @@ export interface Task extends StoredRecord {
   type: StepType;
   /** A user id, or an Action to address everyone whose role holds it. */
   assignee: string;
-  /** The member whose command opened the task. */
+  /** The member whose command opened the task, unless that is the assignee. */
   requesterId: string | null;
   /** Null for a free task. */
   source: RecordLink | null;
   /** The source's document number, or the title of a free task. */
   reference: string;
   dueDate: CalendarDate | null;
+  /** When the task starts to need attention: its reminder's time, or else its creation. */
+  availableAt: Timestamp;
   status: 'open' | 'done';
   completedAt: Timestamp | null;
   completedById: string | null;

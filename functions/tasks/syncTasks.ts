@@ -2,6 +2,7 @@ import {getRecordNumber, type PendingStep} from '../../domain/core/records';
 import type {RecordLink} from '../../domain/registry/records';
 import type {CompanyContext} from '../core/context';
 import {getReminderTime} from '../core/timeZone';
+import {createOpenTask} from './createOpenTask';
 
 function getTaskId(source: RecordLink, step: PendingStep): string {
   return `${source.id}_${source.collection}_${step.type}`;
@@ -16,28 +17,20 @@ function isSameStep(first: PendingStep, second: PendingStep): boolean {
 }
 
 function openTask(
-  {store, company, actorId}: CompanyContext,
+  context: CompanyContext,
   source: RecordLink,
   reference: string,
   step: PendingStep,
 ): void {
   const {type, assignee, dueDate = null} = step;
   const fields = {id: getTaskId(source, step), type, assignee, source, reference};
-  store.create('tasks', {
-    ...fields,
-    dueDate,
-    requesterId: actorId,
-    status: 'open',
-    completedAt: null,
-    completedById: null,
-  });
-  if (step.hasReminder && dueDate) {
-    store.create('reminders', {
-      ...fields,
-      dueDate,
-      fireAt: getReminderTime(dueDate, company.timeZone),
-      isRead: false,
-    });
+  const reminder =
+    step.hasReminder && dueDate
+      ? {dueDate, fireAt: getReminderTime(dueDate, context.company.timeZone)}
+      : null;
+  createOpenTask(context, {...fields, dueDate, availableAt: reminder?.fireAt ?? context.now});
+  if (reminder) {
+    context.store.create('reminders', {...fields, ...reminder, isRead: false});
   }
 }
 

@@ -9,8 +9,7 @@ import {
 } from '../../domain/registry/operations';
 import type {QueueableInput} from '../cache/outboxEntries';
 import {showError} from '../components/overlays/dialogs';
-import {useTranslate} from '../locales/i18n';
-import {useIsOnline} from '../store/connectivity';
+import {useOfflineReason} from '../store/connectivity';
 import {LocalDataContext} from '../store/MemberContext';
 import {useApi} from './ApiClient';
 import {isTransientError, type Reply} from './callOperation';
@@ -41,12 +40,11 @@ export function useCommand<Name extends CommandName>(
   name: Name,
   {errorDisplay = 'dialog', getQueueLabel}: CommandOptions<Name> = {},
 ): Command<Name> {
-  const t = useTranslate();
   const api = useApi();
   const queryClient = useQueryClient();
   const route = useContext(NavigationRouteContext);
   const localData = useContext(LocalDataContext);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [state, setState] = useState<{isLoading: boolean; error?: unknown}>({isLoading: false});
   const isRunning = useRef(false);
   const undecidedRequest = useRef<{inputJson: string; requestId: string} | null>(null);
@@ -55,12 +53,12 @@ export function useCommand<Name extends CommandName>(
   async function send(input: InputOf<Name>): Promise<CommandOutcome<Name>> {
     if (outbox) {
       const label = getQueueLabel?.(input) ?? '';
-      const origin = route ? {name: route.name, params: route.params} : null;
+      const editorScreen = route?.name ?? null;
       return (await outbox.submitCommand({
         name,
         input: input as QueueableInput,
         label,
-        origin,
+        editorScreen,
       })) as CommandOutcome<Name>;
     }
     // Retrying the same input after a lost reply reuses the request id, so it takes effect once.
@@ -97,6 +95,6 @@ export function useCommand<Name extends CommandName>(
     return outcome;
   }
 
-  const disabledReason = isOnline || outbox ? undefined : t('core.needsConnection');
+  const disabledReason = outbox ? undefined : offlineReason;
   return {run, error: state.error, buttonProps: {isLoading: state.isLoading, disabledReason}};
 }

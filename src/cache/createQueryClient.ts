@@ -58,6 +58,9 @@ export function createQueryStorage(storage: AsyncStorage, namespace: string): Qu
 export function createQueryClient(persister?: QueryPersister): QueryClient {
   // ApiClient owns connectivity and fails fast while offline; a reconnect invalidates every query.
   return new QueryClient({
-    defaultOptions: {queries: {networkMode: 'always', retry: false, persister}},
+    defaultOptions: {
+      queries: {networkMode: 'always', retry: false, persister},
+      mutations: {networkMode: 'always'},
+    },
   });
 }

@@ -15,7 +15,7 @@ export interface QueuedCommand {
   input: QueueableInput;
   label: string;
   /** The screen on which the command was entered, where a refused one is fixed. */
-  origin: {name: string; params?: object} | null;
+  editorScreen: string | null;
 }
 
 export interface QueuedPhoto {

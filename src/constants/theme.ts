@@ -27,13 +27,14 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
-export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger' | 'solid';
 
 export const toneColors: Record<Tone, {text: ColorName; background: ColorName}> = {
   neutral: {text: 'muted', background: 'readOnly'},
   info: {text: 'navy', background: 'strip'},
   success: {text: 'green', background: 'greenSoft'},
   warning: {text: 'amber', background: 'amberSoft'},
+  solid: {text: 'white', background: 'ink'},
   danger: {text: 'red', background: 'redSoft'},
 };
 

@@ -1,11 +1,12 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer, type RouteProp} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactNode} from 'react';
+import {useState, type ComponentType, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {useBackgroundSync} from '../cache/useBackgroundSync';
 import {OverlayHost} from '../components/overlays/OverlayHost';
+import {useReminderNotifications} from '../hooks/useReminderNotifications';
 import {useCaller} from '../store/MemberContext';
 import {useSidebarStore} from '../store/sidebar';
 import {getFirstScreen, navigationRef, type TabParams} from './navigationRef';
@@ -39,9 +40,14 @@ function SidebarHost(): ReactNode {
 
 export function MemberNavigator(): ReactNode {
   const {role} = useCaller();
+  const [isReady, setIsReady] = useState(false);
   useBackgroundSync();
+  useReminderNotifications(isReady);
   return (
-    <NavigationContainer ref={navigationRef} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      documentTitle={{enabled: false}}>
       <StatusBar barStyle="light-content" />
       <OverlayHost>
         <Tabs.Navigator

@@ -1,7 +1,7 @@
 import {collection, limit, orderBy, query, where} from 'firebase/firestore';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {getCallerAssignees} from '../../domain/access/scope';
-import {isTodoOn, MAX_OPEN_TASKS} from '../../domain/tasks/inbox';
+import {isTaskAvailable, MAX_OPEN_TASKS} from '../../domain/tasks/inbox';
 import type {Reminder, Task} from '../../domain/tasks/records';
 import {useLiveDocuments} from '../api/useLiveDocuments';
 import {createRequiredContext} from '../hooks/createRequiredContext';
@@ -35,7 +35,7 @@ export function InboxProvider({children}: {children: ReactNode}): ReactNode {
         collection(firestore, companyPath, 'tasks'),
         isMine,
         where('status', '==', 'open'),
-        orderBy('createdAt'),
+        orderBy('availableAt'),
         limit(MAX_OPEN_TASKS),
       ),
       reminders: query(
@@ -58,7 +58,7 @@ export function InboxProvider({children}: {children: ReactNode}): ReactNode {
   const inbox = useMemo(
     () => ({
       openTasks,
-      todoTasks: openTasks.filter(task => isTodoOn(task, reminders, now)),
+      todoTasks: openTasks.filter(task => isTaskAvailable(task, now)),
       reminders,
       dueReminders: reminders.filter(reminder => reminder.fireAt <= now),
     }),

@@ -16,7 +16,7 @@ export function CrashBoundary({children}: {children: ReactNode}): ReactNode {
           icon="alert-circle-outline"
           title={t('core.crashTitle')}
           message={t('core.crashHelp')}
-          action={{label: t('core.crashAction'), onPress: resetErrorBoundary}}
+          action={{label: t('core.backToHome'), onPress: resetErrorBoundary}}
         />
       )}>
       {children}

@@ -76,7 +76,7 @@ export const en = {
   draftDetail: 'Last edited {{time}}',
   crashTitle: 'This screen ran into a problem',
   crashHelp: 'Your saved work is safe, and the problem has been reported.',
-  crashAction: 'Back to Home',
+  backToHome: 'Back to Home',
   period: {
     title: 'Period',
     from: 'From',
@@ -229,7 +229,7 @@ export const zh: ChineseMessages<typeof en> = {
   draftDetail: '最后编辑于 {{time}}',
   crashTitle: '此页面出现问题',
   crashHelp: '已保存的内容不受影响，问题已上报。',
-  crashAction: '返回首页',
+  backToHome: '返回首页',
   period: {
     title: '时间范围',
     from: '开始',

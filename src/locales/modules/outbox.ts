@@ -1,5 +1,17 @@
 import type {ChineseMessages} from '../types';
 
-export const en = {};
+export const en = {
+  empty: 'Everything has been sent. Work saved without a connection waits here.',
+  fix: 'Fix',
+  discardTitle: 'Discard this unsent work?',
+  discardMessage: 'It is only on this phone, and cannot be brought back.',
+  kinds: {photo: 'Photo', draft: 'Draft', followUp: 'Follow-up'},
+};
 
-export const zh: ChineseMessages<typeof en> = {};
+export const zh: ChineseMessages<typeof en> = {
+  empty: '全部已发送。离线时保存的内容会在这里等待发送。',
+  fix: '修改',
+  discardTitle: '放弃这项未发送的内容？',
+  discardMessage: '它只保存在本机，放弃后无法恢复。',
+  kinds: {photo: '照片', draft: '草稿', followUp: '跟进'},
+};

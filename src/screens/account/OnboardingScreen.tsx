@@ -43,7 +43,6 @@ export function OnboardingScreen(): ReactNode {
     },
   });
   const acceptance = useMutation({
-    networkMode: 'always',
     mutationFn: ({companyId, invitationId}: InvitationOffer) =>
       api.call('account.acceptInvitation', {companyId, invitationId}).then(refreshClaims),
     onError: showError,

@@ -39,7 +39,7 @@ export function useAuthForm<Values extends FieldValues>(
   send: (values: Values) => Promise<unknown>,
 ): AuthForm<Values> {
   const form = useSchemaForm(schema, initialValues);
-  const mutation = useMutation({mutationFn: send, networkMode: 'always'});
+  const mutation = useMutation({mutationFn: send});
   return {
     form,
     submit: () => void form.handleSubmit(values => mutation.mutate(values))(),

@@ -1,7 +1,8 @@
 import type {ScreenTable} from '../../navigation/screenTable';
+import {UnsentWorkScreen} from './UnsentWorkScreen';
 
 export type OutboxScreenParams = {
   UnsentWork: undefined;
 };
 
-export const outboxScreens: ScreenTable<OutboxScreenParams> = {};
+export const outboxScreens: ScreenTable<OutboxScreenParams> = {UnsentWork: UnsentWorkScreen};
