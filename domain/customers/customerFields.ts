@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {
   countrySchema,
   createArraySchema,
@@ -78,4 +79,21 @@ export const customerKeys: SchemaKeys<CustomerFields> = {
 
 export function omitEmptyContacts(contacts: readonly Contact[]): Contact[] {
   return contacts.filter(({name, email, phone}) => name || email || phone);
+}
+
+const OPTION_KEYS = [
+  'id',
+  'name',
+  'country',
+  'currency',
+  'paymentTerms',
+  'incoterm',
+  'incotermPlace',
+] as const;
+
+/** What a quote or an opportunity takes from its customer. */
+export type CustomerOption = Pick<Customer, (typeof OPTION_KEYS)[number]>;
+
+export function toCustomerOption(customer: CustomerOption): CustomerOption {
+  return pick(customer, OPTION_KEYS);
 }

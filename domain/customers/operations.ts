@@ -12,7 +12,7 @@ import {
 import {defineCommand, defineQuery} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {createObjectSchema} from '../core/schemas';
-import {customerKeys, type CustomerFields} from './customerFields';
+import {customerKeys, type CustomerFields, type CustomerOption} from './customerFields';
 import {searchTextSchema, type NameIndex} from './nameSearch';
 import type {Contact, Customer} from './records';
 
@@ -27,12 +27,6 @@ export interface ListCustomersInput extends PageInput {
 }
 
 export type CustomerRow = Omit<Customer, keyof NameIndex>;
-
-/** What a quote or an opportunity takes from its customer. */
-export type CustomerOption = Pick<
-  Customer,
-  'id' | 'name' | 'country' | 'currency' | 'paymentTerms' | 'incoterm' | 'incotermPlace'
->;
 
 export const customersOperations = {
   'customers.save': defineCommand<SaveCustomerInput, SavedRecord>({

@@ -1,4 +1,5 @@
-import {omit, pick} from 'es-toolkit';
+import {omit} from 'es-toolkit';
+import {toCustomerOption} from '../../domain/customers/customerFields';
 import {RECENT_CUSTOMER_COUNT, type CustomerRow} from '../../domain/customers/operations';
 import type {Customer} from '../../domain/customers/records';
 import {mapPage} from '../core/pages';
@@ -25,15 +26,5 @@ export const listRecentCustomers: Handler<'customers.listRecent'> = async contex
     orderBy: ['updatedAt', 'desc'],
     limit: RECENT_CUSTOMER_COUNT,
   });
-  return rows.map(customer =>
-    pick(customer, [
-      'id',
-      'name',
-      'country',
-      'currency',
-      'paymentTerms',
-      'incoterm',
-      'incotermPlace',
-    ]),
-  );
+  return rows.map(toCustomerOption);
 };
