@@ -35,6 +35,8 @@ export interface Product extends StoredRecord {
   hsCode: string;
   origin: CountryCode | null;
   hasRoute: boolean;
+  /** An archived product keeps its stock and documents but is left out of pickers. */
+  isArchived: boolean;
   photos: Photo[];
 }
 
@@ -57,15 +59,44 @@ export function toProductSnapshot(
   };
 }
 
+/** Reserves a SKU. Its id is a hash of the SKU's case-insensitive form. */
+export interface SkuEntry extends StoredRecord {
+  productId: string;
+}
+
+/** Lists the products whose catalogue entry one transaction changed. Never updated after its commit. */
+export interface CatalogChange extends StoredRecord {
+  productIds: string[];
+  /** A Firestore TTL policy deletes the record after this date. */
+  expiresAt: Date;
+}
+
+/** The modules whose screens show or pick products. */
+export const PRODUCT_MODULES = [
+  'products',
+  'stock',
+  'quotes',
+  'orders',
+  'purchasing',
+  'production',
+  'storefront',
+] as const;
+
+export const MAX_PRODUCT_PHOTOS = 6;
+
 export interface ProductsRecords {
   products: Product;
+  skus: SkuEntry;
+  catalogChanges: CatalogChange;
 }
 
 export const productsRecords: RecordDefinitions<ProductsRecords> = {
   products: {
-    modules: ['products', 'stock', 'quotes', 'orders', 'purchasing', 'production', 'storefront'],
+    modules: PRODUCT_MODULES,
     isScoped: false,
-    photos: {maxCount: 6, actions: ['editProducts', 'manageStorefront']},
+    photos: {maxCount: MAX_PRODUCT_PHOTOS, actions: ['editProducts', 'manageStorefront']},
     unindexedFields: ['oemNumbers', 'vehicleModels', 'carton', 'listPriceBreaks', 'photos'],
   },
+  skus: {modules: [], isScoped: false},
+  catalogChanges: {modules: [], isScoped: false, unindexedFields: ['productIds']},
 };

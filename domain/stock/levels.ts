@@ -1,0 +1,99 @@
+import {sumBy} from 'es-toolkit';
+import type {NamedEntry} from '../company/records';
+import {AppError} from '../core/errors';
+import {formatNumber} from '../core/numberFormat';
+import type {Stock, StockLevel} from './records';
+
+export interface ProductQuantity {
+  productId: string;
+  quantity: number;
+}
+
+type StockLevels = Pick<Stock, 'levels'>;
+
+/** Returns the quantities in `warehouseId`, or in all warehouses when it is undefined. */
+export function getLevel(
+  {levels}: StockLevels,
+  warehouseId?: string,
+): Omit<StockLevel, 'warehouseId'> {
+  const matches = levels.filter(
+    level => warehouseId === undefined || level.warehouseId === warehouseId,
+  );
+  return {
+    onHand: sumBy(matches, level => level.onHand),
+    locked: sumBy(matches, level => level.locked),
+  };
+}
+
+/** Returns on hand less locked in `warehouseId`, or in all warehouses when it is undefined. */
+export function getAvailable(stock: StockLevels, warehouseId?: string): number {
+  const {onHand, locked} = getLevel(stock, warehouseId);
+  return onHand - locked;
+}
+
+/** Adds signed quantities to one warehouse's level and to the company-wide totals. */
+export function changeLevel(
+  stock: Stock,
+  warehouseId: string,
+  {onHand = 0, locked = 0}: {onHand?: number; locked?: number},
+): Stock {
+  const level = getLevel(stock, warehouseId);
+  return {
+    ...stock,
+    onHand: stock.onHand + onHand,
+    locked: stock.locked + locked,
+    levels: [
+      ...stock.levels.filter(other => other.warehouseId !== warehouseId),
+      {warehouseId, onHand: level.onHand + onHand, locked: level.locked + locked},
+    ],
+  };
+}
+
+/** Returns one line per product, in order of first appearance. */
+export function sumByProduct(lines: readonly ProductQuantity[]): ProductQuantity[] {
+  const totals = new Map<string, number>();
+  for (const {productId, quantity} of lines) {
+    totals.set(productId, (totals.get(productId) ?? 0) + quantity);
+  }
+  return Array.from(totals, ([productId, quantity]) => ({productId, quantity}));
+}
+
+/** The total that one document takes of one product. */
+export interface StockRequest {
+  stock: Stock;
+  quantity: number;
+}
+
+/** Throws an error that names every product with less available than requested. */
+export function assertAvailable(warehouse: NamedEntry, requests: readonly StockRequest[]): void {
+  const shortages = requests
+    .map(({stock, quantity}) => ({
+      sku: stock.sku,
+      available: getAvailable(stock, warehouse.id),
+      needed: quantity,
+    }))
+    .filter(({available, needed}) => needed > available);
+  if (shortages.length === 1) {
+    throw new AppError('stock.notAvailable', {...shortages[0], warehouse: warehouse.name});
+  }
+  if (shortages.length > 1) {
+    throw new AppError('stock.severalNotAvailable', {
+      warehouse: warehouse.name,
+      shortages: shortages
+        .map(
+          ({sku, available, needed}) =>
+            `${sku} (${formatNumber(available)} / ${formatNumber(needed)})`,
+        )
+        .join(', '),
+    });
+  }
+}
+
+export function assertLocked(warehouse: NamedEntry, requests: readonly StockRequest[]): void {
+  for (const {stock, quantity} of requests) {
+    const {locked} = getLevel(stock, warehouse.id);
+    if (quantity > locked) {
+      throw new AppError('stock.notLocked', {sku: stock.sku, warehouse: warehouse.name, locked});
+    }
+  }
+}
