@@ -27,6 +27,7 @@ export async function createPurchasePlan(
     warehouseId,
     dueDate,
     note,
+    hasArrivals: false,
     lines: createPlanLines(lines),
   });
   addHistory(context, 'purchasePlans', plan.id, 'core.created');
