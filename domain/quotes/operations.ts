@@ -1,1 +1,122 @@
-export const quotesOperations = {};
+import Joi from 'joi';
+import {
+  idInputSchema,
+  idKeys,
+  reasonInputSchema,
+  versionedInputSchema,
+  type IdInput,
+  type ReasonInput,
+  type VersionedInput,
+} from '../core/inputs';
+import {LIMITS} from '../core/limits';
+import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
+import type {SavedRecord} from '../core/records';
+import {
+  countSchema,
+  createEnumSchema,
+  createObjectSchema,
+  dateSchema,
+  idSchema,
+  nameSchema,
+  quantitySchema,
+} from '../core/schemas';
+import {
+  createLinesSchema,
+  salesHeaderKeys,
+  salesLineKeys,
+  type SalesDocumentInput,
+  type SalesLineInput,
+} from '../orders/salesInput';
+import {
+  SALES_ROW_FIELDS,
+  salesListKeys,
+  type SalesListInput,
+  type SalesPage,
+} from '../orders/salesList';
+import {
+  QUOTE_STATUSES,
+  type NotOfferedLine,
+  type Quote,
+  type QuoteRevision,
+  type QuoteStatus,
+} from './records';
+
+export interface SaveQuoteInput
+  extends SalesDocumentInput, Pick<Quote, 'isFast' | 'validUntil' | 'notOfferedLines'> {}
+
+export interface ListQuotesInput extends SalesListInput {
+  status?: QuoteStatus;
+  opportunityId?: string;
+}
+
+export const QUOTE_ROW_FIELDS = [
+  ...SALES_ROW_FIELDS,
+  'validUntil',
+  'revision',
+  'orderNumber',
+] as const;
+
+export type QuoteListRow = Pick<Quote, (typeof QUOTE_ROW_FIELDS)[number]>;
+
+const VIEWER_ACCESS: AccessRule = {target: {collection: 'quotes', relation: 'viewer'}};
+
+const OWNER_ACCESS: AccessRule = {
+  modules: ['quotes'],
+  actions: ['sell'],
+  target: {collection: 'quotes', relation: 'owner'},
+};
+
+export const quotesOperations = {
+  'quotes.list': defineQuery<ListQuotesInput, SalesPage<QuoteListRow>>({
+    input: createObjectSchema({
+      ...salesListKeys,
+      status: createEnumSchema(QUOTE_STATUSES).optional(),
+      opportunityId: idSchema.optional(),
+    }),
+    access: {modules: ['quotes']},
+  }),
+  'quotes.get': defineQuery<IdInput, Quote>({input: idInputSchema, access: VIEWER_ACCESS}),
+  'quotes.getRevision': defineQuery<IdInput & {revision: number}, QuoteRevision>({
+    input: createObjectSchema({...idKeys, revision: quantitySchema}),
+    access: VIEWER_ACCESS,
+  }),
+  /** Saving a quote that is no longer a draft starts its next revision. */
+  'quotes.save': defineCommand<SaveQuoteInput, SavedRecord>({
+    input: createObjectSchema({
+      ...salesHeaderKeys,
+      isFast: Joi.boolean(),
+      validUntil: dateSchema,
+      lines: createLinesSchema(createObjectSchema<SalesLineInput>(salesLineKeys)),
+      notOfferedLines: createLinesSchema(
+        createObjectSchema<NotOfferedLine>({
+          id: idSchema,
+          index: countSchema.max(LIMITS.documentLines - 1),
+          buyerPartNumber: nameSchema,
+          quantity: quantitySchema.allow(null),
+        }),
+      ),
+    }),
+    access: {
+      ...OWNER_ACCESS,
+      target: {collection: 'quotes', relation: 'owner', allowsCreate: true},
+    },
+    isQueueable: true,
+  }),
+  'quotes.markSent': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: OWNER_ACCESS,
+  }),
+  'quotes.markAccepted': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: OWNER_ACCESS,
+  }),
+  'quotes.markRejected': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: OWNER_ACCESS,
+  }),
+  /** Returns the new draft order. */
+  'quotes.convertToOrder': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: {...OWNER_ACCESS, modules: ['orders']},
+  }),
+};

@@ -1,4 +1,37 @@
 import type {ordersOperations} from '../../domain/orders/operations';
 import type {ServerModule} from '../core/serverModule';
+import {closeDeal} from './closeDeal';
+import {saveContainerSize} from './containerSizes';
+import {saveOrder} from './draftOrders';
+import {cancelOrder, closeOrderShort} from './endOrder';
+import {listOrders} from './listOrders';
+import {propagateAudience, setOrderTeam} from './orderTeam';
+import {
+  refreshDerivedFields,
+  trackOpenCollectionItems,
+  trackPlannedQuantity,
+} from './progressTriggers';
+import {summarizeSalesDocument} from './summarizeSalesDocument';
+import {applyFirstCost} from './valuation';
 
-export const ordersServer: ServerModule<typeof ordersOperations> = {handlers: {}};
+export const ordersServer: ServerModule<typeof ordersOperations> = {
+  handlers: {
+    'orders.list': listOrders,
+    'orders.save': saveOrder,
+    'orders.closeDeal': closeDeal,
+    'orders.setTeam': setOrderTeam,
+    'orders.cancel': cancelOrder,
+    'orders.closeShort': closeOrderShort,
+    'orders.saveContainerSize': saveContainerSize,
+  },
+  triggers: {
+    orders: async (context, change) => {
+      await refreshDerivedFields(context, change);
+      await propagateAudience(context, change);
+    },
+    shippingPlans: trackPlannedQuantity,
+    collectionItems: trackOpenCollectionItems,
+    stock: applyFirstCost,
+  },
+  summarizers: {orders: summarizeSalesDocument},
+};

@@ -1,0 +1,94 @@
+import {uniq} from 'es-toolkit';
+import {multiplyAmount, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {AppError} from '../core/errors';
+import {toProductSnapshot} from '../products/records';
+import {calculateLineTotal, calculateTotalCost} from './pricing';
+import {hasShipped, isFullyShipped} from './progress';
+import type {CancelledLine, Order, OrderLine, SalesLine} from './records';
+
+/** Close deal proposes shipment this many days ahead. */
+export const DEFAULT_LEAD_TIME_DAYS = 30;
+
+type LineFields = Pick<Order, 'lines' | 'productIds' | 'totalCost' | 'unknownCostProductIds'>;
+
+function getProductIds(lines: readonly SalesLine[]): string[] {
+  return uniq(lines.map(line => line.productId));
+}
+
+export function getDraftLineFields(lines: readonly SalesLine[]): LineFields {
+  return {
+    lines: lines.map(line => ({
+      ...line,
+      unitCost: null,
+      shippedQuantity: 0,
+      shippedCost: ZERO_AMOUNT,
+    })),
+    productIds: getProductIds(lines),
+    totalCost: null,
+    unknownCostProductIds: [],
+  };
+}
+
+/** Returns the lines of a booked order together with the fields derived from them. */
+export function getBookedLineFields(lines: OrderLine[]): LineFields {
+  return {
+    lines,
+    productIds: getProductIds(lines),
+    totalCost: calculateTotalCost(lines),
+    unknownCostProductIds: getProductIds(lines.filter(line => line.unitCost === null)),
+  };
+}
+
+export function assertDraft({status, number}: Order): void {
+  if (status !== 'draft') {
+    throw new AppError('orders.notDraft', {number});
+  }
+}
+
+export function assertCancellable(order: Order): void {
+  if (order.status === 'cancelled') {
+    throw new AppError('orders.alreadyCancelled');
+  }
+  if (hasShipped(order)) {
+    throw new AppError('orders.alreadyShipped');
+  }
+}
+
+/** Splits a part-shipped order into what shipped and what closing short cancels. */
+export function splitByShipment(order: Order): {
+  shippedLines: OrderLine[];
+  cancelledLines: CancelledLine[];
+} {
+  if (!hasShipped(order)) {
+    throw new AppError('orders.nothingShipped');
+  }
+  if (isFullyShipped(order)) {
+    throw new AppError('orders.fullyShipped');
+  }
+  return {
+    shippedLines: order.lines
+      .filter(line => line.shippedQuantity > 0)
+      .map(line => ({...line, quantity: line.shippedQuantity}))
+      .map(line => ({...line, total: calculateLineTotal(line)})),
+    cancelledLines: order.lines
+      .filter(line => line.shippedQuantity < line.quantity)
+      .map(line => ({...toProductSnapshot(line), quantity: line.quantity - line.shippedQuantity})),
+  };
+}
+
+/** Gives the first known `unitCost` of `productId` to its lines that were frozen without one. */
+export function fillUnknownCosts(
+  lines: readonly OrderLine[],
+  productId: string,
+  unitCost: Decimal,
+): OrderLine[] {
+  return lines.map(line =>
+    line.productId === productId && line.unitCost === null
+      ? {
+          ...line,
+          unitCost,
+          shippedCost: line.shippedCost ?? multiplyAmount(unitCost, line.shippedQuantity),
+        }
+      : line,
+  );
+}

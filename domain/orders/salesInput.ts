@@ -1,0 +1,78 @@
+import type Joi from 'joi';
+import {versionedKeys, type VersionedInput} from '../core/inputs';
+import {LIMITS} from '../core/limits';
+import {
+  createArraySchema,
+  createEnumSchema,
+  currencySchema,
+  exchangeRateSchema,
+  idSchema,
+  noteSchema,
+  percentSchema,
+  priceSchema,
+  quantitySchema,
+  shortTextSchema,
+  type SchemaKeys,
+} from '../core/schemas';
+import type {SalesDocument, SalesLine} from './records';
+import {INCOTERMS, PAYMENT_TERMS} from './terms';
+
+export const SALES_TERMS_FIELDS = [
+  'currency',
+  'exchangeRate',
+  'paymentTerms',
+  'incoterm',
+  'incotermPlace',
+  'loadingPort',
+  'dischargePort',
+  'buyerReference',
+  'shippingMarks',
+  'note',
+] as const;
+
+export type SalesTerms = Pick<SalesDocument, (typeof SALES_TERMS_FIELDS)[number]>;
+
+export const salesTermsKeys: SchemaKeys<SalesTerms> = {
+  currency: currencySchema,
+  exchangeRate: exchangeRateSchema,
+  paymentTerms: createEnumSchema(PAYMENT_TERMS),
+  incoterm: createEnumSchema(INCOTERMS),
+  incotermPlace: shortTextSchema,
+  loadingPort: shortTextSchema,
+  dischargePort: shortTextSchema,
+  buyerReference: shortTextSchema,
+  shippingMarks: noteSchema,
+  note: noteSchema,
+};
+
+export type SalesLineInput = Pick<
+  SalesLine,
+  'id' | 'productId' | 'quantity' | 'unitPrice' | 'discountPercent' | 'buyerPartNumber'
+>;
+
+export const salesLineKeys: SchemaKeys<SalesLineInput> = {
+  id: idSchema,
+  productId: idSchema,
+  quantity: quantitySchema,
+  unitPrice: priceSchema,
+  discountPercent: percentSchema,
+  buyerPartNumber: shortTextSchema,
+};
+
+export function createLinesSchema(lineSchema: Joi.Schema): Joi.ArraySchema {
+  return createArraySchema(lineSchema, LIMITS.documentLines).unique('id');
+}
+
+/** What the editor saves for both a quote and a draft order. */
+export interface SalesDocumentInput extends VersionedInput, SalesTerms {
+  customerId: string;
+  opportunityId: string | null;
+  lines: SalesLineInput[];
+}
+
+export const salesHeaderKeys: SchemaKeys<Omit<SalesDocumentInput, 'lines'>> = {
+  ...versionedKeys,
+  ...salesTermsKeys,
+  customerId: idSchema,
+  opportunityId: idSchema.allow(null),
+};

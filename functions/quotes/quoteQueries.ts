@@ -1,0 +1,35 @@
+import {pick} from 'es-toolkit';
+import {QUOTE_ROW_FIELDS, type QuoteListRow} from '../../domain/quotes/operations';
+import type {Quote} from '../../domain/quotes/records';
+import {mapPage} from '../core/pages';
+import type {QuerySpec} from '../core/querySpec';
+import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
+import type {Handler} from '../core/serverModule';
+import {getSalesFilters, LATEST_DATE_FIRST} from '../orders/salesPages';
+import {getRevisionId} from './saveQuote';
+
+export function toQuoteRow(quote: Quote): QuoteListRow {
+  return pick(quote, QUOTE_ROW_FIELDS);
+}
+
+export const listQuotes: Handler<'quotes.list'> = async (context, input) => {
+  const {status, opportunityId, cursor} = input;
+  const spec: QuerySpec<Quote> = {
+    filters: [
+      ['status', '==', status],
+      ['opportunityId', '==', opportunityId],
+      ...getSalesFilters(input),
+    ],
+    orderBy: LATEST_DATE_FIRST,
+  };
+  const [page, totals] = await Promise.all([
+    listVisibleRecords(context, 'quotes', {...spec, cursor}),
+    cursor ? null : sumVisibleRecords(context, 'quotes', spec, 'totalBaseCents'),
+  ]);
+  return {...mapPage(page, toQuoteRow), totals};
+};
+
+export const getQuote: Handler<'quotes.get'> = ({store}, {id}) => store.get('quotes', id);
+
+export const getQuoteRevision: Handler<'quotes.getRevision'> = ({store}, {id, revision}) =>
+  store.get('quoteRevisions', getRevisionId(id, revision));

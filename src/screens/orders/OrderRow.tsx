@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import type {Order, OrderStatus} from '../../../domain/orders/records';
+import {ListRow} from '../../components/blocks/ListRow';
+import type {Tone} from '../../constants/theme';
+import {formatDate, formatMoney, formatReference} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useRecordOpener} from '../../navigation/useAppNavigation';
+
+const STATUS_TONES: Record<OrderStatus, Tone> = {
+  draft: 'neutral',
+  closed: 'info',
+  completed: 'success',
+  cancelled: 'danger',
+};
+
+interface OrderRowProps {
+  order: Pick<Order, 'id' | 'number' | 'date' | 'status' | 'customerName' | 'total' | 'currency'>;
+}
+
+export function OrderRow({order}: OrderRowProps): ReactNode {
+  const t = useTranslate();
+  const getOpener = useRecordOpener();
+  return (
+    <ListRow
+      title={order.customerName}
+      amount={formatMoney(order.total, order.currency)}
+      facts={[formatDate(order.date), formatReference(order.number)]}
+      pill={{label: t(`orders.statuses.${order.status}`), tone: STATUS_TONES[order.status]}}
+      onPress={getOpener('orders', order.id)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {isExpired} from '../../../domain/quotes/lifecycle';
+import type {QuoteListRow} from '../../../domain/quotes/operations';
+import type {QuoteStatus} from '../../../domain/quotes/records';
+import {ListRow} from '../../components/blocks/ListRow';
+import type {Tone} from '../../constants/theme';
+import {formatDate, formatMoney, formatReference} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {getToday} from '../../store/companyClock';
+
+const STATUS_TONES: Record<QuoteStatus, Tone> = {
+  draft: 'neutral',
+  sent: 'info',
+  accepted: 'success',
+  rejected: 'danger',
+};
+
+export function QuoteRow({quote}: {quote: QuoteListRow}): ReactNode {
+  const t = useTranslate();
+  const getOpener = useRecordOpener();
+  return (
+    <ListRow
+      title={quote.customerName}
+      amount={formatMoney(quote.total, quote.currency)}
+      facts={[
+        formatDate(quote.date),
+        formatReference(quote.number),
+        quote.revision > 1 && t('quotes.revisionNumber', {revision: quote.revision}),
+      ]}
+      pill={
+        isExpired(quote, getToday())
+          ? {label: t('quotes.expired'), tone: 'warning'}
+          : {label: t(`quotes.statuses.${quote.status}`), tone: STATUS_TONES[quote.status]}
+      }
+      onPress={getOpener('quotes', quote.id)}
+    />
+  );
+}
