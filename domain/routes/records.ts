@@ -40,6 +40,9 @@ export interface BomLine extends ProductSnapshot {
 export interface Route extends StoredRecord, ProductSnapshot {
   steps: RouteStep[];
   bom: BomLine[];
+  /** Derived from `bom` and `steps`, which are not indexed, for where-used queries. */
+  componentIds: string[];
+  workCenterIds: string[];
 }
 
 export interface WorkCenter {
@@ -50,11 +53,15 @@ export interface WorkCenter {
 
 export const WORKSHOP_ID = 'main';
 
-/** The company's production settings. Absent until first saved. */
-export interface Workshop extends StoredRecord {
+export interface WorkshopSettings {
   workCenters: WorkCenter[];
+  /** From 0 for Sunday to 6 for Saturday. Never empty. */
+  workingWeekdays: number[];
   defectReasons: string[];
 }
+
+/** The company's production settings. Absent until first saved. */
+export interface Workshop extends StoredRecord, WorkshopSettings {}
 
 export interface RoutesRecords {
   routes: Route;
