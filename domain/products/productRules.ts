@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {AppError} from '../core/errors';
+import type {Stock} from '../stock/records';
 import type {Product} from './records';
 
 /** Checks the rules that span several fields. */
@@ -19,4 +20,9 @@ export function assertConsistentProduct({
     }
     breakKeys.add(key);
   }
+}
+
+/** Quantities that are already booked would change their meaning with the unit. */
+export function isUnitEditable({movementCount, incoming}: Stock): boolean {
+  return movementCount === 0 && incoming === 0;
 }

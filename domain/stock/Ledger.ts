@@ -1,8 +1,6 @@
-import {sumBy} from 'es-toolkit';
 import type {NamedEntry} from '../company/records';
 import type {Timestamp} from '../core/dates';
 import {subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
-import {AppError} from '../core/errors';
 import {
   assertAvailable,
   assertLocked,
@@ -12,8 +10,10 @@ import {
   type ProductQuantity,
   type StockRequest,
 } from './levels';
-import {changeLots, findLot, proposeLots} from './lots';
+import {assertLotsOnHand, changeLots, getReceiptLots, proposeLots} from './lots';
 import {
+  negatePostedLine,
+  negateQuantity,
   toPostedLine,
   type IssueLine,
   type LedgerEntry,
@@ -63,21 +63,11 @@ export class Ledger {
     warehouse: NamedEntry,
     lines: readonly ReceiptLine[],
   ): PostedLine[] {
-    return lines.map(({productId, quantity, totalCost, lots = []}) => {
-      const change = {source, productId, warehouseId: warehouse.id};
+    return lines.map(line => {
+      const {productId, quantity, totalCost} = line;
       if (quantity === 0) {
         return {productId, quantity, totalCost: ZERO_AMOUNT, lots: []};
       }
-      const newQuantity = quantity - sumBy(lots, lot => lot.quantity);
-      if (newQuantity < 0) {
-        throw new Error(`The lots of product ${productId} exceed the line quantity ${quantity}`);
-      }
-      const newLot = {
-        lotId: source.id,
-        lotNumber: source.number,
-        quantity: newQuantity,
-        receivedAt: this.now,
-      };
       const {onHand, unitCost} = this.getStock(productId);
       if (unitCost === null && totalCost !== null) {
         this.setValuation(
@@ -87,7 +77,13 @@ export class Ledger {
         );
       }
       return this.addEntry(
-        {...change, quantity, lots: newQuantity > 0 ? [...lots, newLot] : [...lots]},
+        {
+          source,
+          productId,
+          warehouseId: warehouse.id,
+          quantity,
+          lots: getReceiptLots(source, line, this.now),
+        },
         valueAfterReceipt(this.getStock(productId), quantity, totalCost),
       );
     });
@@ -111,6 +107,20 @@ export class Ledger {
         valueAfterIssue(stock, quantity, null),
       );
     });
+  }
+
+  /** Receives the positive lines and issues the negative ones. The results keep their signs. */
+  adjustLines(
+    source: MovementSource,
+    warehouse: NamedEntry,
+    lines: readonly ProductQuantity[],
+  ): PostedLine[] {
+    assertAvailable(warehouse, this.getRequests(lines.map(negateQuantity)));
+    return lines.flatMap(line =>
+      line.quantity < 0
+        ? this.issueLines(source, warehouse, [negateQuantity(line)]).map(negatePostedLine)
+        : this.receiveLines(source, warehouse, [{...line, totalCost: null}]),
+    );
   }
 
   /** Moves available stock with its lots. The value is company-wide, so the entries change none of it. */
@@ -137,17 +147,7 @@ export class Ledger {
     const wasReceipt = original.quantity > 0;
     if (wasReceipt) {
       assertAvailable(warehouse, [{stock, quantity}]);
-      for (const lot of lots) {
-        const remaining = findLot(stock.lots, warehouse.id, lot.lotId)?.quantity ?? 0;
-        if (remaining < lot.quantity) {
-          throw new AppError('stock.lotAlreadyIssued', {
-            sku: stock.sku,
-            warehouse: warehouse.name,
-            lot: lot.lotNumber,
-            remaining,
-          });
-        }
-      }
+      assertLotsOnHand(stock, warehouse, lots);
     }
     const calculateValuation = wasReceipt ? valueAfterIssue : valueAfterReceipt;
     this.addEntry(

@@ -1,4 +1,9 @@
-import {omit, partition, sortBy} from 'es-toolkit';
+import {omit, partition, sortBy, sumBy} from 'es-toolkit';
+import type {NamedEntry} from '../company/records';
+import type {Timestamp} from '../core/dates';
+import {AppError} from '../core/errors';
+import type {DocumentLink} from '../registry/records';
+import type {ReceiptLine} from './postings';
 import type {LotQuantity, Stock, StockLot} from './records';
 
 /** Takes `quantity` units from the start of `lots`, or all of them when they hold less. */
@@ -28,7 +33,7 @@ export function proposeLots(
   return takeLots(partition(lots, lot => preferredLotIds.includes(lot.lotId)).flat(), quantity);
 }
 
-export function findLot(
+function findLot(
   lots: readonly StockLot[],
   warehouseId: string,
   lotId: string,
@@ -56,4 +61,36 @@ export function changeLots(
     changedLots.filter(lot => lot.quantity !== 0),
     ['receivedAt'],
   );
+}
+
+/** Returns the lots that `line` returns to, and a new lot named after `source` for the rest of its quantity. */
+export function getReceiptLots(
+  source: DocumentLink,
+  {productId, quantity, lots = []}: ReceiptLine,
+  receivedAt: Timestamp,
+): LotQuantity[] {
+  const newQuantity = quantity - sumBy(lots, lot => lot.quantity);
+  if (newQuantity < 0) {
+    throw new Error(`The lots of product ${productId} exceed the line quantity ${quantity}`);
+  }
+  const newLot = {lotId: source.id, lotNumber: source.number, quantity: newQuantity, receivedAt};
+  return [...lots, newLot].filter(lot => lot.quantity > 0);
+}
+
+export function assertLotsOnHand(
+  stock: Stock,
+  warehouse: NamedEntry,
+  lots: readonly LotQuantity[],
+): void {
+  for (const {lotId, lotNumber, quantity} of lots) {
+    const remaining = findLot(stock.lots, warehouse.id, lotId)?.quantity ?? 0;
+    if (remaining < quantity) {
+      throw new AppError('stock.lotAlreadyIssued', {
+        sku: stock.sku,
+        warehouse: warehouse.name,
+        lot: lotNumber,
+        remaining,
+      });
+    }
+  }
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {roundAmount, type Decimal} from '../core/decimal';
+import {roundAmount, subtractAmounts, type Decimal} from '../core/decimal';
 import type {StoredRecord} from '../core/records';
 import type {ProductQuantity} from './levels';
 import type {LotQuantity, Movement} from './records';
@@ -31,5 +31,16 @@ export function toPostedLine({productId, quantity, totalCost, lots}: LedgerEntry
     quantity: Math.abs(quantity),
     totalCost: totalCost === null ? null : roundAmount(Big(totalCost).abs()),
     lots,
+  };
+}
+
+export function negateQuantity<Line extends ProductQuantity>(line: Line): Line {
+  return {...line, quantity: -line.quantity};
+}
+
+export function negatePostedLine(line: PostedLine): PostedLine {
+  return {
+    ...negateQuantity(line),
+    totalCost: line.totalCost === null ? null : subtractAmounts(0, line.totalCost),
   };
 }

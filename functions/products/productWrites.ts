@@ -7,13 +7,14 @@ import {
   PRODUCT_LIMITS,
   type ProductFields,
 } from '../../domain/products/productFields';
-import {assertConsistentProduct} from '../../domain/products/productRules';
+import {assertConsistentProduct, isUnitEditable} from '../../domain/products/productRules';
 import {toProductSnapshot, type Product} from '../../domain/products/records';
 import {buildEmptyStock} from '../../domain/stock/emptyStock';
 import {isUnitCostEditable} from '../../domain/stock/valuation';
 import type {CompanyContext} from '../core/context';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {revalueStock} from '../stock/ledger';
+import {loadProductWithStock} from './loadProductWithStock';
 import {changeSku, reserveSku} from './skuIndex';
 
 const PRODUCT_COUNTER_ID = 'products';
@@ -82,16 +83,13 @@ export async function setUnitCost(
 export async function updateProduct(
   context: CompanyContext,
   productId: string,
-  {unitCost, ...changes}: Partial<ProductFields>,
+  {unitCost, ...changes}: Partial<ProductFields & Pick<Product, 'hasRoute'>>,
 ): Promise<Product> {
   const {store} = context;
-  const [previous, stock] = await Promise.all([
-    store.get('products', productId),
-    store.get('stock', productId),
-  ]);
+  const [previous, stock] = await loadProductWithStock(store, productId);
   const product = store.update('products', productId, omitBy(changes, isUndefined));
   assertConsistentProduct(product);
-  if (product.unit !== previous.unit && (stock.movementCount > 0 || stock.incoming > 0)) {
+  if (product.unit !== previous.unit && !isUnitEditable(stock)) {
     throw new AppError('products.unitInUse', {sku: previous.sku});
   }
   await changeSku(store, previous, product.sku);

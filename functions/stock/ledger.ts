@@ -44,6 +44,16 @@ export function issueStock(
   });
 }
 
+/** Posts signed quantities, one line per product, at the current unit cost. The returned quantities and costs are signed. */
+export function adjustStock(
+  context: CompanyContext,
+  {source, warehouseId, lines}: Posting,
+): Promise<PostedLine[]> {
+  return updateLedger(context, lines, ledger =>
+    ledger.adjustLines(source, getWarehouse(context.company, warehouseId), lines),
+  );
+}
+
 export function transferStock(
   context: CompanyContext,
   {source, warehouseId, toWarehouseId, lines}: Posting & {toWarehouseId: string},
