@@ -1,6 +1,8 @@
+import Big from 'big.js';
 import {
   multiplyAmount,
   prorateAmount,
+  roundPrice,
   subtractAmounts,
   sumAmounts,
   ZERO_AMOUNT,
@@ -25,6 +27,11 @@ export function multiplyCost(unitCost: DecimalSource | null, quantity: number): 
     return ZERO_AMOUNT;
   }
   return unitCost === null ? null : multiplyAmount(unitCost, quantity);
+}
+
+/** Returns the cost per unit, or null when `quantity` is zero. */
+export function divideCost(cost: Cost, quantity: number): Cost {
+  return cost === null || quantity === 0 ? null : roundPrice(Big(cost).div(quantity));
 }
 
 /** Splits the `cost` of `whole` units into the shares of `part` of them and of the rest. */

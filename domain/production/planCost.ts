@@ -6,8 +6,8 @@ import {
   ZERO_AMOUNT,
   type Decimal,
 } from '../core/decimal';
-import {multiplyCost, subtractCost, sumCosts, type Cost} from './costArithmetic';
-import {calculateNeed, getExpectedQuantity, getRemainingQuantity} from './progress';
+import {divideCost, multiplyCost, subtractCost, sumCosts, type Cost} from './costArithmetic';
+import {getNeededQuantity, getRemainingQuantity} from './progress';
 import type {PlanMaterial, ProductionPlan} from './records';
 
 /** Material is a cost once a report has used it or it was declared spoiled. */
@@ -53,29 +53,21 @@ export function getPlannedUnitCost(plan: ProductionPlan): Decimal | null {
 
 /** Returns the cost so far plus the planned cost of the work still to do. */
 export function getExpectedCost(plan: ProductionPlan): Cost {
-  if (plan.status !== 'released') {
-    return getActualCost(plan);
-  }
   const laborCosts = plan.steps.map((step, stepIndex) =>
     multiplyAmount(step.laborRate, getRemainingQuantity(plan, stepIndex)),
   );
-  const materialCosts = plan.materials.map(material => {
-    const need = calculateNeed(
-      material.quantityPerUnit,
-      getExpectedQuantity(plan, material.stepIndex),
-    );
-    return multiplyCost(material.plannedUnitCost, need - material.usedQuantity);
-  });
+  const materialCosts = plan.materials.map(material =>
+    multiplyCost(
+      material.plannedUnitCost,
+      getNeededQuantity(plan, material) - material.usedQuantity,
+    ),
+  );
   return sumCosts([getActualCost(plan), ...laborCosts, ...materialCosts]);
 }
 
 /** Expected while the plan runs and actual once it has ended. Null when unknown or when no unit passed. */
 export function getUnitCost(plan: ProductionPlan): Decimal | null {
-  const totalCost = getExpectedCost(plan);
-  const goodQuantity = plan.receivedQuantity + plan.incomingQuantity;
-  return totalCost === null || goodQuantity === 0
-    ? null
-    : roundPrice(Big(totalCost).div(goodQuantity));
+  return divideCost(getExpectedCost(plan), plan.receivedQuantity + plan.incomingQuantity);
 }
 
 /** Returns the value at which `quantity` of the plan's `incomingQuantity` enters stock. */

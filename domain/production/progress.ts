@@ -62,6 +62,13 @@ export function getExpectedQuantity(plan: ProductionPlan, stepIndex: number): nu
   return plan.quantity - sumBy(plan.steps.slice(0, stepIndex), step => step.scrappedQuantity);
 }
 
+/** Returns how much of `material` the units expected at its step need in all. */
+export function getNeededQuantity(plan: ProductionPlan, material: PlanMaterial): number {
+  return plan.status === 'released'
+    ? calculateNeed(material.quantityPerUnit, getExpectedQuantity(plan, material.stepIndex))
+    : material.usedQuantity;
+}
+
 /** Returns the units that the step has still to report, rework included. */
 export function getRemainingQuantity(plan: ProductionPlan, stepIndex: number): number {
   const step = getStep(plan, stepIndex);

@@ -107,6 +107,8 @@ export interface StepReference extends ProductSnapshot {
   stepCount: number;
   stepName: string;
   workCenterId: string | null;
+  /** Null on the last step. */
+  nextWorkOrderId: string | null;
 }
 
 /** Its owner is the assigned worker. */
@@ -124,6 +126,7 @@ export interface WorkOrder
 export const DISPOSITIONS = ['scrap', 'rework'] as const;
 
 export interface Defect {
+  /** Empty when none was given, which only a step without checks allows. */
   reason: string;
   quantity: number;
   disposition: (typeof DISPOSITIONS)[number];

@@ -1,4 +1,46 @@
 import type {productionOperations} from '../../domain/production/operations';
 import type {ServerModule} from '../core/serverModule';
+import {assignWork, reschedulePlan, savePlan} from './editPlan';
+import {cancelPlan, closePlanEarly, declineTopUp, keepPlanForStock, topUpPlan} from './endPlan';
+import {inspectBatch} from './inspectBatch';
+import {drawExtra, drawMaterials, returnMaterials, spoilMaterials} from './moveMaterials';
+import {getBatch, listMyOutput, listPendingBatches} from './readBatches';
+import {getPlan} from './readPlan';
+import {getWorkOrder, listWorkOrders} from './readWorkOrders';
+import {releasePlan} from './releasePlan';
+import {reportOutput, undoReport} from './reportOutput';
+import {summarizeBatch, summarizePlan, summarizeWorkOrder} from './summarizers';
+import {handleOrderChange, handlePlanChange} from './triggers';
 
-export const productionServer: ServerModule<typeof productionOperations> = {handlers: {}};
+export const productionServer: ServerModule<typeof productionOperations> = {
+  handlers: {
+    'production.get': getPlan,
+    'production.save': savePlan,
+    'production.release': releasePlan,
+    'production.reschedule': reschedulePlan,
+    'production.assign': assignWork,
+    'production.topUp': topUpPlan,
+    'production.declineTopUp': declineTopUp,
+    'production.keepForStock': keepPlanForStock,
+    'production.cancel': cancelPlan,
+    'production.closeEarly': closePlanEarly,
+    'production.getWorkOrder': getWorkOrder,
+    'production.listWorkOrders': listWorkOrders,
+    'production.drawMaterials': drawMaterials,
+    'production.drawExtra': drawExtra,
+    'production.returnMaterials': returnMaterials,
+    'production.spoilMaterials': spoilMaterials,
+    'production.reportOutput': reportOutput,
+    'production.getBatch': getBatch,
+    'production.listPendingBatches': listPendingBatches,
+    'production.listMyOutput': listMyOutput,
+    'production.undoReport': undoReport,
+    'production.inspectBatch': inspectBatch,
+  },
+  triggers: {productionPlans: handlePlanChange, orders: handleOrderChange},
+  summarizers: {
+    productionPlans: summarizePlan,
+    workOrders: summarizeWorkOrder,
+    batches: summarizeBatch,
+  },
+};

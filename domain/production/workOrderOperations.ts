@@ -1,0 +1,94 @@
+import Joi from 'joi';
+import {
+  idInputSchema,
+  idKeys,
+  pageKeys,
+  type IdInput,
+  type Page,
+  type PageInput,
+} from '../core/inputs';
+import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
+import type {SavedRecord} from '../core/records';
+import {
+  countSchema,
+  createArraySchema,
+  createEnumSchema,
+  createObjectSchema,
+  idSchema,
+  noteSchema,
+  quantitySchema,
+  reasonSchema,
+  versionSchema,
+} from '../core/schemas';
+import {ROUTE_LIMITS} from '../routes/limits';
+import type {MaterialQuantity} from './materials';
+import type {WorkOrder} from './records';
+import type {WorkOrderDetail, WorkOrderRow} from './replies';
+
+export type WorkQueue = NonNullable<WorkOrder['queue']>;
+
+/** A stated `quantity` only adds and needs no `version`. Without it the command takes all that the user saw. */
+export interface WorkInput extends IdInput {
+  version?: number;
+  quantity?: number;
+}
+
+export interface ReportInput extends WorkInput {
+  isRework?: boolean;
+}
+
+export interface MaterialsInput extends IdInput {
+  /** Lines with a zero quantity are ignored. */
+  lines: MaterialQuantity[];
+  reason: string;
+}
+
+const workerAccess: AccessRule = {
+  actions: ['produce'],
+  target: {collection: 'workOrders', relation: 'viewer'},
+};
+
+const workKeys = {
+  ...idKeys,
+  version: versionSchema.optional(),
+  quantity: quantitySchema.optional(),
+};
+
+const materialsKeys = {
+  ...idKeys,
+  lines: createArraySchema(
+    createObjectSchema<MaterialQuantity>({materialId: idSchema, quantity: countSchema}),
+    ROUTE_LIMITS.bomLines,
+  ).unique('materialId'),
+};
+
+const materialsCommandWithReason = defineCommand<MaterialsInput, null>({
+  input: createObjectSchema({...materialsKeys, reason: reasonSchema}),
+  access: workerAccess,
+});
+
+export const workOrderOperations = {
+  'production.getWorkOrder': defineQuery<IdInput, WorkOrderDetail>({
+    input: idInputSchema,
+    access: {target: {collection: 'workOrders', relation: 'viewer'}},
+  }),
+  'production.listWorkOrders': defineQuery<PageInput & {queue: WorkQueue}, Page<WorkOrderRow>>({
+    input: createObjectSchema({...pageKeys, queue: createEnumSchema(['ready', 'upcoming'])}),
+    access: {modules: ['production']},
+  }),
+  'production.drawMaterials': defineCommand<WorkInput, null>({
+    input: createObjectSchema(workKeys),
+    access: workerAccess,
+  }),
+  'production.drawExtra': materialsCommandWithReason,
+  'production.spoilMaterials': materialsCommandWithReason,
+  'production.returnMaterials': defineCommand<MaterialsInput, null>({
+    input: createObjectSchema({...materialsKeys, reason: noteSchema}),
+    access: workerAccess,
+  }),
+  /** Returns the new batch. */
+  'production.reportOutput': defineCommand<ReportInput, SavedRecord>({
+    input: createObjectSchema({...workKeys, isRework: Joi.boolean().optional()}),
+    access: workerAccess,
+  }),
+};

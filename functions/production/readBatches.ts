@@ -1,0 +1,90 @@
+import {omit} from 'es-toolkit';
+import {convertFromCents} from '../../domain/core/decimal';
+import {getUnitCost} from '../../domain/production/planCost';
+import type {Batch} from '../../domain/production/records';
+import type {BatchRow, OutputPage} from '../../domain/production/replies';
+import {canUndoReport} from '../../domain/production/reporting';
+import {mapPage, queryPage} from '../core/pages';
+import type {QuerySpec} from '../core/querySpec';
+import {listVisibleRecords} from '../core/scopedReads';
+import type {Handler} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadWorkshop} from '../routes/workshop';
+
+export function toBatchRow(batch: Batch): BatchRow {
+  return omit(batch, ['checks', 'checkResults', 'photos']);
+}
+
+/** Returns the plan's batches that await inspection, oldest first. */
+export function queryPendingBatches(
+  store: UnitOfWork,
+  planId: string,
+  limit?: number,
+): Promise<Batch[]> {
+  return store.query('batches', {
+    filters: [
+      ['planId', '==', planId],
+      ['status', '==', 'pending'],
+    ],
+    orderBy: ['createdAt', 'asc'],
+    limit,
+  });
+}
+
+export const getBatch: Handler<'production.getBatch'> = async (context, {id}) => {
+  const batch = await context.store.get('batches', id);
+  const [plan, {defectReasons}] = await Promise.all([
+    context.store.get('productionPlans', batch.planId),
+    loadWorkshop(context),
+  ]);
+  return {
+    ...batch,
+    warehouseId: plan.warehouseId,
+    planIncomingQuantity: plan.incomingQuantity,
+    leftovers: plan.materials.filter(material => material.heldQuantity > 0),
+    defectReasons,
+    canUndo: canUndoReport(plan, batch),
+    isPlanRunning: plan.status === 'released',
+    unitCost: getUnitCost(plan),
+  };
+};
+
+export const listPendingBatches: Handler<'production.listPendingBatches'> = async (
+  context,
+  {cursor},
+) =>
+  mapPage(
+    await listVisibleRecords(context, 'batches', {
+      filters: [['status', '==', 'pending']],
+      orderBy: ['createdAt', 'asc'],
+      cursor,
+    }),
+    toBatchRow,
+  );
+
+async function sumOutput(store: UnitOfWork, spec: QuerySpec<Batch>): Promise<OutputPage['totals']> {
+  const [units, earnings] = await Promise.all([
+    store.aggregate('batches', spec, 'reportedQuantity'),
+    store.aggregate('batches', spec, 'earningsCents'),
+  ]);
+  return {batchCount: units.count, quantity: units.sum, earnings: convertFromCents(earnings.sum)};
+}
+
+export const listMyOutput: Handler<'production.listMyOutput'> = async (
+  {store, user},
+  {period, cursor},
+) => {
+  const spec: QuerySpec<Batch> = {
+    filters: [
+      ['workerId', '==', user.id],
+      ['date', '>=', period.from],
+      ['date', '<=', period.to],
+    ],
+    orderBy: ['date', 'desc'],
+  };
+  const [page, totals] = await Promise.all([
+    queryPage(store, 'batches', {...spec, cursor}),
+    cursor ? null : sumOutput(store, spec),
+  ]);
+  return {...mapPage(page, toBatchRow), totals};
+};
