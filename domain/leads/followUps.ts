@@ -8,7 +8,9 @@ export const FOLLOW_UP_METHODS = ['call', 'email', 'message', 'meeting'] as cons
 
 export type FollowUpMethod = (typeof FOLLOW_UP_METHODS)[number];
 
-export type FollowUpCollection = 'leads' | 'opportunities';
+export const FOLLOW_UP_COLLECTIONS = ['leads', 'opportunities'] as const;
+
+export type FollowUpCollection = (typeof FOLLOW_UP_COLLECTIONS)[number];
 
 export interface FollowUpFields {
   date: CalendarDate;
@@ -20,6 +22,8 @@ export interface FollowUpFields {
 export interface FollowUp extends StoredRecord, FollowUpFields {
   /** `<collection>/<id>` of the lead or opportunity. */
   recordPath: string;
+  /** `date` followed by the time of entry. */
+  sortKey: string;
   byId: string;
 }
 

@@ -1,6 +1,10 @@
 import {AppError} from '../core/errors';
 import {isLeadOpen, type Lead} from './records';
 
+export const FUNNEL_STAGES = ['created', 'assigned', 'followedUp', 'converted'] as const;
+
+export type FunnelStage = (typeof FUNNEL_STAGES)[number];
+
 export type LeadProgress = Pick<Lead, 'ownerId' | 'sharedWith' | 'status' | 'reached'>;
 
 /** Returns the status, audience and funnel stages of an open lead. */

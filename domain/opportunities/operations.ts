@@ -1,1 +1,115 @@
-export const opportunitiesOperations = {};
+import {
+  idInputSchema,
+  pageKeys,
+  reasonInputSchema,
+  versionedInputSchema,
+  versionedKeys,
+  type IdInput,
+  type ListTotals,
+  type Page,
+  type PageInput,
+  type ReasonInput,
+  type VersionedInput,
+} from '../core/inputs';
+import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
+import type {SavedRecord} from '../core/records';
+import {
+  amountSchema,
+  createEnumSchema,
+  createObjectSchema,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  shortTextSchema,
+} from '../core/schemas';
+import {followUpInputSchema, type FollowUp, type FollowUpInput} from '../leads/followUps';
+import {
+  OPPORTUNITY_STAGES,
+  OPPORTUNITY_STATUSES,
+  type Opportunity,
+  type OpportunityStage,
+  type OpportunityStatus,
+} from './records';
+
+export type SaveOpportunityInput = VersionedInput &
+  Pick<Opportunity, 'customerId' | 'title' | 'expectedAmount' | 'expectedDate' | 'stage' | 'note'>;
+
+export interface SetStageInput extends VersionedInput {
+  stage: OpportunityStage;
+}
+
+export interface ListOpportunitiesInput extends PageInput {
+  status?: OpportunityStatus;
+  stage?: OpportunityStage;
+  customerId?: string;
+}
+
+export interface StageTotals extends ListTotals {
+  stage: OpportunityStage;
+}
+
+export interface OpportunityPage extends Page<Opportunity> {
+  /** The totals of every stage for the requested `status`. Only the first page has them. */
+  pipeline: StageTotals[];
+}
+
+export interface OpportunityDetail extends Opportunity {
+  followUps: Page<FollowUp>;
+}
+
+const stageSchema = createEnumSchema(OPPORTUNITY_STAGES);
+
+const WORK_ON_OPPORTUNITY: AccessRule = {
+  modules: ['opportunities'],
+  actions: ['sell'],
+  target: {collection: 'opportunities', relation: 'viewer'},
+};
+
+export const opportunitiesOperations = {
+  'opportunities.save': defineCommand<SaveOpportunityInput, SavedRecord>({
+    input: createObjectSchema({
+      ...versionedKeys,
+      customerId: idSchema,
+      title: shortTextSchema,
+      expectedAmount: amountSchema,
+      expectedDate: dateSchema.allow(null),
+      stage: stageSchema,
+      note: noteSchema,
+    }),
+    access: {
+      ...WORK_ON_OPPORTUNITY,
+      target: {collection: 'opportunities', relation: 'owner', allowsCreate: true},
+    },
+    isQueueable: true,
+  }),
+  'opportunities.setStage': defineCommand<SetStageInput, SavedRecord>({
+    input: createObjectSchema({...versionedKeys, stage: stageSchema}),
+    access: {...WORK_ON_OPPORTUNITY, target: {collection: 'opportunities', relation: 'owner'}},
+  }),
+  'opportunities.addFollowUp': defineCommand<FollowUpInput, SavedRecord>({
+    input: followUpInputSchema,
+    access: WORK_ON_OPPORTUNITY,
+    isQueueable: true,
+  }),
+  'opportunities.markLost': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: WORK_ON_OPPORTUNITY,
+  }),
+  'opportunities.reopen': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: WORK_ON_OPPORTUNITY,
+  }),
+  'opportunities.get': defineQuery<IdInput, OpportunityDetail>({
+    input: idInputSchema,
+    access: {target: WORK_ON_OPPORTUNITY.target},
+  }),
+  'opportunities.list': defineQuery<ListOpportunitiesInput, OpportunityPage>({
+    input: createObjectSchema({
+      ...pageKeys,
+      status: createEnumSchema(OPPORTUNITY_STATUSES).optional(),
+      stage: stageSchema.optional(),
+      customerId: idSchema.optional(),
+    }),
+    access: {modules: ['opportunities']},
+  }),
+};
