@@ -1,5 +1,14 @@
+import Big from 'big.js';
+import type {Currency} from '../core/currencies';
 import {addDays, type CalendarDate} from '../core/dates';
-import {isPositive, prorateAmount, subtractAmounts, type Decimal} from '../core/decimal';
+import {
+  isPositive,
+  prorateAmount,
+  subtractAmounts,
+  sumAmounts,
+  type Decimal,
+} from '../core/decimal';
+import {AppError} from '../core/errors';
 import {
   createArraySchema,
   createObjectSchema,
@@ -40,4 +49,14 @@ export function buildInstallments(
       amount: leadingAmounts[index] ?? subtractAmounts(total, ...leadingAmounts),
     }))
     .filter(({amount}) => isPositive(amount));
+}
+
+export function assertInstallmentsWithin(
+  installments: readonly Installment[],
+  limit: Decimal,
+  currency: Currency,
+): void {
+  if (Big(sumAmounts(installments.map(({amount}) => amount))).gt(limit)) {
+    throw new AppError('collections.planTooLarge', {limit, currency});
+  }
 }

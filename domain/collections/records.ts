@@ -1,6 +1,6 @@
 import type {Currency} from '../core/currencies';
 import type {CalendarDate} from '../core/dates';
-import type {Decimal} from '../core/decimal';
+import {sumAmounts, type Decimal} from '../core/decimal';
 import type {OwnedRecord, PendingStep, Photo, RecordDefinitions} from '../core/records';
 import type {OrderChildFields} from '../orders/orderChild';
 
@@ -37,6 +37,8 @@ export interface CollectionItem extends OwnedRecord, OrderChildFields {
   plannedBaseCents: number;
   /** Null until a payment is submitted. */
   paidAmount: Decimal | null;
+  /** `paidAmount` in the base currency. */
+  paidBaseCents: number;
   bankFee: Decimal;
   /** The date on which the money arrived or the balance was written off. */
   paidDate: CalendarDate | null;
@@ -59,6 +61,25 @@ export function isOverdue(
   today: CalendarDate,
 ): boolean {
   return isUnpaid(item) && item.dueDate < today;
+}
+
+/** Returns how much of the order a payment settles: the amount received plus its bank fee. */
+export function getSettledAmount(payment: {
+  paidAmount: Decimal | null;
+  bankFee: Decimal | null;
+}): Decimal {
+  return sumAmounts([payment.paidAmount ?? 0, payment.bankFee ?? 0]);
+}
+
+/** Returns the amount received while the payment stands, and the planned amount otherwise. */
+export function getListedAmount({
+  status,
+  paidAmount,
+  plannedAmount,
+}: Pick<CollectionItem, 'status' | 'paidAmount' | 'plannedAmount'>): Decimal {
+  return paidAmount && (status === 'submitted' || status === 'confirmed')
+    ? paidAmount
+    : plannedAmount;
 }
 
 function getPendingSteps({status, ownerId, dueDate}: CollectionItem): PendingStep[] {

@@ -9,6 +9,8 @@ export const MONEY_DOC_PREFIXES = {payable: 'PAY', receivable: 'REC'} as const;
 
 export type MoneyDocKind = keyof typeof MONEY_DOC_PREFIXES;
 
+export const MONEY_DOC_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
+
 /** The action that decides each kind of document. */
 export const MONEY_DOC_ACTIONS: Record<MoneyDocKind, Action> = {
   payable: 'makePayments',
@@ -36,7 +38,7 @@ export interface MoneyDoc extends OwnedRecord {
   number: string;
   kind: MoneyDocKind;
   purpose: MoneyDocPurpose;
-  status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
+  status: (typeof MONEY_DOC_STATUSES)[number];
   date: CalendarDate;
   source: DocumentLink;
   orderId: string | null;
@@ -52,13 +54,20 @@ export interface MoneyDoc extends OwnedRecord {
   reason: string;
 }
 
+/** Other rejected documents are corrected on their purchase order or after-sales case. */
+export function isRejectedOrderRefund({
+  status,
+  purpose,
+}: Pick<MoneyDoc, 'status' | 'purpose'>): boolean {
+  return status === 'rejected' && purpose === 'excessCollection';
+}
+
 function getPendingSteps({status, kind, purpose, ownerId}: MoneyDoc): PendingStep[] {
   if (status === 'pending') {
     const type = kind === 'payable' ? 'finance.pay' : 'finance.receive';
     return [{type, assignee: MONEY_DOC_ACTIONS[kind]}];
   }
-  // Other rejected documents are corrected on their purchase order or after-sales case.
-  if (status === 'rejected' && purpose === 'excessCollection' && ownerId) {
+  if (isRejectedOrderRefund({status, purpose}) && ownerId) {
     return [{type: 'finance.resubmit', assignee: ownerId}];
   }
   return [];

@@ -1,5 +1,104 @@
 import type {ChineseMessages} from '../types';
 
-export const en = {};
+export const en = {
+  moneyDoc: 'Money document',
+  forSource: 'For {{number}}',
+  purpose: 'Purpose',
+  source: 'Source',
+  order: 'Order',
+  requestedOn: 'Requested',
+  baseAmount: 'In {{currency}} at {{rate, number}}',
+  resubmit: 'Send again',
+  withdraw: 'Withdraw',
+  withdrawTitle: 'Withdraw this refund?',
+  withdrawHelp: 'The customer will not be paid back through this order. This cannot be undone.',
+  rejectHelp: 'It goes back to whoever asked for it, to correct or withdraw.',
+  emptyQueue: 'Nothing is waiting. Submitted payments, payables and receivables arrive here.',
+  showCollections: 'See what is to collect',
+  empty:
+    'Payables and receivables come from purchase orders, after-sales cases and cancelled orders.',
+  openPurchasing: 'Go to purchasing',
+  kinds: {payable: 'Payable', receivable: 'Receivable'},
+  approved: {payable: 'Paid', receivable: 'Received'},
+  statuses: {
+    pending: 'Pending',
+    approved: 'Paid or received',
+    rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
+  },
+  purposes: {
+    purchase: 'Purchase',
+    purchaseDeposit: 'Purchase deposit',
+    purchaseBalance: 'Purchase balance',
+    supplierRefund: 'Supplier refund',
+    refund: 'Refund',
+    priceDifference: 'Price difference',
+    excessCollection: 'Refund of unshipped goods',
+  },
+  steps: {
+    pay: {label: 'Payable', title: 'Pay this amount', approve: 'Pay'},
+    receive: {label: 'Receivable', title: 'Confirm that the money arrived', approve: 'Confirm'},
+    resubmit: {label: 'Refund', title: 'Send the refund again, or withdraw it'},
+  },
+  history: {
+    requested: 'Sent to finance',
+    revised: 'Sent to finance again',
+    withdrawn: 'Withdrawn',
+    paid: 'Paid',
+    received: 'Received',
+  },
+  errors: {
+    notPending: '{{number}} is no longer waiting for finance.',
+    notRevisable: '{{number}} is already settled or withdrawn, so it cannot be changed.',
+    notRejectedRefund:
+      'Only the rejected refund of a cancelled or short-closed order can be changed here.',
+  },
+};
 
-export const zh: ChineseMessages<typeof en> = {};
+export const zh: ChineseMessages<typeof en> = {
+  moneyDoc: '收付款单',
+  forSource: '来自 {{number}}',
+  purpose: '用途',
+  source: '来源单据',
+  order: '订单',
+  requestedOn: '申请日期',
+  baseAmount: '折合 {{currency}}（汇率 {{rate, number}}）',
+  resubmit: '重新提交',
+  withdraw: '撤回',
+  withdrawTitle: '撤回这笔退款？',
+  withdrawHelp: '将不再通过该订单向客户退款，撤回后无法恢复。',
+  rejectHelp: '将退回给申请人修改或撤回。',
+  emptyQueue: '没有待审事项。已提交的回款、付款单和收款单会显示在这里。',
+  showCollections: '查看待回款',
+  empty: '付款单和收款单来自采购单、售后单和已取消的订单。',
+  openPurchasing: '前往采购',
+  kinds: {payable: '付款单', receivable: '收款单'},
+  approved: {payable: '已付款', receivable: '已收款'},
+  statuses: {pending: '待审核', approved: '已收付', rejected: '已驳回', withdrawn: '已撤回'},
+  purposes: {
+    purchase: '采购货款',
+    purchaseDeposit: '采购定金',
+    purchaseBalance: '采购尾款',
+    supplierRefund: '供应商退款',
+    refund: '退款',
+    priceDifference: '差价',
+    excessCollection: '未发货部分退款',
+  },
+  steps: {
+    pay: {label: '付款', title: '支付这笔款项', approve: '付款'},
+    receive: {label: '收款', title: '确认款项已到账', approve: '确认'},
+    resubmit: {label: '退款', title: '重新提交或撤回退款'},
+  },
+  history: {
+    requested: '提交财务',
+    revised: '重新提交财务',
+    withdrawn: '已撤回',
+    paid: '已付款',
+    received: '已收款',
+  },
+  errors: {
+    notPending: '{{number}} 已不在待审核状态。',
+    notRevisable: '{{number}} 已结清或已撤回，不能再修改。',
+    notRejectedRefund: '这里只能处理已取消或提前结案订单被驳回的退款。',
+  },
+};

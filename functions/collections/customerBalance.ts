@@ -1,0 +1,34 @@
+import type {CustomerBalance} from '../../domain/collections/aging';
+import {UNPAID_STATUSES, type CollectionItem} from '../../domain/collections/records';
+import type {CalendarDate} from '../../domain/core/dates';
+import {convertFromCents} from '../../domain/core/decimal';
+import type {CompanyContext} from '../core/context';
+import type {Filter} from '../core/querySpec';
+
+/** Selects unpaid items, and with `dueBefore` only those due before that date. */
+export function getUnpaidFilters(dueBefore?: CalendarDate): Filter<CollectionItem>[] {
+  return [
+    ['status', 'in', UNPAID_STATUSES],
+    ['dueDate', '<', dueBefore],
+  ];
+}
+
+/** Covers all the customer's orders, whoever owns them, because it informs credit decisions. Costs two reads. */
+export async function loadCustomerBalance(
+  {store, today}: CompanyContext,
+  customerId: string,
+): Promise<CustomerBalance> {
+  const [outstanding, overdue] = await Promise.all([
+    store.aggregate(
+      'orders',
+      {filters: [['customerId', '==', customerId]]},
+      'outstandingBaseCents',
+    ),
+    store.aggregate(
+      'collectionItems',
+      {filters: [['customerId', '==', customerId], ...getUnpaidFilters(today)]},
+      'plannedBaseCents',
+    ),
+  ]);
+  return {outstanding: convertFromCents(outstanding.sum), overdue: convertFromCents(overdue.sum)};
+}

@@ -1,0 +1,27 @@
+import {toMoneyDocRow} from '../../domain/finance/moneyDocRow';
+import {mapPage} from '../core/pages';
+import {listVisibleRecords} from '../core/scopedReads';
+import type {Handler, Summarizer} from '../core/serverModule';
+
+export const listMoneyDocs: Handler<'finance.list'> = async (context, {status, cursor}) =>
+  mapPage(
+    await listVisibleRecords(context, 'moneyDocs', {filters: [['status', '==', status]], cursor}),
+    toMoneyDocRow,
+  );
+
+export const getMoneyDoc: Handler<'finance.get'> = async ({store}, {id}) =>
+  toMoneyDocRow(await store.get('moneyDocs', id));
+
+export const summarizeMoneyDoc: Summarizer<'moneyDocs'> = (_context, moneyDoc) => {
+  const {partyName, amount, purchaseAmount, currency, purpose, source} = toMoneyDocRow(moneyDoc);
+  return {
+    title: partyName,
+    amount,
+    purchaseAmount,
+    currency,
+    facts: [
+      {key: `finance.purposes.${purpose}`},
+      {key: 'finance.forSource', values: {number: source.number}},
+    ],
+  };
+};
