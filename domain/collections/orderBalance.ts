@@ -5,7 +5,7 @@ import {AppError} from '../core/errors';
 import type {MoneyDoc} from '../finance/records';
 import {getOutstanding, isBooked} from '../orders/progress';
 import type {Order} from '../orders/records';
-import {subtractToZero} from './plan';
+import {getSmallerAmount, subtractToZero} from './plan';
 
 const BALANCE_FIELDS = [
   'id',

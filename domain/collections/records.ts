@@ -3,6 +3,7 @@ import type {CalendarDate} from '../core/dates';
 import {sumAmounts, type Decimal} from '../core/decimal';
 import type {OwnedRecord, PendingStep, Photo, RecordDefinitions} from '../core/records';
 import type {OrderChildFields} from '../orders/orderChild';
+import type {Message} from '../tasks/summary';
 
 export const COLLECTION_STATUSES = [
   'pending',
@@ -35,6 +36,8 @@ export interface CollectionItem extends OwnedRecord, OrderChildFields {
   plannedAmount: Decimal;
   /** `plannedAmount` in the base currency. */
   plannedBaseCents: number;
+  /** `plannedAmount` as a percentage of the order's total when it was set. */
+  plannedPercent: Decimal | null;
   /** Null until a payment is submitted. */
   paidAmount: Decimal | null;
   /** `paidAmount` in the base currency. */
@@ -80,6 +83,14 @@ export function getListedAmount({
   return paidAmount && (status === 'submitted' || status === 'confirmed')
     ? paidAmount
     : plannedAmount;
+}
+
+/** Names an item, such as "Deposit 30%". */
+export function getItemLabel({
+  kind,
+  plannedPercent,
+}: Pick<CollectionItem, 'kind' | 'plannedPercent'>): Message {
+  return {key: `collections.kinds.${kind}`, values: {percent: plannedPercent}};
 }
 
 function getPendingSteps({status, ownerId, dueDate}: CollectionItem): PendingStep[] {

@@ -47,7 +47,8 @@ export const writeOffBalance: Handler<'collections.writeOff'> = async (
     previousItemId: itemId,
   });
   const loweredItem =
-    unpaidItem && lowerItem(context, unpaidItem, subtractAmounts(unpaidItem.plannedAmount, amount));
+    unpaidItem &&
+    lowerItem(context, order, unpaidItem, subtractAmounts(unpaidItem.plannedAmount, amount));
   trimPlan(context, {
     order: postToOrder(context, order, writeOff, 1),
     items: loweredItem ? replaceItem(items, loweredItem) : items,

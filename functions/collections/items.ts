@@ -6,6 +6,7 @@ import {
 } from '../../domain/collections/plan';
 import type {CollectionItem} from '../../domain/collections/records';
 import {
+  calculatePercent,
   convertToCents,
   isPositive,
   multiplyAmount,
@@ -53,9 +54,10 @@ export function assertItemCount(itemCount: number): void {
 
 export function getPlannedFields(
   plannedAmount: Decimal,
-  exchangeRate: Decimal,
-): Pick<CollectionItem, 'plannedAmount' | 'plannedBaseCents'> {
+  {total, exchangeRate}: Order,
+): Pick<CollectionItem, 'plannedAmount' | 'plannedBaseCents' | 'plannedPercent'> {
   return {
+    plannedPercent: calculatePercent(plannedAmount, total),
     plannedAmount,
     plannedBaseCents: convertToCents(multiplyAmount(plannedAmount, exchangeRate)),
   };
@@ -78,14 +80,15 @@ export function createItem({store}: CompanyContext, order: Order, fields: NewIte
     previousItemId: null,
     photos: [],
     ...fields,
-    ...getPlannedFields(fields.plannedAmount, order.exchangeRate),
+    ...getPlannedFields(fields.plannedAmount, order),
   });
 }
 
 /** Lowers an unpaid item to `plannedAmount`. At zero it is cancelled and keeps its last amount. */
 export function lowerItem(
   context: CompanyContext,
-  {id, currency, exchangeRate}: CollectionItem,
+  order: Order,
+  {id, currency}: CollectionItem,
   plannedAmount: Decimal,
 ): CollectionItem {
   if (!isPositive(plannedAmount)) {
@@ -96,13 +99,13 @@ export function lowerItem(
     amount: plannedAmount,
     currency,
   });
-  return context.store.update('collectionItems', id, getPlannedFields(plannedAmount, exchangeRate));
+  return context.store.update('collectionItems', id, getPlannedFields(plannedAmount, order));
 }
 
 /** Keeps the unpaid items within what the order has outstanding. */
 export function trimPlan(context: CompanyContext, {order, items}: OrderWithItems): void {
   for (const {item, plannedAmount} of trimUnpaidItems(getOutstanding(order), items)) {
-    lowerItem(context, item, plannedAmount);
+    lowerItem(context, order, item, plannedAmount);
   }
 }
 

@@ -100,7 +100,7 @@ export const confirmPayment: Handler<'collections.confirmPayment'> = async (cont
 
   const confirmedItem = context.store.update('collectionItems', id, {
     status: 'confirmed',
-    ...getPlannedFields(settledAmount, item.exchangeRate),
+    ...getPlannedFields(settledAmount, order),
   });
   const plan = {
     order: postToOrder(context, order, item, 1),

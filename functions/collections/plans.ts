@@ -12,6 +12,7 @@ import {ZERO_AMOUNT} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
 import {getOutstanding} from '../../domain/orders/progress';
+import type {Order} from '../../domain/orders/records';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
@@ -40,6 +41,7 @@ export async function loadEditablePlan(
 
 function rescheduleItem(
   context: Context,
+  order: Order,
   item: CollectionItem,
   {kind, dueDate, plannedAmount}: Pick<CollectionItem, 'kind' | 'dueDate' | 'plannedAmount'>,
 ): void {
@@ -53,7 +55,7 @@ function rescheduleItem(
   context.store.update('collectionItems', item.id, {
     kind,
     dueDate,
-    ...getPlannedFields(plannedAmount, item.exchangeRate),
+    ...getPlannedFields(plannedAmount, order),
   });
 }
 
@@ -78,7 +80,7 @@ export const savePlan: Handler<'collections.savePlan'> = async (
     const fields = {kind, dueDate, plannedAmount: amount};
     const pendingItem = pendingItems[index];
     if (pendingItem) {
-      rescheduleItem(context, pendingItem, fields);
+      rescheduleItem(context, order, pendingItem, fields);
     } else {
       createItem(context, order, {
         ...fields,
@@ -87,7 +89,7 @@ export const savePlan: Handler<'collections.savePlan'> = async (
     }
   });
   for (const removedItem of pendingItems.slice(installments.length)) {
-    lowerItem(context, removedItem, ZERO_AMOUNT);
+    lowerItem(context, order, removedItem, ZERO_AMOUNT);
   }
   addHistory(context, 'orders', id, 'collections.planSaved');
   return toSavedRecord(order);

@@ -3,12 +3,14 @@ import type {CollectionFilter} from '../../domain/collections/operations';
 import {toOrderBalance} from '../../domain/collections/orderBalance';
 import {sortByDueDate} from '../../domain/collections/plan';
 import {
+  getItemLabel,
   getListedAmount,
   getSettledAmount,
   type CollectionItem,
 } from '../../domain/collections/records';
 import type {CalendarDate} from '../../domain/core/dates';
 import {isPositive, subtractAmounts} from '../../domain/core/decimal';
+import type {Message} from '../../domain/tasks/summary';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
@@ -60,13 +62,12 @@ export const getPlan: Handler<'collections.getPlan'> = async (context, {id}) => 
 
 export const summarizeItem: Summarizer<'collectionItems'> = (_context, item) => {
   const {customerName, currency, bankFee, reason} = item;
-  const kindFact = {key: `collections.kinds.${item.kind}`};
   if (item.status !== 'submitted') {
     return {
       title: customerName,
       amount: getListedAmount(item),
       currency,
-      facts: [kindFact],
+      facts: [getItemLabel(item)],
       warning:
         item.status === 'rejected' ? {key: 'core.history.rejected', values: {reason}} : undefined,
     };
@@ -76,8 +77,8 @@ export const summarizeItem: Summarizer<'collectionItems'> = (_context, item) => 
     title: customerName,
     amount: getListedAmount(item),
     currency,
-    facts: compact([
-      kindFact,
+    facts: compact<Message | false>([
+      getItemLabel(item),
       {key: 'collections.receivedOn', values: {date: item.paidDate}},
       isPositive(bankFee) && {key: 'collections.bankFeeOf', values: {amount: bankFee, currency}},
       isPositive(shortAmount) && {
