@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {takeWhile} from 'es-toolkit';
 import type {Timestamp} from '../core/dates';
 import type {Cursor} from '../core/inputs';
@@ -22,6 +23,26 @@ export interface ChangeCursor {
   settled: Cursor;
   /** The applied changes after `settled`. */
   appliedIds: string[];
+  /** When the log was last read. No applied change is newer. */
+  readAt: Timestamp;
+}
+
+/** Returns the latest log position before which no change can still commit. */
+export function getSettledPosition(now: Timestamp): Cursor {
+  // '0' sorts before every generated id.
+  return {sortValue: now - COMMIT_WINDOW_MS, id: '0'};
+}
+
+/** True when the log may have deleted changes that follow `settled`. */
+export function isCursorExpired({settled}: ChangeCursor, now: Timestamp): boolean {
+  return dayjs(now).diff(settled.sortValue, 'day') >= CHANGE_RETENTION_DAYS;
+}
+
+/** Moves a cursor that has no unapplied change forward in time, so that it does not expire. */
+export function advanceIdleCursor(cursor: ChangeCursor, now: Timestamp): ChangeCursor {
+  return cursor.readAt < now - COMMIT_WINDOW_MS
+    ? {settled: getSettledPosition(now), appliedIds: [], readAt: now}
+    : cursor;
 }
 
 type LoggedChange = Pick<CatalogChange, 'id' | 'createdAt' | 'productIds'>;
@@ -54,7 +75,7 @@ export function advanceChangeCursor(
   }
   return {
     productIds: [...productIds],
-    nextCursor: {settled, appliedIds: [...appliedIds].slice(0, MAX_APPLIED_IDS)},
+    nextCursor: {settled, appliedIds: [...appliedIds].slice(0, MAX_APPLIED_IDS), readAt: now},
     hasUnappliedChanges,
   };
 }

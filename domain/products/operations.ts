@@ -39,7 +39,8 @@ export interface CatalogPage {
 
 export interface CatalogChanges {
   entries: CatalogEntry[];
-  changeCursor: ChangeCursor;
+  /** Null when the cursor has expired, and the catalogue must be downloaded again. */
+  changeCursor: ChangeCursor | null;
   hasMore: boolean;
 }
 
@@ -81,6 +82,7 @@ export const productsOperations = {
     input: createObjectSchema({
       settled: pageKeys.cursor.required(),
       appliedIds: createArraySchema(idSchema, MAX_APPLIED_IDS),
+      readAt: Joi.number().integer().min(0),
     }),
     access: {modules: PRODUCT_MODULES},
   }),

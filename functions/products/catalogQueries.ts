@@ -3,7 +3,9 @@ import {toCatalogEntry, type CatalogEntry} from '../../domain/products/catalog';
 import {
   advanceChangeCursor,
   CATALOG_PAGE_SIZE,
-  COMMIT_WINDOW_MS,
+  advanceIdleCursor,
+  getSettledPosition,
+  isCursorExpired,
   MAX_APPLIED_IDS,
   type ChangeCursor,
 } from '../../domain/products/changeCursor';
@@ -48,10 +50,9 @@ function selectChangesAfter(cursor: Cursor, limit: number): QuerySpec<CatalogCha
 }
 
 async function loadCurrentChangeCursor({store, now}: Context): Promise<ChangeCursor> {
-  // '0' sorts before every generated id.
-  const settled = {sortValue: now - COMMIT_WINDOW_MS, id: '0'};
+  const settled = getSettledPosition(now);
   const changes = await store.query('catalogChanges', selectChangesAfter(settled, MAX_APPLIED_IDS));
-  return {settled, appliedIds: changes.map(change => change.id)};
+  return {settled, appliedIds: changes.map(change => change.id), readAt: now};
 }
 
 export const getProduct: Handler<'products.get'> = async ({store}, {id}) => {
@@ -78,6 +79,9 @@ export const getCatalogChanges: Handler<'products.getCatalogChanges'> = async (
   {store, now},
   changeCursor,
 ) => {
+  if (isCursorExpired(changeCursor, now)) {
+    return {entries: [], changeCursor: null, hasMore: true};
+  }
   const {settled, appliedIds} = changeCursor;
   // The log is append-only, so an equal count means that nothing changed.
   const {count} = await store.aggregate(
@@ -85,7 +89,7 @@ export const getCatalogChanges: Handler<'products.getCatalogChanges'> = async (
     selectChangesAfter(settled, appliedIds.length + 1),
   );
   if (count === appliedIds.length) {
-    return {entries: [], changeCursor, hasMore: false};
+    return {entries: [], changeCursor: advanceIdleCursor(changeCursor, now), hasMore: false};
   }
   const limit = Math.min(appliedIds.length + CHANGES_PER_CALL, MAX_APPLIED_IDS);
   const changes = await store.query('catalogChanges', selectChangesAfter(settled, limit));

@@ -1,0 +1,97 @@
+import {useCallback, useState, type ReactNode} from 'react';
+import type {CatalogProduct} from '../../../domain/products/catalog';
+import {useCatalogSearch} from '../../cache/catalog/useCatalogSearch';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {Checkbox} from '../../components/inputs/toggles';
+import {Picker} from '../../components/overlays/Picker';
+import {useTranslate} from '../../locales/i18n';
+import {ProductRow} from './ProductRow';
+
+type ProductPickerProps = {
+  title?: string;
+  /** Archived products are always left out. */
+  filter?: (product: CatalogProduct) => boolean;
+  /** Also called just before `onPick` or `onPickMany`. */
+  onClose: () => void;
+} & (
+  | {onPick: (product: CatalogProduct) => void; onPickMany?: undefined}
+  | {onPickMany: (products: CatalogProduct[]) => void; onPick?: undefined}
+);
+
+/** Searches the catalogue on the phone, so it works offline. */
+export function ProductPicker({
+  title,
+  filter,
+  onClose,
+  onPick,
+  onPickMany,
+}: ProductPickerProps): ReactNode {
+  const t = useTranslate();
+  const [searchText, setSearchText] = useState('');
+  const [selection, setSelection] = useState<CatalogProduct[]>([]);
+  const isOffered = useCallback(
+    (product: CatalogProduct) => !product.isArchived && (filter?.(product) ?? true),
+    [filter],
+  );
+  const source = useCatalogSearch(searchText, isOffered);
+  const isSelected = ({id}: CatalogProduct): boolean => selection.some(other => other.id === id);
+
+  function pickProduct(product: CatalogProduct): void {
+    if (onPick) {
+      onClose();
+      onPick(product);
+    } else {
+      setSelection(
+        isSelected(product)
+          ? selection.filter(other => other.id !== product.id)
+          : [...selection, product],
+      );
+    }
+  }
+
+  function confirmSelection(): void {
+    onClose();
+    onPickMany?.(selection);
+  }
+
+  return (
+    <Picker
+      title={title ?? t(onPick ? 'products.pickOne' : 'products.pickMany')}
+      search={{
+        text: searchText,
+        onChange: setSearchText,
+        placeholder: t('products.searchPlaceholder'),
+      }}
+      source={source}
+      emptyMessage={t('products.noneToPick')}
+      onClose={onClose}
+      renderRow={product => (
+        <ProductRow
+          product={product}
+          searchText={searchText}
+          onPress={() => pickProduct(product)}
+          leading={
+            onPickMany && (
+              <Checkbox
+                isLabelHidden
+                label={t('core.selectNamed', {name: product.sku})}
+                value={isSelected(product)}
+                onChange={() => pickProduct(product)}
+              />
+            )
+          }
+        />
+      )}
+      footer={
+        <ActionBar
+          actions={[
+            selection.length > 0 && {
+              label: t('products.addSelected', {count: selection.length}),
+              onPress: confirmSelection,
+            },
+          ]}
+        />
+      }
+    />
+  );
+}
