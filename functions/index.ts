@@ -1,8 +1,12 @@
 import {once} from 'es-toolkit';
 import {applicationDefault} from 'firebase-admin/app';
-import {projectID} from 'firebase-functions/params';
+import {setGlobalOptions} from 'firebase-functions/options';
+import {defineString, projectID} from 'firebase-functions/params';
+import {DEFAULT_REGION} from '../domain/core/protocol';
 import {createApiFunction} from './core/apiFunction';
 import {createEnvironment} from './core/createEnvironment';
+
+setGlobalOptions({region: defineString('AXLEPORT_REGION', {default: DEFAULT_REGION})});
 
 const getEnvironment = once(() =>
   createEnvironment({

@@ -1,3 +1,5 @@
+import {DEFAULT_REGION} from '../../domain/core/protocol';
+
 export const PROJECT_ID = 'demo-axleport';
 export const EMULATOR_HOST = '127.0.0.1';
 
@@ -16,5 +18,5 @@ export const DEFAULT_PORTS = {
 export type Ports = typeof DEFAULT_PORTS;
 
 export function getFunctionUrl(ports: Ports, functionName: string, host = EMULATOR_HOST): string {
-  return `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1/${functionName}`;
+  return `http://${host}:${ports.functions}/${PROJECT_ID}/${DEFAULT_REGION}/${functionName}`;
 }

@@ -9,6 +9,7 @@ import type {
   ReminderScheduler,
   ShareRequest,
 } from '../../src/services/types';
+import {consoleCrashReporter} from '../consoleCrashReporter';
 import {getFunctionUrl} from '../emulators/address';
 import {connectClients} from '../emulators/connectClients';
 import {BrowserCalendar} from './BrowserCalendar';
@@ -84,11 +85,7 @@ export function createBrowserServices(): AppServices {
     photoPicker,
     sharer: {share: recordShare, composeEmail: recordShare},
     reminderScheduler,
-    crashReporter: {
-      setUserId: () => {},
-      reportError: console.error,
-      reportFailedCall: console.info,
-    },
+    crashReporter: consoleCrashReporter,
     async pickSpreadsheet(maxBytes) {
       const file = await chooseFile('.csv,.tsv,.txt,.xlsx');
       assertFileSize(file?.size ?? 0, maxBytes);

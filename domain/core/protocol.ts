@@ -1,3 +1,6 @@
+/** The Cloud Functions region unless AXLEPORT_REGION names another. */
+export const DEFAULT_REGION = 'us-central1';
+
 /** The argument of the `api` callable. */
 export interface ApiRequest {
   name: string;

@@ -1,3 +1,4 @@
+import {AppError} from '../core/errors';
 import type {RecordDefinitions, StoredRecord} from '../core/records';
 import type {RecordLink} from '../registry/records';
 
@@ -14,6 +15,12 @@ export const PHOTO_QUALITY = 0.7;
 export interface ImageFile {
   contentType: ImageContentType;
   base64: string;
+}
+
+export function assertImageSize({base64}: ImageFile): void {
+  if ((base64.length * 3) / 4 > MAX_IMAGE_KILOBYTES * 1000) {
+    throw new AppError('media.tooLarge', {limit: MAX_IMAGE_KILOBYTES});
+  }
 }
 
 export function toDataUri({contentType, base64}: ImageFile): string {

@@ -1,10 +1,6 @@
 import {canViewRecord} from '../../domain/access/scope';
 import {AppError} from '../../domain/core/errors';
-import {
-  MAX_IMAGE_KILOBYTES,
-  type ImageContentType,
-  type MediaLink,
-} from '../../domain/media/records';
+import {assertImageSize, type ImageContentType, type MediaLink} from '../../domain/media/records';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
 
@@ -15,10 +11,8 @@ const HEX_SIGNATURES: Record<ImageContentType, RegExp> = {
 };
 
 export const putMedia: Handler<'media.put'> = ({store, user}, {contentType, base64}) => {
+  assertImageSize({contentType, base64});
   const bytes = Buffer.from(base64, 'base64');
-  if (bytes.length > MAX_IMAGE_KILOBYTES * 1000) {
-    throw new AppError('media.tooLarge', {limit: MAX_IMAGE_KILOBYTES});
-  }
   if (!HEX_SIGNATURES[contentType].test(bytes.toString('hex', 0, 12))) {
     throw new AppError('media.notAnImage');
   }

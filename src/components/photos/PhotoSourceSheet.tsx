@@ -1,5 +1,5 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import type {ImageFile} from '../../../domain/media/records';
+import {assertImageSize, type ImageFile} from '../../../domain/media/records';
 import {useTranslate} from '../../locales/i18n';
 import {useServices} from '../../services/ServicesContext';
 import type {PhotoSource} from '../../services/types';
@@ -28,6 +28,7 @@ export function PhotoSourceSheet({onPick, onClose}: PhotoSourceSheetProps): Reac
   async function pickPhoto(source: PhotoSource): Promise<void> {
     const result = await services.photoPicker.pickPhoto(source);
     if (result.status === 'picked') {
+      assertImageSize(result.file);
       onClose();
       await onPick(result.file);
     } else if (result.status !== 'cancelled') {

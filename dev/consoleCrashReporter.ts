@@ -1,0 +1,7 @@
+import type {CrashReporter} from '../src/services/types';
+
+export const consoleCrashReporter: CrashReporter = {
+  setUserId: () => {},
+  reportError: console.error,
+  reportFailedCall: console.info,
+};
