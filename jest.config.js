@@ -30,6 +30,9 @@ module.exports = {
     {
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee)/)',
+      ],
       roots: ['<rootDir>/test'],
       testRegex: '\\.native\\.test\\.tsx?$',
     },

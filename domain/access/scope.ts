@@ -27,7 +27,10 @@ export function getOwnerIdsInScope({user, company}: Caller, scope: Scope): strin
 }
 
 /** Stored as `audienceKeys`, so that a single array filter applies any scope. */
-export function getAudienceKeys({ownerId, sharedWith}: OwnedRecord): string[] {
+export function getAudienceKeys({
+  ownerId,
+  sharedWith,
+}: Pick<OwnedRecord, 'ownerId' | 'sharedWith'>): string[] {
   return ownerId === null ? sharedWith : [`owner:${ownerId}`, ...sharedWith];
 }
 

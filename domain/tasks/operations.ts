@@ -1,9 +1,11 @@
+import {ACTIONS, type Action} from '../access/permissions';
 import type {CalendarDate} from '../core/dates';
 import {idInputSchema, pageKeys, type IdInput, type Page, type PageInput} from '../core/inputs';
 import {LIMITS} from '../core/limits';
 import {defineCommand, defineQuery} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
+  createArraySchema,
   createEnumSchema,
   createObjectSchema,
   dateSchema,
@@ -22,6 +24,8 @@ export interface ListTasksInput extends PageInput {
   view: (typeof TASK_VIEWS)[number];
   order: (typeof TASK_ORDERS)[number];
   type?: string;
+  /** Narrows 'todo' and 'later' to the tasks addressed to these of my actions. */
+  actions?: Action[];
 }
 
 export interface TaskRow extends Task {
@@ -47,6 +51,7 @@ export const tasksOperations = {
       view: createEnumSchema(TASK_VIEWS),
       order: createEnumSchema(TASK_ORDERS),
       type: idSchema.optional(),
+      actions: createArraySchema(createEnumSchema(ACTIONS), ACTIONS.length).optional(),
     }),
     access: {},
   }),

@@ -1,3 +1,4 @@
+import {hasAction} from '../../domain/access/permissions';
 import {canViewRecord, getCallerAssignees} from '../../domain/access/scope';
 import {LIMITS} from '../../domain/core/limits';
 import type {RecordLink} from '../../domain/registry/records';
@@ -11,13 +12,17 @@ import type {Handler} from '../core/serverModule';
 // Each row also reads its source record.
 const TASK_PAGE_SIZE = LIMITS.pageSize / 2;
 
-function getViewFilters(context: Context, view: ListTasksInput['view']): Filter<Task>[] {
+function getViewFilters(
+  context: Context,
+  view: ListTasksInput['view'],
+  assignees: string[],
+): Filter<Task>[] {
   const isOpen: Filter<Task> = ['status', '==', 'open'];
   switch (view) {
     case 'todo':
     case 'later':
       return [
-        ['assignee', 'in', getCallerAssignees(context)],
+        ['assignee', 'in', assignees],
         isOpen,
         ['availableAt', view === 'todo' ? '<=' : '>', context.now],
       ];
@@ -40,10 +45,18 @@ async function summarizeSource(
   return {version: record.version, summary: await summarize(context, record)};
 }
 
-export const listTasks: Handler<'tasks.list'> = async (context, {view, order, type, cursor}) => {
+export const listTasks: Handler<'tasks.list'> = async (
+  context,
+  {view, order, type, actions, cursor},
+) => {
+  const assignees =
+    actions?.filter(action => hasAction(context.role, action)) ?? getCallerAssignees(context);
+  if (assignees.length === 0) {
+    return {rows: [], nextCursor: null, waitingCount: 0};
+  }
   const [page, waiting] = await Promise.all([
     queryPage(context.store, 'tasks', {
-      filters: [...getViewFilters(context, view), ['type', '==', type]],
+      filters: [...getViewFilters(context, view, assignees), ['type', '==', type]],
       orderBy: [
         view === 'done' ? 'completedAt' : 'availableAt',
         order === 'oldestFirst' ? 'asc' : 'desc',
@@ -51,7 +64,7 @@ export const listTasks: Handler<'tasks.list'> = async (context, {view, order, ty
       limit: TASK_PAGE_SIZE,
       cursor,
     }),
-    context.store.aggregate('tasks', {filters: getViewFilters(context, 'waiting')}),
+    context.store.aggregate('tasks', {filters: getViewFilters(context, 'waiting', assignees)}),
   ]);
   const rows = await Promise.all(
     page.rows.map(async task => ({...task, record: await summarizeSource(context, task.source)})),

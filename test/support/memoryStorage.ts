@@ -1,0 +1,16 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+
+export function createMemoryStorage(initialEntries: Record<string, string> = {}): AsyncStorage {
+  const values = new Map(Object.entries(initialEntries));
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async key => void values.delete(key),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+    getAllKeys: async () => [...values.keys()],
+    clear: async () => values.clear(),
+  };
+}
