@@ -1,4 +1,17 @@
 import type {qualityOperations} from '../../domain/quality/operations';
 import type {ServerModule} from '../core/serverModule';
+import {getQualityReport, getShopFloorReport, updateDayTotals} from './periodReports';
+import {listFinishedPlans} from './planCosts';
+import {getPlanLots} from './planLots';
+import {traceLot} from './traceLot';
 
-export const qualityServer: ServerModule<typeof qualityOperations> = {handlers: {}};
+export const qualityServer: ServerModule<typeof qualityOperations> = {
+  handlers: {
+    'quality.getReport': getQualityReport,
+    'quality.getShopFloorReport': getShopFloorReport,
+    'quality.listFinishedPlans': listFinishedPlans,
+    'quality.getPlanLots': getPlanLots,
+    'quality.traceLot': traceLot,
+  },
+  triggers: {batches: updateDayTotals},
+};

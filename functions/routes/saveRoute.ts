@@ -1,9 +1,9 @@
-import {chunk, compact, uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import {canSeeField} from '../../domain/access/hiddenFields';
 import {ZERO_AMOUNT} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
-import {toProductSnapshot} from '../../domain/products/records';
+import {toProductSnapshot, type ProductSnapshot} from '../../domain/products/records';
 import {countBomLevels, type BomGraph} from '../../domain/routes/bomGraph';
 import {ROUTE_LIMITS} from '../../domain/routes/limits';
 import type {BomLine, RouteStep} from '../../domain/routes/records';
@@ -13,31 +13,32 @@ import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {updateProduct} from '../products/productWrites';
 import {getLoadedStock, loadBomGraph} from './loadBomGraph';
+import {queryAnyOf} from './queryAnyOf';
 import {loadWorkshop} from './workshop';
-
-const MAX_FILTER_VALUES = 30;
 
 /** Counts the levels of assemblies above the deepest use of any of `productIds`. */
 async function countParentLevels(store: UnitOfWork, productIds: string[]): Promise<number> {
-  const parents = await Promise.all(
-    chunk(productIds, MAX_FILTER_VALUES).map(ids =>
-      store.query('routes', {filters: [['componentIds', 'array-contains-any', ids]]}),
-    ),
-  );
-  const parentIds = uniq(parents.flat().map(route => route.id));
+  const parents = await queryAnyOf(store, 'routes', [
+    'componentIds',
+    'array-contains-any',
+    productIds,
+  ]);
+  const parentIds = parents.map(route => route.id);
   return parentIds.length === 0 ? 0 : 1 + (await countParentLevels(store, parentIds));
 }
 
-/** Refuses a cycle, and a tree that is too deep when counted from the highest product that uses `productId`. */
+/** Refuses a cycle, and a tree that is too deep when counted from the highest product that uses `product`. */
 async function assertTreeValid(
   store: UnitOfWork,
   storedGraph: BomGraph,
-  productId: string,
+  product: ProductSnapshot,
   bom: BomLine[],
 ): Promise<void> {
-  const ownLevelCount = countBomLevels(new Map(storedGraph).set(productId, {bom}), productId);
-  if (ownLevelCount <= countBomLevels(storedGraph, productId)) {
+  const {productId} = product;
+  const ownLevelCount = countBomLevels(new Map(storedGraph).set(productId, {bom}), product);
+  if (ownLevelCount <= countBomLevels(storedGraph, product)) {
     return;
   }
   const levelCount = ownLevelCount + (await countParentLevels(store, [productId]));
@@ -71,7 +72,7 @@ export const saveRoute: Handler<'routes.save'> = async (context, input) => {
   }));
   assertStepsValid(steps, workshop.workCenters);
   assertBomValid(bom, steps);
-  await assertTreeValid(store, graph, id, bom);
+  await assertTreeValid(store, graph, toProductSnapshot(product), bom);
 
   const workCenterIds = uniq(compact(steps.map(step => step.workCenterId)));
   const fields = {...toProductSnapshot(product), steps, bom, componentIds, workCenterIds};
@@ -79,7 +80,7 @@ export const saveRoute: Handler<'routes.save'> = async (context, input) => {
     addHistory(context, 'routes', id, 'core.edited');
     return toSavedRecord(store.update('routes', id, fields));
   }
-  store.updateKeepingVersion('products', id, {hasRoute: true});
+  await updateProduct(context, id, {hasRoute: true});
   addHistory(context, 'routes', id, 'core.created');
   return toSavedRecord(store.create('routes', {id, ...fields}));
 };
@@ -95,8 +96,7 @@ export const removeRoute: Handler<'routes.remove'> = async (context, {id}) => {
   if (draftPlan) {
     throw new AppError('routes.hasDraftPlan', {number: draftPlan.number});
   }
-  await context.store.get('products', id);
-  context.store.updateKeepingVersion('products', id, {hasRoute: false});
+  await updateProduct(context, id, {hasRoute: false});
   context.store.delete('routes', id);
   addHistory(context, 'routes', id, 'routes.removed');
   return {id};

@@ -1,0 +1,151 @@
+import Big from 'big.js';
+import {minBy, takeWhile, uniq} from 'es-toolkit';
+import {mergeProductLines, type ProductLine} from '../core/productLines';
+import type {ProductionPlan} from '../production/records';
+import {toProductSnapshot, type ProductSnapshot} from '../products/records';
+import {getLowLevelCodes} from '../routes/bomGraph';
+import type {BomLine} from '../routes/records';
+import {MaterialPool, type Consumer, type Coverage, type MaterialSources} from './MaterialPool';
+import {
+  getBomNeeds,
+  getLineage,
+  getUndrawnNeeds,
+  sortByMaterialPriority,
+  type RouteGraph,
+} from './openPlans';
+
+export interface PlanningSnapshot extends MaterialSources {
+  openPlans: readonly ProductionPlan[];
+  routes: RouteGraph;
+}
+
+export interface Requirement extends ProductSnapshot, Coverage {
+  /** The deepest BOM level at which the product is used, from 1. */
+  level: number;
+  /** True when the product has a route. */
+  isMade: boolean;
+  needed: number;
+}
+
+export interface Buildable {
+  quantity: number;
+  limitingSku: string;
+}
+
+/** `incoming`: everything is covered, but some of it has not arrived. */
+export type MaterialStatus = 'available' | 'incoming' | 'short';
+
+function getConsumer(plan: ProductionPlan, openPlans: readonly ProductionPlan[]): Consumer {
+  return {warehouseId: plan.warehouseId, demandIds: getLineage(plan, openPlans).map(({id}) => id)};
+}
+
+export function getMaterialStatus(needs: readonly (Coverage & {needed: number})[]): MaterialStatus {
+  if (needs.some(need => need.short > 0)) {
+    return 'short';
+  }
+  return needs.some(need => need.needed > need.available) ? 'incoming' : 'available';
+}
+
+/** Allocates the direct components of `plan`, and returns how well they were covered. */
+function allocatePlan(
+  pool: MaterialPool,
+  plan: ProductionPlan,
+  {openPlans, routes}: PlanningSnapshot,
+): MaterialStatus {
+  const consumer = getConsumer(plan, openPlans);
+  const needs = getUndrawnNeeds(plan, routes);
+  const status = getMaterialStatus(
+    needs.map(need => ({...pool.getCoverage(consumer, need), needed: need.quantity})),
+  );
+  needs.forEach(need => pool.allocateNeed(consumer, need));
+  return status;
+}
+
+/** Returns the status of each open plan's direct components, by plan id. */
+export function getMaterialStatuses(snapshot: PlanningSnapshot): Map<string, MaterialStatus> {
+  const pool = new MaterialPool(snapshot);
+  return new Map(
+    sortByMaterialPriority(snapshot.openPlans).map(plan => [
+      plan.id,
+      allocatePlan(pool, plan, snapshot),
+    ]),
+  );
+}
+
+/** Nets each product once, after all its parents, and passes only its shortage down to its components. */
+export function explodeNeeds(
+  directNeeds: readonly ProductLine[],
+  routes: RouteGraph,
+  getCoverage: (need: ProductLine) => Coverage,
+): Requirement[] {
+  const needs = new Map(mergeProductLines(directNeeds).map(need => [need.productId, need]));
+  const requirements: Requirement[] = [];
+  for (const [productId, level] of getLowLevelCodes(routes, [...needs.values()])) {
+    const need = needs.get(productId);
+    if (!need) {
+      continue;
+    }
+    const route = routes.get(productId);
+    const coverage = getCoverage(need);
+    requirements.push({
+      ...toProductSnapshot(need),
+      ...coverage,
+      level,
+      isMade: route !== undefined,
+      needed: need.quantity,
+    });
+    for (const line of route && coverage.short > 0 ? getBomNeeds(route.bom, coverage.short) : []) {
+      const quantity = line.quantity + (needs.get(line.productId)?.quantity ?? 0);
+      needs.set(line.productId, {...line, quantity});
+    }
+  }
+  return requirements;
+}
+
+/** Returns the open `plan` and its open child plans at any depth. */
+export function getPlanTree(
+  plan: ProductionPlan,
+  openPlans: readonly ProductionPlan[],
+): ProductionPlan[] {
+  return openPlans.filter(other => getLineage(other, openPlans).some(({id}) => id === plan.id));
+}
+
+/** Returns what the open `plan` and its child plans need at every BOM level, shallowest first. */
+export function calculateRequirements(
+  plan: ProductionPlan,
+  snapshot: PlanningSnapshot,
+): Requirement[] {
+  const {openPlans, routes} = snapshot;
+  const planTree = getPlanTree(plan, openPlans);
+  const pool = new MaterialPool(snapshot);
+  const plansAhead = takeWhile(
+    sortByMaterialPriority(openPlans),
+    other => !planTree.includes(other),
+  );
+  plansAhead.forEach(other => allocatePlan(pool, other, snapshot));
+
+  const consumer = {
+    warehouseId: plan.warehouseId,
+    demandIds: uniq([...planTree, ...getLineage(plan, openPlans)].map(({id}) => id)),
+  };
+  return explodeNeeds(
+    planTree.flatMap(member => getUndrawnNeeds(member, routes)),
+    routes,
+    need => pool.getCoverage(consumer, need),
+  );
+}
+
+/** Returns how many units the available direct components make. Null for an empty `bom`. */
+export function calculateBuildable(
+  bom: readonly BomLine[],
+  getAvailableQuantity: (productId: string) => number,
+): Buildable | null {
+  const limits = bom.map(({productId, sku}) => {
+    const quantityPerUnit = bom
+      .filter(line => line.productId === productId)
+      .reduce((sum, line) => sum.plus(line.quantityPerUnit), Big(0));
+    const quantity = Big(getAvailableQuantity(productId)).div(quantityPerUnit);
+    return {quantity: quantity.round(0, Big.roundDown).toNumber(), limitingSku: sku};
+  });
+  return minBy(limits, limit => limit.quantity) ?? null;
+}

@@ -1,0 +1,67 @@
+import {compact, uniq} from 'es-toolkit';
+import {hasAction} from '../../domain/access/permissions';
+import {canViewRecord} from '../../domain/access/scope';
+import {getRemainingWork, MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
+import {toPlanRow} from '../../domain/planning/planRows';
+import {getMaterialStatuses} from '../../domain/planning/requirements';
+import {calculateWeekLoads, forecastFinishDates} from '../../domain/planning/schedule';
+import {mapPage} from '../core/pages';
+import {listVisibleRecords} from '../core/scopedReads';
+import type {Handler} from '../core/serverModule';
+import {loadRecentYield} from '../quality/periodReports';
+import {loadWorkshop} from '../routes/workshop';
+import {loadUncoveredNeeds} from './demand';
+import {loadOpenPlans, loadPlanningSnapshot, loadUnstockedShippingPlans} from './loadSnapshot';
+
+export const getBoard: Handler<'planning.getBoard'> = async context => {
+  const {store, role, today} = context;
+  const [openPlans, shippingPlans, workshop, yieldPercent] = await Promise.all([
+    loadOpenPlans(store),
+    loadUnstockedShippingPlans(store),
+    loadWorkshop(context),
+    loadRecentYield(context),
+  ]);
+  const [snapshot, uncoveredNeeds] = await Promise.all([
+    loadPlanningSnapshot(store, openPlans, shippingPlans),
+    hasAction(role, 'planProduction') ? loadUncoveredNeeds(store, shippingPlans) : [],
+  ]);
+
+  // Plans outside the caller's scope compete for the same capacity and stock, so scope applies last.
+  const calendar = {...workshop, today};
+  const forecastDates = forecastFinishDates(calendar, openPlans, snapshot.routes);
+  const materialStatuses = getMaterialStatuses(snapshot);
+  const visiblePlans = openPlans
+    .filter(plan => canViewRecord(context, 'productionPlans', plan))
+    .map(plan => ({...plan, work: getRemainingWork(plan, snapshot.routes)}));
+  return {
+    plans: visiblePlans.map(plan => ({
+      ...toPlanRow(plan),
+      forecastDate: forecastDates.get(plan.id) ?? today,
+      materialStatus: materialStatuses.get(plan.id) ?? 'available',
+      workCenterIds: uniq(compact(plan.work.map(step => step.workCenterId))),
+    })),
+    isCapped: openPlans.length === MAX_OPEN_PLANS,
+    loads: calculateWeekLoads(
+      calendar,
+      visiblePlans.filter(plan => plan.status === 'released'),
+    ),
+    yieldPercent,
+    uncoveredNeedCount: uncoveredNeeds.length,
+  };
+};
+
+export const listPlans: Handler<'planning.listPlans'> = async (
+  context,
+  {status, productId, number, cursor},
+) => {
+  const page = await listVisibleRecords(context, 'productionPlans', {
+    filters: number
+      ? [['number', '==', number]]
+      : [
+          ['status', '==', status],
+          ['productId', '==', productId],
+        ],
+    cursor,
+  });
+  return mapPage(page, toPlanRow);
+};
