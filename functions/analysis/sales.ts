@@ -11,9 +11,9 @@ import {
 } from '../../domain/analysis/sales';
 import type {Period} from '../../domain/core/dates';
 import {LIMITS} from '../../domain/core/limits';
-import {isBooked} from '../../domain/orders/progress';
+import {getPeriodFilters} from './periodFilters';
 import type {Context} from '../core/context';
-import {queryPage} from '../core/pages';
+import {mapPage, queryPage} from '../core/pages';
 import type {Handler} from '../core/serverModule';
 import {getCountedOwnerIds, loadDailyTotals, loadSalesShards} from './totalsQueries';
 
@@ -62,15 +62,14 @@ export const listOrderCosts: Handler<'analysis.listOrderCosts'> = async (
   context,
   {period, cursor},
 ) => {
-  const {rows, nextCursor} = await queryPage(context.store, 'orders', {
+  const page = await queryPage(context.store, 'orders', {
     filters: [
       ['ownerId', 'in', getCountedOwnerIds(context, 'analysis')],
-      ['closedDate', '>=', period.from],
-      ['closedDate', '<=', period.to],
+      ['isBooked', '==', true],
+      ...getPeriodFilters('closedDate', period),
     ],
     orderBy: ['closedDate', 'desc'],
     cursor,
   });
-  // A status filter would multiply the owner filter past Firestore's 30 disjunctions.
-  return {rows: rows.filter(isBooked).map(toOrderCostRow), nextCursor};
+  return mapPage(page, toOrderCostRow);
 };

@@ -8,6 +8,7 @@ import {
   type SalesShard,
 } from '../../domain/analysis/records';
 import type {Period} from '../../domain/core/dates';
+import {getPeriodFilters} from './periodFilters';
 import type {Context} from '../core/context';
 import type {Filter} from '../core/querySpec';
 
@@ -23,8 +24,7 @@ export function getCountedOwnerIds(caller: Caller, module: ModuleName): string[]
 function getTotalsFilters(caller: Caller, module: ModuleName, period: Period): Filter<OwnerDay>[] {
   return [
     ['ownerId', 'in', getCountedOwnerIds(caller, module)],
-    ['date', '>=', period.from],
-    ['date', '<=', period.to],
+    ...getPeriodFilters('date', period),
   ];
 }
 

@@ -5,6 +5,7 @@ import type {Page} from '../../domain/core/inputs';
 import {getCompanyKey} from '../../domain/leads/duplicates';
 import type {Duplicate, LeadFilters, LeadRow} from '../../domain/leads/operations';
 import type {Lead} from '../../domain/leads/records';
+import {getPeriodFilters} from '../analysis/periodFilters';
 import type {Context} from '../core/context';
 import {mapPage, queryPage} from '../core/pages';
 import type {QuerySpec} from '../core/querySpec';
@@ -78,8 +79,7 @@ export const listCountedLeads: Handler<'leads.listCounted'> = (
     filters: [
       [`reached.${stage}`, '==', stage === 'created' ? undefined : true],
       ['channel', '==', channel],
-      [dateField, '>=', period.from],
-      [dateField, '<=', period.to],
+      ...getPeriodFilters(dateField, period),
     ],
     orderBy: [dateField, 'desc'],
     cursor,

@@ -1,5 +1,66 @@
 import type {ChineseMessages} from '../types';
 
-export const en = {};
+export const en = {
+  opportunity: 'Opportunity',
+  new: 'New opportunity',
+  edit: 'Edit opportunity',
+  empty: 'Add a deal you expect from a customer, and follow it through to the order.',
+  title: 'What they want',
+  titlePlaceholder: 'Brake pads for the spring restock',
+  titleFact: '{{title}}',
+  expectedAmount: 'Expected amount',
+  expectedDate: 'Expected to close',
+  expectedOn: 'Expected {{date, date}}',
+  stage: 'Stage',
+  allStages: 'All stages',
+  changeStage: 'Change stage',
+  stageWithCount: '{{stage}} ({{count, number}})',
+  stages: {
+    qualifying: 'Qualifying',
+    sampling: 'Sampling',
+    quoted: 'Quoted',
+    negotiating: 'Negotiating',
+  },
+  statuses: {open: 'Open', won: 'Won', lost: 'Lost'},
+  wonWith: 'Won with order {{number}}',
+  steps: {followUp: {label: 'Opportunity', title: 'Follow up the opportunity'}},
+  history: {
+    stageSet: 'Moved to $t(opportunities.stages.{{stage}})',
+    won: 'Won with order {{number}}',
+    orderCancelled: 'Order {{number}} was cancelled',
+  },
+  errors: {
+    customerFixed: 'An opportunity stays with its customer. Add a new one for another customer.',
+    notOpen: 'This opportunity has already been won or lost.',
+  },
+};
 
-export const zh: ChineseMessages<typeof en> = {};
+export const zh: ChineseMessages<typeof en> = {
+  opportunity: '商机',
+  new: '新建商机',
+  edit: '编辑商机',
+  empty: '添加一笔预期的生意，一直跟进到成单。',
+  title: '客户需求',
+  titlePlaceholder: '春季补货刹车片',
+  titleFact: '{{title}}',
+  expectedAmount: '预计金额',
+  expectedDate: '预计成交日',
+  expectedOn: '预计 {{date, date}}',
+  stage: '阶段',
+  allStages: '全部阶段',
+  changeStage: '更改阶段',
+  stageWithCount: '{{stage}}（{{count, number}}）',
+  stages: {qualifying: '需求确认', sampling: '寄样', quoted: '已报价', negotiating: '谈判'},
+  statuses: {open: '进行中', won: '已赢单', lost: '已流失'},
+  wonWith: '已赢单，订单 {{number}}',
+  steps: {followUp: {label: '商机跟进', title: '跟进商机'}},
+  history: {
+    stageSet: '阶段改为$t(opportunities.stages.{{stage}})',
+    won: '已赢单，订单 {{number}}',
+    orderCancelled: '订单 {{number}} 已取消',
+  },
+  errors: {
+    customerFixed: '商机的客户不能更改，请为其他客户另建商机。',
+    notOpen: '该商机已赢单或已流失。',
+  },
+};
