@@ -1,1 +1,135 @@
-export const afterSalesOperations = {};
+import Joi from 'joi';
+import type {Decimal} from '../core/decimal';
+import {
+  idInputSchema,
+  idKeys,
+  pageKeys,
+  reasonInputSchema,
+  versionedKeys,
+  type IdInput,
+  type Page,
+  type PageInput,
+  type ReasonInput,
+  type VersionedInput,
+} from '../core/inputs';
+import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
+import {createProductQuantitiesSchema} from '../core/productLines';
+import type {SavedRecord} from '../core/records';
+import {
+  countSchema,
+  createEnumSchema,
+  createObjectSchema,
+  idSchema,
+  positiveAmountSchema,
+  reasonSchema,
+} from '../core/schemas';
+import type {MoneyDocRow} from '../finance/moneyDocRow';
+import type {Order} from '../orders/records';
+import type {ProductQuantity} from '../stock/levels';
+import type {LineSummary, StockDocRow} from '../stockDocs/rows';
+import {GOODS_TYPES} from './cases';
+import {
+  AFTER_SALE_STATUSES,
+  AFTER_SALE_TYPES,
+  type AfterSale,
+  type AfterSaleStatus,
+  type AfterSaleType,
+} from './records';
+import type {ReturnableLine} from './returns';
+
+export type AfterSaleRow = Omit<AfterSale, 'lines' | 'reason'> & LineSummary;
+
+export interface ListAfterSalesInput extends PageInput {
+  status?: AfterSaleStatus;
+  orderId?: string;
+}
+
+export interface AfterSaleDetail {
+  afterSale: AfterSale;
+  notes: StockDocRow[];
+  moneyDocs: MoneyDocRow[];
+  /** What the customer was charged for the goods of a received return. Null for any other case. */
+  returnedValue: Decimal | null;
+}
+
+/** What a new case on one order may hold. */
+export interface AfterSaleLimits {
+  order: Pick<Order, 'id' | 'number' | 'customerName' | 'currency' | 'collected'>;
+  /** The warehouse that the order last shipped from. */
+  warehouseId: string;
+  returnableLines: ReturnableLine[];
+  refundableAmount: Decimal;
+}
+
+export const PAYERS = ['customer', 'company'] as const;
+
+/** `id` is the order. The fields that `type` does not use are ignored, so that a form can switch between types. */
+export interface OpenAfterSaleInput extends IdInput {
+  type: AfterSaleType;
+  reason: string;
+  /** For a return and an exchange. */
+  warehouseId?: string;
+  lines?: ProductQuantity[];
+  /** For a refund and a price difference. */
+  amount?: Decimal;
+  /** For a price difference, whose sign it gives. */
+  payer?: (typeof PAYERS)[number];
+}
+
+function requireForTypes(types: readonly AfterSaleType[], schema: Joi.Schema): Joi.Schema {
+  return Joi.when('type', {
+    is: Joi.valid(...types),
+    then: schema,
+    otherwise: Joi.any().optional().strip(),
+  });
+}
+
+const caseTarget: Target = {collection: 'afterSales', relation: 'viewer'};
+const ORDER_SELLER: AccessRule = {
+  modules: ['afterSales'],
+  actions: ['sell'],
+  target: {collection: 'orders', relation: 'viewer'},
+};
+const CASE_SELLER: AccessRule = {actions: ['sell'], target: caseTarget};
+
+export const afterSalesOperations = {
+  'afterSales.list': defineQuery<ListAfterSalesInput, Page<AfterSaleRow>>({
+    input: createObjectSchema<ListAfterSalesInput>({
+      ...pageKeys,
+      status: createEnumSchema(AFTER_SALE_STATUSES).optional(),
+      orderId: idSchema.optional(),
+    }).oxor('status', 'orderId'),
+    access: {modules: ['afterSales']},
+  }),
+  'afterSales.get': defineQuery<IdInput, AfterSaleDetail>({
+    input: idInputSchema,
+    access: {target: caseTarget},
+  }),
+  /** `id` is the order. */
+  'afterSales.getLimits': defineQuery<IdInput, AfterSaleLimits>({
+    input: idInputSchema,
+    access: ORDER_SELLER,
+  }),
+  'afterSales.open': defineCommand<OpenAfterSaleInput, SavedRecord>({
+    input: createObjectSchema({
+      ...idKeys,
+      type: createEnumSchema(AFTER_SALE_TYPES),
+      reason: reasonSchema,
+      warehouseId: requireForTypes(GOODS_TYPES, idSchema),
+      lines: requireForTypes(GOODS_TYPES, createProductQuantitiesSchema(countSchema)),
+      amount: requireForTypes(['refund', 'difference'], positiveAmountSchema),
+      payer: requireForTypes(['difference'], createEnumSchema(PAYERS)),
+    }),
+    access: ORDER_SELLER,
+  }),
+  /** Sends the case's rejected money document to finance again. */
+  'afterSales.resendPayment': defineCommand<VersionedInput & {amount: Decimal}, null>({
+    input: createObjectSchema({...versionedKeys, amount: positiveAmountSchema}),
+    access: CASE_SELLER,
+  }),
+  /** Withdraws every undecided document, which closes the case. */
+  'afterSales.withdraw': defineCommand<ReasonInput, null>({
+    input: reasonInputSchema,
+    access: CASE_SELLER,
+  }),
+};

@@ -1,1 +1,157 @@
-export const purchasingOperations = {};
+import type {CalendarDate} from '../core/dates';
+import type {Decimal} from '../core/decimal';
+import {
+  idInputSchema,
+  pageKeys,
+  reasonInputSchema,
+  versionedInputSchema,
+  type IdInput,
+  type Page,
+  type PageInput,
+  type ReasonInput,
+  type VersionedInput,
+} from '../core/inputs';
+import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
+import type {ProductLine} from '../core/productLines';
+import type {SavedRecord} from '../core/records';
+import {createEnumSchema, createObjectSchema, idSchema} from '../core/schemas';
+import type {MoneyDocRow} from '../finance/moneyDocRow';
+import type {DocumentLink} from '../registry/records';
+import type {StockDocRow} from '../stockDocs/rows';
+import {
+  planIdsSchema,
+  receiveSchema,
+  savePurchaseOrderSchema,
+  savePurchasePlanSchema,
+  type ReceiveInput,
+  type SavePurchaseOrderInput,
+  type SavePurchasePlanInput,
+} from './inputs';
+import {
+  PURCHASE_ORDER_STATUSES,
+  PURCHASE_PLAN_STATUSES,
+  type PurchaseOrder,
+  type PurchaseOrderStatus,
+  type PurchasePlan,
+  type PurchasePlanStatus,
+} from './records';
+import type {PurchaseOrderRow, PurchasePlanRow} from './rows';
+
+export interface PurchasePlanDetail {
+  plan: PurchasePlan;
+  orders: PurchaseOrderRow[];
+}
+
+/** What a new order starts from: the unordered lines of its plans, merged. */
+export interface MergedPlans {
+  plans: DocumentLink[];
+  lines: ProductLine[];
+  /** Null without plans. */
+  warehouseId: string | null;
+  /** The earliest among the plans. */
+  dueDate: CalendarDate | null;
+}
+
+export interface ListPurchaseOrdersInput extends PageInput {
+  status?: PurchaseOrderStatus;
+  supplierId?: string;
+}
+
+export interface PurchaseOrderDetail {
+  order: PurchaseOrder;
+  paidPurchaseAmount: Decimal;
+  moneyDocs: MoneyDocRow[];
+  deliveries: StockDocRow[];
+}
+
+const planTarget: Target = {collection: 'purchasePlans', relation: 'viewer'};
+const orderTarget: Target = {collection: 'purchaseOrders', relation: 'viewer'};
+const BUYER: AccessRule = {actions: ['purchase'], target: orderTarget};
+
+const planOperations = {
+  'purchasing.listPlans': defineQuery<
+    PageInput & {status?: PurchasePlanStatus},
+    Page<PurchasePlanRow>
+  >({
+    input: createObjectSchema({
+      ...pageKeys,
+      status: createEnumSchema(PURCHASE_PLAN_STATUSES).optional(),
+    }),
+    access: {modules: ['purchasing']},
+  }),
+  'purchasing.getPlan': defineQuery<IdInput, PurchasePlanDetail>({
+    input: idInputSchema,
+    access: {target: planTarget},
+  }),
+  'purchasing.savePlan': defineCommand<SavePurchasePlanInput, SavedRecord>({
+    input: savePurchasePlanSchema,
+    access: {
+      modules: ['purchasing'],
+      actions: ['purchase', 'stockOrders'],
+      target: {collection: 'purchasePlans', relation: 'owner', allowsCreate: true},
+    },
+  }),
+  /** Gives up whatever of the plan has not been ordered. */
+  'purchasing.cancelPlan': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: {
+      actions: ['purchase', 'stockOrders', 'planProduction'],
+      target: {collection: 'purchasePlans', relation: 'team'},
+    },
+  }),
+  'purchasing.acknowledgeArrival': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: {target: {collection: 'purchasePlans', relation: 'owner'}},
+  }),
+  'purchasing.mergePlans': defineQuery<{planIds: string[]}, MergedPlans>({
+    input: createObjectSchema({planIds: planIdsSchema}),
+    access: {modules: ['purchasing'], actions: ['purchase']},
+  }),
+};
+
+const orderOperations = {
+  'purchasing.listOrders': defineQuery<ListPurchaseOrdersInput, Page<PurchaseOrderRow>>({
+    input: createObjectSchema<ListPurchaseOrdersInput>({
+      ...pageKeys,
+      status: createEnumSchema(PURCHASE_ORDER_STATUSES).optional(),
+      supplierId: idSchema.optional(),
+    }).oxor('status', 'supplierId'),
+    access: {modules: ['purchasing']},
+  }),
+  'purchasing.getOrder': defineQuery<IdInput, PurchaseOrderDetail>({
+    input: idInputSchema,
+    access: {target: orderTarget},
+  }),
+  /** Places an order, or edits one that has no delivery yet. */
+  'purchasing.saveOrder': defineCommand<SavePurchaseOrderInput, SavedRecord>({
+    input: savePurchaseOrderSchema,
+    access: {
+      modules: ['purchasing'],
+      actions: ['purchase'],
+      target: {collection: 'purchaseOrders', relation: 'owner', allowsCreate: true},
+    },
+  }),
+  /** Returns the pending inbound note. */
+  'purchasing.receive': defineCommand<ReceiveInput, SavedRecord>({
+    input: receiveSchema,
+    access: {actions: ['receiveGoods'], target: orderTarget},
+  }),
+  'purchasing.resendPayments': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: BUYER,
+  }),
+  'purchasing.closeOrder': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: BUYER,
+  }),
+  'purchasing.closeOrderShort': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: BUYER,
+  }),
+  'purchasing.cancelOrder': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: BUYER,
+  }),
+};
+
+export const purchasingOperations = {...planOperations, ...orderOperations};

@@ -1,4 +1,4 @@
-import {mergeProductLines, sumByProduct, type ProductLine} from '../core/productLines';
+import {mergeProductLines, createQuantityLookup, type ProductLine} from '../core/productLines';
 import type {Supply} from '../stock/supplies';
 import type {ShippingPlan} from './records';
 
@@ -14,8 +14,8 @@ export function getShortfalls(
   if (!isPlanOpen(plan)) {
     return [];
   }
-  const getLocked = sumByProduct(plan.lines, line => line.lockedQuantity);
-  const getIncoming = sumByProduct(supplies, supply => supply.incomingQuantity);
+  const getLocked = createQuantityLookup(plan.lines, line => line.lockedQuantity);
+  const getIncoming = createQuantityLookup(supplies, supply => supply.incomingQuantity);
   return mergeProductLines(plan.lines)
     .map(line => ({
       ...line,

@@ -35,6 +35,8 @@ export interface StockDocLine extends ProductSnapshot {
   totalCost: Decimal | null;
   /** The lots moved. Empty until approval. */
   lots: LotQuantity[];
+  /** Only on an approved return: the part of `quantity` that did not enter stock. */
+  scrappedQuantity?: number;
 }
 
 /** A note that moves stock once it is approved. */
@@ -63,7 +65,10 @@ export interface StockDocsRecords {
   stockDocs: StockDoc;
 }
 
-const APPROVAL_STEP: StepDefinition = {};
+const APPROVAL_STEP: StepDefinition = {
+  approveOperation: 'stockDocs.approve',
+  rejectOperation: 'stockDocs.reject',
+};
 
 export const stockDocsRecords: RecordDefinitions<StockDocsRecords> = {
   stockDocs: {

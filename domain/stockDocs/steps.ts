@@ -9,24 +9,20 @@ const APPROVAL_STEP_TYPES: Partial<Record<StockDocKind, StepType>> = {
   returnIn: 'stockDocs.approveReturn',
 };
 
-/** A rejected note of any other kind returns to its owner. */
-const CORRECTION_ACTIONS: Partial<Record<StockDocKind, Action>> = {
+/** The action that corrects or withdraws each kind of note. */
+export const CORRECTION_ACTIONS: Partial<Record<StockDocKind, Action>> = {
   outbound: 'stockOrders',
   inbound: 'receiveGoods',
+  returnIn: 'sell',
+  exchangeOut: 'sell',
 };
-
-export function getCorrectionAction(kind: StockDocKind): Action | undefined {
-  return CORRECTION_ACTIONS[kind];
-}
 
 export function getStockDocSteps({kind, status, ownerId}: StockDoc): PendingStep[] {
   const approvalType = APPROVAL_STEP_TYPES[kind];
   if (status === 'pending' && approvalType) {
     return [{type: approvalType, assignee: 'approveStock'}];
   }
-  const correctionAssignee = getCorrectionAction(kind) ?? ownerId;
-  if (status === 'rejected' && correctionAssignee) {
-    return [{type: 'stockDocs.correct', assignee: correctionAssignee}];
-  }
-  return [];
+  // An after-sales note returns to the order's owner, not to every salesperson.
+  const assignee = CORRECTION_ACTIONS[kind] === 'sell' ? ownerId : CORRECTION_ACTIONS[kind];
+  return status === 'rejected' && assignee ? [{type: 'stockDocs.correct', assignee}] : [];
 }

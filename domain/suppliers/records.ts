@@ -1,6 +1,7 @@
 import type {CountryCode} from '../core/countries';
 import type {Currency} from '../core/currencies';
 import type {RecordDefinitions, StoredRecord} from '../core/records';
+import type {NameIndex} from '../customers/nameSearch';
 
 export interface SupplierFields {
   name: string;
@@ -15,15 +16,16 @@ export interface SupplierFields {
   note: string;
 }
 
-export interface Supplier extends StoredRecord, SupplierFields {
-  /** `name` after normalizeSearchText. Sorts the list and detects duplicates. */
-  searchName: string;
-}
+export type Supplier = StoredRecord & SupplierFields & NameIndex;
 
 export interface SuppliersRecords {
   suppliers: Supplier;
 }
 
 export const suppliersRecords: RecordDefinitions<SuppliersRecords> = {
-  suppliers: {modules: ['suppliers', 'purchasing'], isScoped: false},
+  suppliers: {
+    modules: ['suppliers', 'purchasing'],
+    isScoped: false,
+    unindexedFields: ['address', 'note'],
+  },
 };

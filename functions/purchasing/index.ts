@@ -1,4 +1,51 @@
 import type {purchasingOperations} from '../../domain/purchasing/operations';
 import type {ServerModule} from '../core/serverModule';
+import {cancelPurchaseOrder, closePurchaseOrder, closePurchaseOrderShort} from './endOrder';
+import {syncOrderQuantities} from './orderTrigger';
+import {mirrorPayment, resendPayments} from './payments';
+import {
+  acknowledgeArrival,
+  cancelPlansOfDemand,
+  cancelPurchasePlan,
+  savePurchasePlan,
+  syncPlanIncoming,
+} from './plans';
+import {
+  getPurchaseOrder,
+  getPurchasePlan,
+  listPurchaseOrders,
+  listPurchasePlans,
+  mergePurchasePlans,
+  summarizePurchaseOrder,
+  summarizePurchasePlan,
+} from './queries';
+import {followInboundNote, receiveDelivery} from './receiving';
+import {savePurchaseOrder} from './saveOrder';
 
-export const purchasingServer: ServerModule<typeof purchasingOperations> = {handlers: {}};
+export const purchasingServer: ServerModule<typeof purchasingOperations> = {
+  handlers: {
+    'purchasing.listPlans': listPurchasePlans,
+    'purchasing.getPlan': getPurchasePlan,
+    'purchasing.savePlan': savePurchasePlan,
+    'purchasing.cancelPlan': cancelPurchasePlan,
+    'purchasing.acknowledgeArrival': acknowledgeArrival,
+    'purchasing.mergePlans': mergePurchasePlans,
+    'purchasing.listOrders': listPurchaseOrders,
+    'purchasing.getOrder': getPurchaseOrder,
+    'purchasing.saveOrder': savePurchaseOrder,
+    'purchasing.receive': receiveDelivery,
+    'purchasing.resendPayments': resendPayments,
+    'purchasing.closeOrder': closePurchaseOrder,
+    'purchasing.closeOrderShort': closePurchaseOrderShort,
+    'purchasing.cancelOrder': cancelPurchaseOrder,
+  },
+  triggers: {
+    purchasePlans: syncPlanIncoming,
+    purchaseOrders: syncOrderQuantities,
+    stockDocs: followInboundNote,
+    moneyDocs: mirrorPayment,
+    shippingPlans: cancelPlansOfDemand,
+    productionPlans: cancelPlansOfDemand,
+  },
+  summarizers: {purchasePlans: summarizePurchasePlan, purchaseOrders: summarizePurchaseOrder},
+};

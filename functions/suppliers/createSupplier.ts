@@ -1,4 +1,4 @@
-import {normalizeSearchText} from '../../domain/core/searchText';
+import {buildNameIndex} from '../../domain/customers/nameSearch';
 import type {Supplier, SupplierFields} from '../../domain/suppliers/records';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
@@ -10,7 +10,7 @@ export function createSupplier(
 ): Supplier {
   const supplier = context.store.create('suppliers', {
     ...fields,
-    searchName: normalizeSearchText(fields.name),
+    ...buildNameIndex(fields.name),
   });
   addHistory(context, 'suppliers', supplier.id, 'core.created');
   return supplier;

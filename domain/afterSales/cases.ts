@@ -1,0 +1,51 @@
+import Big from 'big.js';
+import {isPositive, roundAmount, subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {AppError} from '../core/errors';
+import type {MoneyDoc} from '../finance/records';
+import type {Order} from '../orders/records';
+import {isUndecided} from '../stockDocs/rules';
+import type {AfterSale, AfterSaleStatus, AfterSaleType, CaseDocument} from './records';
+
+type OrderMoneyDoc = Pick<MoneyDoc, 'kind' | 'status' | 'amount'>;
+
+export const GOODS_TYPES: readonly AfterSaleType[] = ['return', 'exchange'];
+
+export function getCaseStatus(documents: readonly Pick<CaseDocument, 'status'>[]): AfterSaleStatus {
+  if (!documents.some(isUndecided)) {
+    return 'closed';
+  }
+  return documents.some(({status}) => status !== 'pending') ? 'processing' : 'open';
+}
+
+/** True when the case ended without moving goods or money. */
+export function isWithdrawn({documents}: Pick<AfterSale, 'documents'>): boolean {
+  return documents.every(({status}) => status === 'withdrawn');
+}
+
+/** Returns the amount as a case stores it: negative when the company pays. */
+export function getSignedAmount({kind, amount}: Pick<MoneyDoc, 'kind' | 'amount'>): Decimal {
+  return kind === 'payable' ? roundAmount(Big(amount).neg()) : amount;
+}
+
+/** Returns what was collected on the order, less the earlier and pending payables among `moneyDocs`. */
+export function getRefundableAmount(
+  {collected}: Pick<Order, 'collected'>,
+  moneyDocs: readonly OrderMoneyDoc[],
+): Decimal {
+  const payables = moneyDocs.filter(
+    ({kind, status}) => kind === 'payable' && status !== 'withdrawn',
+  );
+  const refundable = subtractAmounts(collected, ...payables.map(payable => payable.amount));
+  return isPositive(refundable) ? refundable : ZERO_AMOUNT;
+}
+
+export function assertRefundable(
+  order: Pick<Order, 'collected' | 'currency'>,
+  otherMoneyDocs: readonly OrderMoneyDoc[],
+  amount: Decimal,
+): void {
+  const allowed = getRefundableAmount(order, otherMoneyDocs);
+  if (Big(amount).gt(allowed)) {
+    throw new AppError('afterSales.refundTooLarge', {allowed, currency: order.currency});
+  }
+}

@@ -1,0 +1,52 @@
+import Big from 'big.js';
+import {omit} from 'es-toolkit';
+import {isWithdrawn} from '../../domain/afterSales/cases';
+import {getSalesValue} from '../../domain/afterSales/returns';
+import {roundAmount} from '../../domain/core/decimal';
+import {summarizeLines, toStockDocRow} from '../../domain/stockDocs/rows';
+import {mapPage} from '../core/pages';
+import {listVisibleRecords} from '../core/scopedReads';
+import type {Handler, Summarizer} from '../core/serverModule';
+import {loadMoneyDocRows} from '../purchasing/queries';
+import {loadSourceNotes} from '../stockDocs/queries';
+
+export const listAfterSales: Handler<'afterSales.list'> = async (
+  context,
+  {status, orderId, cursor},
+) =>
+  mapPage(
+    await listVisibleRecords(context, 'afterSales', {
+      filters: [
+        ['status', '==', status],
+        ['orderId', '==', orderId],
+      ],
+      cursor,
+    }),
+    afterSale => ({...omit(afterSale, ['lines', 'reason']), ...summarizeLines(afterSale.lines)}),
+  );
+
+export const getAfterSale: Handler<'afterSales.get'> = async ({store}, {id}) => {
+  const afterSale = await store.get('afterSales', id);
+  const isReceivedReturn =
+    afterSale.type === 'return' && afterSale.status === 'closed' && !isWithdrawn(afterSale);
+  const [notes, moneyDocs, order] = await Promise.all([
+    loadSourceNotes(store, id),
+    loadMoneyDocRows(store, id),
+    isReceivedReturn ? store.get('orders', afterSale.orderId) : null,
+  ]);
+  return {
+    afterSale,
+    notes: notes.map(toStockDocRow),
+    moneyDocs,
+    returnedValue: order && getSalesValue(order, afterSale.lines),
+  };
+};
+
+export const summarizeAfterSale: Summarizer<'afterSales'> = (
+  _context,
+  {customerName, type, amount, currency},
+) => ({
+  title: customerName,
+  ...(amount && {amount: roundAmount(Big(amount).abs()), currency}),
+  facts: [{key: `afterSales.types.${type}`}],
+});

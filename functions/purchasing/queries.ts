@@ -1,0 +1,106 @@
+import {compact, sortBy} from 'es-toolkit';
+import {canViewRecord} from '../../domain/access/scope';
+import {mergeProductLines} from '../../domain/core/productLines';
+import {toMoneyDocRow, type MoneyDocRow} from '../../domain/finance/moneyDocRow';
+import {getPaidAmount} from '../../domain/purchasing/payments';
+import {getUnorderedLines} from '../../domain/purchasing/plans';
+import {toPurchaseOrderRow, toPurchasePlanRow} from '../../domain/purchasing/rows';
+import {toStockDocRow} from '../../domain/stockDocs/rows';
+import {mapPage} from '../core/pages';
+import {listVisibleRecords} from '../core/scopedReads';
+import type {Handler, Summarizer} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadSourceNotes} from '../stockDocs/queries';
+import {summarizeGoods} from '../stockDocs/summarizeGoods';
+import {assertSameWarehouse, loadVisiblePlans, toPlanLink} from './saveOrder';
+
+/** Returns the money documents of one purchase order or after-sales case, oldest first. */
+export async function loadMoneyDocRows(
+  store: UnitOfWork,
+  sourceId: string,
+): Promise<MoneyDocRow[]> {
+  const moneyDocs = await store.query('moneyDocs', {filters: [['source.id', '==', sourceId]]});
+  return sortBy(moneyDocs, ['createdAt', 'number']).map(toMoneyDocRow);
+}
+
+export const listPurchasePlans: Handler<'purchasing.listPlans'> = async (
+  context,
+  {status, cursor},
+) =>
+  mapPage(
+    await listVisibleRecords(context, 'purchasePlans', {
+      filters: [['status', '==', status]],
+      cursor,
+    }),
+    toPurchasePlanRow,
+  );
+
+export const getPurchasePlan: Handler<'purchasing.getPlan'> = async (context, {id}) => {
+  const {store} = context;
+  const orders = await store.query('purchaseOrders', {
+    filters: [['planIds', 'array-contains', id]],
+  });
+  return {
+    plan: await store.get('purchasePlans', id),
+    orders: sortBy(orders, ['createdAt'])
+      .filter(order => canViewRecord(context, 'purchaseOrders', order))
+      .map(toPurchaseOrderRow),
+  };
+};
+
+export const mergePurchasePlans: Handler<'purchasing.mergePlans'> = async (context, {planIds}) => {
+  const plans = (await loadVisiblePlans(context, planIds)).filter(plan => plan.status === 'open');
+  const warehouseId = plans[0]?.warehouseId ?? null;
+  if (warehouseId) {
+    assertSameWarehouse(context, plans, warehouseId);
+  }
+  return {
+    plans: plans.map(toPlanLink),
+    lines: mergeProductLines(plans.flatMap(getUnorderedLines)),
+    warehouseId,
+    dueDate: compact(plans.map(plan => plan.dueDate)).sort()[0] ?? null,
+  };
+};
+
+export const listPurchaseOrders: Handler<'purchasing.listOrders'> = async (
+  context,
+  {status, supplierId, cursor},
+) =>
+  mapPage(
+    await listVisibleRecords(context, 'purchaseOrders', {
+      filters: [
+        ['status', '==', status],
+        ['supplierId', '==', supplierId],
+      ],
+      cursor,
+    }),
+    toPurchaseOrderRow,
+  );
+
+export const getPurchaseOrder: Handler<'purchasing.getOrder'> = async ({store}, {id}) => {
+  const [order, moneyDocs, notes] = await Promise.all([
+    store.get('purchaseOrders', id),
+    loadMoneyDocRows(store, id),
+    loadSourceNotes(store, id),
+  ]);
+  return {
+    order,
+    paidPurchaseAmount: getPaidAmount(order),
+    moneyDocs,
+    deliveries: notes.map(toStockDocRow),
+  };
+};
+
+export const summarizePurchasePlan: Summarizer<'purchasePlans'> = ({company}, plan) => {
+  const {warehouseId, status} = plan;
+  return summarizeGoods(company, '', {
+    warehouseId,
+    lines: status === 'open' ? getUnorderedLines(plan) : plan.lines,
+  });
+};
+
+export const summarizePurchaseOrder: Summarizer<'purchaseOrders'> = ({company}, order) => ({
+  ...summarizeGoods(company, order.supplierName, order),
+  purchaseAmount: order.purchaseAmount,
+  currency: order.currency,
+});

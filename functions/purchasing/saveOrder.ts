@@ -1,0 +1,154 @@
+import {uniq} from 'es-toolkit';
+import {canSeeField} from '../../domain/access/hiddenFields';
+import {getEntryName, getWarehouse} from '../../domain/company/directory';
+import type {Decimal} from '../../domain/core/decimal';
+import {AppError} from '../../domain/core/errors';
+import {toSavedRecord} from '../../domain/core/records';
+import {createAllocator} from '../../domain/purchasing/allocations';
+import type {SavePurchaseOrderInput} from '../../domain/purchasing/inputs';
+import {priceOrderLines} from '../../domain/purchasing/orderLines';
+import {isOrderEditable} from '../../domain/purchasing/progress';
+import type {PurchaseOrder, PurchasePlan} from '../../domain/purchasing/records';
+import type {DocumentLink} from '../../domain/registry/records';
+import {addHistory} from '../activity/history';
+import type {Context} from '../core/context';
+import {allocateNumber} from '../core/documentNumbers';
+import {getVisibleRecord} from '../core/scopedReads';
+import type {Handler} from '../core/serverModule';
+import {requestDuePayments} from './payments';
+import {addProductSnapshots} from './plans';
+
+type OrderContent = Pick<
+  PurchaseOrder,
+  | 'expectedDate'
+  | 'warehouseId'
+  | 'depositPercent'
+  | 'note'
+  | 'plans'
+  | 'planIds'
+  | 'lines'
+  | 'purchaseAmount'
+>;
+
+export function toPlanLink({id, number}: PurchasePlan): DocumentLink {
+  return {collection: 'purchasePlans', id, number};
+}
+
+export function loadVisiblePlans(
+  context: Context,
+  planIds: readonly string[],
+): Promise<PurchasePlan[]> {
+  return Promise.all(planIds.map(planId => getVisibleRecord(context, 'purchasePlans', planId)));
+}
+
+/** Goods delivered to another warehouse could not be locked by whoever waits for them. */
+export function assertSameWarehouse(
+  {company}: Context,
+  plans: readonly PurchasePlan[],
+  warehouseId: string,
+): void {
+  const plan = plans.find(candidate => candidate.warehouseId !== warehouseId);
+  if (plan) {
+    throw new AppError('purchasing.otherWarehouse', {
+      number: plan.number,
+      warehouse: getEntryName(company.warehouses, plan.warehouseId),
+    });
+  }
+}
+
+async function loadOrderContent(
+  context: Context,
+  {expectedDate, warehouseId, depositPercent, note, ...input}: SavePurchaseOrderInput,
+  storedOrder?: PurchaseOrder,
+): Promise<OrderContent> {
+  const [plans, productLines] = await Promise.all([
+    loadVisiblePlans(context, input.planIds),
+    addProductSnapshots(context.store, input.lines),
+  ]);
+  assertSameWarehouse(context, plans, getWarehouse(context.company, warehouseId).id);
+  const takenPlan = plans.find(
+    plan => plan.status !== 'open' && !storedOrder?.planIds.includes(plan.id),
+  );
+  if (takenPlan) {
+    throw new AppError('purchasing.planNotOpen', {number: takenPlan.number});
+  }
+  const allocateLine = createAllocator(plans, storedOrder);
+  const lines = productLines.map(line => ({
+    ...line,
+    cancelledQuantity: 0,
+    receivedQuantity: 0,
+    pendingQuantity: 0,
+    allocations: allocateLine(line.productId, line.quantity),
+  }));
+  const planIds = uniq(
+    lines.flatMap(line => line.allocations).map(allocation => allocation.planId),
+  );
+  return {
+    ...priceOrderLines(lines),
+    expectedDate,
+    warehouseId,
+    depositPercent,
+    note,
+    planIds,
+    plans: plans.filter(plan => planIds.includes(plan.id)).map(toPlanLink),
+  };
+}
+
+function getExchangeRate(
+  {company}: Context,
+  {currency, exchangeRate}: SavePurchaseOrderInput,
+): Decimal {
+  return currency === company.baseCurrency ? '1' : exchangeRate;
+}
+
+async function placeOrder(context: Context, input: SavePurchaseOrderInput): Promise<PurchaseOrder> {
+  const [content, supplier, number] = await Promise.all([
+    loadOrderContent(context, input),
+    getVisibleRecord(context, 'suppliers', input.supplierId),
+    allocateNumber(context, 'PO'),
+  ]);
+  addHistory(context, 'purchaseOrders', input.id, 'purchasing.placed');
+  return context.store.create('purchaseOrders', {
+    ...content,
+    id: input.id,
+    number,
+    status: 'placed',
+    date: context.today,
+    ownerId: context.user.id,
+    sharedWith: [],
+    supplierId: supplier.id,
+    supplierName: supplier.name,
+    currency: input.currency,
+    exchangeRate: getExchangeRate(context, input),
+    payments: [],
+  });
+}
+
+async function editOrder(context: Context, input: SavePurchaseOrderInput): Promise<PurchaseOrder> {
+  const order = await context.store.get('purchaseOrders', input.id);
+  if (!isOrderEditable(order)) {
+    throw new AppError('purchasing.orderNotEditable');
+  }
+  // The order's money documents carry these three.
+  if (
+    input.supplierId !== order.supplierId ||
+    input.currency !== order.currency ||
+    getExchangeRate(context, input) !== order.exchangeRate
+  ) {
+    throw new AppError('purchasing.termsFixed');
+  }
+  const content = await loadOrderContent(context, input, order);
+  addHistory(context, 'purchaseOrders', order.id, 'core.edited');
+  return context.store.update('purchaseOrders', order.id, content);
+}
+
+export const savePurchaseOrder: Handler<'purchasing.saveOrder'> = async (context, input) => {
+  if (!canSeeField(context.role, 'purchasePrice')) {
+    throw new AppError('purchasing.pricesHidden');
+  }
+  const order = await (input.version === 0
+    ? placeOrder(context, input)
+    : editOrder(context, input));
+  await requestDuePayments(context, order);
+  return toSavedRecord(order);
+};

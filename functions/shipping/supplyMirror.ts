@@ -1,0 +1,66 @@
+import {isEqual, sumBy} from 'es-toolkit';
+import type {ProductionPlan} from '../../domain/production/records';
+import type {PurchasePlan} from '../../domain/purchasing/records';
+import type {Supply} from '../../domain/stock/supplies';
+import {addHistory} from '../activity/history';
+import type {CompanyContext} from '../core/context';
+import type {Change} from '../core/UnitOfWork';
+
+type SupplyPlan = PurchasePlan | ProductionPlan;
+
+interface SupplyState {
+  demandId: string | undefined;
+  receivedQuantity: number;
+  supplies: Supply[];
+}
+
+function getSupplyState(plan: SupplyPlan): SupplyState {
+  const {id, number, dueDate, demand} = plan;
+  const isPurchase = 'lines' in plan;
+  const collection = isPurchase ? 'purchasePlans' : 'productionPlans';
+  const lines: Pick<ProductionPlan, 'productId' | 'incomingQuantity' | 'receivedQuantity'>[] =
+    isPurchase ? plan.lines : [plan];
+  return {
+    demandId: demand?.id,
+    receivedQuantity: sumBy(lines, line => line.receivedQuantity),
+    supplies: lines
+      .filter(line => line.incomingQuantity > 0)
+      .map(({productId, incomingQuantity}) => ({
+        collection,
+        id,
+        number,
+        dueDate,
+        productId,
+        incomingQuantity,
+      })),
+  };
+}
+
+/** Keeps a shipping plan's `supplies` current, and flags an arrival so that the clerk gets a task. */
+export async function mirrorSupply(
+  context: CompanyContext,
+  {id, before, after}: Change<SupplyPlan>,
+): Promise<void> {
+  if (after?.demand?.collection !== 'shippingPlans') {
+    return;
+  }
+  const previous = before && getSupplyState(before);
+  const current = getSupplyState(after);
+  if (isEqual(previous, current)) {
+    return;
+  }
+  const plan = await context.store.get('shippingPlans', after.demand.id);
+  const isAwaitingGoods = plan.status === 'planned' || plan.status === 'stocking';
+  const hasNewArrival =
+    isAwaitingGoods && current.receivedQuantity > (previous?.receivedQuantity ?? 0);
+  context.store.updateKeepingVersion('shippingPlans', plan.id, {
+    supplies: [...plan.supplies.filter(supply => supply.id !== id), ...current.supplies],
+    hasArrivals: plan.hasArrivals || hasNewArrival,
+  });
+  if (!before) {
+    addHistory(context, 'shippingPlans', plan.id, 'shipping.supplyPlanned', {number: after.number});
+  }
+  if (hasNewArrival) {
+    addHistory(context, 'shippingPlans', plan.id, 'shipping.supplyArrived', {number: after.number});
+  }
+}

@@ -1,0 +1,76 @@
+import {AppError} from '../../domain/core/errors';
+import {toSavedRecord} from '../../domain/core/records';
+import type {StockDoc} from '../../domain/stockDocs/records';
+import {buildReversalLines, isReversible, toMovementSource} from '../../domain/stockDocs/rules';
+import {addHistory} from '../activity/history';
+import type {Handler} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
+import {reverseMovements} from '../stock/ledger';
+import {createStockDoc} from './createStockDoc';
+import {postStockDoc} from './postStockDoc';
+
+// Shipping, purchasing and after-sales update a note's source in their triggers on `stockDocs`.
+
+async function getPendingNote(store: UnitOfWork, id: string): Promise<StockDoc> {
+  const note = await store.get('stockDocs', id);
+  if (note.status !== 'pending') {
+    throw new AppError('stockDocs.notPending', {number: note.number});
+  }
+  return note;
+}
+
+export const approveStockDoc: Handler<'stockDocs.approve'> = async (
+  context,
+  {id, scrappedLines = []},
+) => {
+  const {store, user, today} = context;
+  const note = await getPendingNote(store, id);
+  if (note.kind !== 'returnIn' && scrappedLines.length > 0) {
+    throw new AppError('stockDocs.onlyReturnsScrap');
+  }
+  const lines = await postStockDoc(context, note, scrappedLines);
+  addHistory(context, 'stockDocs', id, 'core.approved');
+  return toSavedRecord(
+    store.update('stockDocs', id, {status: 'approved', date: today, approvedById: user.id, lines}),
+  );
+};
+
+export const rejectStockDoc: Handler<'stockDocs.reject'> = async (context, {id, reason}) => {
+  await getPendingNote(context.store, id);
+  addHistory(context, 'stockDocs', id, 'core.rejected', {reason});
+  return toSavedRecord(
+    context.store.update('stockDocs', id, {status: 'rejected', rejectionReason: reason}),
+  );
+};
+
+export const reverseStockDoc: Handler<'stockDocs.reverse'> = async (context, {id, reason}) => {
+  const {store} = context;
+  const original = await store.get('stockDocs', id);
+  if (!isReversible(original)) {
+    throw new AppError('stockDocs.notReversible', {number: original.number});
+  }
+  const {number, warehouseId, toWarehouseId, orderId, partyName} = original;
+  const source = {collection: 'stockDocs', id, number} as const;
+  const reversal = await createStockDoc(context, {
+    kind: 'reversal',
+    status: 'approved',
+    // A transfer is reversed in the opposite direction.
+    ...(toWarehouseId ? {warehouseId: toWarehouseId, toWarehouseId: warehouseId} : {warehouseId}),
+    source,
+    order: orderId ? await store.get('orders', orderId) : undefined,
+    partyName,
+    reason,
+    lines: [],
+  });
+  const entries = await reverseMovements(context, {
+    source: toMovementSource(reversal),
+    original: source,
+  });
+  store.update('stockDocs', id, {
+    reversal: {collection: 'stockDocs', id: reversal.id, number: reversal.number},
+  });
+  addHistory(context, 'stockDocs', id, 'stockDocs.reversed', {number: reversal.number, reason});
+  return toSavedRecord(
+    store.update('stockDocs', reversal.id, {lines: buildReversalLines(original, entries)}),
+  );
+};
