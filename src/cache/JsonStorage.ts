@@ -7,6 +7,8 @@ export class JsonStorage {
   constructor(
     private readonly storage: AsyncStorage,
     namespace: string,
+    /** While it returns false, writes are dropped. */
+    readonly isWritable: () => boolean = () => true,
   ) {
     this.prefix = `${namespace}/`;
   }
@@ -27,8 +29,10 @@ export class JsonStorage {
     );
   }
 
-  write(key: string, value: unknown): Promise<void> {
-    return this.storage.setItem(this.prefix + key, JSON.stringify(value));
+  async write(key: string, value: unknown): Promise<void> {
+    if (this.isWritable()) {
+      await this.storage.setItem(this.prefix + key, JSON.stringify(value));
+    }
   }
 
   remove(key: string): Promise<void> {

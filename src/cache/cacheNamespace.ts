@@ -1,5 +1,6 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Caller} from '../../domain/access/scope';
+import {useSessionStore} from '../store/session';
 
 const CACHE_PREFIX = 'cache/';
 
@@ -11,6 +12,12 @@ export function getCacheNamespace({user, role}: Caller): string {
   return (
     CACHE_PREFIX + [CACHE_FORMAT_VERSION, user.id, role.id, role.version, user.teamId].join(':')
   );
+}
+
+/** A reply can arrive after a sign-out or role change has cleared its namespace, and must not be stored then. */
+export function isCurrentNamespace(namespace: string): boolean {
+  const session = useSessionStore.getState();
+  return session.status === 'member' && getCacheNamespace(session.caller) === namespace;
 }
 
 export async function clearOtherCaches(

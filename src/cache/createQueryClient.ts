@@ -4,8 +4,7 @@ import {
   experimental_createQueryPersister as createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/react-query-persist-client';
-import {useSessionStore} from '../store/session';
-import {getCacheNamespace} from './cacheNamespace';
+import {isCurrentNamespace} from './cacheNamespace';
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -34,10 +33,8 @@ export function createQueryStorage(storage: AsyncStorage, namespace: string): Qu
     storage: {
       getItem: key => storage.getItem(key),
       removeItem: key => storage.removeItem(key),
-      // A reply can arrive after a sign-out or role change has cleared its namespace.
       setItem: async (key, value) => {
-        const session = useSessionStore.getState();
-        if (session.status === 'member' && getCacheNamespace(session.caller) === namespace) {
+        if (isCurrentNamespace(namespace)) {
           await storage.setItem(key, value);
         }
       },

@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ComponentType, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {enableScreens} from 'react-native-screens';
+import {useCatalogPrefetch} from '../cache/catalog/useCatalogStore';
 import {useBackgroundSync} from '../cache/useBackgroundSync';
 import {OverlayHost} from '../components/overlays/OverlayHost';
 import {useReminderNotifications} from '../hooks/useReminderNotifications';
@@ -42,6 +43,7 @@ export function MemberNavigator(): ReactNode {
   const {role} = useCaller();
   const [isReady, setIsReady] = useState(false);
   useBackgroundSync();
+  useCatalogPrefetch();
   useReminderNotifications(isReady);
   return (
     <NavigationContainer

@@ -3,7 +3,7 @@ import {collection} from 'firebase/firestore';
 import {useEffect, useState, type ReactNode} from 'react';
 import type {Caller} from '../../domain/access/scope';
 import {useApi} from '../api/ApiClient';
-import {getCacheNamespace} from '../cache/cacheNamespace';
+import {getCacheNamespace, isCurrentNamespace} from '../cache/cacheNamespace';
 import {createQueryClient, createQueryStorage} from '../cache/createQueryClient';
 import {DraftStore} from '../cache/DraftStore';
 import {JsonStorage} from '../cache/JsonStorage';
@@ -23,10 +23,11 @@ export function MemberProvider({caller, children}: MemberProviderProps): ReactNo
   const {storage, mediaStore, firebase} = useServices();
   const api = useApi();
   const {user, company} = caller;
-  const [queryStorage] = useState(() => createQueryStorage(storage, getCacheNamespace(caller)));
+  const namespace = getCacheNamespace(caller);
+  const [queryStorage] = useState(() => createQueryStorage(storage, namespace));
   const [queryClient] = useState(() => createQueryClient(queryStorage.persister));
   const [localData] = useState<LocalData>(() => ({
-    cache: new JsonStorage(storage, getCacheNamespace(caller)),
+    cache: new JsonStorage(storage, namespace, () => isCurrentNamespace(namespace)),
     outbox: new Outbox({storage: new JsonStorage(storage, `outbox/${user.id}`), api, mediaStore}),
     drafts: new DraftStore(
       new JsonStorage(storage, `drafts/${user.id}`),
