@@ -16,7 +16,7 @@ import {
   type ReasonInput,
   type VersionedInput,
 } from '../core/inputs';
-import {defineCommand, defineQuery, type Target} from '../core/operation';
+import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
   amountSchema,
@@ -98,6 +98,10 @@ const ITEM_TARGET: Target = {collection: 'collectionItems', relation: 'viewer'};
 const ORDER_TARGET: Target = {collection: 'orders', relation: 'viewer'};
 const planKeys = {...idKeys, planVersion: versionSchema};
 
+export const STATEMENT_ACCESS: AccessRule = {
+  modules: ['collections'],
+  target: {collection: 'customers', relation: 'viewer'},
+};
 export const statementKeys = {...idKeys, period: periodSchema.optional()};
 
 const paymentInputSchema = createObjectSchema<PaymentInput>({
@@ -183,6 +187,6 @@ export const collectionsOperations = {
   /** Covers the customer's orders that are in the caller's scope. */
   'collections.getStatement': defineQuery<StatementInput, Statement>({
     input: createObjectSchema(statementKeys),
-    access: {modules: ['collections'], target: {collection: 'customers', relation: 'viewer'}},
+    access: STATEMENT_ACCESS,
   }),
 };

@@ -1,5 +1,96 @@
-import type {RecordDefinitions} from '../core/records';
+import type {BankDetails} from '../company/records';
+import type {CountryCode} from '../core/countries';
+import type {Currency} from '../core/currencies';
+import type {CalendarDate} from '../core/dates';
+import type {Decimal} from '../core/decimal';
+import type {RecordDefinitions, StoredRecord} from '../core/records';
+import type {Contact} from '../customers/records';
+import type {ImageFile} from '../media/records';
+import type {SalesDocument, SalesLine} from '../orders/records';
+import type {Product} from '../products/records';
 
-export type DocumentsRecords = Record<never, never>;
+export type PricedLine = Omit<SalesLine, 'id'>;
 
-export const documentsRecords: RecordDefinitions<DocumentsRecords> = {};
+export interface NotOfferedDocumentLine {
+  buyerPartNumber: string;
+  quantity: number | null;
+}
+
+export type DocumentLine = PricedLine | NotOfferedDocumentLine;
+
+export function isPricedLine(line: DocumentLine): line is PricedLine {
+  return 'productId' in line;
+}
+
+export const SALES_TERM_FIELDS = [
+  'paymentTerms',
+  'incoterm',
+  'incotermPlace',
+  'loadingPort',
+  'dischargePort',
+  'buyerReference',
+  'shippingMarks',
+] as const;
+
+/** What documents take from their quote, order, shipment or purchase order. */
+export interface SourceContent {
+  number: string;
+  /** Null dates the document on the day it is issued. */
+  date: CalendarDate | null;
+  party: {collection: 'customers' | 'suppliers'; id: string};
+  currency: Currency;
+  lines: DocumentLine[];
+  total: Decimal;
+  note: string;
+  salesTerms?: Pick<SalesDocument, (typeof SALES_TERM_FIELDS)[number]>;
+  quote?: {revision: number; validUntil: CalendarDate};
+  shipment?: {orderNumber: string; shipDate: CalendarDate};
+  purchase?: {expectedDate: CalendarDate; depositPercent: Decimal; warehouseId: string};
+}
+
+export interface Party {
+  name: string;
+  address: string;
+  country: CountryCode | null;
+  contact: Contact | null;
+}
+
+export type ProductDetails = Pick<Product, 'id' | 'oemNumbers' | 'hsCode' | 'origin' | 'carton'>;
+
+/** What documents take from records that are edited independently of their source. */
+export interface MasterData {
+  issuer: Issuer;
+  counterparty: Party;
+  products: ProductDetails[];
+  /** Where a purchase order is delivered. Empty for sales documents. */
+  warehouseName: string;
+}
+
+export interface Issuer {
+  name: string;
+  address: string;
+  phone: string;
+  email: string;
+  taxNumber: string;
+  bank: BankDetails;
+  logoKey: string | null;
+}
+
+/** The latest issue of one source's documents. Rendering reads nothing else, so later edits cannot reach it. */
+export interface DocumentIssue extends StoredRecord {
+  issueNumber: number;
+  issueDate: CalendarDate;
+  content: SourceContent;
+  masterData: MasterData;
+}
+
+export interface DocumentsRecords {
+  documentIssues: DocumentIssue;
+  /** Copies of the logos that issues use, by media key, because replacing a logo deletes its file. */
+  documentLogos: StoredRecord & ImageFile;
+}
+
+export const documentsRecords: RecordDefinitions<DocumentsRecords> = {
+  documentIssues: {modules: [], isScoped: false, unindexedFields: ['content', 'masterData']},
+  documentLogos: {modules: [], isScoped: false, unindexedFields: ['base64']},
+};

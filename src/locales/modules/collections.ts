@@ -1,3 +1,4 @@
+import {ENTRY_TEXTS} from '../../../domain/collections/entryTexts';
 import type {ChineseMessages} from '../types';
 
 export const en = {
@@ -101,16 +102,7 @@ export const en = {
     credited: 'Credited',
     balanceOf: 'Balance {{amount, money}}',
     empty: 'Nothing was ordered or paid in this period.',
-    entries: {
-      order: 'Order',
-      debitNote: 'Price difference',
-      refund: 'Refund paid',
-      adjustment: 'Fee or write-off not refunded',
-      payment: 'Payment received',
-      bankFee: 'Bank fee',
-      writeOff: 'Write-off',
-      creditNote: 'After-sales credit',
-    },
+    entries: ENTRY_TEXTS.en,
   },
   steps: {
     collect: {label: 'Collection', title: 'Collect this payment'},
@@ -246,16 +238,7 @@ export const zh: ChineseMessages<typeof en> = {
     credited: '本期已收及减免',
     balanceOf: '余额 {{amount, money}}',
     empty: '该期间没有订单或回款。',
-    entries: {
-      order: '订单',
-      debitNote: '补差价',
-      refund: '已付退款',
-      adjustment: '不予退还的手续费或核销',
-      payment: '收到回款',
-      bankFee: '银行手续费',
-      writeOff: '核销',
-      creditNote: '售后减免',
-    },
+    entries: ENTRY_TEXTS.zh,
   },
   steps: {
     collect: {label: '催款', title: '跟进这笔回款'},
