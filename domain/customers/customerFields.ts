@@ -52,6 +52,8 @@ export const CUSTOMER_DEFAULTS: CustomerFields = {
 
 export const channelSchema = createEnumSchema(CHANNELS);
 
+export const addressTextSchema = reasonSchema.max(MAX_ADDRESS_LENGTH);
+
 export const contactSchema = createObjectSchema<Contact>({
   name: shortTextSchema,
   email: emailSchema.allow(''),
@@ -66,7 +68,7 @@ export const customerKeys: SchemaKeys<CustomerFields> = {
   addresses: createArraySchema(
     createObjectSchema<Address>({
       label: shortTextSchema,
-      text: reasonSchema.max(MAX_ADDRESS_LENGTH),
+      text: addressTextSchema,
     }),
     MAX_ADDRESSES,
   ),

@@ -1,3 +1,4 @@
+import type {CustomerBalance} from '../collections/aging';
 import {
   emptyInputSchema,
   idInputSchema,
@@ -28,6 +29,11 @@ export interface ListCustomersInput extends PageInput {
 
 export type CustomerRow = Omit<Customer, keyof NameIndex>;
 
+export interface CustomerDetail extends CustomerRow {
+  /** Null for a role that sees neither orders nor collections. */
+  balance: CustomerBalance | null;
+}
+
 export const customersOperations = {
   'customers.save': defineCommand<SaveCustomerInput, SavedRecord>({
     input: createObjectSchema({
@@ -41,7 +47,7 @@ export const customersOperations = {
       target: {collection: 'customers', relation: 'owner', allowsCreate: true},
     },
   }),
-  'customers.get': defineQuery<IdInput, CustomerRow>({
+  'customers.get': defineQuery<IdInput, CustomerDetail>({
     input: idInputSchema,
     access: {modules: ['customers'], target: {collection: 'customers', relation: 'viewer'}},
   }),

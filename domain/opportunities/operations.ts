@@ -31,8 +31,16 @@ import {
   type OpportunityStatus,
 } from './records';
 
-export type SaveOpportunityInput = VersionedInput &
-  Pick<Opportunity, 'customerId' | 'title' | 'expectedAmount' | 'expectedDate' | 'stage' | 'note'>;
+export interface SaveOpportunityInput
+  extends
+    VersionedInput,
+    Pick<
+      Opportunity,
+      'customerId' | 'title' | 'expectedAmount' | 'expectedDate' | 'stage' | 'note'
+    > {
+  /** Names the customer in a draft or a queued save. The server ignores it. */
+  customerName?: string;
+}
 
 export interface SetStageInput extends VersionedInput {
   stage: OpportunityStage;
@@ -70,6 +78,7 @@ export const opportunitiesOperations = {
     input: createObjectSchema({
       ...versionedKeys,
       customerId: idSchema,
+      customerName: shortTextSchema.optional(),
       title: shortTextSchema,
       expectedAmount: amountSchema,
       expectedDate: dateSchema.allow(null),

@@ -1,7 +1,9 @@
 import {omit} from 'es-toolkit';
+import {hasModule} from '../../domain/access/permissions';
 import {toCustomerOption} from '../../domain/customers/customerFields';
 import {RECENT_CUSTOMER_COUNT, type CustomerRow} from '../../domain/customers/operations';
 import type {Customer} from '../../domain/customers/records';
+import {loadCustomerBalance} from '../collections/customerBalance';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
@@ -11,8 +13,12 @@ function toCustomerRow(customer: Customer): CustomerRow {
   return omit(customer, ['nameKey', 'namePrefixes']);
 }
 
-export const getCustomer: Handler<'customers.get'> = async ({store}, {id}) =>
-  toCustomerRow(await store.get('customers', id));
+export const getCustomer: Handler<'customers.get'> = async (context, {id}) => ({
+  ...toCustomerRow(await context.store.get('customers', id)),
+  balance: hasModule(context.role, 'orders', 'collections')
+    ? await loadCustomerBalance(context, id)
+    : null,
+});
 
 export const listCustomers: Handler<'customers.list'> = async (context, {searchText, cursor}) => {
   const page = searchText

@@ -1,3 +1,4 @@
+import {omit} from 'es-toolkit';
 import {convertToCents} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
@@ -19,7 +20,10 @@ export const saveOpportunity: Handler<'opportunities.save'> = async (
   {id, version, customerId, ...input},
 ) => {
   const {store, user} = context;
-  const fields = {...input, expectedCents: convertToCents(input.expectedAmount)};
+  const fields = {
+    ...omit(input, ['customerName']),
+    expectedCents: convertToCents(input.expectedAmount),
+  };
   if (version > 0) {
     if ((await store.get('opportunities', id)).customerId !== customerId) {
       throw new AppError('opportunities.customerFixed');

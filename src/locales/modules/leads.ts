@@ -3,9 +3,12 @@ import type {ChineseMessages} from '../types';
 export const en = {
   lead: 'Lead',
   new: 'New lead',
+  add: 'Add lead',
+  noneInPeriod: 'No leads count towards this figure. Try another period.',
   edit: 'Edit lead',
   empty: 'Add a buyer who has shown interest, and follow them up from here.',
   allChannels: 'All channels',
+  allOwners: 'All owners',
   unassigned: 'Unassigned',
   statuses: {
     new: 'New',
@@ -39,7 +42,6 @@ export const en = {
   convertMessage: 'The contact, country and channel carry over, and you can quote at once.',
   convertConfirm: 'Convert to customer',
   converted: 'Converted to a customer',
-  openCustomer: 'Open customer',
   markLost: 'Mark lost',
   reopen: 'Reopen',
   inquiry: 'Inquiry',
@@ -82,9 +84,12 @@ export const en = {
 export const zh: ChineseMessages<typeof en> = {
   lead: '线索',
   new: '新建线索',
+  add: '添加线索',
+  noneInPeriod: '没有计入该数据的线索，请换一个期间。',
   edit: '编辑线索',
   empty: '添加有意向的买家，并在这里持续跟进。',
   allChannels: '全部渠道',
+  allOwners: '全部负责人',
   unassigned: '未分配',
   statuses: {
     new: '新线索',
@@ -111,7 +116,6 @@ export const zh: ChineseMessages<typeof en> = {
   convertMessage: '联系人、国家和渠道会一并带入，随后即可报价。',
   convertConfirm: '转为客户',
   converted: '已转为客户',
-  openCustomer: '查看客户',
   markLost: '标记流失',
   reopen: '重新打开',
   inquiry: '询盘',

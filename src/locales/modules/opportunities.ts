@@ -3,6 +3,7 @@ import type {ChineseMessages} from '../types';
 export const en = {
   opportunity: 'Opportunity',
   new: 'New opportunity',
+  add: 'Add opportunity',
   edit: 'Edit opportunity',
   empty: 'Add a deal you expect from a customer, and follow it through to the order.',
   title: 'What they want',
@@ -12,6 +13,7 @@ export const en = {
   expectedDate: 'Expected to close',
   expectedOn: 'Expected {{date, date}}',
   stage: 'Stage',
+  newestFirst: 'Newest first',
   allStages: 'All stages',
   changeStage: 'Change stage',
   stageWithCount: '{{stage}} ({{count, number}})',
@@ -22,7 +24,6 @@ export const en = {
     negotiating: 'Negotiating',
   },
   statuses: {open: 'Open', won: 'Won', lost: 'Lost'},
-  wonWith: 'Won with order {{number}}',
   steps: {followUp: {label: 'Opportunity', title: 'Follow up the opportunity'}},
   history: {
     stageSet: 'Moved to $t(opportunities.stages.{{stage}})',
@@ -38,6 +39,7 @@ export const en = {
 export const zh: ChineseMessages<typeof en> = {
   opportunity: '商机',
   new: '新建商机',
+  add: '添加商机',
   edit: '编辑商机',
   empty: '添加一笔预期的生意，一直跟进到成单。',
   title: '客户需求',
@@ -47,12 +49,12 @@ export const zh: ChineseMessages<typeof en> = {
   expectedDate: '预计成交日',
   expectedOn: '预计 {{date, date}}',
   stage: '阶段',
+  newestFirst: '最新商机',
   allStages: '全部阶段',
   changeStage: '更改阶段',
   stageWithCount: '{{stage}}（{{count, number}}）',
   stages: {qualifying: '需求确认', sampling: '寄样', quoted: '已报价', negotiating: '谈判'},
   statuses: {open: '进行中', won: '已赢单', lost: '已流失'},
-  wonWith: '已赢单，订单 {{number}}',
   steps: {followUp: {label: '商机跟进', title: '跟进商机'}},
   history: {
     stageSet: '阶段改为$t(opportunities.stages.{{stage}})',

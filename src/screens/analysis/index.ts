@@ -1,8 +1,13 @@
 import type {ScreenTable} from '../../navigation/screenTable';
+import {AnalysisScreen} from './AnalysisScreen';
+import {PerformanceScreen} from './PerformanceScreen';
 
 export type AnalysisScreenParams = {
   Analysis: undefined;
   Performance: undefined;
 };
 
-export const analysisScreens: ScreenTable<AnalysisScreenParams> = {};
+export const analysisScreens: ScreenTable<AnalysisScreenParams> = {
+  Analysis: AnalysisScreen,
+  Performance: PerformanceScreen,
+};

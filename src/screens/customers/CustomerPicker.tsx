@@ -18,11 +18,11 @@ import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {Picker} from '../../components/overlays/Picker';
 import {useAccess} from '../../hooks/useAccess';
 import {useCommandForm} from '../../hooks/useCommandForm';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {formatCountry} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {CustomerIdentityFields} from './CustomerIdentityFields';
+import {useNameSearch} from './useNameSearch';
 
 interface CustomerPickerProps {
   /** Runs after `onClose`. */
@@ -69,13 +69,12 @@ export function CustomerPicker({onPick, onClose}: CustomerPickerProps): ReactNod
   const t = useTranslate();
   const {canCall} = useAccess();
   const newCustomerSheet = useDisclosure();
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const {search, searchText} = useNameSearch();
   const recent = useApiQuery('customers.listRecent', {});
   const hasMoreCustomers = recent.data?.length === RECENT_CUSTOMER_COUNT;
   const found = useApiQuery('customers.list', hasMoreCustomers && searchText ? {searchText} : null);
 
-  const searchKey = normalizeSearchText(text);
+  const searchKey = normalizeSearchText(search.text);
   const customers =
     recent.data &&
     uniqBy([...recent.data, ...(found.data?.rows ?? [])], customer => customer.id).filter(
@@ -91,7 +90,7 @@ export function CustomerPicker({onPick, onClose}: CustomerPickerProps): ReactNod
     <>
       <Picker
         title={t('customers.choose')}
-        search={{text, onChange: setText, placeholder: t('customers.searchPlaceholder')}}
+        search={search}
         source={{data: customers, error: recent.error, refetch: recent.refetch}}
         renderRow={customer => (
           <ListRow
@@ -107,7 +106,11 @@ export function CustomerPicker({onPick, onClose}: CustomerPickerProps): ReactNod
         onClose={onClose}
       />
       {newCustomerSheet.isOpen && (
-        <NewCustomerSheet name={text} onPick={pickCustomer} onClose={newCustomerSheet.close} />
+        <NewCustomerSheet
+          name={search.text}
+          onPick={pickCustomer}
+          onClose={newCustomerSheet.close}
+        />
       )}
     </>
   );

@@ -1,4 +1,7 @@
 import type {EditorParams, RecordParams, ScreenTable} from '../../navigation/screenTable';
+import {CustomerDetailScreen} from './CustomerDetailScreen';
+import {CustomerFormScreen} from './CustomerFormScreen';
+import {CustomerListScreen} from './CustomerListScreen';
 
 export type CustomersScreenParams = {
   CustomerList: undefined;
@@ -6,4 +9,8 @@ export type CustomersScreenParams = {
   CustomerForm: EditorParams;
 };
 
-export const customersScreens: ScreenTable<CustomersScreenParams> = {};
+export const customersScreens: ScreenTable<CustomersScreenParams> = {
+  CustomerList: CustomerListScreen,
+  CustomerDetail: CustomerDetailScreen,
+  CustomerForm: CustomerFormScreen,
+};

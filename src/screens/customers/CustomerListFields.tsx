@@ -1,0 +1,89 @@
+import type {ReactNode} from 'react';
+import {useFieldArray, type Control} from 'react-hook-form';
+import {EMPTY_CONTACT, MAX_ADDRESSES, MAX_CONTACTS} from '../../../domain/customers/customerFields';
+import type {SaveCustomerInput} from '../../../domain/customers/operations';
+import {Button} from '../../components/base/Button';
+import {Paragraph} from '../../components/blocks/containers';
+import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {TextField} from '../../components/forms/fields';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
+import {useTranslate} from '../../locales/i18n';
+import {ContactFields} from './ContactFields';
+
+interface ListFieldsProps {
+  control: Control<SaveCustomerInput>;
+}
+
+export function ContactListFields({control}: ListFieldsProps): ReactNode {
+  const t = useTranslate();
+  const {fields, append, remove} = useFieldArray({control, name: 'contacts'});
+  return (
+    <>
+      <SectionHeading
+        icon="card-account-phone-outline"
+        title={t('customers.contacts')}
+        action={
+          fields.length < MAX_CONTACTS && {
+            label: t('customers.addContact'),
+            onPress: () => append(EMPTY_CONTACT),
+          }
+        }
+      />
+      {fields.map((field, index) => (
+        <FieldGroup key={field.id}>
+          <ContactFields control={control} getPath={name => `contacts.${index}.${name}`} />
+          {fields.length > 1 && (
+            <Button
+              variant="link"
+              icon="close"
+              label={t('customers.removeContact')}
+              onPress={() => remove(index)}
+            />
+          )}
+        </FieldGroup>
+      ))}
+    </>
+  );
+}
+
+export function AddressListFields({control}: ListFieldsProps): ReactNode {
+  const t = useTranslate();
+  const {fields, append, remove} = useFieldArray({control, name: 'addresses'});
+  return (
+    <>
+      <SectionHeading
+        icon="map-marker-outline"
+        title={t('customers.addresses')}
+        action={
+          fields.length < MAX_ADDRESSES && {
+            label: t('customers.addAddress'),
+            onPress: () => append({label: '', text: ''}),
+          }
+        }
+      />
+      <Paragraph>{t('customers.firstOnDocuments')}</Paragraph>
+      {fields.map((field, index) => (
+        <FieldGroup key={field.id}>
+          <TextField
+            control={control}
+            name={`addresses.${index}.label`}
+            label={t('customers.addressLabel')}
+            placeholder={t('customers.addressPlaceholder')}
+          />
+          <TextField
+            control={control}
+            name={`addresses.${index}.text`}
+            label={t('customers.address')}
+            multiline
+          />
+          <Button
+            variant="link"
+            icon="close"
+            label={t('customers.removeAddress')}
+            onPress={() => remove(index)}
+          />
+        </FieldGroup>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import type {ReactNode} from 'react';
+import {getEntryName} from '../../../domain/company/directory';
+import {isLeadOpen} from '../../../domain/leads/records';
+import type {Reply} from '../../api/callOperation';
+import {useApiQuery} from '../../api/useApiQuery';
+import {useQueuedInputs, type QueuedInput} from '../../cache/useOutbox';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {Screen} from '../../components/frame/Screen';
+import {ScrollBody} from '../../components/frame/ScrollBody';
+import {Strip, StripItem} from '../../components/frame/Strip';
+import {QueryScreen} from '../../components/states/QueryScreen';
+import {useAccess} from '../../hooks/useAccess';
+import {formatCountry} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
+import {ContactRow} from '../customers/ContactRow';
+import {LeadOverview} from './LeadOverview';
+import {QueuedRecordScreen, QueuedSaveNotice} from './QueuedRecordScreen';
+import {useConvertButton} from './useConvertButton';
+import {useLeadAssignment} from './useLeadAssignment';
+import {useProspectActions} from './useProspectActions';
+
+interface LeadDetailProps {
+  lead: Reply<'leads.get'>;
+  queuedSave: QueuedInput<'leads.save'> | undefined;
+  onRefresh: () => Promise<unknown>;
+}
+
+function LeadDetail({lead, queuedSave, onRefresh}: LeadDetailProps): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {company} = useCaller();
+  const {canCall} = useAccess();
+  const actions = useProspectActions('leads', {
+    ...lead,
+    isOpen: isLeadOpen(lead),
+    isLost: lead.status === 'lost',
+  });
+  const assignment = useLeadAssignment([lead]);
+  const convertButton = useConvertButton(lead);
+  const canAssign = isLeadOpen(lead) && canCall('leads.assign');
+  const needsOwner = lead.status === 'new';
+  const openForm = (): void => navigation.push('LeadForm', {id: lead.id});
+  return (
+    <Screen
+      title={lead.name}
+      actions={[
+        canCall('leads.save', lead) && {
+          icon: 'pencil-outline',
+          label: t('core.edit'),
+          onPress: openForm,
+        },
+      ]}
+      menu={[
+        canAssign &&
+          !needsOwner && {
+            ...assignment.button,
+            icon: 'account-switch-outline',
+            label: t('core.reassign'),
+          },
+        actions.markLostItem,
+      ]}>
+      <Strip>
+        {lead.country !== null && <StripItem icon="earth" label={formatCountry(lead.country)} />}
+        <StripItem
+          icon="account-outline"
+          label={getEntryName(company.members, lead.ownerId) || t('leads.unassigned')}
+        />
+      </Strip>
+      <ScrollBody onRefresh={onRefresh}>
+        {queuedSave && <QueuedSaveNotice queuedSave={queuedSave} onEdit={openForm} />}
+        <LeadOverview lead={lead} />
+      </ScrollBody>
+      <ActionBar
+        actions={[
+          actions.reopenButton,
+          actions.followUpButton,
+          canAssign && needsOwner ? assignment.button : convertButton,
+        ]}
+      />
+      {actions.sheets}
+      {assignment.picker}
+    </Screen>
+  );
+}
+
+export function LeadDetailScreen({navigation, route}: ScreenProps<'LeadDetail'>): ReactNode {
+  const t = useTranslate();
+  const {id} = route.params;
+  const query = useApiQuery('leads.get', {id});
+  const queuedSave = useQueuedInputs('leads.save').find(save => save.input.id === id);
+  if (queuedSave && !query.data) {
+    return (
+      <QueuedRecordScreen
+        collection="leads"
+        queuedSave={queuedSave}
+        onEdit={() => navigation.push('LeadForm', {id, isNew: true})}>
+        {queuedSave.input.contact && <ContactRow contact={queuedSave.input.contact} />}
+      </QueuedRecordScreen>
+    );
+  }
+  return (
+    <QueryScreen title={t('leads.lead')} query={query}>
+      {lead => <LeadDetail lead={lead} queuedSave={queuedSave} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import {useState, type ReactNode} from 'react';
+import {FUNNEL_STAGES} from '../../../domain/leads/progress';
+import type {Reply} from '../../api/callOperation';
+import {Paragraph} from '../../components/blocks/containers';
+import {Figures} from '../../components/blocks/Figures';
+import {ListRow} from '../../components/blocks/ListRow';
+import {Notice} from '../../components/blocks/Notice';
+import {Segments} from '../../components/blocks/Segments';
+import {StageBar} from '../../components/blocks/StageBar';
+import {HistoryList} from '../../components/records/HistoryList';
+import {NextSteps} from '../../components/records/NextSteps';
+import {formatDate, formatMoney, formatNumber} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
+import {describeChannel} from '../customers/channelOptions';
+import {ContactRow} from '../customers/ContactRow';
+import {FollowUpTimeline} from './FollowUpTimeline';
+
+type Segment = 'followUps' | 'inquiry' | 'history';
+
+export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
+  const t = useTranslate();
+  const {company} = useCaller();
+  const getOpener = useRecordOpener();
+  const hasInquiry = lead.inquiryLines.length > 0;
+  const [chosenSegment, setSegment] = useState<Segment>();
+  const segment = chosenSegment ?? (hasInquiry && !lead.lastFollowUpDate ? 'inquiry' : 'followUps');
+  return (
+    <>
+      {lead.status === 'lost' ? (
+        <Notice tone="danger" title={t('leads.statuses.lost')} detail={lead.lostReason} />
+      ) : (
+        <StageBar
+          stages={FUNNEL_STAGES.map(stage => ({
+            label: t(`leads.stages.${stage}`),
+            isDone: stage === 'created' || lead.reached[stage],
+          }))}
+        />
+      )}
+      {lead.convertedDate !== null && (
+        <Notice
+          tone="success"
+          title={t('leads.converted')}
+          detail={formatDate(lead.convertedDate)}
+          onPress={getOpener('customers', lead.customerId)}
+        />
+      )}
+      <NextSteps steps={lead.pendingSteps} />
+      <Figures
+        figures={[
+          {label: t('customers.channel'), value: describeChannel(lead.channel)},
+          lead.acquisitionSpend !== undefined && {
+            label: t('leads.acquisitionSpend'),
+            value: formatMoney(lead.acquisitionSpend, company.baseCurrency),
+          },
+          {label: t('leads.stages.created'), value: formatDate(lead.createdDate)},
+        ]}
+      />
+      {lead.contact && <ContactRow contact={lead.contact} />}
+      {lead.note !== '' && (
+        <Paragraph variant="body" selectable>
+          {lead.note}
+        </Paragraph>
+      )}
+      <Segments<Segment>
+        value={segment}
+        onChange={setSegment}
+        options={[
+          {value: 'followUps', label: t('leads.followUps')},
+          hasInquiry && {value: 'inquiry', label: t('leads.inquiry')},
+          {value: 'history', label: t('core.historyTitle')},
+        ]}
+      />
+      {segment === 'followUps' && (
+        <FollowUpTimeline collection="leads" id={lead.id} firstPage={lead.followUps} />
+      )}
+      {segment === 'inquiry' &&
+        lead.inquiryLines.map(({text, quantity}, index) => (
+          <ListRow key={index} title={text} amount={formatNumber(quantity)} />
+        ))}
+      {segment === 'history' && <HistoryList collection="leads" id={lead.id} />}
+    </>
+  );
+}

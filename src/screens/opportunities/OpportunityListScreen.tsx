@@ -1,0 +1,93 @@
+import {useState, type ReactNode} from 'react';
+import {
+  OPPORTUNITY_STATUSES,
+  type OpportunityStage,
+  type OpportunityStatus,
+} from '../../../domain/opportunities/records';
+import {usePagedQuery} from '../../api/usePagedQuery';
+import {useQueuedInputs} from '../../cache/useOutbox';
+import {getQueuedPill} from '../../components/base/commonPills';
+import {ListRow} from '../../components/blocks/ListRow';
+import {Screen} from '../../components/frame/Screen';
+import {SelectFilter} from '../../components/frame/SelectFilter';
+import {Strip} from '../../components/frame/Strip';
+import type {EmptyStateProps} from '../../components/states/EmptyState';
+import {RowList} from '../../components/states/RowList';
+import {useAccess} from '../../hooks/useAccess';
+import {formatMoney} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {OpportunityRow} from './OpportunityRow';
+import {PipelineChart, PipelineTotal} from './Pipeline';
+import {getStageOptions} from './stageOptions';
+
+export function OpportunityListScreen({navigation}: ScreenProps<'OpportunityList'>): ReactNode {
+  const t = useTranslate();
+  const {company} = useCaller();
+  const canCreate = useAccess().canCall('opportunities.save');
+  const [status, setStatus] = useState<OpportunityStatus>('open');
+  const [stage, setStage] = useState<OpportunityStage>();
+  const opportunities = usePagedQuery('opportunities.list', {status, stage});
+  const exportItem = useExportMenuItem('opportunities.list', {status, stage});
+  const queuedSaves = useQueuedInputs('opportunities.save');
+  const rows = opportunities.data?.filter(
+    row => !queuedSaves.some(save => save.input.id === row.id),
+  );
+  const pipeline = opportunities.firstPage?.pipeline ?? [];
+  const openForm = (): void => navigation.push('OpportunityForm', {});
+  const empty: EmptyStateProps = {
+    icon: 'target',
+    message: t(status === 'open' && !stage ? 'opportunities.empty' : 'core.noMatches'),
+    action: canCreate && {label: t('opportunities.add'), onPress: openForm},
+  };
+  return (
+    <Screen
+      title={t('access.modules.opportunities')}
+      actions={[canCreate && {icon: 'plus', label: t('opportunities.new'), onPress: openForm}]}
+      menu={[exportItem]}>
+      <Strip>
+        <SelectFilter
+          title={t('core.status')}
+          options={OPPORTUNITY_STATUSES.map(value => ({
+            value,
+            label: t(`opportunities.statuses.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+        <SelectFilter<OpportunityStage | undefined>
+          icon="flag-outline"
+          title={t('opportunities.stage')}
+          options={[{value: undefined, label: t('opportunities.allStages')}, ...getStageOptions()]}
+          value={stage}
+          onChange={setStage}
+        />
+      </Strip>
+      <RowList
+        source={{...opportunities, data: rows}}
+        header={
+          <>
+            {status === 'open' && !stage && (
+              <PipelineChart pipeline={pipeline} onSelect={setStage} />
+            )}
+            {queuedSaves.map(({input: {id, title, expectedAmount}, label, refusal}) => (
+              <ListRow
+                key={id}
+                title={label}
+                amount={formatMoney(expectedAmount, company.baseCurrency)}
+                facts={[title]}
+                pill={getQueuedPill({refusal})}
+                onPress={() => navigation.push('OpportunityDetail', {id})}
+              />
+            ))}
+          </>
+        }
+        empty={queuedSaves.length > 0 ? null : empty}
+        renderRow={opportunity => <OpportunityRow opportunity={opportunity} />}
+      />
+      <PipelineTotal pipeline={pipeline.filter(totals => !stage || totals.stage === stage)} />
+    </Screen>
+  );
+}

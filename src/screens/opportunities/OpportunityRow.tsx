@@ -1,0 +1,38 @@
+import type {ReactNode} from 'react';
+import type {Opportunity, OpportunityStatus} from '../../../domain/opportunities/records';
+import {ListRow} from '../../components/blocks/ListRow';
+import type {Tone} from '../../constants/theme';
+import {formatMoney} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
+
+const STATUS_TONES: Record<OpportunityStatus, Tone> = {
+  open: 'info',
+  won: 'success',
+  lost: 'danger',
+};
+
+export function OpportunityRow({opportunity}: {opportunity: Opportunity}): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {company} = useCaller();
+  const {id, status, stage, expectedDate} = opportunity;
+  return (
+    <ListRow
+      title={opportunity.customerName}
+      amount={formatMoney(opportunity.expectedAmount, company.baseCurrency)}
+      facts={[
+        opportunity.title,
+        status === 'open' && expectedDate && t('opportunities.expectedOn', {date: expectedDate}),
+      ]}
+      pill={{
+        label: t(
+          status === 'open' ? `opportunities.stages.${stage}` : `opportunities.statuses.${status}`,
+        ),
+        tone: STATUS_TONES[status],
+      }}
+      onPress={() => navigation.push('OpportunityDetail', {id})}
+    />
+  );
+}
