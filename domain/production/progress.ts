@@ -15,6 +15,11 @@ export function calculateNeed(quantityPerUnit: Decimal, unitCount: number): numb
   return Big(quantityPerUnit).times(unitCount).round(0, Big.roundUp).toNumber();
 }
 
+/** Returns the whole units for which `quantity` of a component is enough. */
+export function calculateCoverage(quantityPerUnit: Decimal, quantity: number): number {
+  return Big(quantity).div(quantityPerUnit).round(0, Big.roundDown).toNumber();
+}
+
 export function getStep(plan: ProductionPlan, stepIndex: number): PlanStep {
   const step = plan.steps[stepIndex];
   if (!step) {
@@ -88,10 +93,7 @@ export function getCoveredQuantity(plan: ProductionPlan, stepIndex: number): num
   return Math.min(
     getExpectedQuantity(plan, stepIndex),
     ...getStepMaterials(plan, stepIndex).map(material =>
-      Big(material.usedQuantity + material.heldQuantity)
-        .div(material.quantityPerUnit)
-        .round(0, Big.roundDown)
-        .toNumber(),
+      calculateCoverage(material.quantityPerUnit, material.usedQuantity + material.heldQuantity),
     ),
   );
 }

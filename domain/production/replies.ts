@@ -46,6 +46,8 @@ export interface WorkOrderMaterial extends MaterialRow {
 export interface WorkOrderDetail extends WorkOrder {
   isPlanRunning: boolean;
   warehouseId: string;
+  workCenterName: string;
+  canOpenPlan: boolean;
   step: PlanStep;
   previousStepName: string | null;
   materials: WorkOrderMaterial[];
@@ -61,6 +63,8 @@ export interface BatchDetail extends Batch {
   /** Material that the plan holds unused. */
   leftovers: PlanMaterial[];
   defectReasons: string[];
+  canOpenPlan: boolean;
+  canOpenWorkOrder: boolean;
   canUndo: boolean;
   isPlanRunning: boolean;
   /** The plan's unit cost: expected while it runs. */

@@ -1,4 +1,5 @@
 import {omit} from 'es-toolkit';
+import {canViewRecord} from '../../domain/access/scope';
 import {convertFromCents} from '../../domain/core/decimal';
 import {getUnitCost} from '../../domain/production/planCost';
 import type {Batch} from '../../domain/production/records';
@@ -33,8 +34,9 @@ export function queryPendingBatches(
 
 export const getBatch: Handler<'production.getBatch'> = async (context, {id}) => {
   const batch = await context.store.get('batches', id);
-  const [plan, {defectReasons}] = await Promise.all([
+  const [plan, workOrder, {defectReasons}] = await Promise.all([
     context.store.get('productionPlans', batch.planId),
+    context.store.get('workOrders', batch.workOrderId),
     loadWorkshop(context),
   ]);
   return {
@@ -43,6 +45,8 @@ export const getBatch: Handler<'production.getBatch'> = async (context, {id}) =>
     planIncomingQuantity: plan.incomingQuantity,
     leftovers: plan.materials.filter(material => material.heldQuantity > 0),
     defectReasons,
+    canOpenPlan: canViewRecord(context, 'productionPlans', plan),
+    canOpenWorkOrder: canViewRecord(context, 'workOrders', workOrder),
     canUndo: canUndoReport(plan, batch),
     isPlanRunning: plan.status === 'released',
     unitCost: getUnitCost(plan),

@@ -1,5 +1,6 @@
 import {omit} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
+import {getEntryName} from '../../domain/company/directory';
 import {LIMITS} from '../../domain/core/limits';
 import {buildStepCostReport} from '../../domain/production/costReport';
 import {getQuantityToDraw} from '../../domain/production/materials';
@@ -13,6 +14,7 @@ import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {getLoadedStock} from '../routes/loadBomGraph';
+import {loadWorkshop} from '../routes/workshop';
 import {toBatchRow} from './readBatches';
 
 /** Also loads the stock record of each component. */
@@ -30,8 +32,9 @@ export async function loadWorkOrder(
 
 export const getWorkOrder: Handler<'production.getWorkOrder'> = async (context, {id}) => {
   const {store} = context;
-  const [{workOrder, plan}, batches] = await Promise.all([
+  const [{workOrder, plan}, {workCenters}, batches] = await Promise.all([
     loadWorkOrder(store, id),
+    loadWorkshop(context),
     store.query('batches', {
       filters: [['workOrderId', '==', id]],
       orderBy: NEWEST_FIRST,
@@ -44,6 +47,8 @@ export const getWorkOrder: Handler<'production.getWorkOrder'> = async (context, 
     ...workOrder,
     isPlanRunning: plan.status === 'released',
     warehouseId,
+    workCenterName: getEntryName(workCenters, workOrder.workCenterId),
+    canOpenPlan: canViewRecord(context, 'productionPlans', plan),
     step: getStep(plan, stepIndex),
     previousStepName: plan.steps[stepIndex - 1]?.name ?? null,
     materials: getStepMaterials(plan, stepIndex).map(material => {

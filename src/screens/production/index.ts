@@ -1,10 +1,22 @@
 import type {EditorParams, RecordParams, ScreenTable} from '../../navigation/screenTable';
+import {BatchScreen} from './batch/BatchScreen';
+import {MyOutputScreen} from './MyOutputScreen';
+import {PlanFormScreen} from './plan/PlanFormScreen';
+import {PlanScreen} from './plan/PlanScreen';
+import {WorkOrderScreen} from './workOrder/WorkOrderScreen';
 
 export type ProductionScreenParams = {
   ProductionPlanDetail: RecordParams;
   ProductionPlanForm: EditorParams & {productId?: string};
   WorkOrderDetail: RecordParams;
   BatchDetail: RecordParams;
+  MyOutput: undefined;
 };
 
-export const productionScreens: ScreenTable<ProductionScreenParams> = {};
+export const productionScreens: ScreenTable<ProductionScreenParams> = {
+  ProductionPlanDetail: PlanScreen,
+  ProductionPlanForm: PlanFormScreen,
+  WorkOrderDetail: WorkOrderScreen,
+  BatchDetail: BatchScreen,
+  MyOutput: MyOutputScreen,
+};

@@ -1,0 +1,136 @@
+import Big from 'big.js';
+import {uniq} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Decimal} from '../../../../domain/core/decimal';
+import {countCheckFailures} from '../../../../domain/production/inspectionFindings';
+import type {CheckResult} from '../../../../domain/production/records';
+import type {QualityCheck} from '../../../../domain/routes/records';
+import type {PillProps} from '../../../components/base/Pill';
+import {ListRow} from '../../../components/blocks/ListRow';
+import {SectionHeading} from '../../../components/blocks/SectionHeading';
+import {Checkbox} from '../../../components/inputs/toggles';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {formatNumber} from '../../../locales/format';
+import {translate, useTranslate} from '../../../locales/i18n';
+import {describeLimits} from '../productionText';
+import {ReadingsSheet} from './ReadingsSheet';
+
+type ResultHandler = (result: CheckResult) => void;
+
+interface CheckRowProps {
+  check: QualityCheck;
+  result: CheckResult;
+  onChange: ResultHandler | undefined;
+}
+
+function getVerdictPill(failureCount: number): PillProps {
+  return failureCount > 0
+    ? {label: translate('production.checks.fail'), tone: 'danger'}
+    : {label: translate('production.checks.pass'), tone: 'success'};
+}
+
+/** "17.3 – 17.6 mm". */
+function formatReadingRange(readings: readonly Decimal[], unitLabel: string): string {
+  const sorted = [...readings].sort((a, b) => Big(a).cmp(b));
+  const range = uniq([sorted[0], sorted[sorted.length - 1]].map(formatNumber)).join(' – ');
+  return `${range} ${unitLabel}`.trim();
+}
+
+function MeasuredCheckRow({check, result, onChange}: CheckRowProps): ReactNode {
+  const t = useTranslate();
+  const sheet = useDisclosure();
+  const {readings} = result;
+  const hasReadings = readings.length > 0;
+  const failureCount = countCheckFailures(check, [result]);
+  return (
+    <>
+      <ListRow
+        title={check.name}
+        amount={
+          hasReadings
+            ? formatReadingRange(readings, check.unitLabel)
+            : t('production.checks.enterReadings')
+        }
+        amountColor={hasReadings ? undefined : 'navy'}
+        facts={[
+          describeLimits(check),
+          hasReadings && t('production.checks.readingCount', {count: readings.length}),
+          failureCount > 0 && t('production.checks.outside', {quantity: failureCount}),
+        ]}
+        pill={hasReadings && getVerdictPill(failureCount)}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <ReadingsSheet
+          check={check}
+          readings={readings}
+          onChange={onChange && (newReadings => onChange({...result, readings: newReadings}))}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+function YesNoCheckRow({check, result, onChange}: CheckRowProps): ReactNode {
+  const t = useTranslate();
+  const formatAnswer = (isConforming: boolean | null): string =>
+    t(isConforming ? 'core.yes' : 'core.no');
+  return (
+    <ListRow
+      title={check.name}
+      amount={onChange ? undefined : formatAnswer(result.isConforming)}
+      facts={[t('production.checks.yesNo')]}
+      pill={!onChange && getVerdictPill(countCheckFailures(check, [result]))}
+      trailing={
+        onChange &&
+        [true, false].map(isConforming => (
+          <View key={String(isConforming)} style={styles.answer}>
+            <Checkbox
+              role="radio"
+              label={formatAnswer(isConforming)}
+              value={result.isConforming === isConforming}
+              onChange={() => onChange({...result, isConforming})}
+            />
+          </View>
+        ))
+      }
+    />
+  );
+}
+
+interface CheckListProps {
+  checks: readonly QualityCheck[];
+  results: readonly CheckResult[];
+  /** Without it the results are read-only. */
+  onChange?: (results: CheckResult[]) => void;
+}
+
+export function CheckList({checks, results, onChange}: CheckListProps): ReactNode {
+  const t = useTranslate();
+  const replaceResult: ResultHandler | undefined =
+    onChange &&
+    (result => onChange([...results.filter(other => other.checkId !== result.checkId), result]));
+  if (checks.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading icon="ruler" title={t('production.checks.title')} count={checks.length} />
+      {checks.map(check => {
+        const CheckRow = check.kind === 'measure' ? MeasuredCheckRow : YesNoCheckRow;
+        const result = results.find(({checkId}) => checkId === check.id) ?? {
+          checkId: check.id,
+          readings: [],
+          isConforming: null,
+        };
+        return <CheckRow key={check.id} check={check} result={result} onChange={replaceResult} />;
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: {minWidth: 60},
+});

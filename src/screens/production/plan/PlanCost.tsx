@@ -1,0 +1,123 @@
+import Big from 'big.js';
+import type {ReactNode} from 'react';
+import type {Redacted} from '../../../../domain/access/hiddenFields';
+import {calculatePercent, isPositive} from '../../../../domain/core/decimal';
+import type {PlanCostReport} from '../../../../domain/production/costReport';
+import type {PlanDetail} from '../../../../domain/production/replies';
+import {Paragraph} from '../../../components/blocks/containers';
+import {FigureCards} from '../../../components/blocks/Figures';
+import {ListRow} from '../../../components/blocks/ListRow';
+import {Notice} from '../../../components/blocks/Notice';
+import {SectionHeading} from '../../../components/blocks/SectionHeading';
+import {formatMoney, formatPrice, formatReference} from '../../../locales/format';
+import {translate, useTranslate} from '../../../locales/i18n';
+import {useRecordOpener} from '../../../navigation/useAppNavigation';
+import {useCaller} from '../../../store/MemberContext';
+import {CostBars, VarianceBars} from './costBars';
+
+interface PlanCostProps {
+  plan: Redacted<PlanDetail>;
+  report: Redacted<PlanCostReport>;
+}
+
+function describeDeviation({
+  unitCost,
+  plannedUnitCost,
+}: Redacted<PlanCostReport>): string | undefined {
+  const percent =
+    unitCost &&
+    plannedUnitCost &&
+    calculatePercent(Big(unitCost).minus(plannedUnitCost), plannedUnitCost);
+  if (!percent) {
+    return undefined;
+  }
+  if (Big(percent).eq(0)) {
+    return translate('production.cost.onPlan');
+  }
+  return translate(isPositive(percent) ? 'production.cost.higher' : 'production.cost.lower', {
+    percent: Big(percent).abs().toFixed(),
+  });
+}
+
+function UnitCostCards({plan, report}: PlanCostProps): ReactNode {
+  const t = useTranslate();
+  const {baseCurrency} = useCaller().company;
+  const basis = plan.status === 'released' ? 'expected' : 'actual';
+  return (
+    <FigureCards
+      cards={[
+        {
+          label: t(`production.cost.unitCost.${basis}`),
+          value: formatPrice(report.unitCost, baseCurrency),
+          caption:
+            report.goodQuantity === 0
+              ? t('production.cost.nonePassed')
+              : t(`production.cost.division.${basis}`, {
+                  total: formatMoney(report.expectedCost),
+                  quantity: report.goodQuantity,
+                }),
+        },
+        {
+          label: t('production.cost.planned'),
+          value: formatPrice(report.plannedUnitCost, baseCurrency),
+          caption: describeDeviation(report),
+        },
+      ]}
+    />
+  );
+}
+
+export function PlanCost({plan, report}: PlanCostProps): ReactNode {
+  const t = useTranslate();
+  const {baseCurrency} = useCaller().company;
+  const getOpener = useRecordOpener();
+  const {variance, unvaluedSkus} = report;
+  return (
+    <>
+      <UnitCostCards plan={plan} report={report} />
+      {unvaluedSkus.length > 0 && (
+        <Notice
+          title={t('production.cost.unknownTitle', {skus: unvaluedSkus.join(', ')})}
+          detail={t('production.cost.unknownHelp')}
+        />
+      )}
+      <SectionHeading icon="chart-bar" title={t('production.cost.breakdown')} />
+      <CostBars
+        rows={[
+          {label: t('production.materials'), amount: report.materialCost},
+          ...report.steps.map(step => ({
+            label: t('production.cost.laborFormula', {
+              name: step.name,
+              quantity: step.workedQuantity,
+              rate: step.laborRate,
+            }),
+            amount: step.laborCost,
+          })),
+        ]}
+      />
+      {variance && variance.lines.length > 0 && <VarianceBars variance={variance} />}
+      <SectionHeading icon="source-commit" title={t('production.cost.byWorkOrder')} />
+      {report.steps.map(step => (
+        <ListRow
+          key={step.workOrderId}
+          title={step.name}
+          amount={formatMoney(step.ownCost, baseCurrency)}
+          facts={[
+            formatReference(step.workOrderNumber),
+            t('production.cost.cumulativeAmount', {
+              amount: formatMoney(step.cumulativeCost, baseCurrency),
+            }),
+          ]}
+          onPress={getOpener('workOrders', step.workOrderId)}
+        />
+      ))}
+      <Paragraph>
+        {t(
+          plan.status === 'released'
+            ? 'production.cost.formula.expected'
+            : 'production.cost.formula.actual',
+        )}
+      </Paragraph>
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import {useState, type ReactNode} from 'react';
+import type {Redacted} from '../../../../domain/access/hiddenFields';
+import type {PlanDetail} from '../../../../domain/production/replies';
+import {useApiQuery} from '../../../api/useApiQuery';
+import {Figures} from '../../../components/blocks/Figures';
+import {Notice} from '../../../components/blocks/Notice';
+import {Segments} from '../../../components/blocks/Segments';
+import {ActionBar} from '../../../components/frame/ActionBar';
+import {Screen} from '../../../components/frame/Screen';
+import {ScrollBody} from '../../../components/frame/ScrollBody';
+import {ProductStrip, Strip, StripItem} from '../../../components/frame/Strip';
+import {HistoryList} from '../../../components/records/HistoryList';
+import {NextSteps} from '../../../components/records/NextSteps';
+import {QueryScreen} from '../../../components/states/QueryScreen';
+import {formatDate} from '../../../locales/format';
+import {useTranslate} from '../../../locales/i18n';
+import type {ScreenProps} from '../../../navigation/types';
+import {useRecordOpener} from '../../../navigation/useAppNavigation';
+import {toCountFigure} from '../productionText';
+import {PlanCost} from './PlanCost';
+import {PlanCostBand} from './PlanCostBand';
+import {PlanMaterials} from './PlanMaterials';
+import {PlanPurpose} from './PlanPurpose';
+import {PlanSteps} from './PlanSteps';
+import {usePlanActions} from './usePlanActions';
+
+type PlanSegment = 'requirements' | 'steps' | 'materials' | 'cost' | 'lots' | 'history';
+
+function getSegments(plan: Redacted<PlanDetail>): [PlanSegment, ...PlanSegment[]] {
+  if (plan.steps.length > 0) {
+    return [
+      'steps',
+      'materials',
+      ...(plan.costReport ? (['cost'] as const) : []),
+      'lots',
+      'history',
+    ];
+  }
+  return plan.status === 'draft' ? ['requirements', 'history'] : ['history'];
+}
+
+function PlanNotice({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
+  const t = useTranslate();
+  if (plan.status === 'released' && plan.isDemandWithdrawn) {
+    return (
+      <Notice
+        title={t('production.plan.withdrawnTitle')}
+        detail={t('production.plan.withdrawnHelp')}
+      />
+    );
+  }
+  return <NextSteps steps={plan.pendingSteps} />;
+}
+
+function PlanPage({
+  plan,
+  onRefresh,
+}: {
+  plan: Redacted<PlanDetail>;
+  onRefresh: () => Promise<unknown>;
+}): ReactNode {
+  const t = useTranslate();
+  const getOpener = useRecordOpener();
+  const {menu, buttons, sheet} = usePlanActions(plan);
+  const [chosenSegment, setChosenSegment] = useState<PlanSegment>();
+  const segments = getSegments(plan);
+  const segment = segments.find(candidate => candidate === chosenSegment) ?? segments[0];
+  const {costReport} = plan;
+  return (
+    <Screen title={t('production.plan.title', {number: plan.number})} menu={menu}>
+      <ProductStrip
+        sku={plan.sku}
+        name={plan.name}
+        onPress={getOpener('products', plan.productId)}
+      />
+      <ScrollBody onRefresh={onRefresh}>
+        {plan.endedDate && (
+          <Strip>
+            <StripItem
+              icon="flag-checkered"
+              label={t(`production.statuses.${plan.isClosedEarly ? 'closedEarly' : plan.status}`)}
+            />
+            <StripItem icon="calendar" label={formatDate(plan.endedDate)} />
+          </Strip>
+        )}
+        <Figures
+          figures={
+            plan.steps.length === 0
+              ? [
+                  toCountFigure(t('production.planned'), plan.quantity),
+                  {label: t('core.dueDate'), value: formatDate(plan.dueDate)},
+                ]
+              : [
+                  toCountFigure(t('production.planned'), plan.quantity),
+                  toCountFigure(t('production.inWork'), plan.inWorkQuantity),
+                  toCountFigure(t('production.scrapped'), plan.scrappedQuantity, 'red'),
+                  toCountFigure(t('production.inStock'), plan.receivedQuantity, 'green'),
+                ]
+          }
+        />
+        <PlanNotice plan={plan} />
+        <Segments
+          options={segments.map(value => ({value, label: t(`production.plan.segments.${value}`)}))}
+          value={segment}
+          onChange={setChosenSegment}
+        />
+        {segment === 'steps' && <PlanSteps plan={plan} />}
+        {segment === 'materials' && <PlanMaterials plan={plan} />}
+        {segment === 'cost' && costReport && <PlanCost plan={plan} report={costReport} />}
+        {segment === 'history' && <HistoryList collection="productionPlans" id={plan.id} />}
+        {segment === segments[0] && <PlanPurpose plan={plan} />}
+      </ScrollBody>
+      {costReport && <PlanCostBand report={costReport} isRunning={plan.status === 'released'} />}
+      <ActionBar actions={buttons} />
+      {sheet}
+    </Screen>
+  );
+}
+
+export function PlanScreen({route}: ScreenProps<'ProductionPlanDetail'>): ReactNode {
+  const t = useTranslate();
+  const query = useApiQuery('production.get', {id: route.params.id});
+  return (
+    <QueryScreen title={t('production.plan.name')} query={query}>
+      {plan => <PlanPage plan={plan} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import type {Unit} from '../../../domain/core/units';
+import type {Batch, StepReference, WorkOrderStatus} from '../../../domain/production/records';
+import type {QualityCheck} from '../../../domain/routes/records';
+import type {PillProps} from '../../components/base/Pill';
+import type {Figure} from '../../components/blocks/Figures';
+import type {ColorName, Tone} from '../../constants/theme';
+import {formatNumber} from '../../locales/format';
+import {translate} from '../../locales/i18n';
+
+const WORK_ORDER_TONES: Record<WorkOrderStatus, Tone> = {
+  open: 'neutral',
+  inProgress: 'info',
+  reported: 'warning',
+  inspected: 'success',
+  cancelled: 'neutral',
+};
+
+const BATCH_TONES: Record<Batch['status'], Tone> = {
+  pending: 'warning',
+  inspected: 'success',
+  waived: 'info',
+  abandoned: 'danger',
+};
+
+export function getWorkOrderPill(status: WorkOrderStatus): PillProps {
+  return {
+    label: translate(`production.workOrderStatuses.${status}`),
+    tone: WORK_ORDER_TONES[status],
+  };
+}
+
+export function getBatchPill(status: Batch['status']): PillProps {
+  return {label: translate(`production.batchStatuses.${status}`), tone: BATCH_TONES[status]};
+}
+
+/** "Step 2 of 3, Riveting". */
+export function formatStepPosition({stepIndex, stepCount, stepName}: StepReference): string {
+  return translate('production.stepOf', {position: stepIndex + 1, stepCount, stepName});
+}
+
+/** "4 per set" or "¥0.50 per set". */
+export function formatPerUnit(value: string, unit: Unit): string {
+  return translate(`production.perUnit.${unit}`, {value});
+}
+
+/** A labelled count that takes `color` only when it is above zero. */
+export function toCountFigure(label: string, count: number, color?: ColorName): Figure {
+  return {label, value: formatNumber(count), color: count > 0 ? color : undefined};
+}
+
+/** "Limit 17.2 – 17.8" or "At most 0.15". */
+export function describeLimits({min, max}: QualityCheck): string {
+  if (min !== null && max !== null) {
+    return translate('production.checks.between', {min, max});
+  }
+  return translate(min === null ? 'production.checks.atMost' : 'production.checks.atLeast', {
+    limit: min ?? max,
+  });
+}
