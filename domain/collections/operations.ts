@@ -59,6 +59,10 @@ export interface CollectionPlan {
   items: CollectionItem[];
 }
 
+export interface CollectionItemDetail extends CollectionPlan {
+  item: CollectionItem;
+}
+
 /** `id` is the order's. `planVersion` is `getPlanVersion` of the items that the user saw. */
 interface PlanInput extends IdInput {
   planVersion: number;
@@ -124,7 +128,7 @@ export const collectionsOperations = {
     }),
     access: {modules: ['collections']},
   }),
-  'collections.get': defineQuery<IdInput, CollectionPlan & {item: CollectionItem}>({
+  'collections.get': defineQuery<IdInput, CollectionItemDetail>({
     input: idInputSchema,
     access: {target: ITEM_TARGET},
   }),

@@ -1,6 +1,6 @@
 import type {Currency} from '../core/currencies';
 import type {CalendarDate} from '../core/dates';
-import {sumAmounts, type Decimal} from '../core/decimal';
+import {subtractAmounts, sumAmounts, type Decimal} from '../core/decimal';
 import type {OwnedRecord, PendingStep, Photo, RecordDefinitions} from '../core/records';
 import type {OrderChildFields} from '../orders/orderChild';
 import type {Message} from '../tasks/summary';
@@ -72,6 +72,13 @@ export function getSettledAmount(payment: {
   bankFee: Decimal | null;
 }): Decimal {
   return sumAmounts([payment.paidAmount ?? 0, payment.bankFee ?? 0]);
+}
+
+/** Negative when the payment exceeds its item. */
+export function getShortAmount(
+  item: Pick<CollectionItem, 'plannedAmount' | 'paidAmount' | 'bankFee'>,
+): Decimal {
+  return subtractAmounts(item.plannedAmount, getSettledAmount(item));
 }
 
 /** Returns the amount received while the payment stands, and the planned amount otherwise. */

@@ -13,13 +13,12 @@ import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/
 import type {SavedRecord} from '../core/records';
 import {createEnumSchema, createObjectSchema} from '../core/schemas';
 import type {MoneyDocRow} from './moneyDocRow';
-import {MONEY_DOC_ACTIONS, MONEY_DOC_STATUSES, type MoneyDoc} from './records';
+import {FINANCE_ACTIONS, MONEY_DOC_STATUSES, type MoneyDoc} from './records';
 
 export interface ListMoneyDocsInput extends PageInput {
   status?: MoneyDoc['status'];
 }
 
-const FINANCE_ACTIONS = Object.values(MONEY_DOC_ACTIONS);
 const MONEY_DOC_TARGET: Target = {collection: 'moneyDocs', relation: 'viewer'};
 const DECISION_ACCESS: AccessRule = {actions: FINANCE_ACTIONS, target: MONEY_DOC_TARGET};
 const ORDER_TEAM_ACCESS: AccessRule = {

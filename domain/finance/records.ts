@@ -17,6 +17,8 @@ export const MONEY_DOC_ACTIONS: Record<MoneyDocKind, Action> = {
   receivable: 'confirmPayments',
 };
 
+export const FINANCE_ACTIONS = Object.values(MONEY_DOC_ACTIONS);
+
 /** Purposes whose amounts reveal purchase prices. */
 const SUPPLIER_PURPOSES = [
   'purchase',

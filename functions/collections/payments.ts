@@ -1,13 +1,13 @@
 import type {Payment} from '../../domain/collections/operations';
 import {assertNoOverpayment} from '../../domain/collections/orderBalance';
 import {getSmallerAmount, getUnplannedAmount} from '../../domain/collections/plan';
-import {getSettledAmount, isUnpaid, type CollectionItem} from '../../domain/collections/records';
 import {
-  convertToCents,
-  multiplyAmount,
-  subtractAmounts,
-  ZERO_AMOUNT,
-} from '../../domain/core/decimal';
+  getSettledAmount,
+  getShortAmount,
+  isUnpaid,
+  type CollectionItem,
+} from '../../domain/collections/records';
+import {convertToCents, multiplyAmount, ZERO_AMOUNT} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord, type SavedRecord} from '../../domain/core/records';
 import {getOutstanding} from '../../domain/orders/progress';
@@ -109,7 +109,7 @@ export const confirmPayment: Handler<'collections.confirmPayment'> = async (cont
   trimPlan(context, plan);
   createSuccessorItem(context, plan, item, {
     kind: 'remainder',
-    amount: subtractAmounts(item.plannedAmount, settledAmount),
+    amount: getShortAmount(item),
   });
   addSettlementHistory(context, confirmedItem, 'collections.confirmed');
   return toSavedRecord(confirmedItem);

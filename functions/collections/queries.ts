@@ -5,11 +5,11 @@ import {sortByDueDate} from '../../domain/collections/plan';
 import {
   getItemLabel,
   getListedAmount,
-  getSettledAmount,
+  getShortAmount,
   type CollectionItem,
 } from '../../domain/collections/records';
 import type {CalendarDate} from '../../domain/core/dates';
-import {isPositive, subtractAmounts} from '../../domain/core/decimal';
+import {isPositive} from '../../domain/core/decimal';
 import type {Message} from '../../domain/tasks/summary';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
@@ -72,7 +72,7 @@ export const summarizeItem: Summarizer<'collectionItems'> = (_context, item) => 
         item.status === 'rejected' ? {key: 'core.history.rejected', values: {reason}} : undefined,
     };
   }
-  const shortAmount = subtractAmounts(item.plannedAmount, getSettledAmount(item));
+  const shortAmount = getShortAmount(item);
   return {
     title: customerName,
     amount: getListedAmount(item),

@@ -3,9 +3,6 @@ import type {ChineseMessages} from '../types';
 export const en = {
   moneyDoc: 'Money document',
   forSource: 'For {{number}}',
-  purpose: 'Purpose',
-  source: 'Source',
-  order: 'Order',
   requestedOn: 'Requested',
   baseAmount: 'In {{currency}} at {{rate, number}}',
   resubmit: 'Send again',
@@ -18,6 +15,7 @@ export const en = {
   empty:
     'Payables and receivables come from purchase orders, after-sales cases and cancelled orders.',
   openPurchasing: 'Go to purchasing',
+  parties: {payable: 'Pay to', receivable: 'Receive from'},
   kinds: {payable: 'Payable', receivable: 'Receivable'},
   approved: {payable: 'Paid', receivable: 'Received'},
   statuses: {
@@ -58,9 +56,6 @@ export const en = {
 export const zh: ChineseMessages<typeof en> = {
   moneyDoc: '收付款单',
   forSource: '来自 {{number}}',
-  purpose: '用途',
-  source: '来源单据',
-  order: '订单',
   requestedOn: '申请日期',
   baseAmount: '折合 {{currency}}（汇率 {{rate, number}}）',
   resubmit: '重新提交',
@@ -72,6 +67,7 @@ export const zh: ChineseMessages<typeof en> = {
   showCollections: '查看待回款',
   empty: '付款单和收款单来自采购单、售后单和已取消的订单。',
   openPurchasing: '前往采购',
+  parties: {payable: '收款方', receivable: '付款方'},
   kinds: {payable: '付款单', receivable: '收款单'},
   approved: {payable: '已付款', receivable: '已收款'},
   statuses: {pending: '待审核', approved: '已收付', rejected: '已驳回', withdrawn: '已撤回'},

@@ -10,7 +10,7 @@ import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {showToast} from '../../components/overlays/dialogs';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
-import {usePlanVersionSync} from './usePlanVersionSync';
+import {useReloadedPlan} from './useReloadedPlan';
 
 interface WriteOffSheetProps extends CollectionPlan {
   /** Without it, the sheet proposes everything that the order has outstanding. */
@@ -27,25 +27,21 @@ export function WriteOffSheet({
   onDone,
 }: WriteOffSheetProps): ReactNode {
   const t = useTranslate();
-  const planVersion = getPlanVersion(items);
-  const commandForm = useCommandForm(
-    'collections.writeOff',
-    {
-      id: order.id,
-      planVersion,
-      itemId: item?.id ?? null,
-      amount: item?.plannedAmount ?? getOutstanding(order),
-      reason: '',
+  const values = {
+    id: order.id,
+    planVersion: getPlanVersion(items),
+    itemId: item?.id ?? null,
+    amount: item?.plannedAmount ?? getOutstanding(order),
+    reason: '',
+  };
+  const commandForm = useCommandForm('collections.writeOff', values, {
+    onSaved({id}) {
+      onClose();
+      showToast(t('collections.writtenOffToast'));
+      onDone?.(id);
     },
-    {
-      onSaved({id}) {
-        onClose();
-        showToast(t('collections.writtenOffToast'));
-        onDone?.(id);
-      },
-    },
-  );
-  usePlanVersionSync(commandForm, planVersion);
+  });
+  useReloadedPlan(commandForm, values);
   const {control} = commandForm;
   return (
     <FormSheet

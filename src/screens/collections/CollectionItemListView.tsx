@@ -1,0 +1,71 @@
+import {useState, type ReactNode} from 'react';
+import {COLLECTION_FILTERS, type CollectionFilter} from '../../../domain/collections/operations';
+import {usePagedQuery} from '../../api/usePagedQuery';
+import {StatusFilter} from '../../components/frame/StatusFilter';
+import {TotalsBand} from '../../components/frame/TotalsBand';
+import {RowList} from '../../components/states/RowList';
+import {formatMoney} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {CollectionItemRow} from './CollectionItemRow';
+import {CollectionsFrame} from './CollectionsFrame';
+import {useOrdersLink} from './useOrdersLink';
+
+interface CollectionItemListViewProps {
+  header: ReactNode;
+  initialStatus: CollectionFilter;
+}
+
+export function CollectionItemListView({
+  header,
+  initialStatus,
+}: CollectionItemListViewProps): ReactNode {
+  const t = useTranslate();
+  const {company} = useCaller();
+  const ordersLink = useOrdersLink();
+  const [status, setStatus] = useState<CollectionFilter | undefined>(initialStatus);
+  const items = usePagedQuery('collections.list', {status});
+  const exportItem = useExportMenuItem('collections.list', {status});
+  const totals = items.firstPage?.totals;
+
+  function getFilterLabel(filter: CollectionFilter): string {
+    return filter === 'unpaid' || filter === 'overdue'
+      ? t(`collections.filters.${filter}`)
+      : t(`collections.statuses.${filter}`);
+  }
+
+  return (
+    <CollectionsFrame
+      menu={[exportItem]}
+      filter={
+        <StatusFilter
+          statuses={COLLECTION_FILTERS}
+          getLabel={getFilterLabel}
+          value={status}
+          onChange={setStatus}
+        />
+      }>
+      <RowList
+        source={items}
+        header={header}
+        renderRow={item => <CollectionItemRow item={item} showsCustomer />}
+        empty={{
+          icon: 'cash-check',
+          message: t(
+            status && status !== 'unpaid' ? 'collections.emptyFilter' : 'collections.emptyUnpaid',
+          ),
+          action: ordersLink,
+        }}
+      />
+      {totals && totals.count > 0 && (
+        <TotalsBand
+          label={t(totals.isCapped ? 'collections.totalOfFirst' : 'core.totalOf', {
+            count: totals.count,
+          })}
+          value={formatMoney(totals.amount, company.baseCurrency)}
+        />
+      )}
+    </CollectionsFrame>
+  );
+}

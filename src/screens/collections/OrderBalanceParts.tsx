@@ -1,0 +1,58 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {OrderBalance} from '../../../domain/collections/orderBalance';
+import {convertToCents, isPositive, sumAmounts} from '../../../domain/core/decimal';
+import {getOutstanding} from '../../../domain/orders/progress';
+import {layout} from '../../components/base/layout';
+import {ProgressBar} from '../../components/blocks/bars';
+import {Figures} from '../../components/blocks/Figures';
+import {Strip, StripItem} from '../../components/frame/Strip';
+import {formatMoney} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useRecordOpener} from '../../navigation/useAppNavigation';
+
+export function OrderStrip({order}: {order: OrderBalance}): ReactNode {
+  const getOpener = useRecordOpener();
+  return (
+    <Strip>
+      <StripItem
+        icon="account-outline"
+        label={order.customerName}
+        onPress={getOpener('customers', order.customerId)}
+      />
+      <StripItem icon="cart-outline" label={order.number} onPress={getOpener('orders', order.id)} />
+    </Strip>
+  );
+}
+
+export function OrderBalanceFigures({order}: {order: OrderBalance}): ReactNode {
+  const t = useTranslate();
+  const {currency, total, collected, bankFees, writtenOff} = order;
+  return (
+    <>
+      <Figures
+        figures={[
+          {label: t('collections.orderTotal'), value: formatMoney(total, currency)},
+          {
+            label: t('collections.collected'),
+            value: formatMoney(collected, currency),
+            color: isPositive(collected) ? 'green' : undefined,
+          },
+          {
+            label: t('collections.outstanding'),
+            value: formatMoney(getOutstanding(order), currency),
+          },
+        ]}
+      />
+      <View style={layout.block}>
+        <ProgressBar
+          total={convertToCents(total)}
+          segments={[
+            {value: convertToCents(collected), color: 'green'},
+            {value: convertToCents(sumAmounts([bankFees, writtenOff])), color: 'progress'},
+          ]}
+        />
+      </View>
+    </>
+  );
+}
