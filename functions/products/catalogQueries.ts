@@ -29,12 +29,11 @@ function loadEntries(store: UnitOfWork, productIds: readonly string[]): Promise<
 async function loadEntryPage(
   store: UnitOfWork,
   cursor?: Cursor,
-  limit?: number,
 ): Promise<Page<CatalogEntry>> {
   const {rows, nextCursor} = await queryPage(store, 'products', {
     orderBy: ['sku', 'asc'],
     cursor,
-    limit,
+    limit: CATALOG_PAGE_SIZE,
   });
   return {
     rows: await loadEntries(
@@ -72,7 +71,7 @@ export const listProducts: Handler<'products.list'> = ({store}, {cursor}) =>
 export const getCatalogPage: Handler<'products.getCatalogPage'> = async (context, {cursor}) => {
   // Read before the products, so that every change counted as applied is in the pages.
   const changeCursor = cursor ? null : await loadCurrentChangeCursor(context);
-  return {page: await loadEntryPage(context.store, cursor, CATALOG_PAGE_SIZE), changeCursor};
+  return {page: await loadEntryPage(context.store, cursor), changeCursor};
 };
 
 export const getCatalogChanges: Handler<'products.getCatalogChanges'> = async (

@@ -1,4 +1,5 @@
 import {getWarehouse} from '../../domain/company/directory';
+import {CATALOG_PAGE_SIZE} from '../../domain/products/changeCursor';
 import {toProductSnapshot} from '../../domain/products/records';
 import {getStockFigures} from '../../domain/stock/stockFigures';
 import {mapPage, queryPage} from '../core/pages';
@@ -6,7 +7,7 @@ import type {Handler} from '../core/serverModule';
 
 export const listStock: Handler<'stock.list'> = async ({store, company}, {warehouseId, cursor}) => {
   const warehouse = warehouseId === undefined ? undefined : getWarehouse(company, warehouseId);
-  const page = await queryPage(store, 'stock', {orderBy: ['sku', 'asc'], cursor});
+  const page = await queryPage(store, 'stock', {orderBy: ['sku', 'asc'], cursor, limit: CATALOG_PAGE_SIZE});
   return mapPage(page, stock => ({
     id: stock.id,
     ...toProductSnapshot(stock),

@@ -6,7 +6,7 @@ export const MAX_CHUNK_BYTES = 500_000;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_CHUNK_LENGTH = Math.floor(MAX_CHUNK_BYTES / 3) - '[]'.length;
 
-export type CatalogStorage = Pick<JsonStorage, 'read' | 'write'>;
+export type CatalogStorage = Pick<JsonStorage, 'read' | 'write' | 'isWritable'>;
 
 interface Chunk {
   index: number;

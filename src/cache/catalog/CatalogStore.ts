@@ -26,13 +26,6 @@ interface SyncStep {
   hasMore: boolean;
 }
 
-interface CatalogDependencies {
-  api: Pick<ApiClient, 'call'>;
-  storage: CatalogStorage;
-  /** False once the user has signed out or changed role, after which nothing may be stored. */
-  isSessionActive: () => boolean;
-}
-
 function isDownloaded({changeCursor, pageCursor}: SyncPosition): boolean {
   return changeCursor !== null && pageCursor === null;
 }
@@ -46,8 +39,8 @@ export class CatalogStore {
   private readonly mutex = new Mutex();
   private position: SyncPosition | undefined;
 
-  constructor(private readonly dependencies: CatalogDependencies) {
-    this.chunks = new CatalogChunks(dependencies.storage);
+  constructor(private readonly api: Pick<ApiClient, 'call'>, private readonly storage: CatalogStorage) {
+    this.chunks = new CatalogChunks(storage);
   }
 
   /** Resolves once everything committed before the call is in `state`. Offline, it restores the stored copy and rejects. */
@@ -57,7 +50,8 @@ export class CatalogStore {
       this.position ??= await this.restore();
       for (let hasMore = true; hasMore;) {
         const step = await this.fetchStep(this.position);
-        if (!this.dependencies.isSessionActive()) {
+        // After a sign-out or role change, further calls would run as someone else.
+        if (!this.storage.isWritable()) {
           return;
         }
         await this.applyStep(step);
@@ -70,7 +64,7 @@ export class CatalogStore {
 
   private async restore(): Promise<SyncPosition> {
     const initialPosition = {changeCursor: null, pageCursor: null};
-    const manifest = await this.dependencies.storage.read<Manifest>(MANIFEST_KEY);
+    const manifest = await this.storage.read<Manifest>(MANIFEST_KEY);
     if (!manifest) {
       return initialPosition;
     }
@@ -88,16 +82,15 @@ export class CatalogStore {
   }
 
   private async fetchStep({changeCursor, pageCursor}: SyncPosition): Promise<SyncStep> {
-    const {api} = this.dependencies;
     if (changeCursor && !pageCursor) {
-      const reply = await api.call('products.getCatalogChanges', changeCursor);
+      const reply = await this.api.call('products.getCatalogChanges', changeCursor);
       return {
         products: reply.entries,
         position: {changeCursor: reply.changeCursor, pageCursor: null},
         hasMore: reply.hasMore,
       };
     }
-    const reply = await api.call('products.getCatalogPage', {cursor: pageCursor ?? undefined});
+    const reply = await this.api.call('products.getCatalogPage', {cursor: pageCursor ?? undefined});
     const {rows, nextCursor} = reply.page;
     return {
       products: rows,
@@ -116,7 +109,7 @@ export class CatalogStore {
     // The manifest goes last, so that an interrupted save is repeated.
     await this.chunks.saveProducts(products);
     const manifest: Manifest = {...position, chunkCount: this.chunks.chunkCount};
-    await this.dependencies.storage.write(MANIFEST_KEY, manifest);
+    await this.storage.write(MANIFEST_KEY, manifest);
     this.position = position;
   }
 }

@@ -1,11 +1,11 @@
 import {noop} from 'es-toolkit';
 import {useEffect} from 'react';
+import {useStore} from 'zustand';
+import type {CatalogProduct} from '../../../domain/products/catalog';
 import {useApi} from '../../api/ApiClient';
 import {useAccess} from '../../hooks/useAccess';
 import {useIsOnline} from '../../store/connectivity';
-import {useCaller, useLocalData} from '../../store/MemberContext';
-import {useSessionStore} from '../../store/session';
-import {getCacheNamespace} from '../cacheNamespace';
+import {useLocalData} from '../../store/MemberContext';
 import type {JsonStorage} from '../JsonStorage';
 import {CatalogStore} from './CatalogStore';
 
@@ -15,17 +15,15 @@ const storesByCache = new WeakMap<JsonStorage, CatalogStore>();
 export function useCatalogStore(): CatalogStore {
   const api = useApi();
   const {cache} = useLocalData();
-  const namespace = getCacheNamespace(useCaller());
-
-  function isSessionActive(): boolean {
-    const session = useSessionStore.getState();
-    return session.status === 'member' && getCacheNamespace(session.caller) === namespace;
-  }
-
-  const store =
-    storesByCache.get(cache) ?? new CatalogStore({api, storage: cache, isSessionActive});
+  const store = storesByCache.get(cache) ?? new CatalogStore(api, cache);
   storesByCache.set(cache, store);
   return store;
+}
+
+/** Returns the phone's copy of one product without refreshing the catalogue. */
+export function useStoredProduct(id: string): CatalogProduct | undefined {
+  const store = useCatalogStore();
+  return useStore(store.state, () => store.index.getPart(id));
 }
 
 /** Downloads the catalogue after a sign-in or reconnect, so that it is there before it is needed offline. */
