@@ -4,7 +4,6 @@ export const en = {
   modules: 'Modules',
   pending: 'My pending',
   pendingCount: '{{label}}: {{count}} pending',
-  nothingPending: 'Nothing is waiting for you.',
   reminders: 'Reminders',
   figuresFailed: 'The figures could not be loaded',
   figures: {
@@ -25,8 +24,6 @@ export const en = {
     passRate: 'Pass rate',
   },
   captions: {
-    orders_one: '{{count, number}} order',
-    orders_other: '{{count, number}} orders',
     overdue: '{{amount}} overdue',
     refunded: '{{amount}} refunded',
     opportunities_one: '{{count, number}} opportunity',
@@ -58,8 +55,6 @@ export const en = {
     placeholder: 'Part, customer or document number',
     help: 'Type a SKU, an OEM number, a vehicle, a customer’s name, or a number such as SO-0140.',
     offline: 'Customers and documents are searched when you are back online.',
-    available: '{{quantity}} available',
-    noneAvailable: 'None available',
     kinds: {
       customers: 'Customer',
       leads: 'Lead',
@@ -81,7 +76,6 @@ export const zh: ChineseMessages<typeof en> = {
   modules: '模块',
   pending: '我的待办',
   pendingCount: '{{label}}：{{count}} 项待办',
-  nothingPending: '目前没有待办事项。',
   reminders: '提醒',
   figuresFailed: '数据加载失败',
   figures: {
@@ -102,7 +96,6 @@ export const zh: ChineseMessages<typeof en> = {
     passRate: '合格率',
   },
   captions: {
-    orders_other: '{{count, number}} 个订单',
     overdue: '逾期 {{amount}}',
     refunded: '退款 {{amount}}',
     opportunities_other: '{{count, number}} 个商机',
@@ -127,8 +120,6 @@ export const zh: ChineseMessages<typeof en> = {
     placeholder: '配件、客户或单号',
     help: '输入 SKU、OEM 号、车型、客户名称，或 SO-0140 这样的单号。',
     offline: '恢复联网后才能搜索客户和单据。',
-    available: '可用 {{quantity}}',
-    noneAvailable: '无可用库存',
     kinds: {
       customers: '客户',
       leads: '线索',
