@@ -14,6 +14,7 @@ import type {SavedRecord} from '../core/records';
 import {createEnumSchema, createObjectSchema, idSchema} from '../core/schemas';
 import {PLAN_STATUSES, type ProductionPlan} from '../production/records';
 import type {DocumentLink} from '../registry/records';
+import type {Supply} from '../stock/supplies';
 import type {UncoveredNeed} from './demand';
 import type {PlanRow} from './planRows';
 import type {Buildable, MaterialStatus, Requirement} from './requirements';
@@ -50,8 +51,7 @@ export interface PlanDemandInput {
   productId: string;
 }
 
-export interface SupplyLink extends DocumentLink {
-  dueDate: CalendarDate | null;
+export interface SupplyLink extends Pick<Supply, 'collection' | 'id' | 'number' | 'dueDate'> {
   skus: string[];
 }
 

@@ -46,7 +46,7 @@ const toleranceSchema = createDecimalSchema({
   max: MAX_DECIMAL_VALUE,
 }).allow(null);
 
-export const qualityCheckSchema = createObjectSchema<QualityCheck>({
+const qualityCheckSchema = createObjectSchema<QualityCheck>({
   id: idSchema,
   name: labelSchema,
   kind: createEnumSchema(['measure', 'yesNo']),
@@ -67,11 +67,17 @@ export const routeStepSchema = createObjectSchema<RouteStepInput>({
   checks: createArraySchema(qualityCheckSchema, ROUTE_LIMITS.checksPerStep).unique('id'),
 });
 
+export const quantityPerUnitSchema = createDecimalSchema({
+  decimalPlaces: 6,
+  min: '0.000001',
+  max: MAX_DECIMAL_VALUE,
+});
+
 const bomLineSchema = createObjectSchema<BomLineInput>({
   id: idSchema,
   productId: idSchema,
   stepId: idSchema,
-  quantityPerUnit: createDecimalSchema({decimalPlaces: 6, min: '0.000001', max: MAX_DECIMAL_VALUE}),
+  quantityPerUnit: quantityPerUnitSchema,
 });
 
 export const saveRouteSchema = createObjectSchema<SaveRouteInput>({

@@ -1,6 +1,6 @@
 import {sortBy, uniqBy} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
-import {sumByProduct} from '../../domain/core/productLines';
+import {createQuantityLookup} from '../../domain/core/productLines';
 import {MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
 import type {SupplyLink} from '../../domain/planning/operations';
 import {planReplenishment} from '../../domain/planning/replenishment';
@@ -72,7 +72,7 @@ export const getRequirements: Handler<'planning.getRequirements'> = async ({stor
   ]);
   const lines = calculateRequirements(plan, snapshot);
   const draftRoute = plan.status === 'draft' ? snapshot.routes.get(plan.productId) : undefined;
-  const getAvailableQuantity = sumByProduct(lines, line => line.available);
+  const getAvailableQuantity = createQuantityLookup(lines, line => line.available);
   return {
     lines,
     supplies,

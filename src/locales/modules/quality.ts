@@ -1,5 +1,116 @@
 import type {ChineseMessages} from '../types';
 
-export const en = {};
+export const en = {
+  firstPassYield: 'First-pass yield',
+  passedOf: '{{passedQuantity, number}} of {{inspectedQuantity, number}} passed',
+  stepYield:
+    '{{passedQuantity, number}} / {{inspectedQuantity, number}} = {{yieldPercent, percent}}',
+  failed: 'Failed',
+  scrapped: '{{count, number}} scrapped',
+  defects: 'Defects by pieces',
+  defectDetail:
+    '{{percent, percent}} of failures: {{scrappedQuantity, number}} scrapped, {{reworkQuantity, number}} to rework',
+  yieldByProduct: 'Yield by product and step',
+  empty: 'No batch was inspected in this period. Choose another period to see yield and defects.',
+  lot: 'Lot {{number}}',
+  outputLots: 'Lots made',
+  noOutputLots: 'Each batch that passes the last step becomes a lot.',
+  componentLots: 'Component lots',
+  noComponentLots: 'Lots are listed here as materials are drawn.',
+  shopFloor: {
+    title: 'Shop floor report',
+    earnings: 'Earnings',
+    reported: '{{count, number}} reported',
+    workers: 'Workers',
+    workerYield: '{{yieldPercent, percent}} first-pass yield',
+    noOutput: 'No output was reported in this period.',
+    workInProgress: 'Work in progress',
+    workInProgressHelp:
+      'As it stands now: the material drawn and labour reported on running plans, less what has entered stock.',
+    planCount_one: 'Now, on {{count}} plan',
+    planCount_other: 'Now, on {{count}} plans',
+    inWork: '{{count, number}} in work',
+  },
+  costHistory: {
+    title: 'Unit cost by plan',
+    planned: 'Planned {{plannedUnitCost, price}}',
+    empty: 'No plan for this product has finished yet.',
+  },
+  trace: {
+    title: 'Lot trace',
+    received: 'Received',
+    onHand: 'On hand',
+    customers: 'Customers',
+    backward: 'Where it came from',
+    forward: 'Where it went',
+    madeBy: 'Made by {{number}}',
+    receivedOn: 'Entered stock {{date, date}}',
+    inspections: 'Inspections',
+    rework: 'Rework',
+    deliveries: 'Shipped to customers',
+    noDeliveries: 'Nothing from this lot has been shipped.',
+    limitedAccess:
+      'Only the shipments that your role may open are listed. The warehouse sees them all.',
+    uses: 'Drawn by plans',
+    remaining: 'Still in stock',
+    truncated:
+      'This trace stopped at {{lots, number}} lots or {{movementsPerLot, number}} movements of one lot. Open a listed plan to go on from there.',
+  },
+  errors: {periodTooLong: 'Choose a period of at most {{limit}} days.'},
+};
 
-export const zh: ChineseMessages<typeof en> = {};
+export const zh: ChineseMessages<typeof en> = {
+  firstPassYield: '一次合格率',
+  passedOf: '合格 {{passedQuantity, number}} / {{inspectedQuantity, number}}',
+  stepYield:
+    '{{passedQuantity, number}} / {{inspectedQuantity, number}} = {{yieldPercent, percent}}',
+  failed: '不合格',
+  scrapped: '报废 {{count, number}}',
+  defects: '不良原因（按件数）',
+  defectDetail:
+    '占 {{percent, percent}}：报废 {{scrappedQuantity, number}}，返工 {{reworkQuantity, number}}',
+  yieldByProduct: '各产品及工序合格率',
+  empty: '该期间没有检验记录。请选择其他期间查看合格率和不良原因。',
+  lot: '批号 {{number}}',
+  outputLots: '产出批号',
+  noOutputLots: '每批通过最后一道工序的产品会生成一个批号。',
+  componentLots: '物料批号',
+  noComponentLots: '领料后，物料批号会列在这里。',
+  shopFloor: {
+    title: '车间报表',
+    earnings: '计件工资',
+    reported: '报工 {{count, number}}',
+    workers: '工人',
+    workerYield: '一次合格率 {{yieldPercent, percent}}',
+    noOutput: '该期间没有报工记录。',
+    workInProgress: '在制品',
+    workInProgressHelp: '按当前状态计算：生产中计划的已领物料和已报人工，减去已入库的价值。',
+    planCount_other: '当前 {{count}} 个计划',
+    inWork: '在制 {{count, number}}',
+  },
+  costHistory: {
+    title: '各计划单位成本',
+    planned: '计划 {{plannedUnitCost, price}}',
+    empty: '该产品还没有已完成的计划。',
+  },
+  trace: {
+    title: '批号追溯',
+    received: '入库',
+    onHand: '现存',
+    customers: '客户',
+    backward: '来源',
+    forward: '去向',
+    madeBy: '由 {{number}} 生产',
+    receivedOn: '{{date, date}} 入库',
+    inspections: '检验记录',
+    rework: '返工',
+    deliveries: '已发给客户',
+    noDeliveries: '该批号尚未发货。',
+    limitedAccess: '仅列出您的角色可查看的发货记录。仓库可查看全部。',
+    uses: '领用计划',
+    remaining: '仍在库',
+    truncated:
+      '追溯已达到 {{lots, number}} 个批号或单批 {{movementsPerLot, number}} 条流水的上限。请打开列出的计划继续追溯。',
+  },
+  errors: {periodTooLong: '请选择不超过 {{limit}} 天的期间。'},
+};

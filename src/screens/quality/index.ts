@@ -1,7 +1,12 @@
+import type {LotReference} from '../../../domain/quality/trace';
 import type {ScreenTable} from '../../navigation/screenTable';
+import {ShopFloorReportScreen} from './ShopFloorReportScreen';
 
 export type QualityScreenParams = {
-  LotTrace: {productId: string; lotId: string};
+  LotTrace: LotReference;
+  ShopFloorReport: undefined;
 };
 
-export const qualityScreens: ScreenTable<QualityScreenParams> = {};
+export const qualityScreens: ScreenTable<QualityScreenParams> = {
+  ShopFloorReport: ShopFloorReportScreen,
+};

@@ -1,0 +1,28 @@
+import {pick} from 'es-toolkit';
+import type {BomLineInput, RouteStepInput} from './schemas';
+
+export function toBomLineInput(line: BomLineInput): BomLineInput {
+  return pick(line, ['id', 'productId', 'stepId', 'quantityPerUnit']);
+}
+
+/** Replaces the entry that has `entry.id`, or appends `entry`. */
+export function upsertById<Entry extends {id: string}>(
+  entries: readonly Entry[],
+  entry: Entry,
+): Entry[] {
+  return entries.some(({id}) => id === entry.id)
+    ? entries.map(other => (other.id === entry.id ? entry : other))
+    : [...entries, entry];
+}
+
+/** Swaps the step at `index` with the one before it. */
+export function moveStepUp(steps: readonly RouteStepInput[], index: number): RouteStepInput[] {
+  const swappedPair = steps.slice(index - 1, index + 1).reverse();
+  return [...steps.slice(0, index - 1), ...swappedPair, ...steps.slice(index + 1)];
+}
+
+export function requireFinalInspection(steps: readonly RouteStepInput[]): RouteStepInput[] {
+  return steps.map((step, index) =>
+    index === steps.length - 1 ? {...step, needsInspection: true} : step,
+  );
+}
