@@ -1,16 +1,13 @@
-import {SimulatedCompany} from '../company/SimulatedCompany';
-import {DEMO_EMAIL_DOMAIN, getStaffEmail, STAFF_KEYS} from '../company/staff';
+import {DEMO_EMAIL_DOMAIN, getStaffEmail} from '../company/staff';
 import {getEmulatorEnvironment} from '../server/environment';
+import {buildDemoCompany} from './buildDemoCompany';
 
 export async function ensureDemoCompany(): Promise<void> {
   const {users} = await getEmulatorEnvironment().auth.getUsers([
     {email: getStaffEmail('admin', DEMO_EMAIL_DOMAIN)},
   ]);
-  if (users.length > 0) {
-    return;
-  }
-  const company = await SimulatedCompany.create({emailDomain: DEMO_EMAIL_DOMAIN});
-  for (const key of STAFF_KEYS) {
-    await company.getIdentity(key);
+  if (users.length === 0) {
+    console.log('Building the demo company...');
+    await buildDemoCompany({emailDomain: DEMO_EMAIL_DOMAIN});
   }
 }
