@@ -1,8 +1,13 @@
 import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
+import {ShippingListScreen} from './ShippingListScreen';
+import {ShippingPlanDetailScreen} from './ShippingPlanDetailScreen';
 
 export type ShippingScreenParams = {
   ShippingList: undefined;
   ShippingPlanDetail: RecordParams;
 };
 
-export const shippingScreens: ScreenTable<ShippingScreenParams> = {};
+export const shippingScreens: ScreenTable<ShippingScreenParams> = {
+  ShippingList: ShippingListScreen,
+  ShippingPlanDetail: ShippingPlanDetailScreen,
+};

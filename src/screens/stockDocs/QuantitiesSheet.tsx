@@ -1,0 +1,56 @@
+import type {ReactNode} from 'react';
+import type {VersionedInput} from '../../../domain/core/inputs';
+import type {ProductLine} from '../../../domain/core/productLines';
+import {Paragraph} from '../../components/blocks/containers';
+import {FormSheet} from '../../components/forms/FormScreen';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {formatUnits} from '../../locales/format';
+import {QuantityRow} from './QuantityRow';
+
+interface QuantitiesSheetProps {
+  operation: 'shipping.releaseLocks' | 'stockDocs.resend';
+  record: VersionedInput;
+  /** A verb that names the action. It titles the sheet and its button. */
+  label: string;
+  message: string;
+  fieldLabel: string;
+  /** Each line's `quantity` prefills its field. */
+  lines: readonly ProductLine[];
+  onClose: () => void;
+}
+
+/** Asks for a quantity of each product and runs `operation` with them. */
+export function QuantitiesSheet({
+  operation,
+  record,
+  label,
+  message,
+  fieldLabel,
+  lines,
+  onClose,
+}: QuantitiesSheetProps): ReactNode {
+  const commandForm = useCommandForm(
+    operation,
+    {
+      id: record.id,
+      version: record.version,
+      lines: lines.map(({productId, quantity}) => ({productId, quantity})),
+    },
+    {onSaved: onClose},
+  );
+  return (
+    <FormSheet title={label} submitLabel={label} commandForm={commandForm} onClose={onClose}>
+      <Paragraph>{message}</Paragraph>
+      {lines.map((line, index) => (
+        <QuantityRow
+          key={line.productId}
+          control={commandForm.control}
+          name={`lines.${index}.quantity`}
+          product={line}
+          label={fieldLabel}
+          limitText={formatUnits(line.quantity, line.unit)}
+        />
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,8 @@
+import type {LineSummary} from '../../../domain/stockDocs/rows';
+import {formatUnits} from '../../locales/format';
+import {translate} from '../../locales/i18n';
+
+/** "1,200 sets", or "3 lines" when the units differ. */
+export function formatLineSummary({lineCount, quantity, unit}: LineSummary): string {
+  return unit ? formatUnits(quantity, unit) : translate('stockDocs.lineCount', {count: lineCount});
+}
