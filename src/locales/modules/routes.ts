@@ -73,9 +73,6 @@ export const en = {
     min: 'Minimum',
     max: 'Maximum',
     unit: 'Unit',
-    between: '{{min}} – {{max}} {{unitLabel}}',
-    atLeast: 'At least {{min}} {{unitLabel}}',
-    atMost: 'At most {{max}} {{unitLabel}}',
   },
   workshop: {
     title: 'Workshop settings',
@@ -178,9 +175,6 @@ export const zh: ChineseMessages<typeof en> = {
     min: '下限',
     max: '上限',
     unit: '单位',
-    between: '{{min}} – {{max}} {{unitLabel}}',
-    atLeast: '不小于 {{min}} {{unitLabel}}',
-    atMost: '不大于 {{max}} {{unitLabel}}',
   },
   workshop: {
     title: '车间设置',

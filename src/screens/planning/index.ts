@@ -1,5 +1,6 @@
 import type {ScreenTable} from '../../navigation/screenTable';
 import {OrderDemandScreen} from './OrderDemandScreen';
+import {ProductionBoardScreen} from './ProductionBoardScreen';
 
 export type PlanningScreenParams = {
   ProductionBoard: undefined;
@@ -7,5 +8,6 @@ export type PlanningScreenParams = {
 };
 
 export const planningScreens: ScreenTable<PlanningScreenParams> = {
+  ProductionBoard: ProductionBoardScreen,
   OrderDemand: OrderDemandScreen,
 };

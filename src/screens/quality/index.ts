@@ -1,5 +1,6 @@
 import type {LotReference} from '../../../domain/quality/trace';
 import type {ScreenTable} from '../../navigation/screenTable';
+import {LotTraceScreen} from './LotTraceScreen';
 import {ShopFloorReportScreen} from './ShopFloorReportScreen';
 
 export type QualityScreenParams = {
@@ -8,5 +9,6 @@ export type QualityScreenParams = {
 };
 
 export const qualityScreens: ScreenTable<QualityScreenParams> = {
+  LotTrace: LotTraceScreen,
   ShopFloorReport: ShopFloorReportScreen,
 };

@@ -3,17 +3,14 @@ import type {QualityCheck} from '../../../domain/routes/records';
 import {Panel, Paragraph} from '../../components/blocks/containers';
 import {DetailList} from '../../components/blocks/DetailList';
 import {translate} from '../../locales/i18n';
+import {describeLimits} from '../production/productionText';
 import {StepRow} from './StepRow';
 import type {RouteReply} from './types';
 
-function describeTolerance(check: QualityCheck): string {
-  if (check.kind === 'yesNo') {
-    return translate('routes.checks.yesNo');
-  }
-  if (check.min === null) {
-    return translate('routes.checks.atMost', check);
-  }
-  return translate(check.max === null ? 'routes.checks.atLeast' : 'routes.checks.between', check);
+function describeCheck(check: QualityCheck): string {
+  return check.kind === 'yesNo'
+    ? translate('routes.checks.yesNo')
+    : `${describeLimits(check)} ${check.unitLabel}`;
 }
 
 export function RouteSteps({detail}: {detail: RouteReply}): ReactNode {
@@ -30,7 +27,7 @@ export function RouteSteps({detail}: {detail: RouteReply}): ReactNode {
             <DetailList
               details={step.checks.map(check => ({
                 label: check.name,
-                value: describeTolerance(check),
+                value: describeCheck(check),
               }))}
             />
           </Panel>

@@ -1,0 +1,105 @@
+import {sumBy} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import type {Period} from '../../../domain/core/dates';
+import {calculatePercent} from '../../../domain/core/decimal';
+import type {QualityReport} from '../../../domain/quality/operations';
+import {useApiQuery} from '../../api/useApiQuery';
+import {BarRow, ProgressBar} from '../../components/blocks/bars';
+import {Panel} from '../../components/blocks/containers';
+import {DetailList} from '../../components/blocks/DetailList';
+import {FigureCards} from '../../components/blocks/Figures';
+import {ListRow} from '../../components/blocks/ListRow';
+import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {RowList} from '../../components/states/RowList';
+import {formatNumber, formatPercent} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useRecordOpener} from '../../navigation/useAppNavigation';
+
+function ProductYieldRow({product}: {product: QualityReport['products'][number]}): ReactNode {
+  const t = useTranslate();
+  const getOpener = useRecordOpener();
+  const percent = Number(product.yieldPercent);
+  return (
+    <ListRow
+      title={`${product.sku} ${product.name}`}
+      amount={formatPercent(product.yieldPercent)}
+      onPress={getOpener('routes', product.productId)}
+      footer={
+        <Panel>
+          <DetailList
+            details={product.steps.map(step => ({
+              label: step.stepName,
+              value: t('quality.stepYield', step),
+            }))}
+          />
+        </Panel>
+      }>
+      <ProgressBar
+        total={100}
+        segments={[
+          {value: percent, color: 'navy'},
+          {value: 100 - percent, color: 'red'},
+        ]}
+      />
+    </ListRow>
+  );
+}
+
+function QualitySummary({report}: {report: QualityReport}): ReactNode {
+  const t = useTranslate();
+  const {defects} = report;
+  const failedQuantity = sumBy(defects, defect => defect.quantity);
+  const scrappedQuantity = sumBy(defects, defect => defect.scrappedQuantity);
+  return (
+    <>
+      <FigureCards
+        cards={[
+          {
+            label: t('quality.firstPassYield'),
+            value: formatPercent(report.yieldPercent),
+            caption: t('quality.passedOf', report),
+          },
+          {
+            label: t('quality.failed'),
+            value: formatNumber(failedQuantity),
+            caption: t('quality.scrapped', {count: scrappedQuantity}),
+          },
+        ]}
+      />
+      {defects.length > 0 && (
+        <SectionHeading icon="alert-circle-outline" title={t('quality.defects')} />
+      )}
+      {defects.map(defect => (
+        <BarRow
+          key={defect.reason}
+          label={defect.reason || t('production.noReason')}
+          value={formatNumber(defect.quantity)}
+          fraction={defect.quantity / failedQuantity}
+          color="red"
+          detail={t('quality.defectDetail', {
+            ...defect,
+            percent: calculatePercent(defect.quantity, failedQuantity),
+          })}
+        />
+      ))}
+      {report.products.length > 0 && (
+        <SectionHeading icon="check-decagram-outline" title={t('quality.yieldByProduct')} />
+      )}
+    </>
+  );
+}
+
+export function QualityView({period}: {period: Period}): ReactNode {
+  const t = useTranslate();
+  const {data: report, error, refetch} = useApiQuery('quality.getReport', {period});
+  const hasFindings = report && report.products.length + report.defects.length > 0;
+  const rows = report?.products.map(product => ({...product, id: product.productId}));
+  return (
+    <RowList
+      source={{data: rows, error, refetch}}
+      header={hasFindings && <QualitySummary report={report} />}
+      renderRow={product => <ProductYieldRow product={product} />}
+      empty={hasFindings ? null : {icon: 'check-decagram-outline', message: t('quality.empty')}}
+    />
+  );
+}
