@@ -11,6 +11,8 @@ export const DATA_VERSION = 1;
 
 export const DEFAULT_WAREHOUSE_ID = 'main';
 
+export const INVITATION_VALIDITY_DAYS = 7;
+
 export interface NamedEntry {
   id: string;
   name: string;

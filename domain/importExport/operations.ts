@@ -1,1 +1,4 @@
-export const importExportOperations = {};
+import {exportOperations} from './exportOperations';
+import {importOperations} from './importOperations';
+
+export const importExportOperations = {...importOperations, ...exportOperations};

@@ -71,3 +71,7 @@ export function fillEmailTemplate(
     body: fillPlaceholders(entity, template.body, values),
   };
 }
+
+export function assertPlaceholdersValid(entity: EmailEntity, template: EmailText): void {
+  fillEmailTemplate(entity, template, {});
+}

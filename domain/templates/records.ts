@@ -1,4 +1,7 @@
 import type {RecordDefinitions, StoredRecord} from '../core/records';
+import type {ExportEntity} from '../importExport/exportEntities';
+import type {ExportField} from '../importExport/exportFields';
+import type {ImportEntity, ImportField} from '../importExport/importValues';
 import type {EmailEntity, EmailText} from './emailTemplates';
 
 export const MAX_TEMPLATES = 200;
@@ -9,7 +12,19 @@ export interface EmailTemplate extends StoredRecord, EmailText {
   entity: EmailEntity;
 }
 
-export type Template = EmailTemplate;
+export interface TemplateColumn {
+  field: ImportField | ExportField;
+  heading: string;
+}
+
+export interface ColumnTemplate extends StoredRecord {
+  kind: 'import' | 'export';
+  name: string;
+  entity: ImportEntity | ExportEntity;
+  columns: TemplateColumn[];
+}
+
+export type Template = EmailTemplate | ColumnTemplate;
 
 export interface TemplatesRecords {
   templates: Template;

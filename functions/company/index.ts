@@ -1,15 +1,42 @@
 import type {companyOperations} from '../../domain/company/operations';
 import type {ServerModule} from '../core/serverModule';
-import {inviteMember} from './invitations';
+import {handOver} from './handOver';
+import {inviteMember, withdrawInvitation} from './invitations';
 import {listMembers, mirrorUser} from './members';
-import {createEmptyProfile} from './profile';
-import {saveTeam} from './teams';
+import {deactivateMember, getMember, getPeople, reactivateMember, saveMember} from './people';
+import {createEmptyProfile, loadCompanyProfile, saveProfile} from './profile';
+import {deleteRole, saveRole} from './roles';
+import {
+  removeExchangeRate,
+  setDefaultLanguage,
+  setExchangeRate,
+  setOwnLanguage,
+  setTimeZone,
+} from './settings';
+import {deleteTeam, saveTeam} from './teams';
 
 export const companyServer: ServerModule<typeof companyOperations> = {
   handlers: {
-    'company.invite': inviteMember,
-    'company.saveTeam': saveTeam,
+    'company.getPeople': getPeople,
     'company.listMembers': listMembers,
+    'company.invite': inviteMember,
+    'company.withdrawInvitation': withdrawInvitation,
+    'company.getMember': getMember,
+    'company.saveMember': saveMember,
+    'company.deactivateMember': deactivateMember,
+    'company.reactivateMember': reactivateMember,
+    'company.handOver': handOver,
+    'company.saveTeam': saveTeam,
+    'company.deleteTeam': deleteTeam,
+    'company.saveRole': saveRole,
+    'company.deleteRole': deleteRole,
+    'company.getProfile': ({store}) => loadCompanyProfile(store),
+    'company.saveProfile': saveProfile,
+    'company.setDefaultLanguage': setDefaultLanguage,
+    'company.setTimeZone': setTimeZone,
+    'company.setExchangeRate': setExchangeRate,
+    'company.removeExchangeRate': removeExchangeRate,
+    'company.setOwnLanguage': setOwnLanguage,
   },
   triggers: {company: createEmptyProfile, users: mirrorUser},
 };

@@ -1,6 +1,7 @@
 import {COMPANY_PROFILE_ID} from '../../domain/company/records';
+import {toSavedRecord} from '../../domain/core/records';
 import type {RecordOf} from '../../domain/registry/records';
-import type {Trigger} from '../core/serverModule';
+import type {Handler, Trigger} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 
 export function loadCompanyProfile(store: UnitOfWork): Promise<RecordOf<'companyProfiles'>> {
@@ -21,4 +22,14 @@ export const createEmptyProfile: Trigger<'company'> = ({store}, {before}) => {
     bank: {bankName: '', bankAddress: '', accountName: '', accountNumber: '', swiftCode: ''},
     photos: [],
   });
+};
+
+export const saveProfile: Handler<'company.saveProfile'> = (
+  {store, company},
+  {id, version, name, ...profile},
+) => {
+  if (name !== company.name) {
+    store.updateKeepingVersion('company', company.id, {name});
+  }
+  return toSavedRecord(store.update('companyProfiles', id, profile));
 };

@@ -3,12 +3,12 @@ import {MAX_TEMPLATES, type Template} from '../../domain/templates/records';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 
-/** Returns the templates of `kind`, optionally of one `entity`, sorted by name. */
+/** Returns the templates of one `kind` and `entity`, or all of them, sorted by name. */
 export async function loadTemplates<Kind extends Template['kind']>(
   store: UnitOfWork,
-  kind: Kind,
-  entity?: string,
-): Promise<Extract<Template, {kind: Kind}>[]> {
+  kind?: Kind,
+  entity?: Template['entity'],
+): Promise<(Template & {kind: Kind})[]> {
   const templates = await store.query('templates', {
     filters: [
       ['kind', '==', kind],
@@ -17,10 +17,7 @@ export async function loadTemplates<Kind extends Template['kind']>(
     limit: MAX_TEMPLATES,
   });
   // The query filters by `kind`.
-  return templates.sort((a, b) => a.name.localeCompare(b.name)) as Extract<
-    Template,
-    {kind: Kind}
-  >[];
+  return templates.sort((a, b) => a.name.localeCompare(b.name)) as (Template & {kind: Kind})[];
 }
 
 export const listEmailOptions: Handler<'templates.listEmailOptions'> = async ({store}, {entity}) =>

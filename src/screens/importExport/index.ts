@@ -1,9 +1,19 @@
+import type {ExportEntity} from '../../../domain/importExport/exportEntities';
+import type {ListRequest} from '../../../domain/importExport/exportOperations';
+import type {ImportEntity} from '../../../domain/importExport/importValues';
 import type {ScreenTable} from '../../navigation/screenTable';
+import {ExportScreen} from './ExportScreen';
+import {ImportExportScreen} from './ImportExportScreen';
+import {ImportScreen} from './ImportScreen';
 
 export type ImportExportScreenParams = {
   ImportExport: undefined;
-  Export: {list: string; filters: object};
-  Import: {entity: 'products' | 'openingStock' | 'bomLines' | 'customers' | 'suppliers' | 'leads'};
+  Export: ListRequest & {entity: ExportEntity};
+  Import: {entity: ImportEntity};
 };
 
-export const importExportScreens: ScreenTable<ImportExportScreenParams> = {};
+export const importExportScreens: ScreenTable<ImportExportScreenParams> = {
+  ImportExport: ImportExportScreen,
+  Export: ExportScreen,
+  Import: ImportScreen,
+};

@@ -1,4 +1,4 @@
-import {isExportListName} from '../../../domain/importExport/exportLists';
+import {findExportEntity} from '../../../domain/importExport/exportLists';
 import type {InputOf, PagedQueryName} from '../../../domain/registry/operations';
 import type {MenuItem} from '../../components/overlays/MenuSheet';
 import {useAccess} from '../../hooks/useAccess';
@@ -13,13 +13,14 @@ export function useExportMenuItem<Name extends PagedQueryName>(
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {hasModule, canCall} = useAccess();
+  const entity = findExportEntity(name);
   return (
     hasModule('importExport') &&
     canCall(name) &&
-    isExportListName(name) && {
+    entity !== undefined && {
       icon: 'tray-arrow-up',
       label: t('importExport.export'),
-      onPress: () => navigation.push('Export', {list: name, filters: input}),
+      onPress: () => navigation.push('Export', {entity, listName: name, filters: input}),
     }
   );
 }

@@ -1,0 +1,26 @@
+export const EXPORT_ENTITIES = [
+  'products',
+  'stock',
+  'customers',
+  'leads',
+  'opportunities',
+  'quotes',
+  'orders',
+  'orderCosts',
+  'collectionItems',
+  'moneyDocs',
+  'shippingPlans',
+  'stockDocs',
+  'movements',
+  'purchasePlans',
+  'purchaseOrders',
+  'suppliers',
+  'afterSales',
+  'routes',
+  'productionPlans',
+  'workOrders',
+  'batches',
+  'tasks',
+] as const;
+
+export type ExportEntity = (typeof EXPORT_ENTITIES)[number];

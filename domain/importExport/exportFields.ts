@@ -1,0 +1,117 @@
+/** How a field's stored value becomes a cell. The app looks up the names of the last four kinds. */
+export type ExportKind =
+  'text' | 'number' | 'amount' | 'date' | 'label' | 'country' | 'member' | 'warehouse';
+
+// A field keeps its record's property name, so the hidden-field rules apply to it.
+const FIELDS_BY_KIND = {
+  text: [
+    'address',
+    'buyerReference',
+    'companyName',
+    'contactEmail',
+    'contactName',
+    'contactPhone',
+    'currency',
+    'customerName',
+    'email',
+    'hsCode',
+    'incoterm',
+    'incotermPlace',
+    'listPriceBreaks',
+    'lostReason',
+    'lotNumbers',
+    'name',
+    'note',
+    'number',
+    'oemNumbers',
+    'orderNumber',
+    'partyName',
+    'phone',
+    'planNumber',
+    'reference',
+    'representative',
+    'sku',
+    'sourceNumber',
+    'stepName',
+    'steps',
+    'supplierName',
+    'title',
+    'vehicleModels',
+  ],
+  number: [
+    'available',
+    'componentCount',
+    'exchangeRate',
+    'failedQuantity',
+    'grossKg',
+    'heightCm',
+    'incoming',
+    'lengthCm',
+    'locked',
+    'lockedQuantity',
+    'marginPercent',
+    'minOrderQuantity',
+    'netKg',
+    'onHand',
+    'onHandAfter',
+    'orderedQuantity',
+    'passedQuantity',
+    'quantity',
+    'receivedQuantity',
+    'reportedQuantity',
+    'scrappedQuantity',
+    'shippedPercent',
+    'unitsPerCarton',
+    'widthCm',
+  ],
+  amount: [
+    'acquisitionSpend',
+    'amount',
+    'bankFee',
+    'collected',
+    'earnings',
+    'expectedAmount',
+    'listPrice',
+    'margin',
+    'outstanding',
+    'paidAmount',
+    'plannedAmount',
+    'purchaseAmount',
+    'quotedCost',
+    'salesAmount',
+    'shippedCost',
+    'stockCost',
+    'total',
+    'totalCost',
+    'unitCost',
+  ],
+  date: [
+    'closedDate',
+    'convertedDate',
+    'createdDate',
+    'date',
+    'dueDate',
+    'expectedDate',
+    'nextFollowUpDate',
+    'paidDate',
+    'shipDate',
+    'shippedDate',
+    'validUntil',
+  ],
+  label: ['channel', 'kind', 'paymentTerms', 'stage', 'status', 'type', 'unit'],
+  country: ['country', 'origin'],
+  member: ['assignee', 'ownerId', 'workerId'],
+  warehouse: ['warehouseId'],
+} as const satisfies Record<ExportKind, readonly string[]>;
+
+export type ExportField = (typeof FIELDS_BY_KIND)[ExportKind][number];
+
+export type ExportValues = Partial<Record<ExportField, string | number | null>>;
+
+const KINDS_BY_FIELD = Object.fromEntries(
+  Object.entries(FIELDS_BY_KIND).flatMap(([kind, fields]) => fields.map(field => [field, kind])),
+) as Record<ExportField, ExportKind>;
+
+export function getExportKind(field: ExportField): ExportKind {
+  return KINDS_BY_FIELD[field];
+}

@@ -1,0 +1,161 @@
+import {sortBy, sumBy, uniq} from 'es-toolkit';
+import {getAudienceKeys, isOwnedRecord} from '../../domain/access/scope';
+import {getActiveMember} from '../../domain/company/directory';
+import type {Member} from '../../domain/company/records';
+import {canTakeOver} from '../../domain/company/roleRules';
+import {AppError} from '../../domain/core/errors';
+import type {OwnedRecord} from '../../domain/core/records';
+import {
+  COLLECTION_NAMES,
+  getRecordDefinition,
+  type CollectionName,
+  type RecordOf,
+} from '../../domain/registry/records';
+import {FREE_TASK_TYPE, type Task} from '../../domain/tasks/records';
+import {addHistory} from '../activity/history';
+import type {Context} from '../core/context';
+import type {Filter} from '../core/querySpec';
+import type {Handler} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
+
+const RECORDS_PER_BATCH = 100;
+const TASKS_PER_BATCH = 200;
+/** Leaves room in one commit for the plans and notes that follow a large order. */
+const JSON_LENGTH_PER_BATCH = 500_000;
+
+/** Orders come before the records that inherit their audience. */
+const SCOPED_COLLECTIONS = sortBy(
+  COLLECTION_NAMES.map(name => ({name, ...getRecordDefinition(name)})).filter(
+    ({isScoped}) => isScoped,
+  ),
+  [definition => Number(definition.inheritsOrderAudience ?? false)],
+).map(({name}) => name);
+
+interface HeldRecord {
+  collection: CollectionName;
+  record: OwnedRecord;
+}
+
+function getAudienceFilter(userId: string): Filter<RecordOf<CollectionName>> {
+  return [
+    'audienceKeys',
+    'array-contains-any',
+    getAudienceKeys({ownerId: userId, sharedWith: [userId]}),
+  ];
+}
+
+function getOpenTaskFilters(userId: string): Filter<Task>[] {
+  return [
+    ['assignee', '==', userId],
+    ['status', '==', 'open'],
+  ];
+}
+
+/** Counts the records that `userId` owns or shares. */
+export function countRecordsByCollection(
+  store: UnitOfWork,
+  userId: string,
+): Promise<{collection: CollectionName; count: number}[]> {
+  return Promise.all(
+    SCOPED_COLLECTIONS.map(async collection => {
+      const {count} = await store.aggregate(collection, {filters: [getAudienceFilter(userId)]});
+      return {collection, count};
+    }),
+  );
+}
+
+export async function countOpenTasks(store: UnitOfWork, userId: string): Promise<number> {
+  return (await store.aggregate('tasks', {filters: getOpenTaskFilters(userId)})).count;
+}
+
+async function loadRecordBatch(
+  store: UnitOfWork,
+  userId: string,
+  collections: CollectionName[],
+): Promise<HeldRecord[]> {
+  const batch: HeldRecord[] = [];
+  let jsonLength = 0;
+  for (const collection of collections) {
+    const records = await store.query(collection, {
+      filters: [getAudienceFilter(userId)],
+      limit: RECORDS_PER_BATCH - batch.length,
+    });
+    for (const record of records) {
+      if (isOwnedRecord(record)) {
+        batch.push({collection, record});
+        jsonLength += JSON.stringify(record).length;
+      }
+      if (batch.length === RECORDS_PER_BATCH || jsonLength > JSON_LENGTH_PER_BATCH) {
+        return batch;
+      }
+    }
+  }
+  return batch;
+}
+
+/** A work order mirrors its plan's step, which would otherwise assign it back. */
+async function reassignPlanSteps(
+  store: UnitOfWork,
+  workOrderId: string,
+  replaceId: (id: string) => string,
+): Promise<void> {
+  const {planId} = await store.get('workOrders', workOrderId);
+  const {steps} = await store.get('productionPlans', planId);
+  store.updateKeepingVersion('productionPlans', planId, {
+    steps: steps.map(step => ({
+      ...step,
+      assigneeId: step.assigneeId && replaceId(step.assigneeId),
+    })),
+  });
+}
+
+async function transferRecord(
+  context: Context,
+  {collection, record}: HeldRecord,
+  predecessorId: string,
+  successor: Member,
+): Promise<void> {
+  const replaceId = (id: string): string => (id === predecessorId ? successor.id : id);
+  const ownerId = record.ownerId && replaceId(record.ownerId);
+  const sharedWith = uniq(record.sharedWith.map(replaceId)).filter(id => id !== ownerId);
+  context.store.update(collection, record.id, {ownerId, sharedWith});
+  if (ownerId !== record.ownerId) {
+    addHistory(context, collection, record.id, 'core.reassigned', {name: successor.name});
+    if (collection === 'workOrders') {
+      await reassignPlanSteps(context.store, record.id, replaceId);
+    }
+  }
+}
+
+/** Process tasks and reminders follow their records, so only free tasks are moved here. */
+export const handOver: Handler<'company.handOver'> = async (context, {id, successorId}) => {
+  const {store} = context;
+  const predecessor = await store.get('users', id);
+  const successor = getActiveMember(context.company, successorId);
+  const [predecessorRole, successorRole, recordCounts, freeTasks] = await Promise.all([
+    store.get('roles', predecessor.roleId),
+    store.get('roles', successor.roleId),
+    countRecordsByCollection(store, id),
+    store.query('tasks', {
+      filters: [...getOpenTaskFilters(id), ['type', '==', FREE_TASK_TYPE]],
+      limit: TASKS_PER_BATCH,
+    }),
+  ]);
+  if (successorId === id || !canTakeOver(successorRole, predecessorRole)) {
+    throw new AppError('company.cannotTakeOver', {name: successor.name});
+  }
+  const collections = recordCounts.filter(({count}) => count > 0).map(({collection}) => collection);
+  const batch = await loadRecordBatch(store, id, collections);
+  await Promise.all(batch.map(held => transferRecord(context, held, id, successor)));
+  for (const task of freeTasks) {
+    store.update('tasks', task.id, {
+      assignee: successorId,
+      requesterId: task.requesterId === successorId ? null : task.requesterId,
+    });
+  }
+  return {
+    isComplete:
+      batch.length === sumBy(recordCounts, ({count}) => count) &&
+      freeTasks.length < TASKS_PER_BATCH,
+  };
+};

@@ -1,0 +1,130 @@
+import {pick} from 'es-toolkit';
+import {useState, type ReactNode} from 'react';
+import type {MemberDetail} from '../../../domain/company/peopleOperations';
+import {useApiQuery} from '../../api/useApiQuery';
+import {useCommand} from '../../api/useCommand';
+import type {ButtonProps} from '../../components/base/Button';
+import {Figures} from '../../components/blocks/Figures';
+import {Notice} from '../../components/blocks/Notice';
+import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {DropdownField, SelectField, TextField} from '../../components/forms/fields';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {Strip, StripItem} from '../../components/frame/Strip';
+import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {showToast} from '../../components/overlays/dialogs';
+import {QueryScreen} from '../../components/states/QueryScreen';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {formatNumber} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
+import {HandOverSheet, type HandOverPurpose} from './HandOverSheet';
+import {useMemberOptions} from './useMemberOptions';
+
+function MemberForm({member}: {member: MemberDetail}): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const caller = useCaller();
+  const {user, roles, recordCount, taskCount} = member;
+  const {roleOptions, teamOptions} = useMemberOptions(roles);
+  const [sheetPurpose, setSheetPurpose] = useState<HandOverPurpose>();
+  const reactivate = useCommand('company.reactivateMember');
+  const commandForm = useCommandForm(
+    'company.saveMember',
+    pick(user, ['id', 'version', 'name', 'roleId', 'teamId']),
+    {
+      onSaved() {
+        showToast(t('core.saved'));
+        navigation.goBack();
+      },
+    },
+  );
+  const {control} = commandForm;
+  const statusAction: ButtonProps = user.isActive
+    ? {
+        label: t('company.deactivate'),
+        variant: 'danger',
+        onPress: () => setSheetPurpose('deactivate'),
+      }
+    : {
+        label: t('company.reactivate'),
+        onPress: () => reactivate.run(pick(user, ['id', 'version'])),
+        ...reactivate.buttonProps,
+      };
+
+  return (
+    <FormScreen
+      title={user.name}
+      commandForm={commandForm}
+      secondaryAction={user.id !== caller.user.id && statusAction}
+      header={
+        <Strip>
+          <StripItem icon="email-outline" label={user.email} />
+        </Strip>
+      }>
+      {!user.isActive && (
+        <Notice
+          icon="account-off-outline"
+          title={t('company.deactivated')}
+          detail={t('company.deactivatedHelp')}
+        />
+      )}
+      <FieldGroup>
+        <TextField
+          control={control}
+          name="name"
+          label={t('company.fullName')}
+          autoCapitalize="words"
+        />
+        <FieldRow>
+          <DropdownField
+            control={control}
+            name="roleId"
+            label={t('company.role')}
+            options={roleOptions}
+          />
+          <SelectField
+            control={control}
+            name="teamId"
+            label={t('company.team')}
+            options={teamOptions}
+          />
+        </FieldRow>
+      </FieldGroup>
+      <SectionHeading
+        icon="briefcase-outline"
+        title={t('company.workHeld')}
+        action={
+          recordCount + taskCount > 0 && {
+            label: t('company.handOver'),
+            onPress: () => setSheetPurpose('handOver'),
+          }
+        }
+      />
+      <Figures
+        figures={[
+          {label: t('company.records'), value: formatNumber(recordCount)},
+          {label: t('company.openTasks'), value: formatNumber(taskCount)},
+        ]}
+      />
+      {sheetPurpose && (
+        <HandOverSheet
+          member={member}
+          purpose={sheetPurpose}
+          onClose={() => setSheetPurpose(undefined)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function MemberScreen({route}: ScreenProps<'MemberForm'>): ReactNode {
+  const t = useTranslate();
+  const query = useApiQuery('company.getMember', route.params);
+  return (
+    <QueryScreen title={t('company.member')} query={query}>
+      {member => <MemberForm member={member} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import {useState, type ReactNode} from 'react';
+import {PRESET_NAMES} from '../../../domain/access/presets';
+import {createId} from '../../../domain/core/ids';
+import {useApiQuery} from '../../api/useApiQuery';
+import {Segments} from '../../components/blocks/Segments';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {Screen} from '../../components/frame/Screen';
+import {OptionPicker} from '../../components/overlays/OptionPicker';
+import {QueryView} from '../../components/states/QueryView';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {InviteSheet} from './InviteSheet';
+import {MemberList} from './MemberList';
+import {RoleList} from './RoleList';
+import {TeamList, TeamSheet} from './TeamList';
+
+const SEGMENTS = ['users', 'roles', 'teams'] as const;
+
+export function PeopleScreen({navigation}: ScreenProps<'People'>): ReactNode {
+  const t = useTranslate();
+  const query = useApiQuery('company.getPeople', {});
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('users');
+  const createSheet = useDisclosure();
+  const openSheet = createSheet.isOpen && segment;
+
+  return (
+    <Screen title={t('access.modules.people')}>
+      <Segments
+        options={SEGMENTS.map(value => ({value, label: t(`company.segments.${value}`)}))}
+        value={segment}
+        onChange={setSegment}
+      />
+      <QueryView query={query}>
+        {people => (
+          <>
+            {segment === 'users' && <MemberList people={people} refetch={query.refetch} />}
+            {segment === 'roles' && <RoleList roles={people.roles} />}
+            {segment === 'teams' && <TeamList />}
+            <ActionBar
+              actions={[
+                {label: t(`company.create.${segment}`), icon: 'plus', onPress: createSheet.open},
+              ]}
+            />
+            {openSheet === 'users' && (
+              <InviteSheet roles={people.roles} onClose={createSheet.close} />
+            )}
+          </>
+        )}
+      </QueryView>
+      {openSheet === 'teams' && <TeamSheet onClose={createSheet.close} />}
+      {openSheet === 'roles' && (
+        <OptionPicker
+          title={t('company.startFromPreset')}
+          options={PRESET_NAMES.map(preset => ({
+            value: preset,
+            label: t(`access.presets.${preset}`),
+            detail: t(`company.presetSummaries.${preset}`),
+          }))}
+          onChange={preset => navigation.push('RoleEditor', {id: createId(), preset})}
+          onClose={createSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

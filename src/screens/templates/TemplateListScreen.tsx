@@ -1,0 +1,96 @@
+import {useState, type ReactNode} from 'react';
+import {EXPORT_ENTITIES} from '../../../domain/importExport/exportEntities';
+import {IMPORT_ENTITIES} from '../../../domain/importExport/importEntities';
+import {getTemplateFields} from '../../../domain/templates/columnTemplates';
+import {EMAIL_ENTITIES} from '../../../domain/templates/emailTemplates';
+import type {Template} from '../../../domain/templates/records';
+import {useApiQuery} from '../../api/useApiQuery';
+import {Paragraph} from '../../components/blocks/containers';
+import {ListRow} from '../../components/blocks/ListRow';
+import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {Segments} from '../../components/blocks/Segments';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {Screen} from '../../components/frame/Screen';
+import {ScrollBody} from '../../components/frame/ScrollBody';
+import {QueryView} from '../../components/states/QueryView';
+import {translate, useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import type {TemplateType} from '.';
+
+const KINDS = ['import', 'export', 'email'] as const;
+
+const BUILT_IN_TYPES: TemplateType[] = [
+  ...IMPORT_ENTITIES.map(entity => ({kind: 'import' as const, entity})),
+  ...EXPORT_ENTITIES.map(entity => ({kind: 'export' as const, entity})),
+  ...EMAIL_ENTITIES.map(entity => ({kind: 'email' as const, entity})),
+];
+
+function describeEntity({kind, entity}: TemplateType): string {
+  return translate(
+    kind === 'email' ? `templates.emailEntities.${entity}` : `importExport.entities.${entity}`,
+  );
+}
+
+export function TemplateListScreen({navigation}: ScreenProps<'TemplateList'>): ReactNode {
+  const t = useTranslate();
+  const query = useApiQuery('templates.list', {});
+  const [kind, setKind] = useState<Template['kind']>('import');
+  const newType: TemplateType =
+    kind === 'email' ? {kind, entity: 'quote'} : {kind, entity: 'products'};
+  return (
+    <Screen title={t('access.modules.templates')}>
+      <Segments
+        options={KINDS.map(value => ({value, label: t(`templates.kinds.${value}`)}))}
+        value={kind}
+        onChange={setKind}
+      />
+      <QueryView query={{...query, data: query.data?.filter(template => template.kind === kind)}}>
+        {templates => (
+          <ScrollBody onRefresh={query.refetch}>
+            <SectionHeading
+              icon="file-table-outline"
+              title={t('templates.own')}
+              count={templates.length}
+            />
+            {templates.length === 0 && <Paragraph>{t(`templates.emptyHelp.${kind}`)}</Paragraph>}
+            {templates.map(template => (
+              <ListRow
+                key={template.id}
+                title={template.name}
+                facts={[
+                  describeEntity(template),
+                  template.kind !== 'email' &&
+                    t('templates.columnCount', {count: template.columns.length}),
+                ]}
+                onPress={() => navigation.push('TemplateEditor', {id: template.id})}
+              />
+            ))}
+            <SectionHeading icon="shape-outline" title={t('templates.builtIn')} />
+            <Paragraph>{t('templates.builtInHelp')}</Paragraph>
+            {BUILT_IN_TYPES.filter(type => type.kind === kind).map(type => (
+              <ListRow
+                key={type.entity}
+                title={describeEntity(type)}
+                facts={[
+                  type.kind === 'email'
+                    ? t('templates.bothLanguages')
+                    : t('templates.columnCount', {count: getTemplateFields(type).length}),
+                ]}
+                onPress={() => navigation.push('TemplateEditor', type)}
+              />
+            ))}
+          </ScrollBody>
+        )}
+      </QueryView>
+      <ActionBar
+        actions={[
+          {
+            label: t('templates.create'),
+            icon: 'plus',
+            onPress: () => navigation.push('TemplateEditor', newType),
+          },
+        ]}
+      />
+    </Screen>
+  );
+}
