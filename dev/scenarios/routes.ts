@@ -4,6 +4,7 @@ import type {SavedRecord} from '../../domain/core/records';
 import type {RouteStep, WorkshopSettings} from '../../domain/routes/records';
 import type {SaveRouteInput} from '../../domain/routes/schemas';
 import type {SimulatedCompany} from '../company/SimulatedCompany';
+import {createProduct, type ProductOptions} from './products';
 
 export interface RouteOptions {
   /** Defaults to one step. */
@@ -53,6 +54,16 @@ export async function saveRoute(
 ): Promise<SavedRecord> {
   const {version} = await company.call('planner', 'routes.get', {id: productId});
   return company.call('planner', 'routes.save', {...buildRouteInput(productId, options), version});
+}
+
+/** Creates a product with a route and, by default, no cost of its own. Returns its id. */
+export async function createAssembly(
+  company: SimulatedCompany,
+  {steps, bom, ...product}: RouteOptions & ProductOptions = {},
+): Promise<string> {
+  const productId = await createProduct(company, {unitCost: null, ...product});
+  await company.call('planner', 'routes.save', buildRouteInput(productId, {steps, bom}));
+  return productId;
 }
 
 export async function saveWorkshop(

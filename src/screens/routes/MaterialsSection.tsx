@@ -1,18 +1,15 @@
 import type {ReactNode} from 'react';
 import {useFieldArray, useWatch, type Control} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
 import {createId} from '../../../domain/core/ids';
 import {toProductSnapshot} from '../../../domain/products/records';
 import {ROUTE_LIMITS} from '../../../domain/routes/limits';
 import type {SaveRouteInput} from '../../../domain/routes/schemas';
 import type {CatalogProduct} from '../../cache/catalog/useCatalog';
-import {IconButton} from '../../components/base/IconButton';
 import {Paragraph} from '../../components/blocks/containers';
-import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {DecimalField, SelectField} from '../../components/forms/fields';
+import {RemovableLine} from '../../components/forms/RemovableLine';
 import {FieldRow} from '../../components/inputs/FieldGroup';
-import {spacing} from '../../constants/theme';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useTranslate} from '../../locales/i18n';
 import {ProductPicker} from '../products/ProductPicker';
@@ -65,36 +62,26 @@ export function MaterialsSection({
       {fields.map((line, index) => {
         const {sku = '', name = '', unit = 'piece'} = components.get(line.productId) ?? {};
         return (
-          <ListRow
+          <RemovableLine
             key={line.fieldKey}
             title={`${sku} ${name}`}
-            trailing={
-              <IconButton
-                icon="close"
-                color="muted"
-                label={t('routes.removeNamed', {name: sku})}
-                onPress={() => remove(index)}
+            removeLabel={t('routes.removeNamed', {name: sku})}
+            onRemove={() => remove(index)}>
+            <FieldRow>
+              <DecimalField
+                control={control}
+                name={`bom.${index}.quantityPerUnit`}
+                label={t('routes.editor.quantityPerUnit')}
+                suffix={t(`core.units.${unit}`)}
               />
-            }
-            footer={
-              <View style={styles.fields}>
-                <FieldRow>
-                  <DecimalField
-                    control={control}
-                    name={`bom.${index}.quantityPerUnit`}
-                    label={t('routes.editor.quantityPerUnit')}
-                    suffix={t(`core.units.${unit}`)}
-                  />
-                  <SelectField
-                    control={control}
-                    name={`bom.${index}.stepId`}
-                    label={t('routes.editor.drawnAt')}
-                    options={steps.map(step => ({value: step.id, label: step.name}))}
-                  />
-                </FieldRow>
-              </View>
-            }
-          />
+              <SelectField
+                control={control}
+                name={`bom.${index}.stepId`}
+                label={t('routes.editor.drawnAt')}
+                options={steps.map(step => ({value: step.id, label: step.name}))}
+              />
+            </FieldRow>
+          </RemovableLine>
         );
       })}
       {picker.isOpen && firstStep && (
@@ -108,7 +95,3 @@ export function MaterialsSection({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: {gap: spacing.sm, paddingBottom: spacing.md},
-});
