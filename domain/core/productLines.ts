@@ -49,5 +49,3 @@ export function createProductQuantitiesSchema(quantity: Joi.NumberSchema): Joi.A
     LIMITS.documentLines,
   ).unique('productId');
 }
-
-export {createQuantityLookup as sumByProduct};

@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import {omit} from 'es-toolkit';
 import {isWithdrawn} from '../../domain/afterSales/cases';
+import type {AfterSaleRow} from '../../domain/afterSales/operations';
+import type {AfterSale} from '../../domain/afterSales/records';
 import {getSalesValue} from '../../domain/afterSales/returns';
 import {roundAmount} from '../../domain/core/decimal';
 import {summarizeLines, toStockDocRow} from '../../domain/stockDocs/rows';
@@ -9,6 +11,10 @@ import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
 import {loadMoneyDocRows} from '../purchasing/queries';
 import {loadSourceNotes} from '../stockDocs/queries';
+
+export function toAfterSaleRow(afterSale: AfterSale): AfterSaleRow {
+  return {...omit(afterSale, ['lines', 'reason']), ...summarizeLines(afterSale.lines)};
+}
 
 export const listAfterSales: Handler<'afterSales.list'> = async (
   context,
@@ -22,7 +28,7 @@ export const listAfterSales: Handler<'afterSales.list'> = async (
       ],
       cursor,
     }),
-    afterSale => ({...omit(afterSale, ['lines', 'reason']), ...summarizeLines(afterSale.lines)}),
+    toAfterSaleRow,
   );
 
 export const getAfterSale: Handler<'afterSales.get'> = async ({store}, {id}) => {

@@ -1,5 +1,51 @@
 import type {ChineseMessages} from '../types';
 
-export const en = {};
+export const en = {
+  title: 'Suppliers',
+  supplier: 'Supplier',
+  new: 'New supplier',
+  add: 'Add supplier',
+  edit: 'Edit supplier',
+  choose: 'Choose a supplier',
+  another: 'Another supplier…',
+  import: 'Import suppliers',
+  empty: 'Add the firms you buy parts and materials from.',
+  name: 'Supplier name',
+  representative: 'Contact person',
+  phone: 'Phone',
+  email: 'Email',
+  emailHint: 'Purchase orders are emailed here.',
+  address: 'Address',
+  billsIn: 'Bills in {{currency}}',
+  lastPrices: 'Last prices',
+  noOrders: 'Orders placed with this supplier are listed here.',
+  noPrices: 'The latest price of each product appears here once it is ordered.',
+  errors: {
+    duplicateName: 'There is already a supplier named {{name}}.',
+  },
+};
 
-export const zh: ChineseMessages<typeof en> = {};
+export const zh: ChineseMessages<typeof en> = {
+  title: '供应商',
+  supplier: '供应商',
+  new: '新建供应商',
+  add: '添加供应商',
+  edit: '编辑供应商',
+  choose: '选择供应商',
+  another: '其他供应商…',
+  import: '导入供应商',
+  empty: '添加为您供应零件和原料的厂商。',
+  name: '供应商名称',
+  representative: '联系人',
+  phone: '电话',
+  email: '邮箱',
+  emailHint: '采购订单将发送到此邮箱。',
+  address: '地址',
+  billsIn: '以 {{currency}} 结算',
+  lastPrices: '最近价格',
+  noOrders: '向该供应商下的采购订单会列在这里。',
+  noPrices: '下单后，每个产品的最近采购价会显示在这里。',
+  errors: {
+    duplicateName: '已存在名为 {{name}} 的供应商。',
+  },
+};

@@ -1,9 +1,18 @@
+import type {Decimal} from '../../../domain/core/decimal';
 import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
+import {AfterSaleDetailScreen} from './AfterSaleDetailScreen';
+import {AfterSaleFormScreen} from './AfterSaleFormScreen';
+import {AfterSaleListScreen} from './AfterSaleListScreen';
 
 export type AfterSalesScreenParams = {
   AfterSaleList: undefined;
   AfterSaleDetail: RecordParams;
-  AfterSaleForm: {orderId: string};
+  /** `refund` prefills a refund, as for goods that have been returned. */
+  AfterSaleForm: {orderId: string; refund?: {amount: Decimal; reason: string}};
 };
 
-export const afterSalesScreens: ScreenTable<AfterSalesScreenParams> = {};
+export const afterSalesScreens: ScreenTable<AfterSalesScreenParams> = {
+  AfterSaleList: AfterSaleListScreen,
+  AfterSaleDetail: AfterSaleDetailScreen,
+  AfterSaleForm: AfterSaleFormScreen,
+};

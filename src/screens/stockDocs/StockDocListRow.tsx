@@ -16,10 +16,7 @@ const STATUS_TONES: Record<StockDocStatus, Tone> = {
   withdrawn: 'neutral',
 };
 
-export function getStockDocPill({
-  status,
-  reversal,
-}: Pick<StockDocRow, 'status' | 'reversal'>): PillProps {
+function getStockDocPill({status, reversal}: Pick<StockDocRow, 'status' | 'reversal'>): PillProps {
   return reversal
     ? {label: translate('stockDocs.reversed'), tone: 'neutral'}
     : {label: translate(`stockDocs.statuses.${status}`), tone: STATUS_TONES[status]};

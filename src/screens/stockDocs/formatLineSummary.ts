@@ -6,3 +6,10 @@ import {translate} from '../../locales/i18n';
 export function formatLineSummary({lineCount, quantity, unit}: LineSummary): string {
   return unit ? formatUnits(quantity, unit) : translate('stockDocs.lineCount', {count: lineCount});
 }
+
+/** "Oil filter and 2 more". */
+export function describeProducts({productName, lineCount}: LineSummary): string {
+  return lineCount > 1
+    ? translate('purchasing.andMore', {name: productName, others: lineCount - 1})
+    : productName;
+}

@@ -1,0 +1,63 @@
+import type {ReactNode} from 'react';
+import type {Redacted} from '../../../domain/access/hiddenFields';
+import type {PurchaseOrderDetail} from '../../../domain/purchasing/operations';
+import {
+  getReceivableQuantity,
+  isFullyReceived,
+  isOrderOpen,
+} from '../../../domain/purchasing/progress';
+import {useCommand} from '../../api/useCommand';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {useAccess} from '../../hooks/useAccess';
+import {useTranslate} from '../../locales/i18n';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+
+export function PurchaseOrderActions({order, moneyDocs}: Redacted<PurchaseOrderDetail>): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {canCall, hasAction} = useAccess();
+  const closeOrder = useCommand('purchasing.closeOrder');
+  const resendPayments = useCommand('purchasing.resendPayments');
+  const {id, version} = order;
+  const isOpen = isOrderOpen(order);
+  const nextPayable = moneyDocs.find(
+    ({kind, status}) => kind === 'payable' && status === 'pending',
+  );
+  const hasRejectedPayment = moneyDocs.some(({status}) => status === 'rejected');
+  const isAwaitingGoods = isOpen && order.lines.some(line => getReceivableQuantity(line) > 0);
+  return (
+    <ActionBar
+      actions={[
+        hasRejectedPayment &&
+          canCall('purchasing.resendPayments') && {
+            ...resendPayments.buttonProps,
+            label: t('purchasing.resendPayment'),
+            variant: 'secondary',
+            onPress: () => resendPayments.run({id, version}),
+          },
+        nextPayable &&
+          hasAction('makePayments') && {
+            label: t(
+              nextPayable.purpose === 'purchaseDeposit'
+                ? 'purchasing.payDeposit'
+                : 'purchasing.pay',
+            ),
+            variant: canCall('purchasing.receive') ? 'secondary' : 'commit',
+            onPress: () => navigation.push('MoneyDocDetail', {id: nextPayable.id}),
+          },
+        isAwaitingGoods &&
+          canCall('purchasing.receive') && {
+            label: t('purchasing.receiveGoods'),
+            onPress: () => navigation.push('ReceiveGoods', {orderId: id}),
+          },
+        isOpen &&
+          isFullyReceived(order) &&
+          canCall('purchasing.closeOrder') && {
+            ...closeOrder.buttonProps,
+            label: t('purchasing.steps.close.approve'),
+            onPress: () => closeOrder.run({id, version}),
+          },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {xor} from 'es-toolkit';
+import {useState, type ReactNode} from 'react';
+import type {PurchasePlanStatus} from '../../../domain/purchasing/records';
+import type {PurchasePlanRow} from '../../../domain/purchasing/rows';
+import {usePagedQuery} from '../../api/usePagedQuery';
+import type {ButtonProps} from '../../components/base/Button';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {Checkbox} from '../../components/inputs/toggles';
+import {RowList} from '../../components/states/RowList';
+import {useAccess} from '../../hooks/useAccess';
+import {useTranslate} from '../../locales/i18n';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {PurchasePlanListRow} from './PurchasePlanListRow';
+
+interface PurchasePlanListProps {
+  status: PurchasePlanStatus | undefined;
+  header: ReactNode;
+  createAction: ButtonProps | false;
+}
+
+/** The plans. A buyer ticks several open ones to merge them into one order. */
+export function PurchasePlanList({status, header, createAction}: PurchasePlanListProps): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {canCall} = useAccess();
+  const plans = usePagedQuery('purchasing.listPlans', {status});
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const isOrderable = (plan: PurchasePlanRow): boolean =>
+    plan.status === 'open' && canCall('purchasing.saveOrder');
+
+  function orderTickedPlans(): void {
+    navigation.push('PurchaseOrderEditor', {planIds: tickedIds});
+    setTickedIds([]);
+  }
+
+  return (
+    <>
+      <RowList
+        header={header}
+        source={plans}
+        renderRow={plan => (
+          <PurchasePlanListRow
+            plan={plan}
+            leading={
+              isOrderable(plan) && (
+                <Checkbox
+                  isLabelHidden
+                  label={t('core.selectNamed', {name: plan.number})}
+                  value={tickedIds.includes(plan.id)}
+                  onChange={() => setTickedIds(xor(tickedIds, [plan.id]))}
+                />
+              )
+            }
+          />
+        )}
+        empty={{
+          icon: 'clipboard-list-outline',
+          message: t('purchasing.noPlans'),
+          action: createAction,
+        }}
+      />
+      <ActionBar
+        actions={[
+          tickedIds.length > 0 && {
+            label: t('purchasing.orderPlans', {count: tickedIds.length}),
+            onPress: orderTickedPlans,
+          },
+        ]}
+      />
+    </>
+  );
+}

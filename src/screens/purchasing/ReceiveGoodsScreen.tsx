@@ -1,0 +1,73 @@
+import type {ReactNode} from 'react';
+import type {Redacted} from '../../../domain/access/hiddenFields';
+import {getEntryName} from '../../../domain/company/directory';
+import {getReceivableQuantity} from '../../../domain/purchasing/progress';
+import type {PurchaseOrder} from '../../../domain/purchasing/records';
+import {useFreshQuery} from '../../api/useFreshQuery';
+import {Paragraph} from '../../components/blocks/containers';
+import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {Strip, StripItem} from '../../components/frame/Strip';
+import {QueryScreen} from '../../components/states/QueryScreen';
+import {useCommandForm} from '../../hooks/useCommandForm';
+import {formatUnits} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
+import {QuantityRow} from '../stockDocs/QuantityRow';
+
+function ReceiveGoodsForm({order}: {order: Redacted<PurchaseOrder>}): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {company} = useCaller();
+  const lines = order.lines.filter(line => getReceivableQuantity(line) > 0);
+  const commandForm = useCommandForm(
+    'purchasing.receive',
+    {
+      id: order.id,
+      lines: lines.map(line => ({
+        productId: line.productId,
+        quantity: getReceivableQuantity(line),
+      })),
+    },
+    {onSaved: ({id}) => navigation.replace('StockDocDetail', {id})},
+  );
+  return (
+    <FormScreen
+      title={t('purchasing.receiveOrder', {number: order.number})}
+      submitLabel={t('purchasing.createInbound')}
+      commandForm={commandForm}
+      header={
+        <Strip>
+          <StripItem icon="handshake-outline" label={order.supplierName} />
+          <StripItem icon="warehouse" label={getEntryName(company.warehouses, order.warehouseId)} />
+        </Strip>
+      }>
+      <SectionHeading icon="cube-outline" title={t('stockDocs.lines')} count={lines.length} />
+      {lines.map((line, index) => (
+        <QuantityRow
+          key={line.productId}
+          control={commandForm.control}
+          name={`lines.${index}.quantity`}
+          product={line}
+          label={t('purchasing.received')}
+          limitText={t('purchasing.toCome', {
+            units: formatUnits(getReceivableQuantity(line), line.unit),
+          })}
+        />
+      ))}
+      <Paragraph>{t('purchasing.receiveHelp')}</Paragraph>
+    </FormScreen>
+  );
+}
+
+export function ReceiveGoodsScreen({route}: ScreenProps<'ReceiveGoods'>): ReactNode {
+  const t = useTranslate();
+  const query = useFreshQuery('purchasing.getOrder', {id: route.params.orderId});
+  return (
+    <QueryScreen title={t('purchasing.receiveGoods')} query={query}>
+      {({order}) => <ReceiveGoodsForm order={order} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {Screen} from '../../components/frame/Screen';
+import {RowList} from '../../components/states/RowList';
+import {useAccess} from '../../hooks/useAccess';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {SupplierListRow} from './SupplierListRow';
+import {useSupplierSearch} from './useSupplierSearch';
+
+export function SupplierListScreen({navigation}: ScreenProps<'SupplierList'>): ReactNode {
+  const t = useTranslate();
+  const {canCall, hasModule} = useAccess();
+  const {search, input, suppliers} = useSupplierSearch();
+  const exportItem = useExportMenuItem('suppliers.list', input);
+  const createAction = canCall('suppliers.save') && {
+    label: t('suppliers.new'),
+    onPress: () => navigation.push('SupplierForm', {}),
+  };
+  return (
+    <Screen
+      title={t('suppliers.title')}
+      search={search}
+      actions={[createAction && {...createAction, icon: 'plus'}]}
+      menu={[
+        createAction &&
+          hasModule('importExport') && {
+            icon: 'tray-arrow-down',
+            label: t('suppliers.import'),
+            onPress: () => navigation.push('Import', {entity: 'suppliers'}),
+          },
+        exportItem,
+      ]}>
+      <RowList
+        source={suppliers}
+        renderRow={supplier => (
+          <SupplierListRow
+            supplier={supplier}
+            onPress={() => navigation.push('SupplierDetail', {id: supplier.id})}
+          />
+        )}
+        empty={{
+          icon: 'handshake-outline',
+          message: t(input.searchText ? 'core.noMatches' : 'suppliers.empty'),
+          action: createAction,
+        }}
+      />
+    </Screen>
+  );
+}
