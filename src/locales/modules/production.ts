@@ -130,7 +130,7 @@ export const en = {
     unknownHelp:
       'Figures that depend on it show “—”. Give a component its cost before it is drawn.',
     breakdown: 'Where it went',
-    laborFormula: '{{name}}, {{quantity, number}} × {{rate, price}}',
+    multiplication: '{{name}}, {{quantity, number}} × {{rate}}',
     overPlan: 'Why {{amount}} over plan',
     underPlan: 'Why {{amount}} under plan',
     variance: {
@@ -496,7 +496,7 @@ export const zh: ChineseMessages<typeof en> = {
     unknownTitle: '{{skus}} 没有成本',
     unknownHelp: '相关数字显示为“—”。请在领料前填写物料成本。',
     breakdown: '成本构成',
-    laborFormula: '{{name}}，{{quantity, number}} × {{rate, price}}',
+    multiplication: '{{name}}，{{quantity, number}} × {{rate}}',
     overPlan: '超出计划 {{amount}} 的原因',
     underPlan: '低于计划 {{amount}} 的原因',
     variance: {

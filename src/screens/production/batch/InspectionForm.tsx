@@ -1,11 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Redacted} from '../../../../domain/access/hiddenFields';
 import {getEntryName} from '../../../../domain/company/directory';
-import {
-  getSampleResult,
-  needsFullCheck,
-  sumDefects,
-} from '../../../../domain/production/inspectionFindings';
+import {sumDefects} from '../../../../domain/production/inspectionFindings';
 import {MAX_BATCH_PHOTOS} from '../../../../domain/production/records';
 import type {BatchDetail} from '../../../../domain/production/replies';
 import {isLastStep} from '../../../../domain/production/stepReference';
@@ -14,7 +10,6 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {TotalsBand} from '../../../components/frame/TotalsBand';
 import {ComputedField} from '../../../components/inputs/FieldFrame';
 import {FieldGroup, FieldRow} from '../../../components/inputs/FieldGroup';
-import {Checkbox} from '../../../components/inputs/toggles';
 import {PhotoSourceSheet} from '../../../components/photos/PhotoSourceSheet';
 import {useAttachPhotos} from '../../../components/photos/useAttachPhotos';
 import {useDisclosure} from '../../../hooks/useDisclosure';
@@ -26,19 +21,19 @@ import {BatchPhotos} from './BatchPhotos';
 import {BatchStrips} from './BatchStrips';
 import {CheckList} from './CheckList';
 import {DefectList} from './DefectList';
-import {SampleNotice} from './SampleNotice';
+import {SampleFields} from './SampleFields';
 import {useInspectionForm} from './useInspectionForm';
 
 export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNode {
   const t = useTranslate();
   const {warehouses} = useCaller().company;
-  const {commandForm, values, changeValues} = useInspectionForm(batch);
+  const inspection = useInspectionForm(batch);
+  const {commandForm, values, changeCount, changeValues} = inspection;
   const attachPhotos = useAttachPhotos();
   const photoSheet = useDisclosure();
   const {control} = commandForm;
   const failedQuantity = values.failedQuantity || 0;
   const passedQuantity = values.passedQuantity || 0;
-  const sample = getSampleResult(batch, {...values, failedQuantity});
   const scrappedQuantity = failedQuantity - sumDefects(values.defects, 'rework');
   const finishesPlan =
     (isLastStep(batch) ? passedQuantity : 0) + scrappedQuantity === batch.planIncomingQuantity;
@@ -84,13 +79,13 @@ export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNo
             control={control}
             name="passedQuantity"
             label={t('production.passed')}
-            onChange={quantity => quantity !== null && changeValues({passedQuantity: quantity})}
+            onChange={quantity => changeCount('passedQuantity', quantity)}
           />
           <IntegerField
             control={control}
             name="failedQuantity"
             label={t('production.failed')}
-            onChange={quantity => quantity !== null && changeValues({failedQuantity: quantity})}
+            onChange={quantity => changeCount('failedQuantity', quantity)}
           />
           <ComputedField
             label={t('production.reported')}
@@ -103,27 +98,7 @@ export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNo
         results={values.checkResults}
         onChange={checkResults => changeValues({checkResults})}
       />
-      {sample && (
-        <>
-          <SampleNotice sample={sample} batchSize={batch.reportedQuantity} />
-          <FieldGroup>
-            <IntegerField
-              control={control}
-              name="sampleDefectiveCount"
-              label={t('production.inspection.sampleDefective', sample)}
-              placeholder={String(sample.defectiveCount)}
-              onChange={sampleDefectiveCount => changeValues({sampleDefectiveCount})}
-            />
-            {needsFullCheck(sample, batch.reportedQuantity) && (
-              <Checkbox
-                label={t('production.inspection.fullyChecked', {quantity: batch.reportedQuantity})}
-                value={values.isFullyChecked}
-                onChange={isFullyChecked => changeValues({isFullyChecked})}
-              />
-            )}
-          </FieldGroup>
-        </>
-      )}
+      <SampleFields batch={batch} inspection={inspection} />
       <DefectList
         batch={batch}
         failedQuantity={failedQuantity}

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import type {Redacted} from '../../../../domain/access/hiddenFields';
 import type {InspectInput} from '../../../../domain/production/batchOperations';
 import {countProvenDefective, sumDefects} from '../../../../domain/production/inspectionFindings';
@@ -8,9 +9,10 @@ import {useTranslate} from '../../../locales/i18n';
 
 type InspectionValues = Required<InspectInput>;
 
-interface InspectionFormState {
+export interface InspectionFormState {
   commandForm: CommandForm<InspectInput>;
   values: InspectionValues;
+  changeCount: (name: 'passedQuantity' | 'failedQuantity', quantity: number | null) => void;
   changeValues: (changes: Partial<InspectionValues>) => void;
 }
 
@@ -35,29 +37,37 @@ export function useInspectionForm(batch: Redacted<BatchDetail>): InspectionFormS
   const {form} = commandForm;
   const values = {...initialValues, ...form.watch()};
 
-  function changeValues(changes: Partial<InspectionValues>): void {
-    const changed = {...values, ...changes};
-    const getComplement = (quantity: number): number =>
-      Math.max(0, reportedQuantity - (quantity || 0));
-    if ('passedQuantity' in changes) {
-      changed.failedQuantity = getComplement(changed.passedQuantity);
-    } else if (!('failedQuantity' in changes)) {
-      // Findings raise the failed count to the least that they prove.
-      const provenCount = Math.max(
-        sumDefects(changed.defects),
-        countProvenDefective(checks, changed.checkResults),
-        changed.sampleDefectiveCount || 0,
-      );
-      changed.failedQuantity = Math.min(
-        reportedQuantity,
-        Math.max(changed.failedQuantity || 0, provenCount),
-      );
-    }
-    if (!('passedQuantity' in changes)) {
-      changed.passedQuantity = getComplement(changed.failedQuantity);
-    }
-    form.reset(changed, {keepDefaultValues: true});
+  // The count that the inspector typed. Findings raise the failed count above it but never lower it.
+  const typedFailedQuantity = useRef(0);
+  const getComplement = (quantity: number): number =>
+    Math.max(0, reportedQuantity - (quantity || 0));
+
+  function setValues(changes: Partial<InspectionValues>): void {
+    form.reset({...values, ...changes}, {keepDefaultValues: true});
   }
 
-  return {commandForm, values, changeValues};
+  function changeCount(name: 'passedQuantity' | 'failedQuantity', quantity: number | null): void {
+    if (quantity !== null) {
+      const complement = getComplement(quantity);
+      const counts = {passedQuantity: complement, failedQuantity: complement, [name]: quantity};
+      typedFailedQuantity.current = counts.failedQuantity || 0;
+      setValues(counts);
+    }
+  }
+
+  function changeValues(changes: Partial<InspectionValues>): void {
+    const {defects, checkResults, sampleDefectiveCount} = {...values, ...changes};
+    const provenCount = Math.max(
+      sumDefects(defects),
+      countProvenDefective(checks, checkResults),
+      sampleDefectiveCount || 0,
+    );
+    const failedQuantity = Math.min(
+      reportedQuantity,
+      Math.max(typedFailedQuantity.current, provenCount),
+    );
+    setValues({...changes, failedQuantity, passedQuantity: getComplement(failedQuantity)});
+  }
+
+  return {commandForm, values, changeCount, changeValues};
 }

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type {ReactNode} from 'react';
 import type {Redacted} from '../../../../domain/access/hiddenFields';
 import {calculatePercent, isPositive} from '../../../../domain/core/decimal';
+import {divideCost, sumCosts} from '../../../../domain/production/costArithmetic';
 import type {PlanCostReport} from '../../../../domain/production/costReport';
 import type {PlanDetail} from '../../../../domain/production/replies';
 import {Paragraph} from '../../../components/blocks/containers';
@@ -13,7 +14,10 @@ import {formatMoney, formatPrice, formatReference} from '../../../locales/format
 import {translate, useTranslate} from '../../../locales/i18n';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {useCaller} from '../../../store/MemberContext';
-import {CostBars, VarianceBars} from './costBars';
+import {ProductCostHistory} from '../../quality/ProductCostHistory';
+import {CostBars, VarianceBars, type CostBar} from './costBars';
+
+const MAX_ITEMIZED_MATERIALS = 8;
 
 interface PlanCostProps {
   plan: Redacted<PlanDetail>;
@@ -67,6 +71,25 @@ function UnitCostCards({plan, report}: PlanCostProps): ReactNode {
   );
 }
 
+function getMaterialBars({plan, report}: PlanCostProps): CostBar[] {
+  if (plan.materials.length > MAX_ITEMIZED_MATERIALS) {
+    return [{label: translate('production.materials'), amount: report.materialCost}];
+  }
+  return plan.materials.map(material => {
+    const quantity = material.usedQuantity + material.spoiledQuantity;
+    const totalCost = sumCosts([material.usedCost ?? null, material.spoiledCost ?? null]);
+    const unitCost = quantity === 0 ? material.plannedUnitCost : divideCost(totalCost, quantity);
+    return {
+      label: translate('production.cost.multiplication', {
+        name: material.name,
+        quantity,
+        rate: formatPrice(unitCost),
+      }),
+      amount: totalCost,
+    };
+  });
+}
+
 export function PlanCost({plan, report}: PlanCostProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
@@ -84,12 +107,12 @@ export function PlanCost({plan, report}: PlanCostProps): ReactNode {
       <SectionHeading icon="chart-bar" title={t('production.cost.breakdown')} />
       <CostBars
         rows={[
-          {label: t('production.materials'), amount: report.materialCost},
+          ...getMaterialBars({plan, report}),
           ...report.steps.map(step => ({
-            label: t('production.cost.laborFormula', {
+            label: t('production.cost.multiplication', {
               name: step.name,
               quantity: step.workedQuantity,
-              rate: step.laborRate,
+              rate: formatPrice(step.laborRate),
             }),
             amount: step.laborCost,
           })),
@@ -118,6 +141,7 @@ export function PlanCost({plan, report}: PlanCostProps): ReactNode {
             : 'production.cost.formula.actual',
         )}
       </Paragraph>
+      <ProductCostHistory productId={plan.productId} />
     </>
   );
 }

@@ -16,6 +16,8 @@ import {formatDate} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import type {ScreenProps} from '../../../navigation/types';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
+import {RequirementsView} from '../../planning/RequirementsView';
+import {PlanLotsView} from '../../quality/PlanLotsView';
 import {toCountFigure} from '../productionText';
 import {PlanCost} from './PlanCost';
 import {PlanCostBand} from './PlanCostBand';
@@ -104,9 +106,11 @@ function PlanPage({
           value={segment}
           onChange={setChosenSegment}
         />
+        {segment === 'requirements' && <RequirementsView planId={plan.id} />}
         {segment === 'steps' && <PlanSteps plan={plan} />}
         {segment === 'materials' && <PlanMaterials plan={plan} />}
         {segment === 'cost' && costReport && <PlanCost plan={plan} report={costReport} />}
+        {segment === 'lots' && <PlanLotsView planId={plan.id} />}
         {segment === 'history' && <HistoryList collection="productionPlans" id={plan.id} />}
         {segment === segments[0] && <PlanPurpose plan={plan} />}
       </ScrollBody>

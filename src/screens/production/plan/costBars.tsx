@@ -11,7 +11,7 @@ import {formatMoney} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import {useCaller} from '../../../store/MemberContext';
 
-interface CostBar {
+export interface CostBar {
   label: string;
   amount: Decimal | null | undefined;
   color?: ColorName;

@@ -91,7 +91,7 @@ export function usePlanActions(plan: Redacted<PlanDetail>): PlanActions {
     return [
       canTopUp && {
         label: t('production.plan.topUp', {quantity: plan.topUpQuantity}),
-        variant: 'secondary',
+        variant: nextWorkButton ? 'secondary' : 'commit',
         onPress: createTopUp,
         ...topUp.buttonProps,
       },

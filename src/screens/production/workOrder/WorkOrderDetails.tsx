@@ -28,10 +28,10 @@ export function WorkOrderDetails({workOrder}: {workOrder: Redacted<WorkOrderDeta
                 value: formatMoney(report.materialCost, baseCurrency),
               },
               {
-                label: t('production.cost.laborFormula', {
+                label: t('production.cost.multiplication', {
                   name: t('production.cost.labor'),
                   quantity: report.workedQuantity,
-                  rate: report.laborRate,
+                  rate: formatPrice(report.laborRate),
                 }),
                 value: formatMoney(report.laborCost, baseCurrency),
               },
