@@ -1,8 +1,10 @@
 const nodeProject = {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
+  // The XLSX writer depends on is-stream, which is published only as an ES module.
+  transformIgnorePatterns: ['node_modules/(?!.*is-stream/)'],
   transform: {
-    '\\.tsx?$': [
+    '\\.[jt]sx?$': [
       '@swc/jest',
       {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
     ],
