@@ -1,12 +1,15 @@
 import {addDays} from '../../domain/core/dates';
 import {DEFAULT_VALIDITY_DAYS} from '../../domain/quotes/lifecycle';
 import type {SaveQuoteInput} from '../../domain/quotes/operations';
+import {toLineInput} from '../../domain/quotes/lineInputs';
+import {mergeQuoteLines} from '../../domain/quotes/quoteLines';
+import type {Quote} from '../../domain/quotes/records';
 import type {SimulatedCompany} from '../company/SimulatedCompany';
 import type {StaffKey} from '../company/staff';
 import {buildSalesInput, type SalesOptions} from './orders';
 
 export type QuoteOptions = SalesOptions &
-  Partial<Pick<SaveQuoteInput, 'isFast' | 'validUntil' | 'notOfferedLines'>>;
+  Partial<Pick<Quote, 'isFast' | 'validUntil' | 'notOfferedLines'>>;
 
 export async function buildQuoteInput(
   company: SimulatedCompany,
@@ -17,7 +20,9 @@ export async function buildQuoteInput(
     ...options
   }: QuoteOptions,
 ): Promise<SaveQuoteInput> {
-  return {...(await buildSalesInput(company, options)), isFast, validUntil, notOfferedLines};
+  const input = await buildSalesInput(company, options);
+  const lines = mergeQuoteLines({lines: input.lines, notOfferedLines}).map(toLineInput);
+  return {...input, isFast, validUntil, lines};
 }
 
 /** Returns the id of the new draft quote. */

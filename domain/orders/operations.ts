@@ -2,8 +2,10 @@ import {installmentsSchema, type Installment} from '../collections/installments'
 import type {CalendarDate} from '../core/dates';
 import type {Decimal} from '../core/decimal';
 import {
+  idInputSchema,
   reasonInputSchema,
   versionedKeys,
+  type IdInput,
   type ReasonInput,
   type VersionedInput,
 } from '../core/inputs';
@@ -19,6 +21,8 @@ import {
 } from '../core/schemas';
 import {CHANNELS, type Channel} from '../leads/channels';
 import {CONTAINER_TYPES, type ContainerSize} from './containers';
+import type {CustomerInsight} from './lastPrices';
+import type {OrderDetail} from './orderDetail';
 import type {Margin} from './pricing';
 import {ORDER_STATUSES, type Order} from './records';
 import {
@@ -87,10 +91,19 @@ export const ordersOperations = {
     }),
     access: {modules: ['orders']},
   }),
+  'orders.get': defineQuery<IdInput, OrderDetail>({
+    input: idInputSchema,
+    access: {target: {collection: 'orders', relation: 'viewer'}},
+  }),
+  /** What the editor shows about the customer `id`. */
+  'orders.getCustomerInsight': defineQuery<IdInput, CustomerInsight>({
+    input: idInputSchema,
+    access: {modules: ['quotes', 'orders'], target: {collection: 'customers', relation: 'viewer'}},
+  }),
   'orders.save': defineCommand<SalesDocumentInput, SavedRecord>({
     input: createObjectSchema({
       ...salesHeaderKeys,
-      lines: createLinesSchema(createObjectSchema<SalesLineInput>(salesLineKeys)).min(1),
+      lines: createLinesSchema(createObjectSchema<SalesLineInput>(salesLineKeys)),
     }),
     access: {
       ...OWNER_ACCESS,

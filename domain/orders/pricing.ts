@@ -43,7 +43,7 @@ export function calculateTotalCost(lines: readonly CostedLine[]): Decimal | null
 }
 
 export function getUnknownCostSkus(lines: readonly CostedLine[]): string[] {
-  return uniq(lines.filter(line => line.unitCost == null).map(line => line.sku));
+  return uniq(lines.filter(line => line.unitCost === null).map(line => line.sku));
 }
 
 /** In the base currency. */

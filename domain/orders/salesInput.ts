@@ -60,7 +60,7 @@ export const salesLineKeys: SchemaKeys<SalesLineInput> = {
 };
 
 export function createLinesSchema(lineSchema: Joi.Schema): Joi.ArraySchema {
-  return createArraySchema(lineSchema, LIMITS.documentLines).unique('id');
+  return createArraySchema(lineSchema, LIMITS.documentLines).min(1).unique('id');
 }
 
 /** What the editor saves for both a quote and a draft order. */

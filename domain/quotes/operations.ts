@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import type {CustomerBalance} from '../collections/aging';
 import {
   idInputSchema,
   idKeys,
@@ -8,11 +9,9 @@ import {
   type ReasonInput,
   type VersionedInput,
 } from '../core/inputs';
-import {LIMITS} from '../core/limits';
 import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
-  countSchema,
   createEnumSchema,
   createObjectSchema,
   dateSchema,
@@ -33,16 +32,25 @@ import {
   type SalesListInput,
   type SalesPage,
 } from '../orders/salesList';
-import {
-  QUOTE_STATUSES,
-  type NotOfferedLine,
-  type Quote,
-  type QuoteRevision,
-  type QuoteStatus,
-} from './records';
+import {QUOTE_STATUSES, type Quote, type QuoteRevision, type QuoteStatus} from './records';
+
+/** A line without a product is printed as not offered, and needs no quantity. */
+export interface QuoteLineInput extends Omit<SalesLineInput, 'productId' | 'quantity'> {
+  productId: string | null;
+  quantity: number | null;
+}
+
+export const quoteLineSchema = createObjectSchema<QuoteLineInput>({
+  ...salesLineKeys,
+  productId: idSchema.allow(null),
+  quantity: quantitySchema.when('productId', {is: null, then: Joi.allow(null)}),
+  buyerPartNumber: nameSchema.when('productId', {is: null, otherwise: Joi.allow('')}),
+});
 
 export interface SaveQuoteInput
-  extends SalesDocumentInput, Pick<Quote, 'isFast' | 'validUntil' | 'notOfferedLines'> {}
+  extends Omit<SalesDocumentInput, 'lines'>, Pick<Quote, 'isFast' | 'validUntil'> {
+  lines: QuoteLineInput[];
+}
 
 export interface ListQuotesInput extends SalesListInput {
   status?: QuoteStatus;
@@ -57,6 +65,12 @@ export const QUOTE_ROW_FIELDS = [
 ] as const;
 
 export type QuoteListRow = Pick<Quote, (typeof QUOTE_ROW_FIELDS)[number]>;
+
+export interface QuoteDetail {
+  quote: Quote;
+  /** Null when the caller may not open the customer. */
+  balance: CustomerBalance | null;
+}
 
 const VIEWER_ACCESS: AccessRule = {target: {collection: 'quotes', relation: 'viewer'}};
 
@@ -75,7 +89,7 @@ export const quotesOperations = {
     }),
     access: {modules: ['quotes']},
   }),
-  'quotes.get': defineQuery<IdInput, Quote>({input: idInputSchema, access: VIEWER_ACCESS}),
+  'quotes.get': defineQuery<IdInput, QuoteDetail>({input: idInputSchema, access: VIEWER_ACCESS}),
   'quotes.getRevision': defineQuery<IdInput & {revision: number}, QuoteRevision>({
     input: createObjectSchema({...idKeys, revision: quantitySchema}),
     access: VIEWER_ACCESS,
@@ -86,15 +100,7 @@ export const quotesOperations = {
       ...salesHeaderKeys,
       isFast: Joi.boolean(),
       validUntil: dateSchema,
-      lines: createLinesSchema(createObjectSchema<SalesLineInput>(salesLineKeys)),
-      notOfferedLines: createLinesSchema(
-        createObjectSchema<NotOfferedLine>({
-          id: idSchema,
-          index: countSchema.max(LIMITS.documentLines - 1),
-          buyerPartNumber: nameSchema,
-          quantity: quantitySchema.allow(null),
-        }),
-      ),
+      lines: createLinesSchema(quoteLineSchema),
     }),
     access: {
       ...OWNER_ACCESS,

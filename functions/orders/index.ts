@@ -4,6 +4,8 @@ import {closeDeal} from './closeDeal';
 import {saveContainerSize} from './containerSizes';
 import {saveOrder} from './draftOrders';
 import {cancelOrder, closeOrderShort} from './endOrder';
+import {getCustomerInsight} from './getCustomerInsight';
+import {getOrder} from './getOrder';
 import {listOrders} from './listOrders';
 import {propagateAudience, setOrderTeam} from './orderTeam';
 import {
@@ -17,6 +19,8 @@ import {applyFirstCost} from './valuation';
 export const ordersServer: ServerModule<typeof ordersOperations> = {
   handlers: {
     'orders.list': listOrders,
+    'orders.get': getOrder,
+    'orders.getCustomerInsight': getCustomerInsight,
     'orders.save': saveOrder,
     'orders.closeDeal': closeDeal,
     'orders.setTeam': setOrderTeam,

@@ -1,6 +1,8 @@
 import {pick} from 'es-toolkit';
+import {canViewRecord} from '../../domain/access/scope';
 import {QUOTE_ROW_FIELDS, type QuoteListRow} from '../../domain/quotes/operations';
 import type {Quote} from '../../domain/quotes/records';
+import {loadCustomerBalance} from '../collections/customerBalance';
 import {mapPage} from '../core/pages';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
@@ -29,7 +31,14 @@ export const listQuotes: Handler<'quotes.list'> = async (context, input) => {
   return {...mapPage(page, toQuoteRow), totals};
 };
 
-export const getQuote: Handler<'quotes.get'> = ({store}, {id}) => store.get('quotes', id);
+export const getQuote: Handler<'quotes.get'> = async (context, {id}) => {
+  const quote = await context.store.get('quotes', id);
+  const [customer, balance] = await Promise.all([
+    context.store.get('customers', quote.customerId),
+    loadCustomerBalance(context, quote.customerId),
+  ]);
+  return {quote, balance: canViewRecord(context, 'customers', customer) ? balance : null};
+};
 
 export const getQuoteRevision: Handler<'quotes.getRevision'> = ({store}, {id, revision}) =>
   store.get('quoteRevisions', getRevisionId(id, revision));

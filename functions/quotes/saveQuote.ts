@@ -1,9 +1,9 @@
 import {pick} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
-import {LIMITS} from '../../domain/core/limits';
 import {toSavedRecord} from '../../domain/core/records';
 import {getDateFields} from '../../domain/orders/salesDocument';
 import {assertNotConverted, MAX_REVISIONS} from '../../domain/quotes/lifecycle';
+import {splitQuoteLines} from '../../domain/quotes/quoteLines';
 import type {Quote} from '../../domain/quotes/records';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
@@ -41,19 +41,16 @@ function startRevision(context: Context, quote: Quote): void {
 export const saveQuote: Handler<'quotes.save'> = async (context, input) => {
   const {store} = context;
   const {id} = input;
-  const lineCount = input.lines.length + input.notOfferedLines.length;
-  if (lineCount === 0 || lineCount > LIMITS.documentLines) {
-    throw new AppError('quotes.lineCount', {limit: LIMITS.documentLines});
-  }
+  const {lines, notOfferedLines} = splitQuoteLines(input.lines);
   const stored = await store.find('quotes', id);
   if (stored) {
     assertNotConverted(stored);
   }
   const [{content}, number] = await Promise.all([
-    loadSalesContent(context, input, stored),
+    loadSalesContent(context, {...input, lines}, stored),
     stored?.number ?? allocateNumber(context, 'QT'),
   ]);
-  const fields = {...content, ...pick(input, ['isFast', 'validUntil', 'notOfferedLines'])};
+  const fields = {...content, ...pick(input, ['isFast', 'validUntil']), notOfferedLines};
 
   if (!stored) {
     addHistory(context, 'quotes', id, 'core.created');

@@ -25,7 +25,10 @@ interface Section {
   rows: Row[];
 }
 
-export function getMatchStatus({candidateIds, isExact}: PartMatch): MatchStatus {
+export function getMatchStatus({
+  candidateIds,
+  isExact,
+}: Omit<PartMatch, 'partNumber'>): MatchStatus {
   if (candidateIds.length === 0) {
     return 'unknown';
   }
@@ -97,8 +100,27 @@ export function matchInquiry(text: string, findProductIds: FindProductIds): Inqu
   for (const section of splitIntoSections(rows)) {
     appendSection(inquiry, section, findMemoized);
   }
-  if (inquiry.lines.length > LIMITS.documentLines) {
+  if (Math.max(inquiry.lines.length, inquiry.otherRows.length) > LIMITS.documentLines) {
     throw new AppError('quotes.tooManyLines', {limit: LIMITS.documentLines});
   }
   return inquiry;
+}
+
+/** Inserts the other rows with these texts as unknown lines, where the buyer wrote them. */
+export function includeOtherRows(
+  {lines, otherRows}: Inquiry,
+  includedTexts: readonly string[],
+): InquiryLine[] {
+  const allLines = [...lines];
+  for (const {text, lineIndex} of otherRows
+    .filter(row => includedTexts.includes(row.text))
+    .reverse()) {
+    allLines.splice(lineIndex, 0, {
+      partNumber: text,
+      quantity: null,
+      candidateIds: [],
+      isExact: false,
+    });
+  }
+  return allLines;
 }

@@ -1,11 +1,22 @@
 import type {ListOrdersInput} from '../../../domain/orders/operations';
-import type {EditorParams, RecordParams, ScreenTable} from '../../navigation/screenTable';
+import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
+import type {SalesEditorParams} from '../quotes/editor/useInitialHeader';
+import {CloseDealScreen} from './CloseDealScreen';
+import {OrderDetailScreen} from './OrderDetailScreen';
+import {OrderEditorScreen} from './OrderEditorScreen';
+import {OrderListScreen} from './OrderListScreen';
 
 export type OrdersScreenParams = {
   OrderList: Omit<ListOrdersInput, 'cursor'> | undefined;
   OrderDetail: RecordParams;
-  OrderEditor: EditorParams & {customerId?: string; copyOfId?: string};
-  CloseDeal: {orderId: string};
+  OrderEditor: SalesEditorParams;
+  /** `isNewOrder` means that no OrderDetail lies beneath this screen. */
+  CloseDeal: {orderId: string; isNewOrder?: boolean};
 };
 
-export const ordersScreens: ScreenTable<OrdersScreenParams> = {};
+export const ordersScreens: ScreenTable<OrdersScreenParams> = {
+  OrderList: OrderListScreen,
+  OrderDetail: OrderDetailScreen,
+  OrderEditor: OrderEditorScreen,
+  CloseDeal: CloseDealScreen,
+};

@@ -1,0 +1,66 @@
+import {sortBy} from 'es-toolkit';
+import {canViewRecord} from '../../domain/access/scope';
+import {
+  getLineStockings,
+  toOrderShipment,
+  toProductionSupply,
+  toPurchaseSupply,
+  type OrderShipment,
+} from '../../domain/orders/orderDetail';
+import type {ShippingPlan} from '../../domain/shipping/records';
+import {isPlanOpen} from '../../domain/shipping/shortfalls';
+import {loadOrderCases} from '../afterSales/limits';
+import {toAfterSaleRow} from '../afterSales/queries';
+import type {QuerySpec} from '../core/querySpec';
+import type {Handler} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadOrderPlans} from '../shipping/planning';
+import {loadContainerSizes} from './containerSizes';
+
+function selectLivePlans<Plan extends {status: string; createdAt: number}>(plans: Plan[]): Plan[] {
+  return sortBy(
+    plans.filter(plan => plan.status !== 'cancelled'),
+    ['createdAt'],
+  );
+}
+
+async function loadShipment(store: UnitOfWork, plan: ShippingPlan): Promise<OrderShipment> {
+  const noteId = isPlanOpen(plan) ? plan.outbound?.id : undefined;
+  return toOrderShipment(plan, noteId ? await store.get('stockDocs', noteId) : undefined);
+}
+
+export const getOrder: Handler<'orders.get'> = async (context, {id}) => {
+  const {store} = context;
+  const ofOrder: QuerySpec<{orderId: string}> = {filters: [['orderId', '==', id]]};
+  const [order, collectionItems, shippingPlans, productionPlans, afterSales, containerSizes] =
+    await Promise.all([
+      store.get('orders', id),
+      store.query('collectionItems', ofOrder),
+      loadOrderPlans(store, id).then(selectLivePlans),
+      store.query('productionPlans', ofOrder).then(selectLivePlans),
+      loadOrderCases(store, id),
+      loadContainerSizes(store),
+    ]);
+  const [shipments, purchasePlans] = await Promise.all([
+    Promise.all(shippingPlans.map(plan => loadShipment(store, plan))),
+    Promise.all(
+      shippingPlans.map(plan =>
+        store.query('purchasePlans', {filters: [['demand.id', '==', plan.id]]}),
+      ),
+    ),
+  ]);
+  return {
+    order,
+    collectionItems,
+    containerSizes,
+    shipments,
+    lineStockings: getLineStockings(shippingPlans),
+    supplies: [
+      ...productionPlans.map(toProductionSupply),
+      ...selectLivePlans(purchasePlans.flat()).map(toPurchaseSupply),
+    ],
+    afterSales: sortBy(afterSales, ['createdAt'])
+      .filter(afterSale => canViewRecord(context, 'afterSales', afterSale))
+      .map(toAfterSaleRow),
+  };
+};

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import type {VisibleOrderDetail} from '../../../domain/orders/orderDetail';
+import {useApiQuery} from '../../api/useApiQuery';
+import {useCatalog} from '../../cache/catalog/useCatalog';
+import {ActionBar} from '../../components/frame/ActionBar';
+import {Screen} from '../../components/frame/Screen';
+import {QueryScreen} from '../../components/states/QueryScreen';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {OrderBody} from './detail/OrderBody';
+import {useOrderActions} from './detail/useOrderActions';
+import {addCurrentCosts, PartyStrip} from './salesDetailParts';
+import {SalesTotalsBand} from './salesTotals';
+
+function LoadedOrder({
+  detail,
+  refetch,
+}: {
+  detail: VisibleOrderDetail;
+  refetch: () => Promise<unknown>;
+}): ReactNode {
+  const t = useTranslate();
+  const catalog = useCatalog();
+  const order = detail.order.closedDate
+    ? detail.order
+    : {...detail.order, lines: addCurrentCosts(detail.order.lines, catalog)};
+  const actions = useOrderActions(order);
+  return (
+    <Screen
+      title={t('orders.detailTitle', {number: order.number})}
+      actions={actions.barActions}
+      menu={actions.menu}>
+      <PartyStrip record={order} />
+      <OrderBody detail={{...detail, order}} catalog={catalog} refetch={refetch} />
+      <SalesTotalsBand label={t('orders.grandTotal')} amounts={order} />
+      <ActionBar actions={actions.buttons} />
+      {actions.overlays}
+    </Screen>
+  );
+}
+
+export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>): ReactNode {
+  const t = useTranslate();
+  const query = useApiQuery('orders.get', {id: route.params.id});
+  return (
+    <QueryScreen title={t('orders.order')} query={query}>
+      {detail => <LoadedOrder detail={detail} refetch={query.refetch} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import {compact} from 'es-toolkit';
+import {useState, type ReactNode} from 'react';
+import {ORDER_STATUS_FILTERS, type ListOrdersInput} from '../../../domain/orders/operations';
+import {usePagedQuery} from '../../api/usePagedQuery';
+import {OwnerFilter} from '../../components/frame/OwnerFilter';
+import {PeriodFilter} from '../../components/frame/PeriodFilter';
+import {Screen} from '../../components/frame/Screen';
+import {StatusFilter} from '../../components/frame/StatusFilter';
+import {Strip, StripItem} from '../../components/frame/Strip';
+import {RowList} from '../../components/states/RowList';
+import {useAccess} from '../../hooks/useAccess';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {describeChannel} from '../customers/channelOptions';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {OrderRow} from './OrderRow';
+import {ListTotalsBand, QueuedSalesRows} from './salesListParts';
+
+export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): ReactNode {
+  const t = useTranslate();
+  const {canCall} = useAccess();
+  const [filters, setFilters] = useState<ListOrdersInput>(route.params ?? {});
+  const orders = usePagedQuery('orders.list', filters);
+  const exportItem = useExportMenuItem('orders.list', filters);
+  const totals = orders.firstPage?.totals;
+  const changeFilters = (changes: ListOrdersInput): void => setFilters({...filters, ...changes});
+  const createAction = canCall('orders.save') && {
+    label: t('orders.new'),
+    onPress: () => navigation.push('OrderEditor', {}),
+  };
+  // These filters come only from the screen that opened the list.
+  const subjectLabel = compact([
+    filters.customerId && (orders.data?.[0]?.customerName ?? t('orders.list.oneCustomer')),
+    filters.channel && describeChannel(filters.channel),
+    filters.productId && t('orders.list.oneProduct'),
+  ]).join(', ');
+
+  return (
+    <Screen
+      title={t('access.modules.orders')}
+      actions={[createAction && {...createAction, icon: 'plus'}]}
+      menu={[exportItem]}>
+      <Strip>
+        <StatusFilter
+          statuses={ORDER_STATUS_FILTERS}
+          getLabel={status => t(`orders.statuses.${status}`)}
+          value={filters.status}
+          onChange={status => changeFilters({status})}
+        />
+        <OwnerFilter
+          module="orders"
+          value={filters.ownerId}
+          onChange={ownerId => changeFilters({ownerId})}
+        />
+      </Strip>
+      <Strip>
+        <PeriodFilter
+          value={filters.period}
+          onChange={period => changeFilters({period})}
+          onClear={() => changeFilters({period: undefined})}
+        />
+        {subjectLabel !== '' && (
+          <StripItem
+            icon="tag-outline"
+            label={subjectLabel}
+            trailingIcon="close"
+            onPress={() =>
+              changeFilters({customerId: undefined, channel: undefined, productId: undefined})
+            }
+          />
+        )}
+      </Strip>
+      <RowList
+        source={orders}
+        header={<QueuedSalesRows command="orders.save" />}
+        renderRow={order => <OrderRow order={order} />}
+        empty={{
+          icon: 'cart-outline',
+          message: t(
+            Object.values(filters).some(Boolean) ? 'orders.list.noMatches' : 'orders.list.empty',
+          ),
+          action: createAction && {...createAction, label: t('orders.list.create')},
+        }}
+      />
+      {totals && (
+        <ListTotalsBand totals={totals} label={t('orders.list.total', {count: totals.count})} />
+      )}
+    </Screen>
+  );
+}

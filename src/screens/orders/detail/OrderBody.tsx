@@ -1,0 +1,135 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import type {VisibleOrderDetail} from '../../../../domain/orders/orderDetail';
+import {getOutstanding} from '../../../../domain/orders/progress';
+import type {Catalog} from '../../../cache/catalog/useCatalog';
+import {SectionHeading} from '../../../components/blocks/SectionHeading';
+import {Segments} from '../../../components/blocks/Segments';
+import {HistoryList} from '../../../components/records/HistoryList';
+import {RowList} from '../../../components/states/RowList';
+import {formatMoney} from '../../../locales/format';
+import {useTranslate} from '../../../locales/i18n';
+import {useRecordOpener} from '../../../navigation/useAppNavigation';
+import {QuoteLineRow} from '../../quotes/QuoteLineRow';
+import {TermsSection} from '../salesDetailParts';
+import {FiguresWithMargin} from '../salesTotals';
+import {ContainerSection} from './ContainerSection';
+import {CancelledLines, CostSection, OrderLineRow} from './OrderLines';
+import {PackedLineRow, PackingTotalsRow, usePacking} from './OrderPacking';
+import {OrderCases, OrderPlans} from './OrderPlans';
+import {OrderProgress} from './OrderProgress';
+import {OrderTeam} from './OrderTeam';
+
+const SEGMENTS = ['lines', 'plans', 'packing', 'team', 'history'] as const;
+
+interface OrderBodyProps {
+  detail: VisibleOrderDetail;
+  catalog: Catalog;
+  refetch: () => Promise<unknown>;
+}
+
+export function OrderBody({detail, catalog, refetch}: OrderBodyProps): ReactNode {
+  const t = useTranslate();
+  const getOpener = useRecordOpener();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('lines');
+  const {order, containerSizes} = detail;
+  const packing = usePacking(order.lines, catalog);
+  const hasPacking = catalog.products !== undefined;
+  const sources = {
+    lines: {data: packing.lines},
+    packing: hasPacking ? {data: packing.lines} : {data: undefined, error: catalog.error},
+  };
+
+  function renderLine(line: (typeof packing.lines)[number]): ReactElement {
+    if (segment === 'packing') {
+      return <PackedLineRow line={line} />;
+    }
+    return order.status === 'draft' ? (
+      <QuoteLineRow line={line} currency={order.currency} catalog={catalog} />
+    ) : (
+      <OrderLineRow line={line} detail={detail} />
+    );
+  }
+
+  return (
+    <RowList
+      source={{
+        ...(segment === 'lines' || segment === 'packing' ? sources[segment] : {data: []}),
+        refetch,
+      }}
+      renderRow={renderLine}
+      empty={null}
+      header={
+        <>
+          <OrderProgress detail={detail} onShowPlans={() => setSegment('plans')} />
+          <FiguresWithMargin
+            amounts={order}
+            figures={
+              order.closedDate === null
+                ? []
+                : [
+                    {
+                      label: t('orders.collected'),
+                      value: formatMoney(order.collected, order.currency),
+                      color: 'green',
+                    },
+                    {
+                      label: t('orders.outstanding'),
+                      value: formatMoney(getOutstanding(order), order.currency),
+                    },
+                  ]
+            }
+          />
+          <Segments
+            options={SEGMENTS.map(value => ({value, label: t(`orders.segments.${value}`)}))}
+            value={segment}
+            onChange={setSegment}
+          />
+          {segment === 'lines' && (
+            <>
+              <OrderCases afterSales={detail.afterSales} />
+              <SectionHeading
+                icon="cube-outline"
+                title={t('orders.segments.lines')}
+                count={order.lines.length}
+              />
+            </>
+          )}
+          {segment === 'plans' && <OrderPlans detail={detail} />}
+          {segment === 'packing' && hasPacking && (
+            <>
+              <ContainerSection packing={packing} sizes={containerSizes} hasControls />
+              <SectionHeading
+                icon="format-list-numbered"
+                title={t('documents.kinds.packingList')}
+              />
+              <PackingTotalsRow totals={packing.totals} />
+            </>
+          )}
+          {segment === 'team' && <OrderTeam order={order} />}
+          {segment === 'history' && <HistoryList collection="orders" id={order.id} />}
+        </>
+      }
+      footer={
+        segment === 'lines' && (
+          <>
+            <CancelledLines order={order} />
+            <CostSection order={order} />
+            {packing.totals.cartonCount !== null && (
+              <ContainerSection packing={packing} sizes={containerSizes} />
+            )}
+            <TermsSection
+              record={order}
+              details={[
+                {
+                  label: t('quotes.quote'),
+                  value: order.quoteNumber,
+                  onPress: getOpener('quotes', order.quoteId),
+                },
+              ]}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

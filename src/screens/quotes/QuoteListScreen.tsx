@@ -1,0 +1,77 @@
+import {useState, type ReactNode} from 'react';
+import type {ListQuotesInput} from '../../../domain/quotes/operations';
+import {QUOTE_STATUSES} from '../../../domain/quotes/records';
+import {usePagedQuery} from '../../api/usePagedQuery';
+import {OwnerFilter} from '../../components/frame/OwnerFilter';
+import {PeriodFilter} from '../../components/frame/PeriodFilter';
+import {Screen} from '../../components/frame/Screen';
+import {StatusFilter} from '../../components/frame/StatusFilter';
+import {Strip} from '../../components/frame/Strip';
+import {RowList} from '../../components/states/RowList';
+import {useAccess} from '../../hooks/useAccess';
+import {useTranslate} from '../../locales/i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {ListTotalsBand, QueuedSalesRows} from '../orders/salesListParts';
+import {QuoteRow} from './QuoteRow';
+
+export function QuoteListScreen({navigation}: ScreenProps<'QuoteList'>): ReactNode {
+  const t = useTranslate();
+  const canCreate = useAccess().canCall('quotes.save');
+  const [filters, setFilters] = useState<ListQuotesInput>({});
+  const quotes = usePagedQuery('quotes.list', filters);
+  const exportItem = useExportMenuItem('quotes.list', filters);
+  const totals = quotes.firstPage?.totals;
+  const changeFilters = (changes: ListQuotesInput): void => setFilters({...filters, ...changes});
+  const createQuote = (isFast: boolean): void => navigation.push('QuoteEditor', {isFast});
+
+  return (
+    <Screen
+      title={t('access.modules.quotes')}
+      actions={[
+        canCreate && {
+          icon: 'flash-outline',
+          label: t('quotes.fastQuote'),
+          onPress: () => createQuote(true),
+        },
+        canCreate && {icon: 'plus', label: t('quotes.new'), onPress: () => createQuote(false)},
+      ]}
+      menu={[exportItem]}>
+      <Strip>
+        <StatusFilter
+          statuses={QUOTE_STATUSES}
+          getLabel={status => t(`quotes.statuses.${status}`)}
+          value={filters.status}
+          onChange={status => changeFilters({status})}
+        />
+        <OwnerFilter
+          module="quotes"
+          value={filters.ownerId}
+          onChange={ownerId => changeFilters({ownerId})}
+        />
+      </Strip>
+      <Strip>
+        <PeriodFilter
+          value={filters.period}
+          onChange={period => changeFilters({period})}
+          onClear={() => changeFilters({period: undefined})}
+        />
+      </Strip>
+      <RowList
+        source={quotes}
+        header={<QueuedSalesRows command="quotes.save" />}
+        renderRow={quote => <QuoteRow quote={quote} />}
+        empty={{
+          icon: 'file-document-edit-outline',
+          message: t(
+            Object.values(filters).some(Boolean) ? 'orders.list.noMatches' : 'quotes.list.empty',
+          ),
+          action: canCreate && {label: t('quotes.list.create'), onPress: () => createQuote(false)},
+        }}
+      />
+      {totals && (
+        <ListTotalsBand totals={totals} label={t('quotes.list.total', {count: totals.count})} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import {useRef, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {layout} from '../../../components/base/layout';
+import {UnsavedWorkGuard} from '../../../components/forms/UnsavedWorkGuard';
+import {ActionBar, ButtonRow} from '../../../components/frame/ActionBar';
+import {Screen} from '../../../components/frame/Screen';
+import {useCommandForm} from '../../../hooks/useCommandForm';
+import type {FormValues} from '../../../hooks/useSchemaForm';
+import {useTranslate} from '../../../locales/i18n';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useOfflineReason} from '../../../store/connectivity';
+import {confirmOpenLines, removeUnmatchedLines} from './confirmLines';
+import {EditorLineList} from './EditorLineList';
+import {EditorOverlays} from './EditorOverlays';
+import {EditorStrips} from './EditorStrips';
+import type {EditorValues, SaveCommandName} from './editorValues';
+import {FastToggle} from './FastToggle';
+import {LiveFigures, LiveTotalsBand} from './liveTotals';
+import {useEditorStart} from './useEditorStart';
+import {useEditorState} from './useEditorState';
+
+interface SalesEditorProps {
+  command: SaveCommandName;
+  title: string;
+  values: FormValues<EditorValues>;
+  storedCustomerName: string | undefined;
+  /** Added as lines once the catalogue is on the phone. */
+  inquiryText?: string;
+  /** Names the step that follows the save, such as "Send quote". */
+  proceedLabel: string;
+  onSaved: (id: string, shouldProceed: boolean) => void;
+}
+
+/** Edits a quote or a draft order. */
+export function SalesEditor({
+  command,
+  title,
+  values,
+  storedCustomerName,
+  inquiryText,
+  proceedLabel,
+  onSaved,
+}: SalesEditorProps): ReactNode {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const offlineReason = useOfflineReason();
+  const isProceeding = useRef(false);
+  const commandForm = useCommandForm(command, values, {
+    getQueueLabel: (): string => `${title} · ${editor.customerName ?? ''}`,
+    onSaved: ({id}) => onSaved(id, isProceeding.current),
+    onQueued: () => navigation.goBack(),
+  });
+  const editor = useEditorState(commandForm.form, storedCustomerName);
+  useEditorStart(editor, commandForm.draftId, inquiryText);
+  const {form, catalog, pricing, isFast, setOverlay} = editor;
+  const totalsProps = {control: form.control, catalog, pricing};
+  const isQuote = command === 'quotes.save';
+  const pasteAction = {
+    icon: 'content-paste',
+    label: t('quotes.inquiry.paste'),
+    onPress: () => setOverlay('inquiry'),
+  } as const;
+
+  async function saveDocument(shouldProceed: boolean): Promise<void> {
+    const missingInput = editor.findMissingInput();
+    if (missingInput) {
+      setOverlay(missingInput);
+    } else if (
+      (isQuote || (await removeUnmatchedLines(editor))) &&
+      (!shouldProceed || (await confirmOpenLines(editor)))
+    ) {
+      isProceeding.current = shouldProceed;
+      commandForm.submit();
+    }
+  }
+
+  return (
+    <Screen
+      title={title}
+      barColor={isFast ? 'ink' : 'navy'}
+      trailing={
+        isQuote && <FastToggle value={isFast} onChange={value => form.setValue('isFast', value)} />
+      }>
+      <EditorStrips editor={editor} />
+      <EditorLineList
+        control={form.control}
+        lines={editor.lines}
+        pricing={pricing}
+        getLastPrice={editor.getLastPrice}
+        onOpenLine={editor.setOpenLineId}
+        header={
+          <>
+            <UnsavedWorkGuard commandForm={commandForm} />
+            {editor.customerName !== undefined && (
+              <LiveFigures {...totalsProps} balance={editor.balance} />
+            )}
+          </>
+        }
+        footer={
+          <View style={layout.block}>
+            <ButtonRow
+              actions={[
+                {
+                  variant: 'outline',
+                  icon: 'plus',
+                  label: t('quotes.editor.addProducts'),
+                  onPress: () => setOverlay('products'),
+                },
+              ]}
+            />
+          </View>
+        }
+      />
+      <LiveTotalsBand {...totalsProps} />
+      <ActionBar
+        disc={pasteAction}
+        errorMessage={commandForm.errorMessage}
+        actions={[
+          {
+            ...commandForm.buttonProps,
+            label: t('quotes.editor.saveDraft'),
+            variant: 'secondary',
+            onPress: () => saveDocument(false),
+          },
+          {label: proceedLabel, disabledReason: offlineReason, onPress: () => saveDocument(true)},
+        ]}
+      />
+      <EditorOverlays editor={editor} isQuote={isQuote} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import {pick} from 'es-toolkit';
+import type {Control, UseFormReturn} from 'react-hook-form';
+import type {Company} from '../../../../domain/company/records';
+import type {Currency} from '../../../../domain/core/currencies';
+import type {Decimal} from '../../../../domain/core/decimal';
+import {CUSTOMER_DEFAULTS, type CustomerOption} from '../../../../domain/customers/customerFields';
+import type {SalesDocument} from '../../../../domain/orders/records';
+import {SALES_TERMS_FIELDS, type SalesDocumentInput} from '../../../../domain/orders/salesInput';
+import type {SaveQuoteInput} from '../../../../domain/quotes/operations';
+import type {FormValues} from '../../../hooks/useSchemaForm';
+
+export type SaveCommandName = 'quotes.save' | 'orders.save';
+export type EditorValues = SaveQuoteInput | SalesDocumentInput;
+export type EditorForm = UseFormReturn<EditorValues>;
+export type EditorControl = Control<EditorValues>;
+export type EditorChanges = Partial<FormValues<SaveQuoteInput>>;
+
+export type HeaderValues = FormValues<Omit<SalesDocumentInput, 'id' | 'version' | 'lines'>>;
+
+type CustomerValues = Pick<
+  HeaderValues,
+  | 'customerId'
+  | 'opportunityId'
+  | 'currency'
+  | 'exchangeRate'
+  | 'paymentTerms'
+  | 'incoterm'
+  | 'incotermPlace'
+>;
+
+export function getCompanyRate(company: Company, currency: Currency): Decimal | null {
+  return currency === company.baseCurrency ? '1' : (company.exchangeRates[currency] ?? null);
+}
+
+export function getCustomerValues(
+  company: Company,
+  customer: CustomerOption | undefined,
+): CustomerValues {
+  const defaults = customer ?? {...CUSTOMER_DEFAULTS, currency: company.baseCurrency};
+  return {
+    ...pick(defaults, ['currency', 'paymentTerms', 'incoterm', 'incotermPlace']),
+    customerId: customer?.id ?? null,
+    opportunityId: null,
+    exchangeRate: getCompanyRate(company, defaults.currency),
+  };
+}
+
+export function getNewHeaderValues(
+  company: Company,
+  customer: CustomerOption | undefined,
+): HeaderValues {
+  return {
+    ...getCustomerValues(company, customer),
+    loadingPort: '',
+    dischargePort: '',
+    buyerReference: '',
+    shippingMarks: '',
+    note: '',
+  };
+}
+
+export function getStoredHeaderValues(stored: SalesDocument): HeaderValues {
+  return pick(stored, [...SALES_TERMS_FIELDS, 'customerId', 'opportunityId']);
+}
+
+/** Changes several fields in one render, and leaves the form marked as edited. */
+export function applyChanges(form: EditorForm, changes: EditorChanges): void {
+  // The form's type is the valid input, while a field that is still to be filled in holds null.
+  form.reset({...form.getValues(), ...changes} as EditorValues, {keepDefaultValues: true});
+}
