@@ -1,8 +1,10 @@
 const nodeProject = {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
-  // The XLSX writer depends on is-stream, which is published only as an ES module.
-  transformIgnorePatterns: ['node_modules/(?!.*is-stream/)'],
+  // The XLSX writer depends on packages that are published only as ES modules.
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(is-stream|zip-stream|compress-commons|crc32-stream)/)',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       '@swc/jest',
