@@ -23,12 +23,15 @@ function isNumberCell(text: string, column: SheetColumn | undefined): boolean {
   return (column?.type === 'number' || column?.type === 'amount') && isDecimalText(text);
 }
 
+function toCsvCell(text: string, column: SheetColumn | undefined): string {
+  // A fourth decimal place keeps 1.125 from being read as 1,125.
+  return isNumberCell(text, column) ? text.replace(/\.\d{3}$/, '$&0') : escapeFormula(text);
+}
+
 function writeCsv({columns, rows}: SheetContent): Buffer {
   const text = Papa.unparse([
     columns.map(column => escapeFormula(column.heading)),
-    ...rows.map(cells =>
-      cells.map((cell, index) => (isNumberCell(cell, columns[index]) ? cell : escapeFormula(cell))),
-    ),
+    ...rows.map(cells => cells.map((cell, index) => toCsvCell(cell, columns[index]))),
   ]);
   // Without a byte-order mark, Excel reads the file in the system's legacy encoding.
   return Buffer.from(`${Papa.BYTE_ORDER_MARK}${text}\r\n`);

@@ -46,13 +46,13 @@ const CHANNEL_NAMES: Record<Channel, string[]> = {
 };
 
 const PAYMENT_TERMS_NAMES: Record<PaymentTerms, string[]> = {
-  deposit30: ['30/70'],
-  deposit50: ['50/50'],
-  deposit30Net30: [],
-  prepaid: [],
-  onShipment: [],
-  net30: [],
-  net60: [],
+  deposit30: ['30/70', '30% deposit, 70% before shipment', '30% 定金，70% 发货前付清'],
+  deposit50: ['50/50', '50% deposit, 50% before shipment', '50% 定金，50% 发货前付清'],
+  deposit30Net30: ['30% deposit, 70% 30 days after shipment', '30% 定金，70% 发货后 30 天'],
+  prepaid: ['100% in advance', '100% 预付'],
+  onShipment: ['100% on shipment', '发货时付清'],
+  net30: ['30 days after shipment', '发货后 30 天'],
+  net60: ['60 days after shipment', '发货后 60 天'],
 };
 
 const CURRENCY_NAMES: Partial<Record<Currency, string[]>> = {

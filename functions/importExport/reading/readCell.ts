@@ -1,6 +1,7 @@
 import {uniq} from 'es-toolkit';
 import {roundPrice} from '../../../domain/core/decimal';
 import {AppError} from '../../../domain/core/errors';
+import {LIMITS} from '../../../domain/core/limits';
 import {normalizeSearchText} from '../../../domain/core/searchText';
 import {parsePriceBreak, splitListItems} from '../../../domain/importExport/cellText';
 import type {MappedColumn} from '../../../domain/importExport/importOperations';
@@ -50,7 +51,11 @@ function readCodeList(cell: Cell): string[] {
 
 function readTextList(cell: Cell): string[] {
   const text = typeof cell === 'string' ? cell : getCellText(cell);
-  return uniq(splitListItems(text, {splitsAtCommas: false}).map(item => getCellText(item)));
+  // A pasted list may have runs of spaces in place of its line breaks.
+  const items = splitListItems(text, {splitsAtCommas: false}).flatMap(item =>
+    item.length > LIMITS.nameLength ? item.trim().split(/\s{3,}/) : item,
+  );
+  return uniq(items.map(item => getCellText(item)));
 }
 
 function readPriceBreaks(cell: Cell): unknown[] {
