@@ -64,7 +64,7 @@ export const en = {
   steps: {
     assign: {label: 'New lead', title: 'Assign the lead'},
     makeContact: {label: 'First contact', title: 'Make first contact'},
-    followUp: {label: 'Follow-up', title: 'Follow up the lead'},
+    followUp: {label: 'Lead', title: 'Follow up the lead'},
   },
   history: {
     assigned: 'Assigned to {{name}}',

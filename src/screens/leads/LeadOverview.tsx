@@ -1,16 +1,16 @@
 import {useState, type ReactNode} from 'react';
-import {FUNNEL_STAGES} from '../../../domain/leads/progress';
+import {LEAD_STATUSES, type LeadStatus} from '../../../domain/leads/records';
 import type {Reply} from '../../api/callOperation';
 import {Paragraph} from '../../components/blocks/containers';
 import {Figures} from '../../components/blocks/Figures';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Notice} from '../../components/blocks/Notice';
 import {Segments} from '../../components/blocks/Segments';
-import {StageBar} from '../../components/blocks/StageBar';
+import {StageBar, type Stage} from '../../components/blocks/StageBar';
 import {HistoryList} from '../../components/records/HistoryList';
 import {NextSteps} from '../../components/records/NextSteps';
 import {formatDate, formatMoney, formatNumber} from '../../locales/format';
-import {useTranslate} from '../../locales/i18n';
+import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {describeChannel} from '../customers/channelOptions';
@@ -18,6 +18,13 @@ import {ContactRow} from '../customers/ContactRow';
 import {FollowUpTimeline} from './FollowUpTimeline';
 
 type Segment = 'followUps' | 'inquiry' | 'history';
+
+function getStages(currentStatus: LeadStatus): Stage[] {
+  return LEAD_STATUSES.filter(status => status !== 'lost').map((status, index) => ({
+    label: translate(`leads.statuses.${status}`),
+    isDone: currentStatus === 'converted' || index < LEAD_STATUSES.indexOf(currentStatus),
+  }));
+}
 
 export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
   const t = useTranslate();
@@ -31,12 +38,7 @@ export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
       {lead.status === 'lost' ? (
         <Notice tone="danger" title={t('leads.statuses.lost')} detail={lead.lostReason} />
       ) : (
-        <StageBar
-          stages={FUNNEL_STAGES.map(stage => ({
-            label: t(`leads.stages.${stage}`),
-            isDone: stage === 'created' || lead.reached[stage],
-          }))}
-        />
+        <StageBar stages={getStages(lead.status)} />
       )}
       {lead.convertedDate !== null && (
         <Notice
