@@ -1,4 +1,4 @@
-import {omit} from 'es-toolkit';
+import {omit, orderBy} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import {convertFromCents} from '../../domain/core/decimal';
 import {getUnitCost} from '../../domain/production/planCost';
@@ -84,11 +84,12 @@ export const listMyOutput: Handler<'production.listMyOutput'> = async (
       ['date', '>=', period.from],
       ['date', '<=', period.to],
     ],
-    orderBy: ['date', 'desc'],
   };
   const [page, totals] = await Promise.all([
-    queryPage(store, 'batches', {...spec, cursor}),
+    queryPage(store, 'batches', {...spec, orderBy: ['date', 'desc'], cursor}),
     cursor ? null : sumOutput(store, spec),
   ]);
-  return {...mapPage(page, toBatchRow), totals};
+  // The query sorts the batches of one day by id.
+  const rows = orderBy(page.rows, ['createdAt'], ['desc']).map(toBatchRow);
+  return {...page, rows, totals};
 };
