@@ -2,6 +2,7 @@ import {pick} from 'es-toolkit';
 import type {Redacted} from '../access/hiddenFields';
 import {getAvailable} from '../stock/levels';
 import type {Stock} from '../stock/records';
+import {buildSearchText} from './partIndex';
 import type {Product} from './records';
 
 const PRODUCT_KEYS = [
@@ -27,6 +28,7 @@ const STOCK_KEYS = ['onHand', 'locked', 'incoming', 'levels', 'unitCost', 'stock
 export interface CatalogEntry
   extends Pick<Product, (typeof PRODUCT_KEYS)[number]>, Pick<Stock, (typeof STOCK_KEYS)[number]> {
   available: number;
+  searchText: string;
 }
 
 /** A CatalogEntry as the phone holds it, without the fields that the role hides. */
@@ -37,5 +39,6 @@ export function toCatalogEntry(product: Product, stock: Stock): CatalogEntry {
     ...pick(product, PRODUCT_KEYS),
     ...pick(stock, STOCK_KEYS),
     available: getAvailable(stock),
+    searchText: buildSearchText(product),
   };
 }

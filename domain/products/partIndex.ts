@@ -1,8 +1,11 @@
 import {normalizeSearchText} from '../core/searchText';
+import {NgramFilter} from './NgramFilter';
 import type {Product} from './records';
-import {hasSlot, listSlots, TrigramFilter} from './TrigramFilter';
 
-export type SearchablePart = Pick<Product, 'id' | 'sku' | 'name' | 'oemNumbers' | 'vehicleModels'>;
+export interface SearchablePart extends Pick<Product, 'id' | 'sku' | 'name' | 'oemNumbers' | 'vehicleModels'> {
+  /** The result of `buildSearchText`. The server supplies it, because normalizing a whole catalogue is slow on Hermes. */
+  searchText?: string;
+}
 
 export interface SearchOptions<Part> {
   filter?: (part: Part) => boolean;
@@ -15,32 +18,30 @@ interface IndexEntry<Part> {
   slot: number;
   part: Part;
   sortKey: string;
-  /** "|sku|oem|oem| name vehicle", each field normalized, so that no match spans two fields. */
   text: string;
 }
 
 /** Mercedes-Benz numbers have 10 digits and an optional suffix, and are often written without their A. */
-function normalizePartNumber(partNumber: string): string {
-  const normalized = normalizeSearchText(partNumber);
-  return /^\d{10}(\d\d){0,2}$/.test(normalized) ? `a${normalized}` : normalized;
+function addMercedesPrefix(normalizedNumber: string): string {
+  return /^\d{10}(\d\d){0,2}$/.test(normalizedNumber) ? `a${normalizedNumber}` : normalizedNumber;
 }
 
-function buildSearchText({sku, oemNumbers, name, vehicleModels}: SearchablePart): string {
-  const partNumbers = [sku, ...oemNumbers].map(normalizePartNumber);
-  return [`|${partNumbers.join('|')}|`, ...[name, ...vehicleModels].map(normalizeSearchText)].join(
-    ' ',
-  );
+/** Returns "|sku|oem|oem| name vehicle" with each field normalized, so that no match spans two fields. */
+export function buildSearchText({sku, oemNumbers, name, vehicleModels}: SearchablePart): string {
+  const partNumbers = [sku, ...oemNumbers].map(normalizeSearchText).map(addMercedesPrefix);
+  return [`|${partNumbers.join('|')}|`, ...[name, ...vehicleModels].map(normalizeSearchText)].join(' ');
 }
 
 function compareEntries(first: IndexEntry<unknown>, second: IndexEntry<unknown>): number {
-  return Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey);
+  // SKUs are unique whatever their letter case, so no two keys are equal.
+  return first.sortKey < second.sortKey ? -1 : 1;
 }
 
 /** Finds parts by SKU, OEM number, vehicle or name, ignoring case, spaces, punctuation and full-width forms. */
 export class PartIndex<Part extends SearchablePart> {
   private readonly entriesById = new Map<string, IndexEntry<Part>>();
   private readonly entriesBySlot: IndexEntry<Part>[] = [];
-  private readonly trigrams = new TrigramFilter();
+  private readonly ngrams = new NgramFilter();
   private sortedEntries: IndexEntry<Part>[] | null = null;
 
   constructor(parts: readonly Part[] = []) {
@@ -49,16 +50,22 @@ export class PartIndex<Part extends SearchablePart> {
 
   upsertParts(parts: readonly Part[]): void {
     for (const part of parts) {
-      const fields = {part, sortKey: part.sku.toLowerCase(), text: buildSearchText(part)};
       const previous = this.entriesById.get(part.id);
-      if (previous?.sortKey !== fields.sortKey) {
+      const entry = {
+        slot: previous?.slot ?? this.entriesBySlot.length,
+        part,
+        sortKey: part.sku.toLowerCase(),
+        text: part.searchText ?? buildSearchText(part),
+      };
+      this.ngrams.addText(entry.slot, entry.text);
+      if (previous?.sortKey === entry.sortKey) {
+        // Updating in place keeps `sortedEntries` valid.
+        Object.assign(previous, entry);
+      } else {
+        this.entriesById.set(part.id, entry);
+        this.entriesBySlot[entry.slot] = entry;
         this.sortedEntries = null;
       }
-      // Updating in place keeps `sortedEntries` valid.
-      const entry = Object.assign(previous ?? {slot: this.entriesBySlot.length}, fields);
-      this.entriesById.set(part.id, entry);
-      this.entriesBySlot[entry.slot] = entry;
-      this.trigrams.addText(entry.slot, entry.text);
     }
   }
 
@@ -68,62 +75,36 @@ export class PartIndex<Part extends SearchablePart> {
 
   /** Returns every part in SKU order. */
   listParts(): Part[] {
-    return this.getSortedEntries().map(entry => entry.part);
+    this.sortedEntries ??= [...this.entriesBySlot].sort(compareEntries);
+    return this.sortedEntries.map(entry => entry.part);
   }
 
   /** Returns every part that has `partNumber` as its whole SKU or as a whole OEM number, in SKU order. */
   findByNumber(partNumber: string): Part[] {
-    const normalized = normalizePartNumber(partNumber);
-    if (normalized === '') {
-      return [];
-    }
-    const term = `|${normalized}|`;
-    return listSlots(this.trigrams.findCandidates([term]))
-      .flatMap(slot => this.entriesBySlot[slot] ?? [])
-      .filter(entry => entry.text.includes(term))
-      .sort(compareEntries)
-      .map(entry => entry.part);
+    const normalized = normalizeSearchText(partNumber);
+    return normalized === '' ? [] : this.findContaining([`|${addMercedesPrefix(normalized)}|`], {});
   }
 
   /** Returns whole-number matches, then parts that contain `text`, then parts that contain each of its words. */
-  search(
-    text: string,
-    {filter = () => true, limit = SEARCH_RESULT_LIMIT}: SearchOptions<Part> = {},
-  ): Part[] {
-    const exactMatches = this.findByNumber(text).filter(filter);
-    const phraseMatches = this.findContaining([normalizeSearchText(text)], filter, limit);
+  search(text: string, {filter, limit = SEARCH_RESULT_LIMIT}: SearchOptions<Part> = {}): Part[] {
     const words = text.split(/\s+/).map(normalizeSearchText).filter(Boolean);
+    const exactMatches = this.findByNumber(text).filter(part => filter?.(part) ?? true);
+    const phraseMatches = this.findContaining([words.join('')], {filter, limit});
     // The groups of a known part number are not independent words.
-    const needsWordSearch =
-      words.length > 1 && exactMatches.length === 0 && phraseMatches.length < limit;
-    const wordMatches = needsWordSearch ? this.findContaining(words, filter, limit) : [];
+    const needsWordSearch = words.length > 1 && exactMatches.length === 0 && phraseMatches.length < limit;
+    const wordMatches = needsWordSearch ? this.findContaining(words, {filter, limit}) : [];
     return [...new Set([...exactMatches, ...phraseMatches, ...wordMatches])].slice(0, limit);
   }
 
-  private findContaining(
-    terms: readonly string[],
-    filter: (part: Part) => boolean,
-    limit: number,
-  ): Part[] {
-    const candidates = this.trigrams.findCandidates(terms);
-    const matches: Part[] = [];
-    for (const entry of this.getSortedEntries()) {
-      if (
-        hasSlot(candidates, entry.slot) &&
-        terms.every(term => entry.text.includes(term)) &&
-        filter(entry.part)
-      ) {
-        matches.push(entry.part);
-        if (matches.length === limit) {
-          break;
-        }
-      }
-    }
-    return matches;
-  }
-
-  private getSortedEntries(): IndexEntry<Part>[] {
-    this.sortedEntries ??= [...this.entriesBySlot].sort(compareEntries);
-    return this.sortedEntries;
+  private findContaining(terms: readonly string[], {filter, limit = Infinity}: SearchOptions<Part>): Part[] {
+    const isMatch = (slot: number): boolean => {
+      const entry = this.entriesBySlot[slot];
+      return entry !== undefined && terms.every(term => entry.text.includes(term)) && (filter?.(entry.part) ?? true);
+    };
+    return this.ngrams
+      .findSlots(terms, isMatch, limit)
+      .flatMap(slot => this.entriesBySlot[slot] ?? [])
+      .sort(compareEntries)
+      .map(entry => entry.part);
   }
 }
