@@ -1,15 +1,15 @@
 const BUCKET_COUNT = 2048;
 const BUCKET_MASK = BUCKET_COUNT - 1;
 const HASH_MULTIPLIER = 59;
+const MAX_GRAM_LENGTH = 3;
 const SLOTS_PER_WORD = 32;
 
-/** Returns the hash buckets of the trigrams of `term`, or the bucket of a shorter term as a whole. */
+/** Returns the bucket of the longest n-gram that ends at each character of `term`, most selective first. */
 function getTermBuckets(term: string): number[] {
   const buckets: number[] = [];
-  const gramLength = Math.min(term.length, 3);
-  for (let start = 0; gramLength > 0 && start + gramLength <= term.length; start++) {
+  for (let end = term.length; end > 0; end--) {
     let hash = 0;
-    for (let offset = start; offset < start + gramLength; offset++) {
+    for (let offset = Math.max(0, end - MAX_GRAM_LENGTH); offset < end; offset++) {
       hash = (hash * HASH_MULTIPLIER + term.charCodeAt(offset)) & BUCKET_MASK;
     }
     buckets.push(hash);
@@ -64,7 +64,11 @@ export class NgramFilter {
       for (let index = 0; mask !== 0 && index < bucketCount; index++) {
         mask &= words[(bucketOffsets[index] ?? 0) + wordIndex] ?? 0;
       }
-      for (let slot = wordIndex * SLOTS_PER_WORD; mask !== 0 && slot < slotCount; mask >>>= 1, slot++) {
+      for (
+        let slot = wordIndex * SLOTS_PER_WORD;
+        mask !== 0 && slot < slotCount;
+        mask >>>= 1, slot++
+      ) {
         if (mask & 1 && isMatch(slot)) {
           slots.push(slot);
           if (slots.length >= limit) {

@@ -2,7 +2,10 @@ import {normalizeSearchText} from '../core/searchText';
 import {NgramFilter} from './NgramFilter';
 import type {Product} from './records';
 
-export interface SearchablePart extends Pick<Product, 'id' | 'sku' | 'name' | 'oemNumbers' | 'vehicleModels'> {
+export interface SearchablePart extends Pick<
+  Product,
+  'id' | 'sku' | 'name' | 'oemNumbers' | 'vehicleModels'
+> {
   /** The result of `buildSearchText`. The server supplies it, because normalizing a whole catalogue is slow on Hermes. */
   searchText?: string;
 }
@@ -29,7 +32,9 @@ function addMercedesPrefix(normalizedNumber: string): string {
 /** Returns "|sku|oem|oem| name vehicle" with each field normalized, so that no match spans two fields. */
 export function buildSearchText({sku, oemNumbers, name, vehicleModels}: SearchablePart): string {
   const partNumbers = [sku, ...oemNumbers].map(normalizeSearchText).map(addMercedesPrefix);
-  return [`|${partNumbers.join('|')}|`, ...[name, ...vehicleModels].map(normalizeSearchText)].join(' ');
+  return [`|${partNumbers.join('|')}|`, ...[name, ...vehicleModels].map(normalizeSearchText)].join(
+    ' ',
+  );
 }
 
 function compareEntries(first: IndexEntry<unknown>, second: IndexEntry<unknown>): number {
@@ -91,15 +96,23 @@ export class PartIndex<Part extends SearchablePart> {
     const exactMatches = this.findByNumber(text).filter(part => filter?.(part) ?? true);
     const phraseMatches = this.findContaining([words.join('')], {filter, limit});
     // The groups of a known part number are not independent words.
-    const needsWordSearch = words.length > 1 && exactMatches.length === 0 && phraseMatches.length < limit;
+    const needsWordSearch =
+      words.length > 1 && exactMatches.length === 0 && phraseMatches.length < limit;
     const wordMatches = needsWordSearch ? this.findContaining(words, {filter, limit}) : [];
     return [...new Set([...exactMatches, ...phraseMatches, ...wordMatches])].slice(0, limit);
   }
 
-  private findContaining(terms: readonly string[], {filter, limit = Infinity}: SearchOptions<Part>): Part[] {
+  private findContaining(
+    terms: readonly string[],
+    {filter, limit = Infinity}: SearchOptions<Part>,
+  ): Part[] {
     const isMatch = (slot: number): boolean => {
       const entry = this.entriesBySlot[slot];
-      return entry !== undefined && terms.every(term => entry.text.includes(term)) && (filter?.(entry.part) ?? true);
+      return (
+        entry !== undefined &&
+        terms.every(term => entry.text.includes(term)) &&
+        (filter?.(entry.part) ?? true)
+      );
     };
     return this.ngrams
       .findSlots(terms, isMatch, limit)

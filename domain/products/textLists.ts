@@ -1,15 +1,18 @@
 import {compact, uniq} from 'es-toolkit';
 
-function splitList(text: string, separator: RegExp): string[] {
-  return uniq(compact(text.split(separator).map(entry => entry.trim())));
-}
+// Spaces, dots and slashes occur inside OEM numbers, and commas inside vehicle descriptions.
+const INLINE_SEPARATORS = {oemNumbers: /[\t|;；,，、]/, vehicleModels: /[|;；]/};
 
-/** Spaces, dots and slashes occur inside OEM numbers, so they do not separate them. */
-export function splitOemNumbers(text: string): string[] {
-  return splitList(text, /[\n\t|;；,，、]/);
-}
+export type TextListName = keyof typeof INLINE_SEPARATORS;
 
-/** Commas occur inside vehicle descriptions, so they do not separate them. */
-export function splitVehicleModels(text: string): string[] {
-  return splitList(text, /[\n|;；]/);
+/** Splits typed text into unique entries. A line that equals one of `storedEntries` is never split. */
+export function splitTextList(
+  name: TextListName,
+  text: string,
+  storedEntries: readonly string[] = [],
+): string[] {
+  const entries = text
+    .split('\n')
+    .flatMap(line => (storedEntries.includes(line) ? line : line.split(INLINE_SEPARATORS[name])));
+  return uniq(compact(entries.map(entry => entry.trim())));
 }

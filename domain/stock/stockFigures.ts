@@ -48,7 +48,10 @@ function sumQuantities(allRows: readonly StockQuantities[], unit: Unit): StockQu
   };
 }
 
-export function calculateStockTotals(stocks: readonly StockSource[], warehouseId?: string): StockTotals {
+export function calculateStockTotals(
+  stocks: readonly StockSource[],
+  warehouseId?: string,
+): StockTotals {
   const rows = stocks.map(stock => getStockFigures(stock, warehouseId));
   return {
     productCount: rows.length,

@@ -26,10 +26,7 @@ function loadEntries(store: UnitOfWork, productIds: readonly string[]): Promise<
   );
 }
 
-async function loadEntryPage(
-  store: UnitOfWork,
-  cursor?: Cursor,
-): Promise<Page<CatalogEntry>> {
+async function loadEntryPage(store: UnitOfWork, cursor?: Cursor): Promise<Page<CatalogEntry>> {
   const {rows, nextCursor} = await queryPage(store, 'products', {
     orderBy: ['sku', 'asc'],
     cursor,

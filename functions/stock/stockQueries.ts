@@ -7,7 +7,11 @@ import type {Handler} from '../core/serverModule';
 
 export const listStock: Handler<'stock.list'> = async ({store, company}, {warehouseId, cursor}) => {
   const warehouse = warehouseId === undefined ? undefined : getWarehouse(company, warehouseId);
-  const page = await queryPage(store, 'stock', {orderBy: ['sku', 'asc'], cursor, limit: CATALOG_PAGE_SIZE});
+  const page = await queryPage(store, 'stock', {
+    orderBy: ['sku', 'asc'],
+    cursor,
+    limit: CATALOG_PAGE_SIZE,
+  });
   return mapPage(page, stock => ({
     id: stock.id,
     ...toProductSnapshot(stock),

@@ -4,7 +4,11 @@ import type {StaffKey} from '../../dev/company/staff';
 import {createProduct, editProduct} from '../../dev/scenarios/products';
 import {addOpeningStock} from '../../dev/scenarios/stock';
 import {AppError} from '../../domain/core/errors';
-import {CATALOG_PAGE_SIZE, CHANGE_RETENTION_DAYS, COMMIT_WINDOW_MS} from '../../domain/products/changeCursor';
+import {
+  CATALOG_PAGE_SIZE,
+  CHANGE_RETENTION_DAYS,
+  COMMIT_WINDOW_MS,
+} from '../../domain/products/changeCursor';
 import {runCompanyTransaction} from '../../functions/core/transaction';
 import {createProduct as writeProduct} from '../../functions/products/productWrites';
 import {CatalogStore} from '../../src/cache/catalog/CatalogStore';
@@ -20,14 +24,24 @@ beforeEach(async () => {
 });
 
 async function openCatalog(caller: StaffKey = 'admin', storage = createMemoryStorage()) {
-  const catalog = new CatalogStore({call: (name, input) => company.call(caller, name, input)}, storage);
+  const catalog = new CatalogStore(
+    {call: (name, input) => company.call(caller, name, input)},
+    storage,
+  );
   await catalog.refresh();
   return catalog;
 }
 
 function importProducts(productCount: number) {
-  return runCompanyTransaction(company.environment, {companyId: company.id, actorId: null}, context =>
-    Promise.all(range(productCount).map(index => writeProduct(context, {sku: `SKU-${index}`, name: 'Oil filter'}))),
+  return runCompanyTransaction(
+    company.environment,
+    {companyId: company.id, actorId: null},
+    context =>
+      Promise.all(
+        range(productCount).map(index =>
+          writeProduct(context, {sku: `SKU-${index}`, name: 'Oil filter'}),
+        ),
+      ),
   );
 }
 
@@ -95,7 +109,10 @@ test('more than a page of products arrives by download and by refresh', async ()
 test('an offline restart restores the stored catalogue', async () => {
   const storage = createMemoryStorage();
   await openCatalog('admin', storage);
-  const catalog = new CatalogStore({call: () => Promise.reject(new AppError('core.offline'))}, storage);
+  const catalog = new CatalogStore(
+    {call: () => Promise.reject(new AppError('core.offline'))},
+    storage,
+  );
   await expectRefusal(catalog.refresh(), 'core.offline');
   expect(catalog.state.getState().products).toMatchObject([{id: productId, available: 8}]);
 });

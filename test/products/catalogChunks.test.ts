@@ -4,7 +4,9 @@ import {CatalogChunks, MAX_CHUNK_BYTES} from '../../src/cache/catalog/CatalogChu
 import {createMemoryStorage} from './memoryStorage';
 
 function createProducts(count: number, nameLength: number) {
-  return range(count).map(index => ({id: `product-${index}`, name: '车'.repeat(nameLength)}) as CatalogProduct);
+  return range(count).map(
+    index => ({id: `product-${index}`, name: '车'.repeat(nameLength)}) as CatalogProduct,
+  );
 }
 
 async function saveCatalog() {

@@ -5,6 +5,8 @@ export function createMemoryStorage() {
     entries,
     isWritable: () => true,
     read: async (key: string) => (entries.has(key) ? JSON.parse(entries.get(key)!) : undefined),
-    write: jest.fn(async (key: string, value: unknown) => void entries.set(key, JSON.stringify(value))),
+    write: jest.fn(
+      async (key: string, value: unknown) => void entries.set(key, JSON.stringify(value)),
+    ),
   };
 }

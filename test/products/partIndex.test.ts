@@ -1,7 +1,6 @@
 import {range} from 'es-toolkit';
 import fc from 'fast-check';
 import {PartIndex, type SearchablePart} from '../../domain/products/partIndex';
-import {splitOemNumbers, splitVehicleModels} from '../../domain/products/textLists';
 
 function createPart(sku: string, fields: Partial<SearchablePart> = {}): SearchablePart {
   return {id: sku, sku, name: '', oemNumbers: [], vehicleModels: [], ...fields};
@@ -12,8 +11,16 @@ function getSkus(parts: SearchablePart[]) {
 }
 
 const index = new PartIndex([
-  createPart('BD-3121', {name: 'Brake disc, plain', oemNumbers: ['1K0 615 301 AB'], vehicleModels: ['Škoda Octavia']}),
-  createPart('BD-3120', {name: 'Brake disc, coated', oemNumbers: ['1K0-615-301-AB'], vehicleModels: ['VW Golf V']}),
+  createPart('BD-3121', {
+    name: 'Brake disc, plain',
+    oemNumbers: ['1K0 615 301 AB'],
+    vehicleModels: ['Škoda Octavia'],
+  }),
+  createPart('BD-3120', {
+    name: 'Brake disc, coated',
+    oemNumbers: ['1K0-615-301-AB'],
+    vehicleModels: ['VW Golf V'],
+  }),
   createPart('MB-1', {oemNumbers: ['A 000 420 17 20']}),
   createPart('MB-2', {name: '前刹车片', oemNumbers: ['204 421 08 12']}),
   createPart('1809.40', {oemNumbers: ['1813.E2', '00002887']}),
@@ -38,12 +45,17 @@ describe('search', () => {
   });
 
   test('ranks a whole-number match first, even when the limit is reached', () => {
-    const parts = [...range(10).map(suffix => createPart(`A-512${suffix}`)), createPart('Z', {oemNumbers: ['512']})];
+    const parts = [
+      ...range(10).map(suffix => createPart(`A-512${suffix}`)),
+      createPart('Z', {oemNumbers: ['512']}),
+    ];
     expect(getSkus(new PartIndex(parts).search('512', {limit: 2}))).toEqual(['Z', 'A-5120']);
   });
 
   test('applies the filter before the limit', () => {
-    expect(getSkus(index.search('brake', {filter: part => part.sku !== 'BD-3120', limit: 1}))).toEqual(['BD-3121']);
+    expect(
+      getSkus(index.search('brake', {filter: part => part.sku !== 'BD-3120', limit: 1})),
+    ).toEqual(['BD-3121']);
   });
 
   test('matches only the current text of an updated part', () => {
@@ -54,12 +66,20 @@ describe('search', () => {
   });
 
   test('returns the same parts as a linear substring scan', () => {
-    const textArbitrary = fc.string({unit: fc.constantFrom('b', '0', '1', '车'), minLength: 1, maxLength: 8});
+    const textArbitrary = fc.string({
+      unit: fc.constantFrom('b', '0', '1', '车'),
+      minLength: 1,
+      maxLength: 8,
+    });
     fc.assert(
-      fc.property(fc.uniqueArray(textArbitrary, {minLength: 70, maxLength: 100}), textArbitrary, (skus, text) => {
-        const matches = new PartIndex(skus.map(sku => createPart(sku))).search(text);
-        expect(getSkus(matches).sort()).toEqual(skus.filter(sku => sku.includes(text)).sort());
-      }),
+      fc.property(
+        fc.uniqueArray(textArbitrary, {minLength: 70, maxLength: 100}),
+        textArbitrary,
+        (skus, text) => {
+          const matches = new PartIndex(skus.map(sku => createPart(sku))).search(text);
+          expect(getSkus(matches).sort()).toEqual(skus.filter(sku => sku.includes(text)).sort());
+        },
+      ),
     );
   });
 });
@@ -78,16 +98,8 @@ describe('findByNumber', () => {
   });
 
   test('matches a Mercedes number with or without its A', () => {
-    expect(getSkus(['000 420 17 20', 'A 204 421 08 12'].flatMap(text => index.findByNumber(text)))).toEqual(['MB-1', 'MB-2']);
-  });
-});
-
-describe('typed lists', () => {
-  test('OEM numbers keep their spaces and lose duplicates', () => {
-    expect(splitOemNumbers('1K0 615 301 AB, 1813.E2；00002887\n\n1813.E2')).toEqual(['1K0 615 301 AB', '1813.E2', '00002887']);
-  });
-
-  test('vehicle models keep their commas', () => {
-    expect(splitVehicleModels('Golf V 1,9 TDI; Octavia')).toEqual(['Golf V 1,9 TDI', 'Octavia']);
+    expect(
+      getSkus(['000 420 17 20', 'A 204 421 08 12'].flatMap(text => index.findByNumber(text))),
+    ).toEqual(['MB-1', 'MB-2']);
   });
 });

@@ -15,15 +15,21 @@ function toLines(...quantities: number[]) {
 }
 
 function receivePads(quantity: number, totalCost: string | null, lotNumber = 'IN-1') {
-  return ledger.receiveLines(createSource(lotNumber), MAIN, [{productId: PADS, quantity, totalCost}])[0]!;
+  return ledger.receiveLines(createSource(lotNumber), MAIN, [
+    {productId: PADS, quantity, totalCost},
+  ])[0]!;
 }
 
 function issuePads(quantity: number, preferredLotIds?: string[]) {
-  return ledger.issueLines(createSource('OUT-1'), MAIN, [{productId: PADS, quantity, preferredLotIds}])[0]!;
+  return ledger.issueLines(createSource('OUT-1'), MAIN, [
+    {productId: PADS, quantity, preferredLotIds},
+  ])[0]!;
 }
 
 function reverseDocument(number: string) {
-  const entry = ledger.entries.find(({source, quantity}) => source.number === number && quantity !== 0)!;
+  const entry = ledger.entries.find(
+    ({source, quantity}) => source.number === number && quantity !== 0,
+  )!;
   ledger.reverseEntry(createSource('REV-1'), MAIN, entry);
 }
 
@@ -32,7 +38,11 @@ describe('moving average', () => {
     receivePads(10, '50.00');
     receivePads(20, '125.00');
     expect(issuePads(12).totalCost).toBe('70.00');
-    expect(ledger.getStock(PADS)).toMatchObject({onHand: 18, unitCost: '5.8333', stockCost: '105.00'});
+    expect(ledger.getStock(PADS)).toMatchObject({
+      onHand: 18,
+      unitCost: '5.8333',
+      stockCost: '105.00',
+    });
   });
 
   test('the last unit takes all the remaining value', () => {
@@ -69,7 +79,9 @@ describe('unknown cost', () => {
 
   test('totals count the product as unvalued', () => {
     receivePads(10, null);
-    expect(calculateStockTotals([ledger.getStock(PADS), ledger.getStock(DISCS)]).unvaluedCount).toBe(1);
+    expect(
+      calculateStockTotals([ledger.getStock(PADS), ledger.getStock(DISCS)]).unvaluedCount,
+    ).toBe(1);
   });
 });
 
@@ -80,16 +92,24 @@ describe('lots', () => {
   });
 
   test('an issue takes the oldest lots first', () => {
-    expect(issuePads(7).lots).toMatchObject([{lotId: 'IN-1', quantity: 5}, {lotId: 'IN-2', quantity: 2}]);
+    expect(issuePads(7).lots).toMatchObject([
+      {lotId: 'IN-1', quantity: 5},
+      {lotId: 'IN-2', quantity: 2},
+    ]);
   });
 
   test('an issue takes preferred lots before older ones', () => {
-    expect(issuePads(7, ['IN-2']).lots).toMatchObject([{lotId: 'IN-2', quantity: 5}, {lotId: 'IN-1', quantity: 2}]);
+    expect(issuePads(7, ['IN-2']).lots).toMatchObject([
+      {lotId: 'IN-2', quantity: 5},
+      {lotId: 'IN-1', quantity: 2},
+    ]);
   });
 
   test('a returned lot keeps its age', () => {
     const lots = [{lotId: 'IN-0', lotNumber: 'IN-0', quantity: 1, receivedAt: 500}];
-    ledger.receiveLines(createSource('IN-3'), MAIN, [{productId: PADS, quantity: 1, totalCost: '1.00', lots}]);
+    ledger.receiveLines(createSource('IN-3'), MAIN, [
+      {productId: PADS, quantity: 1, totalCost: '1.00', lots},
+    ]);
     expect(issuePads(1).lots).toEqual(lots);
   });
 
@@ -97,7 +117,10 @@ describe('lots', () => {
     ledger.transferLines(createSource('TR-1', 'transfer'), MAIN, PORT, toLines(6));
     const {lots, stockCost} = ledger.getStock(PADS);
     expect(lots.filter(lot => lot.warehouseId === PORT.id)).toEqual(
-      expect.arrayContaining([expect.objectContaining({lotId: 'IN-1', quantity: 5}), expect.objectContaining({lotId: 'IN-2', quantity: 1})]),
+      expect.arrayContaining([
+        expect.objectContaining({lotId: 'IN-1', quantity: 5}),
+        expect.objectContaining({lotId: 'IN-2', quantity: 1}),
+      ]),
     );
     expect(stockCost).toBe('10.00');
   });
@@ -117,12 +140,20 @@ describe('with 8 on hand', () => {
   });
 
   test('lines of one product are summed before the check', () => {
-    expectAppError(() => ledger.issueLines(createSource('OUT-1'), MAIN, toLines(5, 5)), 'stock.notAvailable', {sku: PADS, warehouse: 'Main', available: 8, needed: 10});
+    expectAppError(
+      () => ledger.issueLines(createSource('OUT-1'), MAIN, toLines(5, 5)),
+      'stock.notAvailable',
+      {sku: PADS, warehouse: 'Main', available: 8, needed: 10},
+    );
   });
 
   test('a refusal lists every short product', () => {
     const lines = [...toLines(9), {productId: DISCS, quantity: 2}];
-    expectAppError(() => ledger.issueLines(createSource('OUT-1'), MAIN, lines), 'stock.severalNotAvailable', {shortages: 'BP-1210 (8 / 9), BD-3120 (0 / 2)'});
+    expectAppError(
+      () => ledger.issueLines(createSource('OUT-1'), MAIN, lines),
+      'stock.severalNotAvailable',
+      {shortages: 'BP-1210 (8 / 9), BD-3120 (0 / 2)'},
+    );
   });
 
   test('an issue cannot take locked stock', () => {
@@ -150,7 +181,11 @@ describe('reversal', () => {
   test('a reversed receipt restores the earlier average', () => {
     receivePads(10, '90.00', 'IN-2');
     reverseDocument('IN-2');
-    expect(ledger.getStock(PADS)).toMatchObject({unitCost: '5.00', stockCost: '50.00', lots: [{lotId: 'IN-1', quantity: 10}]});
+    expect(ledger.getStock(PADS)).toMatchObject({
+      unitCost: '5.00',
+      stockCost: '50.00',
+      lots: [{lotId: 'IN-1', quantity: 10}],
+    });
   });
 
   test('a reversed issue returns at its own value', () => {
@@ -168,6 +203,9 @@ describe('reversal', () => {
   test('a receipt cannot be reversed after part of its lot was issued', () => {
     receivePads(10, '50.00', 'IN-2');
     issuePads(3);
-    expectAppError(() => reverseDocument('IN-1'), 'stock.lotAlreadyIssued', {lot: 'IN-1', remaining: 7});
+    expectAppError(() => reverseDocument('IN-1'), 'stock.lotAlreadyIssued', {
+      lot: 'IN-1',
+      remaining: 7,
+    });
   });
 });

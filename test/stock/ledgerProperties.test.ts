@@ -13,10 +13,24 @@ const WAREHOUSES = [MAIN, PORT];
 
 const amountArbitrary = fc.nat(50_000).map(convertFromCents);
 const commandArbitrary = fc.record({
-  kind: fc.constantFrom('receive', 'receive', 'issue', 'adjust', 'transfer', 'lock', 'release', 'revalue', 'reverse'),
+  kind: fc.constantFrom(
+    'receive',
+    'receive',
+    'issue',
+    'adjust',
+    'transfer',
+    'lock',
+    'release',
+    'revalue',
+    'reverse',
+  ),
   warehouse: fc.constantFrom(...WAREHOUSES),
   lines: fc.array(
-    fc.record({productId: fc.constantFrom(...PRODUCT_IDS), quantity: fc.integer({min: 1, max: 9}), totalCost: fc.option(amountArbitrary, {freq: 2})}),
+    fc.record({
+      productId: fc.constantFrom(...PRODUCT_IDS),
+      quantity: fc.integer({min: 1, max: 9}),
+      totalCost: fc.option(amountArbitrary, {freq: 2}),
+    }),
     {minLength: 1, maxLength: 3},
   ),
   unitCost: amountArbitrary,
@@ -27,13 +41,22 @@ type Command = typeof commandArbitrary extends fc.Arbitrary<infer Value> ? Value
 
 function runCommand(ledger: Ledger, command: Command, earlierEntries: LedgerEntry[]) {
   const {kind, warehouse, lines, unitCost, entryIndex} = command;
-  const source = createSource(`DOC-${earlierEntries.length}`, kind === 'transfer' ? kind : 'adjustment');
+  const source = createSource(
+    `DOC-${earlierEntries.length}`,
+    kind === 'transfer' ? kind : 'adjustment',
+  );
   const reversedId = earlierEntries[entryIndex % earlierEntries.length]?.source.id;
   const postings = {
     receive: () => ledger.receiveLines(source, warehouse, lines),
     issue: () => ledger.issueLines(source, warehouse, lines),
-    adjust: () => ledger.adjustLines(source, warehouse, lines.map(line => ({...line, quantity: line.quantity - 5}))),
-    transfer: () => ledger.transferLines(source, warehouse, warehouse === MAIN ? PORT : MAIN, lines),
+    adjust: () =>
+      ledger.adjustLines(
+        source,
+        warehouse,
+        lines.map(line => ({...line, quantity: line.quantity - 5})),
+      ),
+    transfer: () =>
+      ledger.transferLines(source, warehouse, warehouse === MAIN ? PORT : MAIN, lines),
     lock: () => ledger.lockLines(warehouse, lines),
     release: () => ledger.releaseLines(warehouse, lines),
     revalue: () => ledger.revalueProduct(source, PADS, unitCost),
@@ -41,7 +64,9 @@ function runCommand(ledger: Ledger, command: Command, earlierEntries: LedgerEntr
       earlierEntries
         .filter(entry => entry.source.id === reversedId && entry.quantity !== 0)
         .reverse()
-        .forEach(entry => ledger.reverseEntry(source, entry.warehouseId === MAIN.id ? MAIN : PORT, entry)),
+        .forEach(entry =>
+          ledger.reverseEntry(source, entry.warehouseId === MAIN.id ? MAIN : PORT, entry),
+        ),
   };
   postings[kind]();
 }
@@ -62,7 +87,12 @@ function checkInvariant(assertInvariant: (stock: Stock, entries: LedgerEntry[]) 
         }
         stocks = PRODUCT_IDS.map(id => ledger.getStock(id));
         entries.push(...ledger.entries);
-        stocks.forEach(stock => assertInvariant(stock, entries.filter(entry => entry.productId === stock.id)));
+        stocks.forEach(stock =>
+          assertInvariant(
+            stock,
+            entries.filter(entry => entry.productId === stock.id),
+          ),
+        );
       });
     }),
   );
@@ -72,7 +102,9 @@ test('on hand equals the sum of movements in each warehouse and in total', () =>
   checkInvariant((stock, entries) => {
     expect(stock.onHand).toBe(sumBy(entries, entry => entry.quantity));
     for (const {id} of WAREHOUSES) {
-      expect(getLevel(stock, id).onHand).toBe(sumBy(entries, entry => (entry.warehouseId === id ? entry.quantity : 0)));
+      expect(getLevel(stock, id).onHand).toBe(
+        sumBy(entries, entry => (entry.warehouseId === id ? entry.quantity : 0)),
+      );
     }
   });
 });
@@ -88,7 +120,9 @@ test('lots are positive and sum to on hand in each warehouse', () => {
   checkInvariant(stock => {
     expect(stock.lots.filter(lot => lot.quantity <= 0)).toEqual([]);
     for (const {id} of WAREHOUSES) {
-      expect(sumBy(stock.lots, lot => (lot.warehouseId === id ? lot.quantity : 0))).toBe(getLevel(stock, id).onHand);
+      expect(sumBy(stock.lots, lot => (lot.warehouseId === id ? lot.quantity : 0))).toBe(
+        getLevel(stock, id).onHand,
+      );
     }
   });
 });

@@ -22,8 +22,10 @@ beforeAll(async () => {
 // Every test starts with 10 on hand at 3.00, of which 4 are locked.
 beforeEach(async () => {
   productId = await createProduct(company, {unitCost: '3', onHand: 10});
-  await runCompanyTransaction(company.environment, {companyId: company.id, actorId: null}, context =>
-    lockStock(context, {warehouseId, lines: [{productId, quantity: 4}]}),
+  await runCompanyTransaction(
+    company.environment,
+    {companyId: company.id, actorId: null},
+    context => lockStock(context, {warehouseId, lines: [{productId, quantity: 4}]}),
   );
 });
 
@@ -32,15 +34,27 @@ function readStock() {
 }
 
 function postCount(quantity: number, bookQuantity = 10) {
-  return company.call('warehouseClerk', 'stock.postCount', {...HEADER, lines: [{productId, quantity, bookQuantity}]});
+  return company.call('warehouseClerk', 'stock.postCount', {
+    ...HEADER,
+    lines: [{productId, quantity, bookQuantity}],
+  });
 }
 
 function postAdjustment(quantity: number, requestId?: string) {
-  return company.call('warehouseClerk', 'stock.postAdjustment', {...HEADER, lines: [{productId, quantity}]}, requestId);
+  return company.call(
+    'warehouseClerk',
+    'stock.postAdjustment',
+    {...HEADER, lines: [{productId, quantity}]},
+    requestId,
+  );
 }
 
 function postTransfer(quantity: number, toWarehouseId = portWarehouseId) {
-  return company.call('warehouseClerk', 'stock.postTransfer', {...HEADER, toWarehouseId, lines: [{productId, quantity}]});
+  return company.call('warehouseClerk', 'stock.postTransfer', {
+    ...HEADER,
+    toWarehouseId,
+    lines: [{productId, quantity}],
+  });
 }
 
 describe('opening stock', () => {
@@ -50,12 +64,18 @@ describe('opening stock', () => {
   });
 
   test('ignores a cost from a role that cannot see cost', async () => {
-    await company.call('warehouseClerk', 'stock.addOpening', {...HEADER, lines: [{productId, quantity: 10, unitCost: '5'}]});
+    await company.call('warehouseClerk', 'stock.addOpening', {
+      ...HEADER,
+      lines: [{productId, quantity: 10, unitCost: '5'}],
+    });
     expect(await readStock()).toMatchObject({onHand: 20, unitCost: '3.00'});
   });
 
   test('refuses an unknown warehouse', async () => {
-    await expectRefusal(addOpeningStock(company, {productId, quantity: 1, warehouseId: 'missing'}), 'core.unknownWarehouse');
+    await expectRefusal(
+      addOpeningStock(company, {productId, quantity: 1, warehouseId: 'missing'}),
+      'core.unknownWarehouse',
+    );
   });
 });
 
@@ -66,7 +86,12 @@ describe('count', () => {
     [10, 0, '0.00'],
   ])('of %i posts a difference of %i', async (countedQuantity, quantity, totalCost) => {
     const {id} = await postCount(countedQuantity);
-    expect(await company.readRecord('stockDocs', id)).toMatchObject({kind: 'count', status: 'approved', reason: 'Year end', lines: [{quantity, totalCost}]});
+    expect(await company.readRecord('stockDocs', id)).toMatchObject({
+      kind: 'count',
+      status: 'approved',
+      reason: 'Year end',
+      lines: [{quantity, totalCost}],
+    });
     expect((await readStock()).onHand).toBe(countedQuantity);
   });
 
@@ -81,11 +106,18 @@ describe('count', () => {
 
 describe('adjustment', () => {
   test('cannot take locked stock', async () => {
-    await expectRefusal(postAdjustment(-7), 'stock.notAvailable', {sku: (await readStock()).sku, available: 6});
+    await expectRefusal(postAdjustment(-7), 'stock.notAvailable', {
+      sku: (await readStock()).sku,
+      available: 6,
+    });
   });
 
   test('requires a reason', async () => {
-    const call = company.call('warehouseClerk', 'stock.postAdjustment', {warehouseId, reason: ' ', lines: [{productId, quantity: 1}]});
+    const call = company.call('warehouseClerk', 'stock.postAdjustment', {
+      warehouseId,
+      reason: ' ',
+      lines: [{productId, quantity: 1}],
+    });
     await expectRefusal(call, 'core.invalidInput', {field: 'reason'});
   });
 
@@ -105,7 +137,11 @@ describe('adjustment', () => {
     const {id, number} = await postAdjustment(-2);
     const {rows} = await company.call('warehouseClerk', 'stock.listMovements', {id: productId});
     expect(rows).toMatchObject([
-      {quantity: -2, onHandAfter: 8, source: {collection: 'stockDocs', id, number, kind: 'adjustment'}},
+      {
+        quantity: -2,
+        onHandAfter: 8,
+        source: {collection: 'stockDocs', id, number, kind: 'adjustment'},
+      },
       {quantity: 10, onHandAfter: 10, source: {kind: 'opening'}},
     ]);
   });
@@ -115,7 +151,11 @@ describe('transfer', () => {
   test('moves the quantity and its share of the value to the other warehouse', async () => {
     await postTransfer(6);
     const {rows} = await company.call('admin', 'stock.list', {warehouseId: portWarehouseId});
-    expect(rows.find(row => row.id === productId)).toMatchObject({onHand: 6, available: 6, stockCost: '18.00'});
+    expect(rows.find(row => row.id === productId)).toMatchObject({
+      onHand: 6,
+      available: 6,
+      stockCost: '18.00',
+    });
     expect(await readStock()).toMatchObject({onHand: 10, stockCost: '30.00'});
   });
 
@@ -135,14 +175,23 @@ describe('transfer', () => {
 
 describe('revaluation', () => {
   test('by Finance sets the average and records the change in value', async () => {
-    const {id} = await company.call('finance', 'stock.postRevaluation', {id: productId, unitCost: '2.5', reason: 'Wrong price'});
+    const {id} = await company.call('finance', 'stock.postRevaluation', {
+      id: productId,
+      unitCost: '2.5',
+      reason: 'Wrong price',
+    });
     expect(await readStock()).toMatchObject({unitCost: '2.50', stockCost: '25.00'});
-    expect((await company.readRecord('stockDocs', id)).lines).toMatchObject([{quantity: 10, totalCost: '-5.00'}]);
+    expect((await company.readRecord('stockDocs', id)).lines).toMatchObject([
+      {quantity: 10, totalCost: '-5.00'},
+    ]);
   });
 
   test('requires stock', async () => {
     const id = await createProduct(company);
-    await expectRefusal(company.call('finance', 'stock.postRevaluation', {id, unitCost: '1', reason: 'Wrong price'}), 'stock.nothingToRevalue');
+    await expectRefusal(
+      company.call('finance', 'stock.postRevaluation', {id, unitCost: '1', reason: 'Wrong price'}),
+      'stock.nothingToRevalue',
+    );
   });
 });
 
@@ -150,7 +199,10 @@ describe('warehouses', () => {
   test('a rename keeps the id and the position', async () => {
     await company.call('warehouseClerk', 'stock.saveWarehouse', {id: warehouseId, name: 'Factory'});
     const {warehouses} = await company.readRecord('company', company.id);
-    expect(warehouses).toEqual([{id: warehouseId, name: 'Factory'}, {id: portWarehouseId, name: 'Port'}]);
+    expect(warehouses).toEqual([
+      {id: warehouseId, name: 'Factory'},
+      {id: portWarehouseId, name: 'Port'},
+    ]);
   });
 
   test('names are unique whatever their letter case', async () => {

@@ -39,7 +39,10 @@ export class CatalogStore {
   private readonly mutex = new Mutex();
   private position: SyncPosition | undefined;
 
-  constructor(private readonly api: Pick<ApiClient, 'call'>, private readonly storage: CatalogStorage) {
+  constructor(
+    private readonly api: Pick<ApiClient, 'call'>,
+    private readonly storage: CatalogStorage,
+  ) {
     this.chunks = new CatalogChunks(storage);
   }
 

@@ -12,7 +12,12 @@ interface RemovableLineProps extends Pick<ListRowProps, 'title' | 'facts'> {
 }
 
 /** One line of a form's list, with its fields below its title. */
-export function RemovableLine({removeLabel, onRemove, children, ...rowProps}: RemovableLineProps): ReactNode {
+export function RemovableLine({
+  removeLabel,
+  onRemove,
+  children,
+  ...rowProps
+}: RemovableLineProps): ReactNode {
   return (
     <ListRow
       {...rowProps}

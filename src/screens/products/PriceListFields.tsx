@@ -19,7 +19,8 @@ export function PriceListFields({form}: {form: UseFormReturn<SaveProductInput>})
   const {fields, append, remove} = useFieldArray({control, name: 'listPriceBreaks'});
 
   function addPrice(): void {
-    const currency = form.getValues('listPriceBreaks')?.[fields.length - 1]?.currency ?? DEFAULT_EXPORT_CURRENCY;
+    const currency =
+      form.getValues('listPriceBreaks')?.[fields.length - 1]?.currency ?? DEFAULT_EXPORT_CURRENCY;
     append({currency, minQuantity: 1, unitPrice: ''}, {shouldFocus: false});
   }
 
@@ -28,17 +29,39 @@ export function PriceListFields({form}: {form: UseFormReturn<SaveProductInput>})
       <SectionHeading
         icon="format-list-numbered"
         title={t('products.sections.priceList')}
-        action={fields.length < PRODUCT_LIMITS.priceBreaks && {label: t('products.addPrice'), onPress: addPrice}}
+        action={
+          fields.length < PRODUCT_LIMITS.priceBreaks && {
+            label: t('products.addPrice'),
+            onPress: addPrice,
+          }
+        }
       />
       {fields.length === 0 && <Paragraph>{t('products.priceListHelp')}</Paragraph>}
       {fields.map(({id}, index) => (
-<RemovableLine key={id} title={t('products.priceTitle', {position: index + 1})} removeLabel={t('products.removePrice', {position: index + 1})} onRemove={() => remove(index)}>
-<FieldRow>
-<SelectField control={control} name={`listPriceBreaks.${index}.currency`} label={t('core.currency')} options={currencyOptions} />
-<IntegerField control={control} name={`listPriceBreaks.${index}.minQuantity`} label={t('products.fields.minQuantity')} />
-<DecimalField control={control} name={`listPriceBreaks.${index}.unitPrice`} label={t('products.fields.unitPrice')} />
-</FieldRow>
-</RemovableLine>
+        <RemovableLine
+          key={id}
+          title={t('products.priceTitle', {position: index + 1})}
+          removeLabel={t('products.removePrice', {position: index + 1})}
+          onRemove={() => remove(index)}>
+          <FieldRow>
+            <SelectField
+              control={control}
+              name={`listPriceBreaks.${index}.currency`}
+              label={t('core.currency')}
+              options={currencyOptions}
+            />
+            <IntegerField
+              control={control}
+              name={`listPriceBreaks.${index}.minQuantity`}
+              label={t('products.fields.minQuantity')}
+            />
+            <DecimalField
+              control={control}
+              name={`listPriceBreaks.${index}.unitPrice`}
+              label={t('products.fields.unitPrice')}
+            />
+          </FieldRow>
+        </RemovableLine>
       ))}
     </>
   );

@@ -28,7 +28,13 @@ function UnitCostField({form, product}: PricingFieldsProps): ReactNode {
   const label = t('products.fields.unitCost');
   const isEdited = field.value !== undefined;
   if (product && !isUnitCostEditable(product) && !isEdited) {
-    return <ComputedField label={label} hint={t('products.averageCostHint')} value={formatPrice(product.unitCost, baseCurrency)} />;
+    return (
+      <ComputedField
+        label={label}
+        hint={t('products.averageCostHint')}
+        value={formatPrice(product.unitCost, baseCurrency)}
+      />
+    );
   }
   return (
     <DecimalInput
@@ -51,10 +57,21 @@ export function PricingFields({form, product}: PricingFieldsProps): ReactNode {
       <SectionHeading icon="tag-outline" title={t('products.sections.pricing')} />
       <FieldGroup>
         <FieldRow>
-          {canSee('listPrice') && <DecimalField control={form.control} name="listPrice" label={t('products.fields.listPrice')} suffix={baseCurrency} />}
+          {canSee('listPrice') && (
+            <DecimalField
+              control={form.control}
+              name="listPrice"
+              label={t('products.fields.listPrice')}
+              suffix={baseCurrency}
+            />
+          )}
           {canSee('unitCost') && <UnitCostField form={form} product={product} />}
         </FieldRow>
-        <IntegerField control={form.control} name="minOrderQuantity" label={t('products.fields.minOrderQuantity')} />
+        <IntegerField
+          control={form.control}
+          name="minOrderQuantity"
+          label={t('products.fields.minOrderQuantity')}
+        />
       </FieldGroup>
       {canSee('listPrice') && <PriceListFields form={form} />}
     </>

@@ -35,33 +35,58 @@ function ProductPage({product, onRefresh}: ProductPageProps): ReactNode {
   const [segment, setSegment] = useState<Segment>('stock');
   const revaluationSheet = useDisclosure();
   const {editAction, menu, buttons} = useProductActions(product, revaluationSheet.open);
-  const segments: Segment[] = canCall('stock.listMovements') ? ['stock', 'details', 'movements', 'history'] : ['stock', 'details', 'history'];
-  const openCostEditor = canCall('stock.postRevaluation') ? revaluationSheet.open : editAction?.onPress;
+  const segments: Segment[] = canCall('stock.listMovements')
+    ? ['stock', 'details', 'movements', 'history']
+    : ['stock', 'details', 'history'];
+  const openCostEditor = canCall('stock.postRevaluation')
+    ? revaluationSheet.open
+    : editAction?.onPress;
 
   return (
     <Screen title={t('products.product')} actions={[editAction]} menu={menu}>
       <ProductStrip sku={product.sku} name={product.name} />
       <ScrollBody onRefresh={onRefresh}>
-        {product.isArchived && <Notice tone="info" icon="archive-outline" title={t('products.archived')} detail={t('products.archivedHelp')} />}
+        {product.isArchived && (
+          <Notice
+            tone="info"
+            icon="archive-outline"
+            title={t('products.archived')}
+            detail={t('products.archivedHelp')}
+          />
+        )}
         {product.unitCost === null && product.onHand > 0 && (
-          <Notice title={t('stock.unknownCostTitle')} detail={t('stock.unknownCostHelp')} onPress={openCostEditor} />
+          <Notice
+            title={t('stock.unknownCostTitle')}
+            detail={t('stock.unknownCostHelp')}
+            onPress={openCostEditor}
+          />
         )}
         <Figures
           figures={[
             {label: t('stock.onHand'), value: formatNumber(product.onHand)},
             {label: t('stock.locked'), value: formatNumber(product.locked)},
-            {label: t('stock.available'), value: formatNumber(product.available), color: product.available > 0 ? 'green' : 'red'},
+            {
+              label: t('stock.available'),
+              value: formatNumber(product.available),
+              color: product.available > 0 ? 'green' : 'red',
+            },
             {label: t('stock.incoming'), value: formatNumber(product.incoming)},
           ]}
         />
-        <Segments options={segments.map(value => ({value, label: t(`products.segments.${value}`)}))} value={segment} onChange={setSegment} />
+        <Segments
+          options={segments.map(value => ({value, label: t(`products.segments.${value}`)}))}
+          value={segment}
+          onChange={setSegment}
+        />
         {segment === 'stock' && <ProductStockView product={product} lots={product.lots ?? []} />}
         {segment === 'details' && <ProductDetailsView product={product} />}
         {segment === 'movements' && <MovementList productId={product.id} />}
         {segment === 'history' && <HistoryList collection="products" id={product.id} />}
       </ScrollBody>
       <ActionBar actions={buttons} />
-      {revaluationSheet.isOpen && <RevaluationSheet product={product} onClose={revaluationSheet.close} />}
+      {revaluationSheet.isOpen && (
+        <RevaluationSheet product={product} onClose={revaluationSheet.close} />
+      )}
     </Screen>
   );
 }
@@ -72,7 +97,9 @@ export function ProductDetailScreen({route}: ScreenProps<'ProductDetail'>): Reac
   const {data, error, refetch} = useApiQuery('products.get', {id});
   const storedProduct = useStoredProduct(id);
   return (
-    <QueryScreen<ShownProduct> title={t('products.product')} query={{data: data ?? storedProduct, error, refetch}}>
+    <QueryScreen<ShownProduct>
+      title={t('products.product')}
+      query={{data: data ?? storedProduct, error, refetch}}>
       {product => <ProductPage product={product} onRefresh={refetch} />}
     </QueryScreen>
   );

@@ -52,14 +52,31 @@ function ProductForm({values, product}: ProductFormProps): ReactNode {
   const unitLabel = t('products.fields.unit');
 
   return (
-    <FormScreen title={t(product ? 'products.editProduct' : 'products.newProduct')} commandForm={commandForm}>
+    <FormScreen
+      title={t(product ? 'products.editProduct' : 'products.newProduct')}
+      commandForm={commandForm}>
       <FieldGroup>
         <FieldRow>
-          <TextField control={control} name="sku" label={t('products.fields.sku')} autoCapitalize="characters" autoCorrect={false} />
+          <TextField
+            control={control}
+            name="sku"
+            label={t('products.fields.sku')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           {product?.isUnitEditable === false ? (
-            <ComputedField label={unitLabel} hint={t('products.unitLockedHint')} value={t(`core.units.${product.unit}`)} />
+            <ComputedField
+              label={unitLabel}
+              hint={t('products.unitLockedHint')}
+              value={t(`core.units.${product.unit}`)}
+            />
           ) : (
-            <SelectField control={control} name="unit" label={unitLabel} options={UNITS.map(value => ({value, label: t(`core.units.${value}`)}))} />
+            <SelectField
+              control={control}
+              name="unit"
+              label={unitLabel}
+              options={UNITS.map(value => ({value, label: t(`core.units.${value}`)}))}
+            />
           )}
         </FieldRow>
         <TextField control={control} name="name" label={t('core.name')} />
@@ -94,7 +111,9 @@ export function ProductFormScreen({route}: ScreenProps<'ProductForm'>): ReactNod
     <QueryScreen title={t(isCopy ? 'products.newProduct' : 'products.editProduct')} query={query}>
       {product =>
         isCopy ? (
-          <ProductForm values={{...toSaveProductInput(product), unitCost: product.unitCost, ...newRecord}} />
+          <ProductForm
+            values={{...toSaveProductInput(product), unitCost: product.unitCost, ...newRecord}}
+          />
         ) : (
           <ProductForm values={toSaveProductInput(product)} product={product} />
         )

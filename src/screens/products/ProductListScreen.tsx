@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {canImport} from '../../../domain/importExport/importEntities';
 import {isActiveProduct, type CatalogProduct} from '../../cache/catalog/useCatalog';
 import {useCatalogSearch} from '../../cache/catalog/useCatalogSearch';
 import {ActionBar} from '../../components/frame/ActionBar';
@@ -13,6 +14,7 @@ import {useAccess} from '../../hooks/useAccess';
 import {formatNumber} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {ProductRow} from './ProductRow';
 import {TruncatedSearchNote} from './TruncatedSearchNote';
@@ -31,14 +33,19 @@ const FILTERS: Record<FilterName, (product: CatalogProduct) => boolean> = {
 export function ProductListScreen(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const {canCall, hasModule} = useAccess();
+  const {canCall} = useAccess();
+  const {role} = useCaller();
   const [searchText, setSearchText] = useState('');
   const [filterName, setFilterName] = useState<FilterName>('active');
   const source = useCatalogSearch(searchText, FILTERS[filterName]);
   const exportItem = useExportMenuItem('products.list', {});
   const canEdit = canCall('products.save');
-  const createAction = canEdit && {icon: 'plus' as const, label: t('products.newProduct'), onPress: () => navigation.push('ProductForm', {})};
-  const importAction = canEdit && hasModule('importExport') && {
+  const createAction = canEdit && {
+    icon: 'plus' as const,
+    label: t('products.newProduct'),
+    onPress: () => navigation.push('ProductForm', {}),
+  };
+  const importAction = canImport(role, 'products') && {
     icon: 'tray-arrow-down' as const,
     label: t('products.importProducts'),
     onPress: () => navigation.push('Import', {entity: 'products'}),
@@ -47,14 +54,23 @@ export function ProductListScreen(): ReactNode {
   if (source.isCatalogEmpty) {
     return (
       <Screen title={t('products.title')}>
-        <EmptyState icon="car-cog" title={t('products.emptyTitle')} message={t(canEdit ? 'products.emptyHelp' : 'products.emptyReadOnly')} action={createAction} />
+        <EmptyState
+          icon="car-cog"
+          title={t('products.emptyTitle')}
+          message={t(canEdit ? 'products.emptyHelp' : 'products.emptyReadOnly')}
+          action={createAction}
+        />
         <ActionBar actions={[importAction && {...importAction, variant: 'outline'}]} />
       </Screen>
     );
   }
   return (
     <Screen title={t('products.title')} actions={[createAction]} menu={[importAction, exportItem]}>
-      <SearchStrip text={searchText} onChange={setSearchText} placeholder={t('products.searchPlaceholder')} />
+      <SearchStrip
+        text={searchText}
+        onChange={setSearchText}
+        placeholder={t('products.searchPlaceholder')}
+      />
       <Strip>
         <SelectFilter
           title={t('products.show')}
@@ -67,9 +83,17 @@ export function ProductListScreen(): ReactNode {
         source={source}
         empty={{icon: 'magnify', message: t('core.noMatches')}}
         footer={source.isTruncated && <TruncatedSearchNote />}
-        renderRow={product => <ProductRow product={product} searchText={searchText} onPress={() => navigation.push('ProductDetail', {id: product.id})} />}
+        renderRow={product => (
+          <ProductRow
+            product={product}
+            searchText={searchText}
+            onPress={() => navigation.push('ProductDetail', {id: product.id})}
+          />
+        )}
       />
-      {source.data && <TotalsBand label={t('products.listedCount')} value={formatNumber(source.data.length)} />}
+      {source.data && (
+        <TotalsBand label={t('products.listedCount')} value={formatNumber(source.data.length)} />
+      )}
     </Screen>
   );
 }

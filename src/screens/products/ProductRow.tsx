@@ -31,7 +31,11 @@ export function ProductRow({product, searchText = '', ...rowProps}: ProductRowPr
       title={product.name}
       amount={product.listPrice == null ? undefined : formatPrice(product.listPrice, baseCurrency)}
       facts={[product.sku, findMatchingDetail(product, searchText)]}
-      pill={product.isArchived ? {label: t('products.archived'), tone: 'neutral'} : getAvailabilityPill(t, product)}
+      pill={
+        product.isArchived
+          ? {label: t('products.archived'), tone: 'neutral'}
+          : getAvailabilityPill(t, product)
+      }
     />
   );
 }

@@ -20,11 +20,15 @@ export function TagList({tags}: {tags: readonly string[]}): ReactNode {
         {tags.length === 0 && <Text variant="meta">{t('products.notGiven')}</Text>}
         {shownTags.map((tag, index) => (
           <View key={index} style={[layout.shrink, styles.tag]}>
-            <Text variant="label" selectable>{tag}</Text>
+            <Text variant="label" selectable>
+              {tag}
+            </Text>
           </View>
         ))}
       </View>
-      {shownTags.length < tags.length && <Button variant="link" label={t('core.seeAll')} onPress={expansion.open} />}
+      {shownTags.length < tags.length && (
+        <Button variant="link" label={t('core.seeAll')} onPress={expansion.open} />
+      )}
     </>
   );
 }

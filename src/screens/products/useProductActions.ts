@@ -31,34 +31,61 @@ export function useProductActions(product: ShownProduct, onRevalue: () => void):
     warehouseId: maxBy(product.levels, level => level.onHand)?.warehouseId,
   });
 
-  const planItem: MenuItem | false = product.hasRoute && hasModule('production') && hasAction('planProduction') && {
-    icon: 'factory',
-    label: t('products.planProduction'),
-    onPress: () => navigation.push('ProductionPlanForm', {productId: id}),
-  };
-  const revalueItem: MenuItem | false = hasStock && canCall('stock.postRevaluation') && canSee('unitCost') && {
-    icon: 'cash-edit',
-    label: t('stock.revaluation.title'),
-    onPress: onRevalue,
-  };
+  const planItem: MenuItem | false = product.hasRoute &&
+    hasModule('production') &&
+    hasAction('planProduction') && {
+      icon: 'factory',
+      label: t('products.planProduction'),
+      onPress: () => navigation.push('ProductionPlanForm', {productId: id}),
+    };
+  const revalueItem: MenuItem | false = hasStock &&
+    canCall('stock.postRevaluation') &&
+    canSee('unitCost') && {
+      icon: 'cash-edit',
+      label: t('stock.revaluation.title'),
+      onPress: onRevalue,
+    };
   const copyItem: MenuItem | false = canEdit && {
     icon: 'content-copy',
     label: t('products.duplicate'),
     onPress: () => navigation.push('ProductForm', {id, isCopy: true}),
   };
-  const archiveItem: MenuItem | false = canEdit && version !== undefined && {
-    icon: isArchived ? 'archive-arrow-up-outline' : 'archive-outline',
-    label: t(isArchived ? 'products.restore' : 'products.archive'),
-    disabledReason: setArchived.buttonProps.disabledReason,
-    onPress: () => setArchived.run({id, version, isArchived: !isArchived}),
-  };
+  const archiveItem: MenuItem | false = canEdit &&
+    version !== undefined && {
+      icon: isArchived ? 'archive-arrow-up-outline' : 'archive-outline',
+      label: t(isArchived ? 'products.restore' : 'products.archive'),
+      disabledReason: setArchived.buttonProps.disabledReason,
+      onPress: () => setArchived.run({id, version, isArchived: !isArchived}),
+    };
 
-  const likelyItems = compact(hasStock ? [planItem, count, adjustment, revalueItem] : [planItem, opening]);
+  const likelyItems = compact(
+    hasStock ? [planItem, count, adjustment, revalueItem] : [planItem, opening],
+  );
   const buttonItems = isArchived ? [] : likelyItems.slice(0, MAX_BUTTON_COUNT);
-  const allItems = compact([count, adjustment, hasStock && transfer, opening, revalueItem, copyItem, archiveItem]);
+  const allItems = compact([
+    count,
+    adjustment,
+    hasStock && transfer,
+    opening,
+    revalueItem,
+    copyItem,
+    archiveItem,
+  ]);
   return {
-    editAction: canEdit ? {icon: 'pencil-outline', label: t('core.edit'), onPress: () => navigation.push('ProductForm', {id})} : undefined,
-    buttons: buttonItems.map(({label, onPress}, index): ButtonProps => ({label, onPress, variant: index === 0 ? 'primary' : 'outline'})).reverse(),
+    editAction: canEdit
+      ? {
+          icon: 'pencil-outline',
+          label: t('core.edit'),
+          onPress: () => navigation.push('ProductForm', {id}),
+        }
+      : undefined,
+    buttons: buttonItems
+      .map(({label, onPress}, index): ButtonProps => ({
+        label,
+        onPress,
+        variant: index === 0 ? 'primary' : 'outline',
+      }))
+      .reverse(),
     menu: difference(allItems, buttonItems),
   };
 }

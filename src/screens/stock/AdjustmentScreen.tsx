@@ -27,7 +27,10 @@ function AdjustmentLineFields({index}: LineFieldsProps): ReactNode {
     <FieldRow>
       <SelectInput
         label={t('stock.adjustment.direction')}
-        options={[{value: -1, label: t('stock.adjustment.decrease')}, {value: 1, label: t('stock.adjustment.increase')}]}
+        options={[
+          {value: -1, label: t('stock.adjustment.decrease')},
+          {value: 1, label: t('stock.adjustment.increase')},
+        ]}
         value={sign}
         onChange={newSign => setQuantity(newSign, magnitude)}
       />
@@ -36,7 +39,9 @@ function AdjustmentLineFields({index}: LineFieldsProps): ReactNode {
         label={t('core.quantity')}
         errorMessage={fieldState.error?.message}
         value={magnitude}
-        onChange={typedValue => setQuantity(typedValue !== null && typedValue < 0 ? -1 : sign, typedValue)}
+        onChange={typedValue =>
+          setQuantity(typedValue !== null && typedValue < 0 ? -1 : sign, typedValue)
+        }
       />
     </FieldRow>
   );
@@ -44,6 +49,12 @@ function AdjustmentLineFields({index}: LineFieldsProps): ReactNode {
 
 export function AdjustmentScreen({route}: ScreenProps<'StockAdjustment'>): ReactNode {
   const onSaved = usePostedHandler();
-  const commandForm = useCommandForm('stock.postAdjustment', getInitialValues(route.params, createDraftLine), {onSaved});
-  return <StockDocForm kind="adjustment" commandForm={commandForm} LineFields={AdjustmentLineFields} />;
+  const commandForm = useCommandForm(
+    'stock.postAdjustment',
+    getInitialValues(route.params, createDraftLine),
+    {onSaved},
+  );
+  return (
+    <StockDocForm kind="adjustment" commandForm={commandForm} LineFields={AdjustmentLineFields} />
+  );
 }

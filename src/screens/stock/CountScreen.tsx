@@ -30,8 +30,17 @@ function CountLineFields({index, product, warehouseId}: LineFieldsProps): ReactN
 
   return (
     <FieldRow>
-      <IntegerField control={control} name={`lines.${index}.quantity`} label={t('stock.count.counted')} />
-      <ComputedField label={t('stock.count.difference')} value={Number.isSafeInteger(quantity) ? formatSignedQuantity(quantity - onHand) : UNKNOWN_FIGURE} />
+      <IntegerField
+        control={control}
+        name={`lines.${index}.quantity`}
+        label={t('stock.count.counted')}
+      />
+      <ComputedField
+        label={t('stock.count.difference')}
+        value={
+          Number.isSafeInteger(quantity) ? formatSignedQuantity(quantity - onHand) : UNKNOWN_FIGURE
+        }
+      />
     </FieldRow>
   );
 }
@@ -39,7 +48,14 @@ function CountLineFields({index, product, warehouseId}: LineFieldsProps): ReactN
 export function CountScreen({route}: ScreenProps<'StockCount'>): ReactNode {
   const t = useTranslate();
   const onSaved = usePostedHandler();
-  const values = getInitialValues(route.params, productId => ({...createDraftLine(productId), bookQuantity: null}));
-  const commandForm = useCommandForm('stock.postCount', {...values, reason: t('stock.count.defaultReason')}, {onSaved});
+  const values = getInitialValues(route.params, productId => ({
+    ...createDraftLine(productId),
+    bookQuantity: null,
+  }));
+  const commandForm = useCommandForm(
+    'stock.postCount',
+    {...values, reason: t('stock.count.defaultReason')},
+    {onSaved},
+  );
   return <StockDocForm kind="count" commandForm={commandForm} LineFields={CountLineFields} />;
 }

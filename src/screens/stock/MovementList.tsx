@@ -1,10 +1,8 @@
 import type {ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
 import {usePagedQuery, type RowOf} from '../../api/usePagedQuery';
-import {Button} from '../../components/base/Button';
-import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
-import {QueryView} from '../../components/states/QueryView';
+import {PagedSection} from '../../components/states/PagedSection';
 import {formatDate, formatMoney, formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
@@ -17,7 +15,10 @@ function MovementRow({movement}: {movement: RowOf<'stock.listMovements'>}): Reac
   const getOpener = useRecordOpener();
   const {source, quantity, totalCost} = movement;
   const isValueOnly = quantity === 0;
-  const costText = totalCost === undefined || source.kind === 'transfer' ? undefined : formatMoney(totalCost, baseCurrency);
+  const costText =
+    totalCost === undefined || source.kind === 'transfer'
+      ? undefined
+      : formatMoney(totalCost, baseCurrency);
   // A first cost that is typed on the product has no document.
   const hasDocument = source.collection !== 'products';
   return (
@@ -31,7 +32,13 @@ function MovementRow({movement}: {movement: RowOf<'stock.listMovements'>}): Reac
         !isValueOnly && costText,
         !isValueOnly && warehouses.length > 1 && getEntryName(warehouses, movement.warehouseId),
       ]}
-      pill={!isValueOnly && source.kind !== 'transfer' && {label: t('stock.balance', {quantity: movement.onHandAfter}), tone: 'neutral'}}
+      pill={
+        !isValueOnly &&
+        source.kind !== 'transfer' && {
+          label: t('stock.balance', {quantity: movement.onHandAfter}),
+          tone: 'neutral',
+        }
+      }
       onPress={hasDocument ? getOpener(source.collection, source.id) : undefined}
     />
   );
@@ -42,14 +49,10 @@ export function MovementList({productId}: {productId: string}): ReactNode {
   const t = useTranslate();
   const query = usePagedQuery('stock.listMovements', {id: productId});
   return (
-    <QueryView query={query}>
-      {movements => (
-        <>
-          {movements.map(movement => <MovementRow key={movement.id} movement={movement} />)}
-          {movements.length === 0 && <Paragraph>{t('stock.noMovements')}</Paragraph>}
-          {query.hasNextPage && <Button variant="link" label={t('core.showMore')} onPress={query.loadNextPage} />}
-        </>
-      )}
-    </QueryView>
+    <PagedSection
+      source={query}
+      emptyMessage={t('stock.noMovements')}
+      renderRow={movement => <MovementRow movement={movement} />}
+    />
   );
 }

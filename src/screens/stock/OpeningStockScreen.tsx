@@ -18,7 +18,13 @@ function OpeningLineFields({index, product}: LineFieldsProps): ReactNode {
     <FieldRow>
       <IntegerField control={control} name={`lines.${index}.quantity`} label={t('core.quantity')} />
       {product.unitCost !== undefined && (
-        <DecimalField control={control} name={`lines.${index}.unitCost`} label={t('products.fields.unitCost')} placeholder={product.unitCost ?? undefined} suffix={baseCurrency} />
+        <DecimalField
+          control={control}
+          name={`lines.${index}.unitCost`}
+          label={t('products.fields.unitCost')}
+          placeholder={product.unitCost ?? undefined}
+          suffix={baseCurrency}
+        />
       )}
     </FieldRow>
   );
@@ -26,6 +32,10 @@ function OpeningLineFields({index, product}: LineFieldsProps): ReactNode {
 
 export function OpeningStockScreen({route}: ScreenProps<'OpeningStock'>): ReactNode {
   const onSaved = usePostedHandler();
-  const commandForm = useCommandForm('stock.addOpening', getInitialValues(route.params, createDraftLine), {onSaved});
+  const commandForm = useCommandForm(
+    'stock.addOpening',
+    getInitialValues(route.params, createDraftLine),
+    {onSaved},
+  );
   return <StockDocForm kind="opening" commandForm={commandForm} LineFields={OpeningLineFields} />;
 }

@@ -23,7 +23,13 @@ interface ProductStockViewProps {
   lots: readonly StockLot[];
 }
 
-function WarehouseRow({product, warehouse}: {product: CatalogProduct; warehouse: NamedEntry}): ReactNode {
+function WarehouseRow({
+  product,
+  warehouse,
+}: {
+  product: CatalogProduct;
+  warehouse: NamedEntry;
+}): ReactNode {
   const t = useTranslate();
   const figures = getStockFigures(product, warehouse.id);
   return (
@@ -33,7 +39,13 @@ function WarehouseRow({product, warehouse}: {product: CatalogProduct; warehouse:
       facts={[t('stock.lockedCount', {quantity: figures.locked})]}
       pill={getAvailabilityPill(t, figures)}>
       {figures.onHand > 0 && (
-        <ProgressBar total={product.onHand} segments={[{value: figures.available, color: 'navy'}, {value: figures.locked, color: 'accent'}]} />
+        <ProgressBar
+          total={product.onHand}
+          segments={[
+            {value: figures.available, color: 'navy'},
+            {value: figures.locked, color: 'accent'},
+          ]}
+        />
       )}
     </ListRow>
   );
@@ -52,11 +64,18 @@ function LotList({product, lots}: ProductStockViewProps): ReactNode {
           key={`${lotId}/${warehouseId}`}
           title={t('stock.lot', {number: lotNumber})}
           amount={formatUnits(quantity, product.unit)}
-          facts={[receivedAt ? formatDateTime(receivedAt) : null, getEntryName(warehouses, warehouseId)]}
-          onPress={canTrace ? () => navigation.push('LotTrace', {productId: product.id, lotId}) : undefined}
+          facts={[
+            receivedAt ? formatDateTime(receivedAt) : null,
+            getEntryName(warehouses, warehouseId),
+          ]}
+          onPress={
+            canTrace ? () => navigation.push('LotTrace', {productId: product.id, lotId}) : undefined
+          }
         />
       ))}
-      {lots.length === LOTS_PER_PAGE && <Paragraph>{t('stock.oldestLots', {limit: LOTS_PER_PAGE})}</Paragraph>}
+      {lots.length === LOTS_PER_PAGE && (
+        <Paragraph>{t('stock.oldestLots', {limit: LOTS_PER_PAGE})}</Paragraph>
+      )}
     </>
   );
 }
@@ -72,7 +91,11 @@ export function ProductStockView({product, lots}: ProductStockViewProps): ReactN
       {unitCost !== undefined && (
         <FigureCards
           cards={[
-            {label: t('stock.stockValue'), value: formatMoney(stockCost, baseCurrency), caption: formatUnits(onHand, product.unit)},
+            {
+              label: t('stock.stockValue'),
+              value: formatMoney(stockCost, baseCurrency),
+              caption: formatUnits(onHand, product.unit),
+            },
             {
               label: t('products.fields.unitCost'),
               value: formatPrice(unitCost, baseCurrency),
@@ -82,10 +105,18 @@ export function ProductStockView({product, lots}: ProductStockViewProps): ReactN
         />
       )}
       {openRoute && (
-        <Notice tone="info" icon="sitemap-outline" title={t('products.route')} detail={t(hasRoute ? 'products.hasRouteHelp' : 'products.noRouteHelp')} onPress={openRoute} />
+        <Notice
+          tone="info"
+          icon="sitemap-outline"
+          title={t('products.route')}
+          detail={t(hasRoute ? 'products.hasRouteHelp' : 'products.noRouteHelp')}
+          onPress={openRoute}
+        />
       )}
       <SectionHeading icon="warehouse" title={t('stock.warehouses')} count={warehouses.length} />
-      {warehouses.map(warehouse => <WarehouseRow key={warehouse.id} product={product} warehouse={warehouse} />)}
+      {warehouses.map(warehouse => (
+        <WarehouseRow key={warehouse.id} product={product} warehouse={warehouse} />
+      ))}
       {lots.length > 0 && <LotList product={product} lots={lots} />}
     </>
   );

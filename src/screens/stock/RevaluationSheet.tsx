@@ -21,27 +21,55 @@ interface RevaluationSheetProps {
 export function RevaluationSheet({product, onClose}: RevaluationSheetProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
-  const commandForm = useCommandForm('stock.postRevaluation', {id: product.id, unitCost: null, reason: ''}, {
-    onSaved({number}) {
-      onClose();
-      showToast(t('stock.posted', {number}));
+  const commandForm = useCommandForm(
+    'stock.postRevaluation',
+    {id: product.id, unitCost: null, reason: ''},
+    {
+      onSaved({number}) {
+        onClose();
+        showToast(t('stock.posted', {number}));
+      },
     },
-  });
+  );
   const {control} = commandForm;
   const unitCost = useWatch({control, name: 'unitCost'});
-  const costChange = unitCost ? subtractAmounts(multiplyAmount(readTypedNumber(unitCost), product.onHand), product.stockCost ?? 0) : null;
+  const costChange = unitCost
+    ? subtractAmounts(
+        multiplyAmount(readTypedNumber(unitCost), product.onHand),
+        product.stockCost ?? 0,
+      )
+    : null;
 
   return (
-    <FormSheet title={t('stock.revaluation.title')} submitLabel={t('stock.revaluation.submit')} commandForm={commandForm} onClose={onClose}>
+    <FormSheet
+      title={t('stock.revaluation.title')}
+      submitLabel={t('stock.revaluation.submit')}
+      commandForm={commandForm}
+      onClose={onClose}>
       <ProductStrip sku={product.sku} name={product.name} />
       <FieldGroup>
         <FieldRow>
-          <ComputedField label={t('stock.onHand')} value={formatUnits(product.onHand, product.unit)} />
-          <ComputedField label={t('stock.revaluation.currentCost')} value={formatPrice(product.unitCost, baseCurrency)} />
+          <ComputedField
+            label={t('stock.onHand')}
+            value={formatUnits(product.onHand, product.unit)}
+          />
+          <ComputedField
+            label={t('stock.revaluation.currentCost')}
+            value={formatPrice(product.unitCost, baseCurrency)}
+          />
         </FieldRow>
         <FieldRow>
-          <DecimalField control={control} name="unitCost" label={t('stock.revaluation.newCost')} suffix={baseCurrency} autoFocus />
-          <ComputedField label={t('stock.revaluation.change')} value={formatMoney(costChange, baseCurrency)} />
+          <DecimalField
+            control={control}
+            name="unitCost"
+            label={t('stock.revaluation.newCost')}
+            suffix={baseCurrency}
+            autoFocus
+          />
+          <ComputedField
+            label={t('stock.revaluation.change')}
+            value={formatMoney(costChange, baseCurrency)}
+          />
         </FieldRow>
         <TextField control={control} name="reason" label={t('core.reason')} />
       </FieldGroup>

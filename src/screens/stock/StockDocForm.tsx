@@ -42,10 +42,26 @@ function HeaderFields({kind}: Pick<StockDocFieldsProps, 'kind'>): ReactNode {
   return (
     <FieldGroup>
       <FieldRow>
-        <SelectField control={control} name="warehouseId" label={t(isTransfer ? 'stock.transfer.from' : 'core.warehouse')} options={options} />
-        {isTransfer && <SelectField control={control} name="toWarehouseId" label={t('stock.transfer.to')} options={options} />}
+        <SelectField
+          control={control}
+          name="warehouseId"
+          label={t(isTransfer ? 'stock.transfer.from' : 'core.warehouse')}
+          options={options}
+        />
+        {isTransfer && (
+          <SelectField
+            control={control}
+            name="toWarehouseId"
+            label={t('stock.transfer.to')}
+            options={options}
+          />
+        )}
       </FieldRow>
-      <TextField control={control} name="reason" label={t(kind === 'opening' ? 'core.note' : 'core.reason')} />
+      <TextField
+        control={control}
+        name="reason"
+        label={t(kind === 'opening' ? 'core.note' : 'core.reason')}
+      />
     </FieldGroup>
   );
 }
@@ -75,7 +91,11 @@ function LineList({kind, LineFields}: StockDocFieldsProps): ReactNode {
       <RemovableLine
         key={id}
         title={product.name}
-        facts={[product.sku, t('stock.onHandCount', {quantity: onHand}), locked > 0 && t('stock.lockedCount', {quantity: locked})]}
+        facts={[
+          product.sku,
+          t('stock.onHandCount', {quantity: onHand}),
+          locked > 0 && t('stock.lockedCount', {quantity: locked}),
+        ]}
         removeLabel={t('stock.removeLine', {sku: product.sku})}
         onRemove={() => remove(index)}>
         <LineFields index={index} product={product} warehouseId={warehouseId} />
@@ -88,13 +108,26 @@ function LineList({kind, LineFields}: StockDocFieldsProps): ReactNode {
       <SectionHeading icon="cube-outline" title={t('products.title')} count={fields.length} />
       {fields.map(renderLine)}
       {errorMessage ? (
-        <Paragraph role="alert" color="red">{fields.length === 0 ? t('stock.noLines') : errorMessage}</Paragraph>
+        <Paragraph role="alert" color="red">
+          {fields.length === 0 ? t('stock.noLines') : errorMessage}
+        </Paragraph>
       ) : null}
-      <Button variant="outline" icon="plus" label={t('stock.addProducts')} onPress={picker.open} style={layout.block} />
+      <Button
+        variant="outline"
+        icon="plus"
+        label={t('stock.addProducts')}
+        onPress={picker.open}
+        style={layout.block}
+      />
       {picker.isOpen && (
         <ProductPicker
           filter={isOffered}
-          onPickMany={products => append(products.map(({id}) => createDraftLine(id)), {shouldFocus: false})}
+          onPickMany={products =>
+            append(
+              products.map(({id}) => createDraftLine(id)),
+              {shouldFocus: false},
+            )
+          }
           onClose={picker.close}
         />
       )}
@@ -110,7 +143,10 @@ export function StockDocForm<Values extends StockDocInput<ProductQuantity>>({
 }: StockDocFieldsProps & {commandForm: CommandForm<Values>}): ReactNode {
   const t = useTranslate();
   return (
-    <FormScreen title={t(`stock.${kind}.title`)} submitLabel={t(`stock.${kind}.submit`)} commandForm={commandForm}>
+    <FormScreen
+      title={t(`stock.${kind}.title`)}
+      submitLabel={t(`stock.${kind}.submit`)}
+      commandForm={commandForm}>
       <FormProvider {...commandForm.form}>
         <HeaderFields kind={kind} />
         <LineList kind={kind} LineFields={LineFields} />

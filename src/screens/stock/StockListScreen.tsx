@@ -29,9 +29,15 @@ export function StockListScreen(): ReactNode {
   const [chosenFilterName, setChosenFilterName] = useState<StockFilterName>();
   // A search must also be able to answer that a part has no stock.
   const filterName = chosenFilterName ?? (searchText === '' ? 'stocked' : 'all');
-  const filter = useCallback((product: CatalogProduct) => matchesStockFilter(product, filterName, warehouseId), [filterName, warehouseId]);
+  const filter = useCallback(
+    (product: CatalogProduct) => matchesStockFilter(product, filterName, warehouseId),
+    [filterName, warehouseId],
+  );
   const source = useCatalogSearch(searchText, filter);
-  const totals = useMemo(() => calculateStockTotals(source.data ?? [], warehouseId), [source.data, warehouseId]);
+  const totals = useMemo(
+    () => calculateStockTotals(source.data ?? [], warehouseId),
+    [source.data, warehouseId],
+  );
   const {stockDocItems, menu, emptyState} = useStockListActions(warehouseId, source.isCatalogEmpty);
   const isFiltered = searchText !== '' || filterName !== 'stocked';
   const filterNames = STOCK_FILTER_NAMES.filter(name => canSeeCost || name !== 'unvalued');
@@ -39,9 +45,19 @@ export function StockListScreen(): ReactNode {
   return (
     <Screen
       title={t('stock.title')}
-      actions={[stockDocItems.length > 0 && {icon: 'plus', label: t('stock.newNote'), onPress: stockDocSheet.open}]}
+      actions={[
+        stockDocItems.length > 0 && {
+          icon: 'plus',
+          label: t('stock.newNote'),
+          onPress: stockDocSheet.open,
+        },
+      ]}
       menu={menu}>
-      <SearchStrip text={searchText} onChange={setSearchText} placeholder={t('products.searchPlaceholder')} />
+      <SearchStrip
+        text={searchText}
+        onChange={setSearchText}
+        placeholder={t('products.searchPlaceholder')}
+      />
       <Strip>
         <SelectFilter<StockFilterName>
           title={t('products.show')}
@@ -53,7 +69,10 @@ export function StockListScreen(): ReactNode {
           <SelectFilter<string | undefined>
             icon="warehouse"
             title={t('core.warehouse')}
-            options={[{value: undefined, label: t('stock.allWarehouses')}, ...warehouses.map(({id, name}) => ({value: id, label: name}))]}
+            options={[
+              {value: undefined, label: t('stock.allWarehouses')},
+              ...warehouses.map(({id, name}) => ({value: id, label: name})),
+            ]}
             value={warehouseId}
             onChange={setWarehouseId}
           />
@@ -63,15 +82,23 @@ export function StockListScreen(): ReactNode {
         source={source}
         empty={isFiltered ? {icon: 'magnify', message: t('core.noMatches')} : emptyState}
         header={
-          canSeeCost && totals.unvaluedCount > 0 && filterName !== 'unvalued' && (
-            <Notice title={t('stock.unvalued', {count: totals.unvaluedCount})} detail={t('stock.unvaluedHelp')} onPress={() => setChosenFilterName('unvalued')} />
+          canSeeCost &&
+          totals.unvaluedCount > 0 &&
+          filterName !== 'unvalued' && (
+            <Notice
+              title={t('stock.unvalued', {count: totals.unvaluedCount})}
+              detail={t('stock.unvaluedHelp')}
+              onPress={() => setChosenFilterName('unvalued')}
+            />
           )
         }
         footer={source.isTruncated && <TruncatedSearchNote />}
         renderRow={product => <StockRow product={product} warehouseId={warehouseId} />}
       />
       {totals.productCount > 0 && <StockTotalsBand totals={totals} />}
-      {stockDocSheet.isOpen && <MenuSheet title={t('stock.newNote')} items={stockDocItems} onClose={stockDocSheet.close} />}
+      {stockDocSheet.isOpen && (
+        <MenuSheet title={t('stock.newNote')} items={stockDocItems} onClose={stockDocSheet.close} />
+      )}
     </Screen>
   );
 }

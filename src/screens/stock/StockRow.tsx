@@ -26,7 +26,8 @@ export function StockRow({product, warehouseId}: StockRowProps): ReactNode {
       amount={formatUnits(onHand, product.unit)}
       facts={[
         product.sku,
-        showsValue && (stockCost === null ? t('stock.noCost') : formatMoney(stockCost, baseCurrency)),
+        showsValue &&
+          (stockCost === null ? t('stock.noCost') : formatMoney(stockCost, baseCurrency)),
         locked > 0 && t('stock.lockedCount', {quantity: locked}),
         incoming > 0 && t('stock.incomingCount', {quantity: incoming}),
       ]}

@@ -19,7 +19,9 @@ export function StockTotalsBand({totals}: StockTotalsBandProps): ReactNode {
   const {productCount, stockCost, quantitiesByUnit} = totals;
 
   function formatQuantities(name: (typeof QUANTITY_NAMES)[number]): string {
-    const lines = quantitiesByUnit.filter(quantities => quantities[name] > 0).map(quantities => formatUnits(quantities[name], quantities.unit));
+    const lines = quantitiesByUnit
+      .filter(quantities => quantities[name] > 0)
+      .map(quantities => formatUnits(quantities[name], quantities.unit));
     return lines.join(' · ') || formatNumber(0);
   }
 
@@ -27,7 +29,10 @@ export function StockTotalsBand({totals}: StockTotalsBandProps): ReactNode {
     <TotalsBand
       label={canSeeCost ? t('stock.totalValue', {count: productCount}) : t('products.listedCount')}
       value={canSeeCost ? formatMoney(stockCost, baseCurrency) : formatNumber(productCount)}
-      breakdown={QUANTITY_NAMES.map(name => ({label: t(`stock.${name}`), value: formatQuantities(name)}))}
+      breakdown={QUANTITY_NAMES.map(name => ({
+        label: t(`stock.${name}`),
+        value: formatQuantities(name),
+      }))}
     />
   );
 }

@@ -17,7 +17,8 @@ function TransferLineFields({index, product, warehouseId}: LineFieldsProps): Rea
   const t = useTranslate();
   const {control} = useFormContext<InputOf<'stock.postTransfer'>>();
   const quantity = useWatch({control, name: `lines.${index}.quantity`});
-  const remaining = getAvailable(product, warehouseId) - (Number.isSafeInteger(quantity) ? quantity : 0);
+  const remaining =
+    getAvailable(product, warehouseId) - (Number.isSafeInteger(quantity) ? quantity : 0);
   return (
     <FieldRow>
       <IntegerField control={control} name={`lines.${index}.quantity`} label={t('core.quantity')} />

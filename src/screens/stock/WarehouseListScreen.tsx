@@ -18,11 +18,20 @@ import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
 import {matchesStockFilter} from './stockFilters';
 
-function WarehouseSheet({warehouse, onClose}: {warehouse: NamedEntry; onClose: () => void}): ReactNode {
+function WarehouseSheet({
+  warehouse,
+  onClose,
+}: {
+  warehouse: NamedEntry;
+  onClose: () => void;
+}): ReactNode {
   const t = useTranslate();
   const commandForm = useCommandForm('stock.saveWarehouse', warehouse, {onSaved: onClose});
   return (
-    <FormSheet title={t(warehouse.name === '' ? 'stock.newWarehouse' : 'stock.renameWarehouse')} commandForm={commandForm} onClose={onClose}>
+    <FormSheet
+      title={t(warehouse.name === '' ? 'stock.newWarehouse' : 'stock.renameWarehouse')}
+      commandForm={commandForm}
+      onClose={onClose}>
       <FieldGroup>
         <TextField control={commandForm.control} name="name" label={t('core.name')} autoFocus />
       </FieldGroup>
@@ -42,7 +51,10 @@ export function WarehouseListScreen(): ReactNode {
       products &&
       warehouses.map(warehouse => ({
         ...warehouse,
-        ...calculateStockTotals(products.filter(product => matchesStockFilter(product, 'stocked', warehouse.id)), warehouse.id),
+        ...calculateStockTotals(
+          products.filter(product => matchesStockFilter(product, 'stocked', warehouse.id)),
+          warehouse.id,
+        ),
       })),
     [products, warehouses],
   );
@@ -57,13 +69,29 @@ export function WarehouseListScreen(): ReactNode {
           <ListRow
             title={name}
             amount={canSee('unitCost') ? formatMoney(stockCost, baseCurrency) : undefined}
-            facts={[t('stock.productCount', {count: productCount}), canSee('unitCost') && unvaluedCount > 0 && t('stock.unvalued', {count: unvaluedCount})]}
+            facts={[
+              t('stock.productCount', {count: productCount}),
+              canSee('unitCost') &&
+                unvaluedCount > 0 &&
+                t('stock.unvalued', {count: unvaluedCount}),
+            ]}
             onPress={canEdit ? () => setEditedWarehouse({id, name}) : undefined}
           />
         )}
       />
-      <ActionBar actions={[canEdit && {label: t('stock.newWarehouse'), icon: 'plus', variant: 'primary', onPress: () => setEditedWarehouse({id: createId(), name: ''})}]} />
-      {editedWarehouse && <WarehouseSheet warehouse={editedWarehouse} onClose={() => setEditedWarehouse(undefined)} />}
+      <ActionBar
+        actions={[
+          canEdit && {
+            label: t('stock.newWarehouse'),
+            icon: 'plus',
+            variant: 'primary',
+            onPress: () => setEditedWarehouse({id: createId(), name: ''}),
+          },
+        ]}
+      />
+      {editedWarehouse && (
+        <WarehouseSheet warehouse={editedWarehouse} onClose={() => setEditedWarehouse(undefined)} />
+      )}
     </Screen>
   );
 }

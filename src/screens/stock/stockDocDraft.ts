@@ -16,7 +16,10 @@ export function createDraftLine(productId: string): DraftLine {
   return {productId, quantity: null};
 }
 
-export function getInitialValues<Line>({productId, warehouseId = DEFAULT_WAREHOUSE_ID}: StockDocParams, createLine: (productId: string) => Line): StockDocInput<Line> {
+export function getInitialValues<Line>(
+  {productId, warehouseId = DEFAULT_WAREHOUSE_ID}: StockDocParams,
+  createLine: (productId: string) => Line,
+): StockDocInput<Line> {
   return {warehouseId, reason: '', lines: productId === undefined ? [] : [createLine(productId)]};
 }
 

@@ -1,12 +1,23 @@
 import type {CatalogProduct} from '../../../domain/products/catalog';
 import {getLevel} from '../../../domain/stock/levels';
 
-export const STOCK_FILTER_NAMES = ['stocked', 'locked', 'incoming', 'outOfStock', 'unvalued', 'all'] as const;
+export const STOCK_FILTER_NAMES = [
+  'stocked',
+  'locked',
+  'incoming',
+  'outOfStock',
+  'unvalued',
+  'all',
+] as const;
 
 export type StockFilterName = (typeof STOCK_FILTER_NAMES)[number];
 
 /** An archived product is listed for as long as it has stock. */
-export function matchesStockFilter(product: CatalogProduct, filterName: StockFilterName, warehouseId?: string): boolean {
+export function matchesStockFilter(
+  product: CatalogProduct,
+  filterName: StockFilterName,
+  warehouseId?: string,
+): boolean {
   const {onHand, locked} = getLevel(product, warehouseId);
   switch (filterName) {
     case 'stocked':

@@ -8,9 +8,14 @@ export function formatSignedQuantity(quantity: number): string {
   return `${quantity > 0 ? '+' : ''}${formatNumber(quantity)}`;
 }
 
-export function getAvailabilityPill(t: Translate, {available, locked}: Pick<StockFigures, 'available' | 'locked'>): PillProps {
+export function getAvailabilityPill(
+  t: Translate,
+  {available, locked}: Pick<StockFigures, 'available' | 'locked'>,
+): PillProps {
   if (available > 0) {
     return {label: t('stock.availableCount', {quantity: available}), tone: 'success'};
   }
-  return locked > 0 ? {label: t('stock.allLocked'), tone: 'warning'} : {label: t('stock.outOfStock'), tone: 'neutral'};
+  return locked > 0
+    ? {label: t('stock.allLocked'), tone: 'warning'}
+    : {label: t('stock.outOfStock'), tone: 'neutral'};
 }

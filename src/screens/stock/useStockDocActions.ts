@@ -23,14 +23,26 @@ export function useStockDocActions(params: StockDocParams): StockDocActions {
     detail: t(`stock.${kind}.help`),
   });
   return {
-    count: canCall('stock.postCount') && {...describeKind('count'), icon: 'clipboard-check-outline', onPress: () => navigation.push('StockCount', params)},
-    adjustment: canCall('stock.postAdjustment') && {...describeKind('adjustment'), icon: 'plus-minus-variant', onPress: () => navigation.push('StockAdjustment', params)},
+    count: canCall('stock.postCount') && {
+      ...describeKind('count'),
+      icon: 'clipboard-check-outline',
+      onPress: () => navigation.push('StockCount', params),
+    },
+    adjustment: canCall('stock.postAdjustment') && {
+      ...describeKind('adjustment'),
+      icon: 'plus-minus-variant',
+      onPress: () => navigation.push('StockAdjustment', params),
+    },
     transfer: canCall('stock.postTransfer') && {
       ...describeKind('transfer'),
       icon: 'swap-horizontal',
       disabledReason: warehouses.length < 2 ? t('stock.transfer.needsWarehouse') : undefined,
       onPress: () => navigation.push('StockTransfer', params),
     },
-    opening: canCall('stock.addOpening') && {...describeKind('opening'), icon: 'package-variant-closed-plus', onPress: () => navigation.push('OpeningStock', params)},
+    opening: canCall('stock.addOpening') && {
+      ...describeKind('opening'),
+      icon: 'package-variant-closed-plus',
+      onPress: () => navigation.push('OpeningStock', params),
+    },
   };
 }
