@@ -85,13 +85,16 @@ export function paginate(layout: DocumentLayout): TablePart[][] {
         table.columns.map(column => column.label),
       );
     for (const row of table.rows) {
-      // The totals stay with the last row.
       const hasTotals = row === table.rows.at(-1);
       const height =
         estimateCellsHeight(table, row) +
         (hasTotals ? estimateCellsHeight(table, table.totals) : 0);
       const isTableStarted = page.at(-1)?.table === table;
-      if (usedHeight + height + (isTableStarted ? 0 : headingHeight) > PAGE_HEIGHT) {
+      // The last row stays with the totals and signatures, so that no page is signed without a figure on it.
+      const closingHeight =
+        hasTotals && table === layout.tables.at(-1) ? estimateClosingHeight(layout) : 0;
+      const requiredHeight = (isTableStarted ? 0 : headingHeight) + height + closingHeight;
+      if (usedHeight + requiredHeight > PAGE_HEIGHT) {
         startPage();
       }
       const part = page.at(-1);
@@ -104,9 +107,6 @@ export function paginate(layout: DocumentLayout): TablePart[][] {
       }
       usedHeight += height;
     }
-  }
-  if (usedHeight + estimateClosingHeight(layout) > PAGE_HEIGHT) {
-    startPage();
   }
   return pages;
 }

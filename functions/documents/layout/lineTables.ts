@@ -13,7 +13,6 @@ import {
   type PackedLine,
   type PackingMeasures,
 } from '../../../domain/orders/packing';
-import type {Carton} from '../../../domain/products/records';
 import {buildTable, type ColumnDefinition} from './buildTable';
 import type {Cell, Figure, Table} from './documentLayout';
 import type {DocumentTexts} from './texts';
@@ -115,10 +114,6 @@ function formatCartonRange({cartonRange}: PackedLine): string {
   return cartonRange ? uniq([cartonRange.first, cartonRange.last]).join('–') : UNKNOWN_FIGURE;
 }
 
-function formatCartonSize({lengthCm, widthCm, heightCm}: Carton): string {
-  return lengthCm && widthCm && heightCm ? [lengthCm, widthCm, heightCm].join('×') : UNKNOWN_FIGURE;
-}
-
 export function buildPackingTable(data: IssueData, texts: DocumentTexts): Table {
   const {lines, totals} = calculatePacking(getProductLines(data));
   const defineMeasureColumn = (
@@ -141,7 +136,6 @@ export function buildPackingTable(data: IssueData, texts: DocumentTexts): Table 
       getCell: row => toFigure(row.carton.unitsPerCarton, 'number'),
     },
     defineMeasureColumn(texts.cartonCount, 'cartonCount', 'number'),
-    {label: texts.cartonSize, role: 'code', getCell: row => formatCartonSize(row.carton)},
     defineMeasureColumn(texts.netWeight, 'netKg', 'measure'),
     defineMeasureColumn(texts.grossWeight, 'grossKg', 'measure'),
     defineMeasureColumn(texts.volume, 'volumeM3', 'measure'),

@@ -1,0 +1,102 @@
+import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
+import {collectItem} from '../../dev/scenarios/collections';
+import {addMemberWithRole} from '../../dev/scenarios/company';
+import {approveMoneyDoc, rejectMoneyDoc} from '../../dev/scenarios/finance';
+import {createProduct} from '../../dev/scenarios/products';
+import {savePurchaseOrder} from '../../dev/scenarios/purchasing';
+import {createOrderFactory, endOrder, type OrderFactory} from '../collections/orderFixture';
+import {expectRefusal} from '../support/expectRefusal';
+
+let company: SimulatedCompany;
+let createOrder: OrderFactory;
+let productId: string;
+
+beforeAll(async () => {
+  company = await SimulatedCompany.create();
+  createOrder = await createOrderFactory(company);
+  productId = await createProduct(company);
+});
+
+async function createSupplierPayable() {
+  const orderId = await savePurchaseOrder(company, {
+    lines: [{productId, quantity: 10, purchasePrice: '2.37'}],
+  });
+  return (await company.readRecord('purchaseOrders', orderId)).payments[0].id;
+}
+
+async function createRejectedRefund() {
+  const {orderId, itemId} = await createOrder();
+  await collectItem(company, itemId);
+  await endOrder(company, 'orders.cancel', orderId);
+  const [refund] = await company.readRecords('moneyDocs', {orderId});
+  const {id, version} = await rejectMoneyDoc(company, refund.id);
+  return {id, version};
+}
+
+test('approving dates the document and ends its step', async () => {
+  const id = await createSupplierPayable();
+  await approveMoneyDoc(company, id);
+  expect(await company.call('finance', 'finance.get', {id})).toMatchObject({
+    status: 'approved',
+    approvedDate: company.getToday(),
+    pendingSteps: [],
+  });
+});
+
+test('an approved document cannot be rejected', async () => {
+  const id = await createSupplierPayable();
+  await approveMoneyDoc(company, id);
+  await expectRefusal(rejectMoneyDoc(company, id), 'finance.notPending');
+});
+
+test('a role that only confirms payments cannot pay', async () => {
+  const id = await createSupplierPayable();
+  const cashier = await addMemberWithRole(company, 'finance', {actions: ['confirmPayments']});
+  await expectRefusal(company.call(cashier, 'finance.approve', {id, version: 1}), 'core.forbidden');
+});
+
+test("a supplier's amount reaches the buyer but not the warehouse clerk", async () => {
+  const id = await createSupplierPayable();
+  expect(await company.call('buyer', 'finance.get', {id})).toMatchObject({purchaseAmount: '23.70'});
+  expect(JSON.stringify(await company.call('warehouseClerk', 'finance.get', {id}))).not.toContain(
+    '23.70',
+  );
+});
+
+test('the list filters by status', async () => {
+  const rejectedId = await createSupplierPayable();
+  await rejectMoneyDoc(company, rejectedId);
+  await createSupplierPayable();
+  const {rows} = await company.call('finance', 'finance.list', {status: 'rejected'});
+  expect(rows[0].id).toBe(rejectedId);
+});
+
+describe("a cancelled order's rejected refund", () => {
+  test("waits for the order's owner", async () => {
+    const {id} = await createRejectedRefund();
+    expect((await company.readRecord('moneyDocs', id)).pendingSteps).toEqual([
+      {type: 'finance.resubmit', assignee: await company.getUserId('salesperson')},
+    ]);
+  });
+
+  test.each([
+    ['finance.resubmitRefund', 'pending'],
+    ['finance.withdrawRefund', 'withdrawn'],
+  ] as const)('after %s is %s', async (name, status) => {
+    const refund = await createRejectedRefund();
+    await company.call('salesperson', name, refund);
+    expect(await company.readRecord('moneyDocs', refund.id)).toMatchObject({status});
+  });
+
+  test('cannot be withdrawn once it is with finance again', async () => {
+    const {id, version} = await company.call(
+      'salesperson',
+      'finance.resubmitRefund',
+      await createRejectedRefund(),
+    );
+    await expectRefusal(
+      company.call('salesperson', 'finance.withdrawRefund', {id, version}),
+      'finance.notRejectedRefund',
+    );
+  });
+});
