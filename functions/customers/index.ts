@@ -1,6 +1,6 @@
 import type {customersOperations} from '../../domain/customers/operations';
 import type {ServerModule} from '../core/serverModule';
-import {shareCustomerWithOrderTeam, shareCustomerWithPreviousOwner} from './orderTeamAccess';
+import {shareCustomerWithDealMembers, shareCustomerWithPreviousOwner} from './sharing';
 import {getCustomer, listCustomers, listRecentCustomers} from './queries';
 import {saveCustomer} from './saveCustomer';
 
@@ -11,5 +11,10 @@ export const customersServer: ServerModule<typeof customersOperations> = {
     'customers.list': listCustomers,
     'customers.listRecent': listRecentCustomers,
   },
-  triggers: {orders: shareCustomerWithOrderTeam, customers: shareCustomerWithPreviousOwner},
+  triggers: {
+    opportunities: shareCustomerWithDealMembers,
+    quotes: shareCustomerWithDealMembers,
+    orders: shareCustomerWithDealMembers,
+    customers: shareCustomerWithPreviousOwner,
+  },
 };

@@ -1,6 +1,7 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import type {StaffKey} from '../../dev/company/staff';
 import {createCustomer} from '../../dev/scenarios/customers';
+import {createOpportunity} from '../../dev/scenarios/opportunities';
 import {createClosedOrder, createDraftOrder} from '../../dev/scenarios/orders';
 import {createProduct} from '../../dev/scenarios/products';
 import {CUSTOMER_DEFAULTS, EMPTY_CONTACT} from '../../domain/customers/customerFields';
@@ -73,6 +74,17 @@ test('the detail carries the outstanding balance', async () => {
     outstanding: '50.00',
     overdue: '0.00',
   });
+});
+
+test('the new owner of an opportunity may open its customer', async () => {
+  const customerId = await createCustomer(company);
+  await reassignRecord(
+    company,
+    'opportunities',
+    await createOpportunity(company, {customerId}),
+    'soloSalesperson',
+  );
+  expect(await searchIds('soloSalesperson')).toContain(customerId);
 });
 
 describe('an order team', () => {

@@ -10,6 +10,7 @@ import {
 } from '../../../domain/customers/customerFields';
 import {RECENT_CUSTOMER_COUNT} from '../../../domain/customers/operations';
 import {useApiQuery} from '../../api/useApiQuery';
+import {usePagedQuery} from '../../api/usePagedQuery';
 import {ListRow} from '../../components/blocks/ListRow';
 import {TextField} from '../../components/forms/fields';
 import {FormSheet} from '../../components/forms/FormScreen';
@@ -71,13 +72,16 @@ export function CustomerPicker({onPick, onClose}: CustomerPickerProps): ReactNod
   const newCustomerSheet = useDisclosure();
   const {search, searchText} = useNameSearch();
   const recent = useApiQuery('customers.listRecent', {});
+  // A phone that has never opened the picker online may still have cached the customer list.
+  const cachedList = usePagedQuery('customers.list', recent.error ? {} : null);
+  const knownCustomers = recent.data ?? cachedList.data;
   const hasMoreCustomers = recent.data?.length === RECENT_CUSTOMER_COUNT;
   const found = useApiQuery('customers.list', hasMoreCustomers && searchText ? {searchText} : null);
 
   const searchKey = normalizeSearchText(search.text);
   const customers =
-    recent.data &&
-    uniqBy([...recent.data, ...(found.data?.rows ?? [])], customer => customer.id).filter(
+    knownCustomers &&
+    uniqBy([...knownCustomers, ...(found.data?.rows ?? [])], customer => customer.id).filter(
       customer => normalizeSearchText(customer.name).includes(searchKey),
     );
 

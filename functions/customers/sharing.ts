@@ -1,28 +1,36 @@
 import {compact, difference, union, xor} from 'es-toolkit';
-import type {Order} from '../../domain/orders/records';
+import type {OwnedRecord} from '../../domain/core/records';
 import type {CompanyContext} from '../core/context';
 import type {Trigger} from '../core/serverModule';
+import type {Change} from '../core/UnitOfWork';
 
-function getOrderMemberIds(order: Order | undefined): string[] {
-  return order ? compact([order.ownerId, ...order.sharedWith]) : [];
+const DEAL_COLLECTIONS = ['opportunities', 'quotes', 'orders'] as const;
+
+/** An opportunity, a quote or an order. */
+type Deal = OwnedRecord & {customerId: string};
+
+function getDealMemberIds(deal: Deal | undefined, customerId: string): string[] {
+  return deal?.customerId === customerId ? compact([deal.ownerId, ...deal.sharedWith]) : [];
 }
 
-async function worksOnOrderOf(
+async function hasDealWithCustomer(
   {store}: CompanyContext,
   customerId: string,
   userId: string,
 ): Promise<boolean> {
-  // One of the two matches may be the order that this transaction takes from the user.
-  const orders = await store.query('orders', {
-    filters: [
-      ['audienceKeys', 'array-contains-any', [userId, `owner:${userId}`]],
-      ['customerId', '==', customerId],
-    ],
-    limit: 2,
-  });
-  return orders.some(
-    order => order.customerId === customerId && getOrderMemberIds(order).includes(userId),
+  const deals = await Promise.all(
+    DEAL_COLLECTIONS.map(collection =>
+      store.query(collection, {
+        filters: [
+          ['audienceKeys', 'array-contains-any', [userId, `owner:${userId}`]],
+          ['customerId', '==', customerId],
+        ],
+        // One of the matches may be the deal that this transaction takes from the user.
+        limit: 2,
+      }),
+    ),
   );
+  return deals.flat().some(deal => getDealMemberIds(deal, customerId).includes(userId));
 }
 
 async function changeSharing(
@@ -37,7 +45,7 @@ async function changeSharing(
   const leaverIds = difference(previousIds, currentIds);
   const [customer, keepsAccess] = await Promise.all([
     context.store.get('customers', customerId),
-    Promise.all(leaverIds.map(userId => worksOnOrderOf(context, customerId, userId))),
+    Promise.all(leaverIds.map(userId => hasDealWithCustomer(context, customerId, userId))),
   ]);
   const removedIds = leaverIds.filter((_userId, index) => !keepsAccess[index]);
   const sharedWith = difference(union(customer.sharedWith, currentIds), removedIds).filter(
@@ -48,17 +56,20 @@ async function changeSharing(
   }
 }
 
-/** Keeps a customer shared with the owners and teams of its orders. */
-export const shareCustomerWithOrderTeam: Trigger<'orders'> = async (context, {before, after}) => {
+/** Keeps a customer shared with the owners and teams of its deals. */
+export async function shareCustomerWithDealMembers(
+  context: CompanyContext,
+  {before, after}: Change<Deal>,
+): Promise<void> {
   for (const customerId of new Set(compact([before?.customerId, after?.customerId]))) {
     await changeSharing(
       context,
       customerId,
-      before?.customerId === customerId ? getOrderMemberIds(before) : [],
-      after?.customerId === customerId ? getOrderMemberIds(after) : [],
+      getDealMemberIds(before, customerId),
+      getDealMemberIds(after, customerId),
     );
   }
-};
+}
 
 export const shareCustomerWithPreviousOwner: Trigger<'customers'> = async (
   context,
@@ -68,7 +79,7 @@ export const shareCustomerWithPreviousOwner: Trigger<'customers'> = async (
     before?.ownerId &&
     after &&
     before.ownerId !== after.ownerId &&
-    (await worksOnOrderOf(context, id, before.ownerId))
+    (await hasDealWithCustomer(context, id, before.ownerId))
   ) {
     await changeSharing(context, id, [], [before.ownerId]);
   }
