@@ -60,21 +60,19 @@ export function ShippingFields({control}: {control: Control<SaveProductInput>}):
       </FieldGroup>
       <SectionHeading icon="earth" title={t('products.sections.customs')} />
       <FieldGroup>
-        <FieldRow>
-          <TextField
-            control={control}
-            name="hsCode"
-            label={t('products.fields.hsCode')}
-            inputMode="decimal"
-            normalizeText={normalizeNumberText}
-          />
-          <SelectField
-            control={control}
-            name="origin"
-            label={t('products.fields.origin')}
-            options={[{value: null, label: t('products.notGiven')}, ...countryOptions]}
-          />
-        </FieldRow>
+        <TextField
+          control={control}
+          name="hsCode"
+          label={t('products.fields.hsCode')}
+          inputMode="decimal"
+          normalizeText={normalizeNumberText}
+        />
+        <SelectField
+          control={control}
+          name="origin"
+          label={t('products.fields.origin')}
+          options={[{value: null, label: t('products.notGiven')}, ...countryOptions]}
+        />
       </FieldGroup>
     </>
   );

@@ -83,7 +83,7 @@ export function useProductActions(product: ShownProduct, onRevalue: () => void):
       .map(({label, onPress}, index): ButtonProps => ({
         label,
         onPress,
-        variant: index === 0 ? 'primary' : 'outline',
+        variant: index === 0 ? 'commit' : 'secondary',
       }))
       .reverse(),
     menu: difference(allItems, buttonItems),
