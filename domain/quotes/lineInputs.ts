@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {pick} from 'es-toolkit';
 import {readTypedNumber, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {AppError} from '../core/errors';
 import {createId} from '../core/ids';
 import {LIMITS} from '../core/limits';
 import {roundUpToCartons} from '../orders/packing';
@@ -13,6 +14,12 @@ import type {NotOfferedLine} from './records';
 
 export type QuotableProduct = PricedProduct &
   Pick<CatalogProduct, 'id' | 'minOrderQuantity' | 'carton'>;
+
+export function assertLineCount(lineCount: number): void {
+  if (lineCount > LIMITS.documentLines) {
+    throw new AppError('quotes.tooManyLines', {limit: LIMITS.documentLines});
+  }
+}
 
 export function createUnmatchedLine(
   buyerPartNumber = '',

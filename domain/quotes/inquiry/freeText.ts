@@ -119,8 +119,9 @@ function scanLine(
 
 /** Reads one line of an email or chat. It may ask for several parts, or for none. */
 export function readFreeText(text: string, findProductIds: FindProductIds): InquiryLine[] {
-  const candidateIds = findProductIds(text);
-  if (candidateIds.length > 0 && !/[\s,;:*×，]\d+$/.test(text)) {
+  // A SKU may hold any character, so try the whole line, unless its end may be a quantity.
+  const candidateIds = /[\s,;:*×，]\d+$/.test(text) ? [] : findProductIds(text);
+  if (candidateIds.length > 0) {
     return [{partNumber: text, candidateIds, isExact: true, quantity: null}];
   }
   const foldedText = foldWidth(text);

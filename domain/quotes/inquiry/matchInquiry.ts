@@ -1,6 +1,6 @@
 import {compact, memoize} from 'es-toolkit';
 import {AppError} from '../../core/errors';
-import {LIMITS} from '../../core/limits';
+import {assertLineCount} from '../lineInputs';
 import {readFreeText} from './freeText';
 import {removeLinePrefixes} from './linePrefixes';
 import {parseQuantity} from './quantities';
@@ -8,7 +8,7 @@ import {detectLayout, isHeadingRow, readTableRow, splitIntoRows, type Row} from 
 import type {FindProductIds, InquiryLine, PartMatch} from './types';
 
 export const MAX_INQUIRY_LENGTH = 100_000;
-const MAX_ROW_LENGTH = 10_000;
+const MAX_ROW_LENGTH = 5_000;
 
 export const MATCH_STATUSES = ['matched', 'choose', 'unknown'] as const;
 
@@ -92,7 +92,9 @@ export function matchInquiry(text: string, findProductIds: FindProductIds): Inqu
     throw new AppError('quotes.inquiryTooLong', {limit: MAX_INQUIRY_LENGTH});
   }
   const rows = splitIntoRows(text);
-  if (rows.some(row => joinCells(row).length > MAX_ROW_LENGTH)) {
+  // Leaves room for as many headings, greetings and lone quantities as there are lines.
+  assertLineCount(rows.length / 2);
+  if (rows.some(row => row.join().length > MAX_ROW_LENGTH)) {
     throw new AppError('quotes.inquiryRowTooLong', {limit: MAX_ROW_LENGTH});
   }
   const inquiry: Inquiry = {lines: [], otherRows: []};
@@ -100,9 +102,7 @@ export function matchInquiry(text: string, findProductIds: FindProductIds): Inqu
   for (const section of splitIntoSections(rows)) {
     appendSection(inquiry, section, findMemoized);
   }
-  if (Math.max(inquiry.lines.length, inquiry.otherRows.length) > LIMITS.documentLines) {
-    throw new AppError('quotes.tooManyLines', {limit: LIMITS.documentLines});
-  }
+  assertLineCount(inquiry.lines.length);
   return inquiry;
 }
 

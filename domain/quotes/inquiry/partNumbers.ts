@@ -1,7 +1,7 @@
-import {uniq} from 'es-toolkit';
+import {partition, uniq} from 'es-toolkit';
 import {normalizeSearchText} from '../../core/searchText';
 import {foldWidth} from './quantities';
-import {groupIntoRuns, tokenize, type Token} from './tokens';
+import {groupIntoRuns, mayBeAffix, tokenize, type Token} from './tokens';
 import type {FindProductIds, PartMatch, Span} from './types';
 
 export interface PartSpan extends PartMatch, Span {}
@@ -25,7 +25,7 @@ function getSpan(tokens: readonly Token[]): Span {
 /** Returns the ways to read `run` as one part number, longest first. */
 function listReadings(run: Token[], tokens: readonly Token[]): Token[][] {
   const {start, end} = getSpan(run);
-  const words = tokens.filter(token => token.kind === 'word' && !/\d/.test(token.text));
+  const words = tokens.filter(token => token.kind === 'word' && mayBeAffix(token.text));
   const prefix = words.find(word => word.end === start - 1);
   const suffix = words.find(word => word.start === end + 1);
   const [first] = run;
@@ -79,12 +79,20 @@ export function findPartNumbers(
   tokens: readonly Token[],
   findProductIds: FindProductIds,
 ): PartSpan[] {
-  const parts = groupIntoRuns(tokens, foldWidth(text))
-    .map(run => matchRun(text, run, tokens, findProductIds))
-    .filter(part => part.candidateIds.length > 0 || resemblesPartNumber(part.partNumber));
+  const matchRuns = (runs: Token[][]): PartSpan[] =>
+    runs
+      .map(run => matchRun(text, run, tokens, findProductIds))
+      .filter(part => part.candidateIds.length > 0 || resemblesPartNumber(part.partNumber));
   // Beside another part number, a short integer is a quantity even if some SKU equals it.
+  const [integerRuns, otherRuns] = partition(
+    groupIntoRuns(tokens, foldWidth(text)),
+    run => run.length === 1 && isInteger(run[0]),
+  );
+  const parts = matchRuns(otherRuns);
   const distinctiveParts = parts.filter(part => !/^[1-9]\d{0,4}$/.test(foldWidth(part.partNumber)));
-  return distinctiveParts.length > 0 ? distinctiveParts : parts.slice(0, 1);
+  return distinctiveParts.length > 0
+    ? distinctiveParts
+    : [...parts, ...matchRuns(integerRuns)].slice(0, 1);
 }
 
 /** Matches text that names one part and holds no quantity, such as a cell with alternative numbers. */

@@ -18,6 +18,9 @@ const TOTAL_PATTERN = /^(?:(?:grand |sub)?total|合计|总计)\s*:?$/i;
 /** The share of a column's cells that must be quantities when no heading names the column. */
 const MIN_QUANTITY_SHARE = 0.6;
 
+/** The part number column is chosen from this many rows, because each cell costs a catalogue look-up. */
+const SAMPLE_ROW_COUNT = 12;
+
 export interface TableLayout {
   partColumn: number;
   /** Undefined when no column, or more than one, could hold the quantities. */
@@ -95,12 +98,13 @@ export function detectLayout(
     const isKnown = findProductIds(cell).length > 0;
     return resemblesPartNumber(cell) ? 2 + 2 * Number(isKnown) : Number(isKnown);
   }
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const partColumn =
     maxBy(
       columns,
       column =>
-        sumBy(getCells(rows, column), scorePartCell) +
-        (hasHeading(column, PART_HEADING_PATTERN) ? rows.length : 0),
+        sumBy(getCells(sampleRows, column), scorePartCell) +
+        (hasHeading(column, PART_HEADING_PATTERN) ? sampleRows.length : 0),
     ) ?? 0;
   const quantityColumns = columns.filter(
     column =>

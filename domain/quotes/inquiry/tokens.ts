@@ -27,6 +27,11 @@ const NON_PART_NUMBER_PATTERNS = [
   /^(?:\d\d?[-./]\d\d?[-./]20\d\d|20\d\d[-./]\d\d?[-./]\d\d?)$/,
 ];
 
+/** True for a word such as "gdb", which belongs to a part number only if the catalogue says so. */
+export function mayBeAffix(text: string): boolean {
+  return /^[a-z]{1,4}$/i.test(text) && !SHORT_WORD_PATTERN.test(text);
+}
+
 function classifyToken(text: string): TokenKind {
   if (!/\d/.test(text)) {
     return /^(?:[A-Z]{1,3}|[a-z]{2})$/.test(text) && !SHORT_WORD_PATTERN.test(text)

@@ -67,7 +67,7 @@ export function OrderPlans({detail}: {detail: VisibleOrderDetail}): ReactNode {
         <View style={layout.block}>
           <ButtonRow
             actions={[
-              {label: t('shipping.createPlan'), variant: 'primary', onPress: planSheet.open},
+              {label: t('orders.createShippingPlan'), variant: 'primary', onPress: planSheet.open},
             ]}
           />
         </View>

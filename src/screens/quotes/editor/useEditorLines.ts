@@ -1,12 +1,14 @@
-import {without} from 'es-toolkit';
+import {attempt, without} from 'es-toolkit';
 import {useCallback, useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {AppError} from '../../../../domain/core/errors';
-import {LIMITS} from '../../../../domain/core/limits';
 import {getMatchStatus, type MatchStatus} from '../../../../domain/quotes/inquiry/matchInquiry';
 import {matchPartText} from '../../../../domain/quotes/inquiry/partNumbers';
 import type {FindProductIds, InquiryLine} from '../../../../domain/quotes/inquiry/types';
-import {assignProduct, createUnmatchedLine} from '../../../../domain/quotes/lineInputs';
+import {
+  assertLineCount,
+  assignProduct,
+  createUnmatchedLine,
+} from '../../../../domain/quotes/lineInputs';
 import type {QuoteLineInput} from '../../../../domain/quotes/operations';
 import type {Pricing} from '../../../../domain/quotes/priceList';
 import type {Catalog, CatalogProduct} from '../../../cache/catalog/useCatalog';
@@ -79,8 +81,9 @@ export function useEditorLines(form: EditorForm, catalog: Catalog, pricing: Pric
   );
 
   function appendLines(lines: QuoteLineInput[]): boolean {
-    if (fields.length + lines.length > LIMITS.documentLines) {
-      showError(new AppError('quotes.tooManyLines', {limit: LIMITS.documentLines}));
+    const [error] = attempt(() => assertLineCount(fields.length + lines.length));
+    if (error) {
+      showError(error);
       return false;
     }
     append(lines, {shouldFocus: false});
