@@ -6,7 +6,7 @@ import {
   type AfterSaleLimits,
   type OpenAfterSaleInput,
 } from '../../../domain/afterSales/operations';
-import {isPositive, readTypedNumber} from '../../../domain/core/decimal';
+import {isPositive, readTypedNumber, subtractAmounts} from '../../../domain/core/decimal';
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {DecimalField} from '../../components/forms/fields';
@@ -59,8 +59,12 @@ export function MoneyFields({
   const payer = type === 'difference' && payerField.value === 'customer' ? 'customer' : 'company';
   const amount = readTypedNumber(typedAmount);
   const {currency, customerName} = order;
+  const refundedAmount = subtractAmounts(order.collected, refundableAmount);
   return (
     <>
+      {payer === 'company' && isPositive(refundedAmount) && (
+        <Notice title={t('afterSales.alreadyRefunded', {amount: refundedAmount, currency})} />
+      )}
       <FieldGroup>
         {type === 'difference' && (
           <View role="radiogroup">

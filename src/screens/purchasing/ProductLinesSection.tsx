@@ -1,15 +1,12 @@
 import {useMemo, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {CatalogProduct} from '../../../domain/products/catalog';
 import {useCatalog} from '../../cache/catalog/useCatalog';
 import {Button} from '../../components/base/Button';
-import {IconButton} from '../../components/base/IconButton';
 import {layout} from '../../components/base/layout';
 import {Paragraph} from '../../components/blocks/containers';
-import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {RemovableLine} from '../../components/forms/RemovableLine';
 import {QueryView} from '../../components/states/QueryView';
-import {spacing} from '../../constants/theme';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -44,23 +41,17 @@ export function ProductLinesSection({
     const product = catalog.getProduct(productId);
     return (
       product && (
-        <ListRow
+        <RemovableLine
           key={id}
           title={product.name}
           facts={[
             product.sku,
             t('purchasing.inStock', {units: formatUnits(product.available, product.unit)}),
           ]}
-          trailing={
-            <IconButton
-              icon="trash-can-outline"
-              color="muted"
-              label={t('purchasing.removeLine', {sku: product.sku})}
-              onPress={() => onRemove(index)}
-            />
-          }
-          footer={<View style={styles.fields}>{renderFields(index, product)}</View>}
-        />
+          removeLabel={t('purchasing.removeLine', {sku: product.sku})}
+          onRemove={() => onRemove(index)}>
+          {renderFields(index, product)}
+        </RemovableLine>
       )
     );
   }
@@ -88,5 +79,3 @@ export function ProductLinesSection({
     </>
   );
 }
-
-const styles = StyleSheet.create({fields: {gap: spacing.sm, paddingBottom: spacing.md}});

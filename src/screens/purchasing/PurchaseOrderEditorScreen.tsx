@@ -22,9 +22,10 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 import {useCaller} from '../../store/MemberContext';
+import {getCompanyRate} from '../quotes/editor/editorValues';
 import type {SupplierOption} from '../suppliers/SupplierPicker';
 import {PurchaseOrderLines, PurchaseOrderTotal} from './PurchaseOrderLines';
-import {getCompanyRate, SupplierTermsFields} from './SupplierTermsFields';
+import {SupplierTermsFields} from './SupplierTermsFields';
 
 const DEFAULT_DELIVERY_DAYS = 14;
 

@@ -1,24 +1,15 @@
 import {useState, type ReactNode} from 'react';
 import {useController, useWatch, type UseFormReturn} from 'react-hook-form';
-import type {Company} from '../../../domain/company/records';
 import type {Currency} from '../../../domain/core/currencies';
-import type {Decimal} from '../../../domain/core/decimal';
 import type {SavePurchaseOrderInput} from '../../../domain/purchasing/inputs';
 import {DecimalField} from '../../components/forms/fields';
 import {FieldRow} from '../../components/inputs/FieldGroup';
 import {SelectInput, useCurrencyOptions} from '../../components/inputs/SelectInput';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
+import {getCompanyRate} from '../quotes/editor/editorValues';
 import {SupplierInput} from '../suppliers/SupplierInput';
 import type {SupplierOption} from '../suppliers/SupplierPicker';
-
-/** Returns '' when the company has no rate for `currency`, so that the buyer has to enter one. */
-export function getCompanyRate(
-  {baseCurrency, exchangeRates}: Company,
-  currency: Currency,
-): Decimal {
-  return currency === baseCurrency ? '1' : (exchangeRates[currency] ?? '');
-}
 
 interface SupplierTermsFieldsProps {
   form: UseFormReturn<SavePurchaseOrderInput>;
@@ -37,7 +28,7 @@ export function SupplierTermsFields({form, initialSupplier}: SupplierTermsFields
 
   function changeCurrency(newCurrency: Currency): void {
     form.setValue('currency', newCurrency, {shouldDirty: true});
-    form.setValue('exchangeRate', getCompanyRate(company, newCurrency));
+    form.setValue('exchangeRate', getCompanyRate(company, newCurrency) ?? '');
     form.clearErrors('exchangeRate');
   }
 

@@ -74,10 +74,14 @@ function ShippingPlanView({detail, refetch}: ShippingPlanViewProps): ReactNode {
       <Strip>
         <StripItem
           icon="account-outline"
-          label={`${plan.customerName} · ${plan.orderNumber}`}
+          label={plan.customerName}
+          onPress={getOpener('customers', plan.customerId)}
+        />
+        <StripItem
+          icon="cart-outline"
+          label={`${plan.orderNumber} · ${getEntryName(company.warehouses, plan.warehouseId)}`}
           onPress={getOpener('orders', plan.orderId)}
         />
-        <StripItem icon="warehouse" label={getEntryName(company.warehouses, plan.warehouseId)} />
       </Strip>
       <ShippingPlanBody
         detail={detail}
@@ -107,6 +111,7 @@ function ShippingPlanView({detail, refetch}: ShippingPlanViewProps): ReactNode {
           label={t('shipping.releaseLocks')}
           message={t('shipping.releaseHelp')}
           fieldLabel={t('shipping.release')}
+          startsAtZero={stockingLines.length > 1}
           lines={stockingLines
             .map(line => ({...line, quantity: line.lockedQuantity}))
             .filter(line => line.quantity > 0)}

@@ -14,8 +14,9 @@ interface QuantitiesSheetProps {
   label: string;
   message: string;
   fieldLabel: string;
-  /** Each line's `quantity` prefills its field. */
+  /** Each line's `quantity` prefills its field, unless `startsAtZero` is set. */
   lines: readonly ProductLine[];
+  startsAtZero?: boolean;
   onClose: () => void;
 }
 
@@ -27,6 +28,7 @@ export function QuantitiesSheet({
   message,
   fieldLabel,
   lines,
+  startsAtZero,
   onClose,
 }: QuantitiesSheetProps): ReactNode {
   const commandForm = useCommandForm(
@@ -34,7 +36,10 @@ export function QuantitiesSheet({
     {
       id: record.id,
       version: record.version,
-      lines: lines.map(({productId, quantity}) => ({productId, quantity})),
+      lines: lines.map(({productId, quantity}) => ({
+        productId,
+        quantity: startsAtZero ? 0 : quantity,
+      })),
     },
     {onSaved: onClose},
   );

@@ -7,7 +7,7 @@ import type {Tone} from '../../constants/theme';
 import {formatDate, formatReference} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
-import {formatLineSummary} from './formatLineSummary';
+import {describeProducts, formatLineSummary} from './formatLineSummary';
 
 const STATUS_TONES: Record<StockDocStatus, Tone> = {
   pending: 'warning',
@@ -24,7 +24,7 @@ function getStockDocPill({status, reversal}: Pick<StockDocRow, 'status' | 'rever
 
 interface StockDocListRowProps {
   note: StockDocRow;
-  /** Titles the row with the customer or supplier, for lists that span them. */
+  /** Titles the row with the customer, supplier or products, for lists that span them. */
   showsParty?: boolean;
 }
 
@@ -32,12 +32,11 @@ export function StockDocListRow({note, showsParty}: StockDocListRowProps): React
   const t = useTranslate();
   const getOpener = useRecordOpener();
   const kindLabel = t(`stockDocs.kinds.${note.kind}`);
-  const partyName = showsParty ? note.partyName : '';
   return (
     <ListRow
-      title={partyName || kindLabel}
+      title={showsParty ? note.partyName || describeProducts(note) : kindLabel}
       amount={formatLineSummary(note)}
-      facts={[partyName && kindLabel, formatReference(note.number), formatDate(note.date)]}
+      facts={[showsParty && kindLabel, formatReference(note.number), formatDate(note.date)]}
       pill={getStockDocPill(note)}
       onPress={getOpener('stockDocs', note.id)}
     />

@@ -12,7 +12,6 @@ import {ActionBar} from '../../components/frame/ActionBar';
 import {Screen} from '../../components/frame/Screen';
 import {ScrollBody} from '../../components/frame/ScrollBody';
 import {Strip, StripItem} from '../../components/frame/Strip';
-import {showError} from '../../components/overlays/dialogs';
 import {HistoryList} from '../../components/records/HistoryList';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {RowList} from '../../components/states/RowList';
@@ -21,32 +20,22 @@ import {formatCountry, formatDate, formatPrice, formatReference} from '../../loc
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
-import {useServices} from '../../services/ServicesContext';
+import {ContactRow} from '../customers/ContactRow';
 import {PurchaseOrderListRow} from '../purchasing/PurchaseOrderListRow';
 
 function SupplierDetails({supplier}: {supplier: SupplierRow}): ReactNode {
   const t = useTranslate();
-  const services = useServices();
-  const {phone, email} = supplier;
-  const openUrl = (url: string): Promise<void> => services.openUrl(url).catch(showError);
+  const {representative, phone, email} = supplier;
   return (
-    <DetailList
-      details={[
-        {label: t('suppliers.representative'), value: supplier.representative},
-        {
-          label: t('suppliers.phone'),
-          value: phone,
-          onPress: () => openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
-        },
-        {
-          label: t('suppliers.email'),
-          value: email,
-          onPress: () => openUrl(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`),
-        },
-        {label: t('suppliers.address'), value: supplier.address},
-        {label: t('core.note'), value: supplier.note},
-      ]}
-    />
+    <>
+      <ContactRow contact={{name: representative, phone, email}} />
+      <DetailList
+        details={[
+          {label: t('suppliers.address'), value: supplier.address},
+          {label: t('core.note'), value: supplier.note},
+        ]}
+      />
+    </>
   );
 }
 
