@@ -2,9 +2,10 @@ import {sortBy} from 'es-toolkit';
 import type {CalendarDate} from '../core/dates';
 import {mergeProductLines, type ProductLine} from '../core/productLines';
 import type {Order} from '../orders/records';
+import type {ProductionPlan} from '../production/records';
 import type {ShippingPlan} from '../shipping/records';
 import {getShortfalls} from '../shipping/shortfalls';
-import {getAvailable} from '../stock/levels';
+import {getAvailable, type ProductQuantity} from '../stock/levels';
 import type {Stock} from '../stock/records';
 
 /** What one order still lacks of one product, before free stock is counted. */
@@ -16,8 +17,14 @@ export interface OrderNeed extends ProductLine {
 }
 
 export interface UncoveredNeed extends OrderNeed {
-  /** Available stock that the warehouse can still lock for this order. Not part of `quantity`. */
-  availableQuantity: number;
+  /** What available stock and plans for stock cover. Not part of `quantity`. */
+  fromStockQuantity: number;
+}
+
+/** A quantity that no order has claimed: available now, or made for stock by `readyDate`. */
+export interface FreeStock extends ProductQuantity {
+  warehouseId: string;
+  readyDate: CalendarDate | null;
 }
 
 const LAST_DATE: CalendarDate = '9999-12-31';
@@ -42,30 +49,61 @@ export function getUnplannedOrderNeeds({id, number, lines}: Order): OrderNeed[] 
   }));
 }
 
-/** Gives available stock to the soonest shipments, and returns the needs that are left over. */
+/** `openPlans` must be sorted by due date. */
+export function getFreeStock(
+  stocks: readonly Stock[],
+  openPlans: readonly ProductionPlan[],
+): FreeStock[] {
+  const availableStock = stocks.flatMap(stock =>
+    stock.levels.map(({warehouseId}) => ({
+      productId: stock.productId,
+      warehouseId,
+      quantity: getAvailable(stock, warehouseId),
+      readyDate: null,
+    })),
+  );
+  const plannedStock = openPlans
+    .filter(plan => plan.demand === null)
+    .map(({productId, warehouseId, incomingQuantity, dueDate}) => ({
+      productId,
+      warehouseId,
+      quantity: incomingQuantity,
+      readyDate: dueDate,
+    }));
+  return [...availableStock, ...plannedStock];
+}
+
+function canCoverNeed(source: FreeStock, {productId, shipment}: OrderNeed): boolean {
+  if (source.productId !== productId) {
+    return false;
+  }
+  if (shipment === null) {
+    return true;
+  }
+  const isReadyInTime = source.readyDate === null || source.readyDate <= shipment.shipDate;
+  return isReadyInTime && source.warehouseId === shipment.warehouseId;
+}
+
+/** Gives `freeStock` to the soonest shipments, and returns the needs that are left over. */
 export function findUncoveredNeeds(
   needs: readonly OrderNeed[],
-  getStock: (productId: string) => Pick<Stock, 'levels'>,
+  freeStock: readonly FreeStock[],
 ): UncoveredNeed[] {
-  const allocatedByLevel = new Map<string, number>();
-
-  function allocateStock({productId, quantity, shipment}: OrderNeed): number {
-    const stock = getStock(productId);
-    let remaining = quantity;
-    for (const {warehouseId} of shipment ? [shipment] : stock.levels) {
-      const levelKey = `${productId}/${warehouseId}`;
-      const allocatedBefore = allocatedByLevel.get(levelKey) ?? 0;
-      const allocated = Math.min(remaining, getAvailable(stock, warehouseId) - allocatedBefore);
-      allocatedByLevel.set(levelKey, allocatedBefore + allocated);
-      remaining -= allocated;
+  const sources = freeStock.map(source => ({...source}));
+  const uncoveredNeeds: UncoveredNeed[] = [];
+  for (const need of sortBy(needs, [
+    ({shipment}) => shipment?.shipDate ?? LAST_DATE,
+    'orderNumber',
+  ])) {
+    let quantity = need.quantity;
+    for (const source of sources.filter(candidate => canCoverNeed(candidate, need))) {
+      const allocated = Math.min(quantity, source.quantity);
+      source.quantity -= allocated;
+      quantity -= allocated;
     }
-    return quantity - remaining;
+    if (quantity > 0) {
+      uncoveredNeeds.push({...need, quantity, fromStockQuantity: need.quantity - quantity});
+    }
   }
-
-  return sortBy(needs, [need => need.shipment?.shipDate ?? LAST_DATE, 'orderNumber'])
-    .map(need => {
-      const availableQuantity = allocateStock(need);
-      return {...need, availableQuantity, quantity: need.quantity - availableQuantity};
-    })
-    .filter(need => need.quantity > 0);
+  return uncoveredNeeds;
 }

@@ -11,28 +11,28 @@ import type {Handler} from '../core/serverModule';
 import {loadRecentYield} from '../quality/periodReports';
 import {loadWorkshop} from '../routes/workshop';
 import {loadUncoveredNeeds} from './demand';
-import {loadOpenPlans, loadPlanningSnapshot, loadUnstockedShippingPlans} from './loadSnapshot';
+import {loadOpenDocuments, loadPlanningSnapshot} from './loadSnapshot';
 
 export const getBoard: Handler<'planning.getBoard'> = async context => {
   const {store, role, today} = context;
-  const [openPlans, shippingPlans, workshop, yieldPercent] = await Promise.all([
-    loadOpenPlans(store),
-    loadUnstockedShippingPlans(store),
+  const [documents, workshop, yieldPercent] = await Promise.all([
+    loadOpenDocuments(store),
     loadWorkshop(context),
     loadRecentYield(context),
   ]);
   const [snapshot, uncoveredNeeds] = await Promise.all([
-    loadPlanningSnapshot(store, openPlans, shippingPlans),
-    hasAction(role, 'planProduction') ? loadUncoveredNeeds(store, shippingPlans) : [],
+    loadPlanningSnapshot(store, documents),
+    hasAction(role, 'planProduction') ? loadUncoveredNeeds(store, documents) : [],
   ]);
 
   // Plans outside the caller's scope compete for the same capacity and stock, so scope applies last.
+  const {openPlans, routes} = snapshot;
   const calendar = {...workshop, today};
-  const forecastDates = forecastFinishDates(calendar, openPlans, snapshot.routes);
+  const forecastDates = forecastFinishDates(calendar, openPlans, routes);
   const materialStatuses = getMaterialStatuses(snapshot);
   const visiblePlans = openPlans
     .filter(plan => canViewRecord(context, 'productionPlans', plan))
-    .map(plan => ({...plan, work: getRemainingWork(plan, snapshot.routes)}));
+    .map(plan => ({...plan, work: getRemainingWork(plan, routes)}));
   return {
     plans: visiblePlans.map(plan => ({
       ...toPlanRow(plan),

@@ -9,21 +9,27 @@ import type {UnitOfWork} from '../core/UnitOfWork';
 import {getLoadedStock, loadBomGraph} from '../routes/loadBomGraph';
 import {queryAnyOf} from '../routes/queryAnyOf';
 
-export function loadOpenPlans(store: UnitOfWork): Promise<ProductionPlan[]> {
-  return store.query('productionPlans', {
-    filters: [['status', 'in', ['draft', 'released']]],
-    orderBy: ['dueDate', 'asc'],
-    limit: MAX_OPEN_PLANS,
-  });
+export interface OpenDocuments {
+  /** Drafts and released plans, soonest due first. */
+  openPlans: ProductionPlan[];
+  /** Those that are not fully locked. */
+  shippingPlans: ShippingPlan[];
 }
 
-/** Loads the shipping plans that are not fully locked. */
-export function loadUnstockedShippingPlans(store: UnitOfWork): Promise<ShippingPlan[]> {
-  return store.query('shippingPlans', {
-    filters: [['status', 'in', ['planned', 'stocking']]],
-    orderBy: ['shipDate', 'asc'],
-    limit: MAX_OPEN_PLANS,
-  });
+export async function loadOpenDocuments(store: UnitOfWork): Promise<OpenDocuments> {
+  const [openPlans, shippingPlans] = await Promise.all([
+    store.query('productionPlans', {
+      filters: [['status', 'in', ['draft', 'released']]],
+      orderBy: ['dueDate', 'asc'],
+      limit: MAX_OPEN_PLANS,
+    }),
+    store.query('shippingPlans', {
+      filters: [['status', 'in', ['planned', 'stocking']]],
+      orderBy: ['shipDate', 'asc'],
+      limit: MAX_OPEN_PLANS,
+    }),
+  ]);
+  return {openPlans, shippingPlans};
 }
 
 /** A supply whose demand has ended or is fully locked is left out, which makes it free for any plan. */
@@ -51,8 +57,7 @@ function getPeggedSupplies(
 /** Loads the routes, stock and supplies over which `openPlans` compete. */
 export async function loadPlanningSnapshot(
   store: UnitOfWork,
-  openPlans: readonly ProductionPlan[],
-  shippingPlans: readonly ShippingPlan[],
+  {openPlans, shippingPlans}: OpenDocuments,
 ): Promise<PlanningSnapshot> {
   const [drafts, releasedPlans] = partition(openPlans, plan => plan.status === 'draft');
   const releasedNeeds = releasedPlans.flatMap(plan => getUndrawnNeeds(plan, new Map()));

@@ -20,7 +20,7 @@ import {createPurchasePlan} from '../purchasing/createPurchasePlan';
 import {getLoadedStock} from '../routes/loadBomGraph';
 import {loadWorkshop} from '../routes/workshop';
 import {loadSupplies} from '../stock/loadSupplies';
-import {loadOpenPlans, loadPlanningSnapshot, loadUnstockedShippingPlans} from './loadSnapshot';
+import {loadOpenDocuments, loadPlanningSnapshot} from './loadSnapshot';
 
 function hasEnded({status}: ProductionPlan): boolean {
   return status === 'done' || status === 'cancelled';
@@ -30,14 +30,11 @@ async function loadSnapshotWithPlan(
   store: UnitOfWork,
   plan: ProductionPlan,
 ): Promise<PlanningSnapshot> {
-  const [openPlans, shippingPlans] = await Promise.all([
-    loadOpenPlans(store),
-    loadUnstockedShippingPlans(store),
-  ]);
-  if (!openPlans.includes(plan)) {
+  const documents = await loadOpenDocuments(store);
+  if (!documents.openPlans.some(({id}) => id === plan.id)) {
     throw new AppError('planning.tooManyOpenPlans', {limit: MAX_OPEN_PLANS});
   }
-  return loadPlanningSnapshot(store, openPlans, shippingPlans);
+  return loadPlanningSnapshot(store, documents);
 }
 
 async function loadSupplyLinks(store: UnitOfWork, planId: string): Promise<SupplyLink[]> {

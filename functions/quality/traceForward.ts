@@ -1,4 +1,4 @@
-import {orderBy, uniq} from 'es-toolkit';
+import {orderBy, sortBy, uniq} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import {toProductSnapshot} from '../../domain/products/records';
 import {
@@ -42,7 +42,7 @@ async function loadDestinations(context: Context, lot: ProductLot): Promise<LotD
     return -sumLotMovements(sourceMovements, lot.lotId);
   }
 
-  const plans = drawingPlans.filter(plan => getIssuedQuantity(plan.id) > 0);
+  const plans = sortBy(drawingPlans, ['createdAt']).filter(plan => getIssuedQuantity(plan.id) > 0);
   const onHand = sumLotMovements(movements, lot.lotId);
   return {
     planIds: plans.map(plan => plan.id),

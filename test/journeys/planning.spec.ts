@@ -33,6 +33,12 @@ async function openBoardMenuItem(app: AppDriver, label: string) {
   await app.tapButton(label);
 }
 
+async function openRouteEditor(app: AppDriver, productName: string) {
+  await openBoardMenuItem(app, 'Routes');
+  await app.tapRow(productName);
+  await app.tapButton('Edit route');
+}
+
 async function addMaterial(app: AppDriver, name: string) {
   await app.tapButton('Add materials');
   await app.tapRow(name);
@@ -94,12 +100,26 @@ test('a route is copied from another product, sub-assemblies included', async ({
   await expect(app.getRow('RV-1')).toContainText('3 pieces');
 });
 
+test('the materials of a removed step move to the first step', async ({app, company}) => {
+  await createPadTree(company);
+  await app.signIn(company, 'planner');
+  await openRouteEditor(app, 'Backing plate');
+  await app.tapButton('Add step');
+  await app.fillFields({'Step name': 'Bonding'});
+  await app.tapButton('Done');
+
+  await app.tapRow('Riveting');
+  await app.tapButton('Remove');
+  await app.tapButton('Save');
+
+  await app.tapTab('Materials');
+  await expect(app.getRow('RV-1')).toContainText('Bonding');
+});
+
 test('a cycle is refused with its path', async ({app, company}) => {
   await createPadTree(company);
   await app.signIn(company, 'planner');
-  await openBoardMenuItem(app, 'Routes');
-  await app.tapRow('Backing plate');
-  await app.tapButton('Edit route');
+  await openRouteEditor(app, 'Backing plate');
 
   await addMaterial(app, 'Brake pad');
   await app.tapButton('Save');

@@ -110,7 +110,13 @@ describe('order demand', () => {
 
   test('an order for 10 with 8 on hand leaves 2 uncovered', async () => {
     const {productId} = await orderTenUnits(await createAssembly(company, {onHand: 8}));
-    expect(await listNeeds(productId)).toMatchObject([{quantity: 2, availableQuantity: 8}]);
+    expect(await listNeeds(productId)).toMatchObject([{quantity: 2, fromStockQuantity: 8}]);
+  });
+
+  test('what is being made for stock in time is not asked for again', async () => {
+    const {productId} = await orderTenUnits(await createAssembly(company));
+    await createPlan(company, {productId, quantity: 7});
+    expect(await listNeeds(productId)).toMatchObject([{quantity: 3}]);
   });
 
   test('a product without a route is left out', async () => {

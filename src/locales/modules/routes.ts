@@ -43,6 +43,9 @@ export const en = {
     addStep: 'Add step',
     editStep: 'Edit step',
     stepsHelp: 'Add the steps in the order they are worked, or copy them from another product.',
+    lastStepHint:
+      'The last step is always inspected. Once a step follows this one, you can waive it.',
+    moveDown: 'Move {{name}} down',
     moveUp: 'Move {{name}} up',
     stepName: 'Step name',
     workCenter: 'Work centre',
@@ -145,6 +148,8 @@ export const zh: ChineseMessages<typeof en> = {
     addStep: '添加工序',
     editStep: '编辑工序',
     stepsHelp: '按加工顺序添加工序，或从其他产品复制。',
+    lastStepHint: '最后一道工序必须检验。在其后添加工序后，可改为免检。',
+    moveDown: '下移{{name}}',
     moveUp: '上移{{name}}',
     stepName: '工序名称',
     workCenter: '工作中心',

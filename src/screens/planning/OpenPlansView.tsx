@@ -6,6 +6,7 @@ import type {Board, BoardRow} from '../../../domain/planning/operations';
 import {useApiQuery} from '../../api/useApiQuery';
 import {Figures} from '../../components/blocks/Figures';
 import {Notice} from '../../components/blocks/Notice';
+import {MenuRow} from '../../components/overlays/MenuSheet';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
 import {formatPercent} from '../../locales/format';
@@ -95,10 +96,19 @@ export function OpenPlansView({filter, searchText, onFilterChange}: OpenPlansVie
       }
       footer={
         board && (
-          <WorkCenterLoads
-            loads={board.loads}
-            onSelect={workCenterId => onFilterChange({...filter, workCenterId})}
-          />
+          <>
+            <WorkCenterLoads
+              loads={board.loads}
+              onSelect={workCenterId => onFilterChange({...filter, workCenterId})}
+            />
+            <MenuRow
+              isLink
+              icon="source-commit"
+              label={t('routes.listTitle')}
+              detail={t('planning.routesHint')}
+              onPress={() => navigation.push('RouteList')}
+            />
+          </>
         )
       }
     />

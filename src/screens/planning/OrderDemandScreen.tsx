@@ -40,8 +40,8 @@ function NeedRow({need}: {need: UncoveredNeed}): ReactNode {
         shipment
           ? t('planning.demand.ships', {date: shipment.shipDate})
           : t('planning.demand.noShipDate'),
-        need.availableQuantity > 0 &&
-          t('planning.demand.fromStock', {count: need.availableQuantity}),
+        need.fromStockQuantity > 0 &&
+          t('planning.demand.fromStock', {count: need.fromStockQuantity}),
       ]}
       onPress={getOpener('orders', need.orderId) ?? getOpener('routes', productId)}
       trailing={

@@ -21,7 +21,7 @@ function getOpenPlanPill(plan: BoardRow): PillProps {
   }
   if (isForecastLate(plan)) {
     const count = countDaysBetween(plan.dueDate, plan.forecastDate);
-    return {label: translate('core.daysLate', {count}), tone: 'danger'};
+    return {label: translate('planning.daysLate', {count}), tone: 'danger'};
   }
   if (plan.awaitingInspectionQuantity > 0) {
     return {label: translate('planning.awaitingInspection'), tone: 'warning'};

@@ -1,8 +1,10 @@
 import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {getEntryName} from '../../../domain/company/directory';
 import {IconButton} from '../../components/base/IconButton';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
+import {sizes} from '../../constants/theme';
 import {formatPrice, formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
@@ -43,12 +45,16 @@ function BomNode({detail, line, depth}: BomNodeProps): ReactNode {
         onPress={getOpener(childLines ? 'routes' : 'products', line.productId)}
         leading={<TreeIndent depth={depth} />}
         trailing={
-          Boolean(childLines?.length) && (
-            <IconButton
-              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-              label={t(isExpanded ? 'routes.collapse' : 'routes.expand', {sku: line.sku})}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
+          detail.subAssemblies.length > 0 && (
+            <View style={styles.toggle}>
+              {Boolean(childLines?.length) && (
+                <IconButton
+                  icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  label={t(isExpanded ? 'routes.collapse' : 'routes.expand', {sku: line.sku})}
+                  onPress={() => setIsExpanded(!isExpanded)}
+                />
+              )}
+            </View>
           )
         }
       />
@@ -67,3 +73,8 @@ export function BomTree({detail}: {detail: RouteReply}): ReactNode {
   }
   return detail.bom.map(line => <BomNode key={line.id} detail={detail} line={line} depth={0} />);
 }
+
+const styles = StyleSheet.create({
+  // Also reserved on rows without a toggle, so that the quantities line up.
+  toggle: {width: sizes.touchTarget},
+});

@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {AQL_LEVELS, type WorkCenter} from '../../../domain/routes/records';
 import {findToleranceError} from '../../../domain/routes/routeRules';
 import {routeStepSchema, type RouteStepInput} from '../../../domain/routes/schemas';
+import {Text} from '../../components/base/Text';
 import {DecimalField, SelectField, SwitchField, TextField} from '../../components/forms/fields';
 import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
 import {useAccess} from '../../hooks/useAccess';
@@ -88,7 +89,9 @@ export function StepSheet({
           label={t('routes.editor.instructions')}
           multiline
         />
-        {!isLastStep && (
+        {isLastStep ? (
+          <Text variant="meta">{t('routes.editor.lastStepHint')}</Text>
+        ) : (
           <SwitchField
             control={control}
             name="needsInspection"

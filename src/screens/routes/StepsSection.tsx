@@ -80,11 +80,13 @@ export function StepsSection({form, workCenters}: StepsSectionProps): ReactNode 
           workCenters={workCenters}
           onPress={() => setEditedStep(step)}
           trailing={
-            index > 0 && (
+            steps.length > 1 && (
               <IconButton
-                icon="arrow-up"
-                label={t('routes.editor.moveUp', {name: step.name})}
-                onPress={() => applySteps(moveStepUp(steps, index))}
+                icon={index === 0 ? 'arrow-down' : 'arrow-up'}
+                label={t(index === 0 ? 'routes.editor.moveDown' : 'routes.editor.moveUp', {
+                  name: step.name,
+                })}
+                onPress={() => applySteps(moveStepUp(steps, Math.max(index, 1)))}
               />
             )
           }
