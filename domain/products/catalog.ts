@@ -3,24 +3,10 @@ import type {Redacted} from '../access/hiddenFields';
 import {getAvailable} from '../stock/levels';
 import type {Stock} from '../stock/records';
 import {buildSearchText} from './partIndex';
+import {EDITABLE_PRODUCT_KEYS} from './productFields';
 import type {Product} from './records';
 
-const PRODUCT_KEYS = [
-  'id',
-  'sku',
-  'name',
-  'unit',
-  'oemNumbers',
-  'vehicleModels',
-  'carton',
-  'listPrice',
-  'listPriceBreaks',
-  'minOrderQuantity',
-  'hsCode',
-  'origin',
-  'hasRoute',
-  'isArchived',
-] as const;
+const PRODUCT_KEYS = ['id', ...EDITABLE_PRODUCT_KEYS, 'hasRoute', 'isArchived'] as const;
 
 const STOCK_KEYS = ['onHand', 'locked', 'incoming', 'levels', 'unitCost', 'stockCost'] as const;
 

@@ -24,21 +24,24 @@ export const PRODUCT_LIMITS = {
   hsCodeLength: 20,
 } as const;
 
+export const EDITABLE_PRODUCT_KEYS = [
+  'sku',
+  'name',
+  'unit',
+  'oemNumbers',
+  'vehicleModels',
+  'carton',
+  'listPrice',
+  'listPriceBreaks',
+  'minOrderQuantity',
+  'hsCode',
+  'origin',
+] as const;
+
 /** The fields of a product that a user types or imports. */
-export type ProductFields = Pick<
-  Product,
-  | 'sku'
-  | 'name'
-  | 'unit'
-  | 'oemNumbers'
-  | 'vehicleModels'
-  | 'carton'
-  | 'listPrice'
-  | 'listPriceBreaks'
-  | 'minOrderQuantity'
-  | 'hsCode'
-  | 'origin'
-> & {unitCost: Decimal | null};
+export type ProductFields = Pick<Product, (typeof EDITABLE_PRODUCT_KEYS)[number]> & {
+  unitCost: Decimal | null;
+};
 
 export const EMPTY_CARTON: Carton = {
   lengthCm: null,
