@@ -83,3 +83,23 @@ test('a worker undoes a report, and draws and returns extra material', async ({a
   await expect(app.getRow('Backing plate')).toContainText('4 returned');
   expect((await company.readRecord('stock', componentId)).onHand).toBe(80);
 });
+
+test('a draft plan saved offline waits on the board and is sent on reconnect', async ({
+  app,
+  company,
+}) => {
+  await setUpRoutedProduct(company, {product: {sku: 'BS-2305'}, steps: [{name: 'Riveting'}]});
+
+  await app.signIn(company, 'planner');
+  await app.tapTab('Production');
+  await app.tap(app.getButton('New plan').first());
+  await app.selectOption('Product', 'BS-2305');
+  await app.fillFields({Quantity: 30});
+  await expect(app.getRow('Riveting')).toContainText('0.5 h');
+  await app.setDevice({isOffline: true});
+  await app.tapButton('Save draft');
+  await expect(app.getRow('Production plan for BS-2305')).toContainText('Waiting');
+
+  await app.setDevice({isOffline: false});
+  await expect(app.getRow('MP-0001')).toBeVisible();
+});

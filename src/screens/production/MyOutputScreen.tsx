@@ -19,6 +19,7 @@ import {
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {getBatchPill} from './productionText';
 
 export function MyOutputScreen({navigation}: ScreenProps<'MyOutput'>): ReactNode {
@@ -26,9 +27,10 @@ export function MyOutputScreen({navigation}: ScreenProps<'MyOutput'>): ReactNode
   const {baseCurrency} = useCaller().company;
   const [period, setPeriod] = useState(() => getPresetPeriod('thisMonth'));
   const batches = usePagedQuery('production.listMyOutput', {period});
+  const exportItem = useExportMenuItem('production.listMyOutput', {period});
   const totals = batches.firstPage?.totals;
   return (
-    <Screen title={t('production.output.title')}>
+    <Screen title={t('production.output.title')} menu={[exportItem]}>
       <Strip>
         <PeriodFilter value={period} onChange={setPeriod} />
       </Strip>

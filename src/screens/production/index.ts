@@ -7,7 +7,7 @@ import {WorkOrderScreen} from './workOrder/WorkOrderScreen';
 
 export type ProductionScreenParams = {
   ProductionPlanDetail: RecordParams;
-  ProductionPlanForm: EditorParams & {productId?: string};
+  ProductionPlanForm: EditorParams & {productId?: string; quantity?: number};
   WorkOrderDetail: RecordParams;
   BatchDetail: RecordParams;
   MyOutput: undefined;

@@ -22,6 +22,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {getToday} from '../../../store/companyClock';
 import {useCaller} from '../../../store/MemberContext';
 import {PlanProductField} from './PlanProductField';
+import {RoutePreview} from './RoutePreview';
 
 const DEFAULT_LEAD_DAYS = 7;
 
@@ -96,6 +97,7 @@ function PlanForm({initialValues, plan}: PlanFormProps): ReactNode {
           />
         )}
       </FieldGroup>
+      <RoutePreview control={control} />
       <Notice
         tone="info"
         title={t('production.plan.releaseTitle')}
@@ -107,7 +109,7 @@ function PlanForm({initialValues, plan}: PlanFormProps): ReactNode {
 
 export function PlanFormScreen({route}: ScreenProps<'ProductionPlanForm'>): ReactNode {
   const t = useTranslate();
-  const {id, isNew = !id, productId = null} = route.params;
+  const {id, isNew = !id, productId = null, quantity = null} = route.params;
   const [planId] = useState(() => id ?? createId());
   const query = useApiQuery('production.get', isNew ? null : {id: planId});
   if (isNew) {
@@ -117,7 +119,7 @@ export function PlanFormScreen({route}: ScreenProps<'ProductionPlanForm'>): Reac
           id: planId,
           version: 0,
           productId,
-          quantity: null,
+          quantity,
           dueDate: addDays(getToday(), DEFAULT_LEAD_DAYS),
           warehouseId: DEFAULT_WAREHOUSE_ID,
         }}

@@ -4,15 +4,16 @@ import type {PlanDetail} from '../../../../domain/production/replies';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {useTranslate} from '../../../locales/i18n';
+import {RequirementsView} from '../../planning/RequirementsView';
 import {MaterialListRow} from '../MaterialListRow';
 
-/** What each step needs and has drawn. */
+/** What each step needs and has drawn, and whether stock covers the rest. */
 export function PlanMaterials({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
   const t = useTranslate();
   if (plan.materials.length === 0) {
     return <EmptyState icon="cube-outline" message={t('production.plan.noMaterials')} />;
   }
-  return plan.steps.map((step, stepIndex) => {
+  const sections = plan.steps.map((step, stepIndex) => {
     const materials = plan.materials.filter(material => material.stepIndex === stepIndex);
     return (
       materials.length > 0 && (
@@ -25,4 +26,18 @@ export function PlanMaterials({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
       )
     );
   });
+  const hasUndrawnMaterial = plan.materials.some(
+    material => material.usedQuantity + material.heldQuantity < material.neededQuantity,
+  );
+  return (
+    <>
+      {sections}
+      {hasUndrawnMaterial && (
+        <>
+          <SectionHeading icon="dolly" title={t('production.plan.stillToDraw')} />
+          <RequirementsView planId={plan.id} />
+        </>
+      )}
+    </>
+  );
 }

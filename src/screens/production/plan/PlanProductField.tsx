@@ -3,13 +3,11 @@ import {useController, type Control} from 'react-hook-form';
 import type {SavePlanInput} from '../../../../domain/production/planOperations';
 import type {ProductSnapshot} from '../../../../domain/products/records';
 import {useCatalog} from '../../../cache/catalog/useCatalog';
-import {Notice} from '../../../components/blocks/Notice';
 import {ProductStrip} from '../../../components/frame/Strip';
 import {FieldGroup} from '../../../components/inputs/FieldGroup';
 import {PressableInput} from '../../../components/inputs/PressableInput';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useTranslate} from '../../../locales/i18n';
-import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {ProductPicker} from '../../products/ProductPicker';
 
 interface PlanProductFieldProps {
@@ -20,7 +18,6 @@ interface PlanProductFieldProps {
 
 export function PlanProductField({control, fixedProduct}: PlanProductFieldProps): ReactNode {
   const t = useTranslate();
-  const getOpener = useRecordOpener();
   const {getProduct} = useCatalog();
   const {field, fieldState} = useController({control, name: 'productId'});
   const picker = useDisclosure();
@@ -39,13 +36,6 @@ export function PlanProductField({control, fixedProduct}: PlanProductFieldProps)
           onPress={picker.open}
         />
       </FieldGroup>
-      {product && !product.hasRoute && (
-        <Notice
-          title={t('production.plan.noRouteTitle')}
-          detail={t('production.plan.noRouteHelp')}
-          onPress={getOpener('routes', product.id)}
-        />
-      )}
       {picker.isOpen && (
         <ProductPicker onPick={({id}) => field.onChange(id)} onClose={picker.close} />
       )}

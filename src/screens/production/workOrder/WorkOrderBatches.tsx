@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Redacted} from '../../../../domain/access/hiddenFields';
 import {getEntryName} from '../../../../domain/company/directory';
+import {LIMITS} from '../../../../domain/core/limits';
 import type {WorkOrderDetail} from '../../../../domain/production/replies';
 import {IconButton} from '../../../components/base/IconButton';
 import {ListRow} from '../../../components/blocks/ListRow';
@@ -26,7 +27,11 @@ export function WorkOrderBatches({batches}: Pick<Redacted<WorkOrderDetail>, 'bat
     <>
       <SectionHeading
         icon="history"
-        title={t('production.workOrder.batches')}
+        title={t(
+          batches.length < LIMITS.pageSize
+            ? 'production.workOrder.batches'
+            : 'production.workOrder.latestBatches',
+        )}
         count={batches.length}
       />
       {batches.map(batch => (
