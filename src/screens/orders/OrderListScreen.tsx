@@ -2,11 +2,9 @@ import {compact} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {ORDER_STATUS_FILTERS, type ListOrdersInput} from '../../../domain/orders/operations';
 import {usePagedQuery} from '../../api/usePagedQuery';
-import {OwnerFilter} from '../../components/frame/OwnerFilter';
-import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {Screen} from '../../components/frame/Screen';
 import {StatusFilter} from '../../components/frame/StatusFilter';
-import {Strip, StripItem} from '../../components/frame/Strip';
+import {StripItem} from '../../components/frame/Strip';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
@@ -14,7 +12,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {describeChannel} from '../customers/channelOptions';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {OrderRow} from './OrderRow';
-import {ListTotalsBand, QueuedSalesRows} from './salesListParts';
+import {ListTotalsBand, QueuedSalesRows, SalesFilterStrips} from './salesListParts';
 
 export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): ReactNode {
   const t = useTranslate();
@@ -38,27 +36,23 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
   return (
     <Screen
       title={t('access.modules.orders')}
-      actions={[createAction && {...createAction, icon: 'plus'}]}
+      actions={[
+        {icon: 'magnify', label: t('core.search'), onPress: () => navigation.push('Search')},
+        createAction && {...createAction, icon: 'plus'},
+      ]}
       menu={[exportItem]}>
-      <Strip>
-        <StatusFilter
-          statuses={ORDER_STATUS_FILTERS}
-          getLabel={status => t(`orders.statuses.${status}`)}
-          value={filters.status}
-          onChange={status => changeFilters({status})}
-        />
-        <OwnerFilter
-          module="orders"
-          value={filters.ownerId}
-          onChange={ownerId => changeFilters({ownerId})}
-        />
-      </Strip>
-      <Strip>
-        <PeriodFilter
-          value={filters.period}
-          onChange={period => changeFilters({period})}
-          onClear={() => changeFilters({period: undefined})}
-        />
+      <SalesFilterStrips
+        module="orders"
+        filters={filters}
+        onChange={changeFilters}
+        statusFilter={
+          <StatusFilter
+            statuses={ORDER_STATUS_FILTERS}
+            getLabel={status => t(`orders.statuses.${status}`)}
+            value={filters.status}
+            onChange={status => changeFilters({status})}
+          />
+        }>
         {subjectLabel !== '' && (
           <StripItem
             icon="tag-outline"
@@ -69,7 +63,7 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
             }
           />
         )}
-      </Strip>
+      </SalesFilterStrips>
       <RowList
         source={orders}
         header={<QueuedSalesRows command="orders.save" />}

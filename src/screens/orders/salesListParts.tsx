@@ -2,10 +2,14 @@ import Big from 'big.js';
 import type {ReactNode} from 'react';
 import {sumAmounts} from '../../../domain/core/decimal';
 import type {ListTotals} from '../../../domain/core/inputs';
+import type {SalesListInput} from '../../../domain/orders/salesList';
 import {calculateTypedTotal} from '../../../domain/quotes/lineInputs';
 import {useQueuedInputs} from '../../cache/useOutbox';
 import {getQueuedPill} from '../../components/base/commonPills';
 import {ListRow} from '../../components/blocks/ListRow';
+import {OwnerFilter} from '../../components/frame/OwnerFilter';
+import {PeriodFilter} from '../../components/frame/PeriodFilter';
+import {Strip} from '../../components/frame/Strip';
 import {TotalsBand} from '../../components/frame/TotalsBand';
 import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -14,6 +18,44 @@ import {useCaller} from '../../store/MemberContext';
 import type {SaveCommandName} from '../quotes/editor/editorValues';
 
 const EDITOR_SCREENS = {'quotes.save': 'QuoteEditor', 'orders.save': 'OrderEditor'} as const;
+
+interface SalesFilterStripsProps {
+  module: 'quotes' | 'orders';
+  filters: SalesListInput;
+  onChange: (changes: SalesListInput) => void;
+  statusFilter: ReactNode;
+  /** Shown beside the period. */
+  children?: ReactNode;
+}
+
+export function SalesFilterStrips({
+  module,
+  filters,
+  onChange,
+  statusFilter,
+  children,
+}: SalesFilterStripsProps): ReactNode {
+  return (
+    <>
+      <Strip>
+        {statusFilter}
+        <OwnerFilter
+          module={module}
+          value={filters.ownerId}
+          onChange={ownerId => onChange({ownerId})}
+        />
+      </Strip>
+      <Strip>
+        <PeriodFilter
+          value={filters.period}
+          onChange={period => onChange({period})}
+          onClear={() => onChange({period: undefined})}
+        />
+        {children}
+      </Strip>
+    </>
+  );
+}
 
 /** The quotes or orders that were saved on this phone and have not reached the server. */
 export function QueuedSalesRows({command}: {command: SaveCommandName}): ReactNode {

@@ -2,17 +2,14 @@ import {useState, type ReactNode} from 'react';
 import type {ListQuotesInput} from '../../../domain/quotes/operations';
 import {QUOTE_STATUSES} from '../../../domain/quotes/records';
 import {usePagedQuery} from '../../api/usePagedQuery';
-import {OwnerFilter} from '../../components/frame/OwnerFilter';
-import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {Screen} from '../../components/frame/Screen';
 import {StatusFilter} from '../../components/frame/StatusFilter';
-import {Strip} from '../../components/frame/Strip';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
-import {ListTotalsBand, QueuedSalesRows} from '../orders/salesListParts';
+import {ListTotalsBand, QueuedSalesRows, SalesFilterStrips} from '../orders/salesListParts';
 import {QuoteRow} from './QuoteRow';
 
 export function QuoteListScreen({navigation}: ScreenProps<'QuoteList'>): ReactNode {
@@ -37,26 +34,19 @@ export function QuoteListScreen({navigation}: ScreenProps<'QuoteList'>): ReactNo
         canCreate && {icon: 'plus', label: t('quotes.new'), onPress: () => createQuote(false)},
       ]}
       menu={[exportItem]}>
-      <Strip>
-        <StatusFilter
-          statuses={QUOTE_STATUSES}
-          getLabel={status => t(`quotes.statuses.${status}`)}
-          value={filters.status}
-          onChange={status => changeFilters({status})}
-        />
-        <OwnerFilter
-          module="quotes"
-          value={filters.ownerId}
-          onChange={ownerId => changeFilters({ownerId})}
-        />
-      </Strip>
-      <Strip>
-        <PeriodFilter
-          value={filters.period}
-          onChange={period => changeFilters({period})}
-          onClear={() => changeFilters({period: undefined})}
-        />
-      </Strip>
+      <SalesFilterStrips
+        module="quotes"
+        filters={filters}
+        onChange={changeFilters}
+        statusFilter={
+          <StatusFilter
+            statuses={QUOTE_STATUSES}
+            getLabel={status => t(`quotes.statuses.${status}`)}
+            value={filters.status}
+            onChange={status => changeFilters({status})}
+          />
+        }
+      />
       <RowList
         source={quotes}
         header={<QueuedSalesRows command="quotes.save" />}

@@ -54,6 +54,7 @@ export function SalesEditor({
   useEditorStart(editor, commandForm.draftId, inquiryText);
   const {form, catalog, pricing, isFast, setOverlay} = editor;
   const totalsProps = {control: form.control, catalog, pricing};
+  const {isLoading} = commandForm.buttonProps;
   const isQuote = command === 'quotes.save';
   const pasteAction = {
     icon: 'content-paste',
@@ -117,12 +118,17 @@ export function SalesEditor({
         errorMessage={commandForm.errorMessage}
         actions={[
           {
-            ...commandForm.buttonProps,
+            isLoading: isLoading && !isProceeding.current,
             label: t('quotes.editor.saveDraft'),
             variant: 'secondary',
             onPress: () => saveDocument(false),
           },
-          {label: proceedLabel, disabledReason: offlineReason, onPress: () => saveDocument(true)},
+          {
+            label: proceedLabel,
+            isLoading: isLoading && isProceeding.current,
+            disabledReason: offlineReason,
+            onPress: () => saveDocument(true),
+          },
         ]}
       />
       <EditorOverlays editor={editor} isQuote={isQuote} />

@@ -80,15 +80,19 @@ export function useEditorState(form: EditorForm, storedCustomerName?: string): E
   }
 
   function pickCustomer(customer: CustomerOption): void {
-    if (customer.id !== customerId) {
-      const values = getCustomerValues(company, customer);
-      setKnownCustomerName(customer.name);
-      changeRate({
-        ...values,
-        currency: customer.currency,
-        exchangeRate: customer.currency === currency ? exchangeRate : values.exchangeRate,
-      });
+    if (customer.id === customerId) {
+      return;
     }
+    const values = getCustomerValues(company, customer);
+    // Existing prices cannot be converted into a currency that has no rate yet.
+    const keepsCurrency =
+      customer.currency === currency || (values.exchangeRate === null && lines.entries.length > 0);
+    setKnownCustomerName(customer.name);
+    changeRate(
+      keepsCurrency
+        ? {...values, currency, exchangeRate}
+        : {...values, currency: customer.currency},
+    );
   }
 
   return {
