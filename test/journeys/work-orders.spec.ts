@@ -103,3 +103,15 @@ test('a draft plan saved offline waits on the board and is sent on reconnect', a
   await app.setDevice({isOffline: false});
   await expect(app.getRow('MP-0001')).toBeVisible();
 });
+
+test('a reported batch appears in the open inspection queue', async ({app, company}) => {
+  const {workOrderId} = await setUpPlan(company);
+  await drawMaterials(company, workOrderId);
+  await app.signIn(company, 'inspector');
+  await app.tapTab('Production');
+  await expect(app.getText('Nothing to inspect')).toBeVisible();
+
+  await reportOutput(company, workOrderId);
+
+  await expect(app.getRow('10 pieces')).toBeVisible();
+});

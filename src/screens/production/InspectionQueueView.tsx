@@ -5,6 +5,7 @@ import {usePagedQuery} from '../../api/usePagedQuery';
 import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {RowList} from '../../components/states/RowList';
+import {useRefreshOnTaskChange} from '../../components/states/useRefreshOnTaskChange';
 import {formatDateTime, formatReference, formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -16,6 +17,7 @@ export function InspectionQueueView(): ReactNode {
   const navigation = useAppNavigation();
   const {company} = useCaller();
   const batches = usePagedQuery('production.listPendingBatches', {});
+  useRefreshOnTaskChange('production.listPendingBatches');
   return (
     <RowList
       source={batches}

@@ -10,6 +10,7 @@ import {ListRow} from '../../components/blocks/ListRow';
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {RowList} from '../../components/states/RowList';
+import {useRefreshOnTaskChange} from '../../components/states/useRefreshOnTaskChange';
 import {useAccess} from '../../hooks/useAccess';
 import {formatReference, formatUnits} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
@@ -64,6 +65,7 @@ export function MyWorkView(): ReactNode {
   const hasOutput = useAccess().canCall('production.listMyOutput');
   const [queue, setQueue] = useState<WorkQueue>('ready');
   const workOrders = usePagedQuery('production.listWorkOrders', {queue});
+  useRefreshOnTaskChange('production.listWorkOrders');
   const otherQueue = queue === 'ready' ? 'upcoming' : 'ready';
   return (
     <RowList
