@@ -52,7 +52,7 @@ export interface ListOpportunitiesInput extends PageInput {
   customerId?: string;
 }
 
-export interface StageTotals extends ListTotals {
+export interface StageTotals extends Omit<ListTotals, 'isCapped'> {
   stage: OpportunityStage;
 }
 

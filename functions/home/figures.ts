@@ -5,25 +5,15 @@ import type {Period} from '../../domain/core/dates';
 import {calculatePercent, convertFromCents} from '../../domain/core/decimal';
 import {getPrecedingPeriod, type FigureName, type FigureValues} from '../../domain/home/figures';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
+import {aggregateInScope} from '../analysis/aggregateInScope';
+import {getPeriodFilters} from '../analysis/periodFilters';
 import {sumDailyCounter} from '../analysis/totalsQueries';
 import type {Aggregate} from '../core/CompanyDatabase';
 import type {Context} from '../core/context';
-import type {Filter} from '../core/querySpec';
-import {applyScope} from '../core/scopedReads';
-import {getPeriodFilters} from '../analysis/periodFilters';
 
 type FieldOf<Name extends CollectionName> = keyof RecordOf<Name> & string;
 
 type FigureLoader = (context: Context, period: Period) => Promise<FigureValues>;
-
-function aggregateInScope<Name extends CollectionName>(
-  context: Context,
-  collection: Name,
-  filters: Filter<RecordOf<Name>>[],
-  sumField?: FieldOf<Name>,
-): Promise<Aggregate> {
-  return context.store.aggregate(collection, applyScope(context, collection, {filters}), sumField);
-}
 
 /** Runs one query per status, because an `in` filter would multiply a team scope past 30 disjunctions. */
 async function sumOverStatuses(

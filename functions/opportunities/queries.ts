@@ -1,26 +1,32 @@
+import {convertFromCents} from '../../domain/core/decimal';
 import type {StageTotals} from '../../domain/opportunities/operations';
-import {OPPORTUNITY_STAGES, type OpportunityStatus} from '../../domain/opportunities/records';
+import {
+  OPPORTUNITY_STAGES,
+  type Opportunity,
+  type OpportunityStatus,
+} from '../../domain/opportunities/records';
+import {aggregateInScope} from '../analysis/aggregateInScope';
 import type {Context} from '../core/context';
-import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
+import type {Filter} from '../core/querySpec';
+import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
 import {listFollowUps} from '../leads/followUps';
 
 function loadPipeline(context: Context, status: OpportunityStatus): Promise<StageTotals[]> {
   return Promise.all(
-    OPPORTUNITY_STAGES.map(async stage => ({
-      stage,
-      ...(await sumVisibleRecords(
+    OPPORTUNITY_STAGES.map(async stage => {
+      const filters: Filter<Opportunity>[] = [
+        ['status', '==', status],
+        ['stage', '==', stage],
+      ];
+      const {count, sum} = await aggregateInScope(
         context,
         'opportunities',
-        {
-          filters: [
-            ['status', '==', status],
-            ['stage', '==', stage],
-          ],
-        },
+        filters,
         'expectedCents',
-      )),
-    })),
+      );
+      return {stage, count, amount: convertFromCents(sum)};
+    }),
   );
 }
 

@@ -54,7 +54,7 @@ export function PipelineTotal({pipeline}: PipelineProps): ReactNode {
   }
   return (
     <TotalsBand
-      label={t(pipeline.some(totals => totals.isCapped) ? 'core.totalOfLatest' : 'core.totalOf', {
+      label={t('core.totalOf', {
         count,
       })}
       value={formatMoney(sumAmounts(pipeline.map(totals => totals.amount)), company.baseCurrency)}
