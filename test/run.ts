@@ -1,25 +1,39 @@
 import {requireChromiumPath, requireEmulatorTools} from '../dev/emulators/prerequisites';
+import {assertIndexFileComplete, writeIndexFile} from '../scripts/firestoreIndexes';
 import {runCommand} from '../scripts/runCommand';
-import {startTestServers} from './support/testServers';
+import {EMULATOR_CONFIG_PATH, startTestServers} from './support/testServers';
 
-const [suite, ...runnerArgs] = process.argv.slice(2);
+const [suiteName, ...runnerArgs] = process.argv.slice(2);
 
-async function runTests() {
-  const needsWebApp = suite !== 'server';
+const runServerTests = () => runCommand('jest', [...runnerArgs, '--selectProjects', 'server']);
+const runJourneys = () => runCommand('playwright', ['test', ...runnerArgs]);
+
+const SUITES = {
+  all: {
+    needsWebApp: true,
+    steps: [
+      () => runCommand('jest', []),
+      runJourneys,
+      () => assertIndexFileComplete(EMULATOR_CONFIG_PATH),
+    ],
+  },
+  server: {needsWebApp: false, steps: [runServerTests]},
+  e2e: {needsWebApp: true, steps: [runJourneys]},
+  indexes: {
+    needsWebApp: true,
+    steps: [runServerTests, runJourneys, () => writeIndexFile(EMULATOR_CONFIG_PATH)],
+  },
+};
+
+async function runSuite({needsWebApp, steps}) {
   requireEmulatorTools();
   if (needsWebApp) {
     requireChromiumPath();
   }
   const stopServers = await startTestServers({needsWebApp});
   try {
-    if (suite !== 'e2e') {
-      await runCommand(
-        'jest',
-        suite === 'server' ? [...runnerArgs, '--selectProjects', 'server'] : [],
-      );
-    }
-    if (needsWebApp) {
-      await runCommand('playwright', ['test', ...runnerArgs]);
+    for (const runStep of steps) {
+      await runStep();
     }
   } catch (error) {
     console.error(String(error));
@@ -29,4 +43,4 @@ async function runTests() {
   }
 }
 
-void runTests();
+void runSuite(SUITES[suiteName]);

@@ -74,9 +74,9 @@ export function useCommandForm<Name extends CommandName>(
   const {isDirty, dirtyFields, errors} = form.formState;
 
   // An edited form keeps its stale version until the server reports the conflict, so no change is overwritten unseen.
-  const canAdoptVersion =
-    hasErrorCode(command.error, 'core.conflict') ||
-    (!queuedSave && Object.keys(dirtyFields).length === 0);
+  const hasSeenRefusal =
+    hasErrorCode(command.error, 'core.conflict') || queuedSave?.refusal !== undefined;
+  const canAdoptVersion = hasSeenRefusal || (!queuedSave && Object.keys(dirtyFields).length === 0);
   const adoptVersion = useEffectEvent(() => {
     if ((form.getValues() as Partial<QueueableInput>).version !== version) {
       form.reset((queuedSave ? {...form.getValues(), version} : values) as InputOf<Name>, {

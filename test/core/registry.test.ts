@@ -1,5 +1,5 @@
 import {readdirSync, readFileSync} from 'node:fs';
-import {compact, flattenObject, uniq} from 'es-toolkit';
+import {compact, flattenObject, isString, pickBy, uniq} from 'es-toolkit';
 import {ACTIONS} from '../../domain/access/permissions';
 import {VALIDATION_OPTIONS} from '../../domain/core/validation';
 import {getOperationDefinition, type OperationName} from '../../domain/registry/operations';
@@ -8,8 +8,10 @@ import {registry} from '../../functions/registry/modules';
 import {chineseMessages, englishMessages} from '../../src/locales/messages';
 import {RECORD_SCREENS} from '../../src/navigation/destinations';
 
-const english: Record<string, string> = flattenObject(englishMessages);
-const chinese: Record<string, string> = flattenObject(chineseMessages);
+const flattenMessages = (messages: object) =>
+  pickBy(flattenObject(messages), isString) as Record<string, string>;
+const english = flattenMessages(englishMessages);
+const chinese = flattenMessages(chineseMessages);
 const steps = COLLECTION_NAMES.flatMap(name =>
   Object.entries(getRecordDefinition(name).steps ?? {}),
 );

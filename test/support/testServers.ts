@@ -8,6 +8,8 @@ import {prepareFunctionsBuild} from '../../scripts/functionsBuild';
 const TEST_PORT_OFFSET = 10_000;
 const WORKING_DIRECTORY = 'build/test';
 
+export const EMULATOR_CONFIG_PATH = `${WORKING_DIRECTORY}/firebase.json`;
+
 interface TestServerOptions {
   needsWebApp: boolean;
   functionsEntryPoint?: string;
@@ -42,7 +44,9 @@ export async function startTestServers({
 async function startWebApp(): Promise<StopServer> {
   const config = createViteConfig();
   await buildWeb(config);
-  const server = await preview({...config, preview: {...config.preview, port: 0}});
+  // Like an installed app, a cached page can start without a network.
+  const headers = {'Cache-Control': 'max-age=3600'};
+  const server = await preview({...config, preview: {...config.preview, port: 0, headers}});
   // Vite sets it for its build, and Jest would inherit it.
   delete process.env.NODE_ENV;
   process.env.AXLEPORT_APP_URL = server.resolvedUrls?.local[0];

@@ -14,6 +14,8 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   async openApp() {
+    // Going straight to the same URL would be a reload, which bypasses the HTTP cache.
+    await this.page.goto('about:blank');
     await this.page.goto('/?panel=off');
   }
 
