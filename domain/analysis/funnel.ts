@@ -60,6 +60,6 @@ export function buildFunnel(days: readonly Pick<DailyTotals, 'leadsByChannel'>[]
   return {
     stages,
     total: sumAcquisition(groups),
-    channels: orderBy(channels, ['leadCount'], ['desc']),
+    channels: orderBy(channels, ['convertedCount', 'leadCount'], ['desc', 'desc']),
   };
 }

@@ -1,8 +1,11 @@
-import {groupBy, orderBy, sortBy} from 'es-toolkit';
+import dayjs from 'dayjs';
+import {groupBy, orderBy, range, sortBy} from 'es-toolkit';
 import {calculatePercent, subtractAmounts, type Decimal} from '../core/decimal';
 import type {Margin} from '../orders/pricing';
 import {sumCentsCounter, sumCounter} from './counters';
 import {fromRowKey, type DailyTotals, type SalesCounters, type SalesShard} from './records';
+
+const MONTH_FORMAT = 'YYYY-MM';
 
 export const SALES_DIMENSIONS = ['month', 'channel', 'customer', 'product'] as const;
 
@@ -45,6 +48,17 @@ function sortByAmount(groups: SalesGroup[]): SalesGroup[] {
   return orderBy(groups, [group => Number(group.amount), 'id'], ['desc', 'asc']);
 }
 
+function fillEmptyMonths(months: SalesGroup[]): SalesGroup[] {
+  return months.flatMap((month, index) => {
+    const nextMonthId = months[index + 1]?.id ?? month.id;
+    const emptyMonths = range(1, dayjs(nextMonthId).diff(month.id, 'month')).map(offset => ({
+      id: dayjs(month.id).add(offset, 'month').format(MONTH_FORMAT),
+      ...sumSales([]),
+    }));
+    return [month, ...emptyMonths];
+  });
+}
+
 export function sumTotalSales(days: readonly DailyTotals[]): SalesFigures {
   return sumSales(days.flatMap(day => Object.values(day.salesByChannel ?? {})));
 }
@@ -52,11 +66,11 @@ export function sumTotalSales(days: readonly DailyTotals[]): SalesFigures {
 export function sumSalesByMonth(days: readonly DailyTotals[]): SalesGroup[] {
   const entries = days.flatMap(day =>
     Object.values(day.salesByChannel ?? {}).map((counters): [string, SalesCounters] => [
-      day.date.slice(0, 'YYYY-MM'.length),
+      day.date.slice(0, MONTH_FORMAT.length),
       counters,
     ]),
   );
-  return sortBy(sumSalesByKey(entries), ['id']);
+  return fillEmptyMonths(sortBy(sumSalesByKey(entries), ['id']));
 }
 
 export function sumSalesByChannel(days: readonly DailyTotals[]): SalesGroup[] {

@@ -5,13 +5,7 @@ import {createObjectSchema} from '../core/schemas';
 import {searchTextSchema} from '../customers/nameSearch';
 import type {RecordLink} from '../registry/records';
 import type {HomeFigure} from './figures';
-
-export type SetupStepName = 'companyDetails' | 'products' | 'colleagues' | 'customer' | 'quote';
-
-export interface SetupStep {
-  name: SetupStepName;
-  isDone: boolean;
-}
+import type {SetupStep} from './setupSteps';
 
 export interface HomeSummary {
   figures: HomeFigure[];

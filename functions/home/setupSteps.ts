@@ -1,18 +1,11 @@
-import dayjs from 'dayjs';
-import {hasAction} from '../../domain/access/permissions';
-import type {SetupStep} from '../../domain/home/operations';
+import {isSettingUp, type SetupStep} from '../../domain/home/setupSteps';
 import type {CollectionName} from '../../domain/registry/records';
 import {loadCompanyProfile} from '../company/profile';
 import type {Context} from '../core/context';
 
-/** After this many days the steps stop showing, since some companies never take them all. */
-const SETUP_DAY_COUNT = 30;
-
-export async function loadSetupSteps({store, company, role, now}: Context): Promise<SetupStep[]> {
-  if (
-    !hasAction(role, 'administer') ||
-    dayjs(now).diff(company.createdAt, 'day') >= SETUP_DAY_COUNT
-  ) {
+export async function loadSetupSteps(context: Context): Promise<SetupStep[]> {
+  const {store, now} = context;
+  if (!isSettingUp(context, now)) {
     return [];
   }
   const hasRecords = async (collection: CollectionName): Promise<boolean> =>

@@ -5,6 +5,8 @@ import {
   type Contribution,
 } from '../../domain/analysis/contributions';
 import {buildFunnel} from '../../domain/analysis/funnel';
+import type {DailyTotals} from '../../domain/analysis/records';
+import {sumSalesByMonth} from '../../domain/analysis/sales';
 
 const FUNNEL = buildFunnel([
   {
@@ -52,6 +54,17 @@ test('an empty funnel has no rates', () => {
     null,
     null,
     null,
+  ]);
+});
+
+test('a month without sales between two with sales is listed at zero', () => {
+  const days = ['2027-01-31', '2026-11-02'].map(
+    date => ({date, salesByChannel: {other: {count: 1, salesCents: 500}}}) as DailyTotals,
+  );
+  expect(sumSalesByMonth(days).map(({id, amount}) => [id, amount])).toEqual([
+    ['2026-11', '5.00'],
+    ['2026-12', '0.00'],
+    ['2027-01', '5.00'],
   ]);
 });
 

@@ -52,7 +52,7 @@ export function PerformerRow({row, period, fraction, isUser}: PerformerRowProps)
             <DetailList
               details={[
                 {
-                  label: t('home.figures.ordersClosed'),
+                  label: t('analysis.ordersClosed'),
                   value: formatNumber(row.orderCount),
                   onPress: isUser && hasModule('orders') ? openOrders : undefined,
                 },

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {createId} from '../../../domain/core/ids';
 import {CUSTOMER_DEFAULTS, EMPTY_CONTACT} from '../../../domain/customers/customerFields';
-import {INCOTERMS, PAYMENT_TERMS} from '../../../domain/orders/terms';
+import {INCOTERMS} from '../../../domain/orders/terms';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -15,6 +15,7 @@ import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {getPaymentTermsOptions} from '../orders/paymentTermsOptions';
 import {CustomerIdentityFields} from './CustomerIdentityFields';
 import {AddressListFields, ContactListFields} from './CustomerListFields';
 
@@ -61,10 +62,7 @@ function CustomerForm({customer}: {customer?: Reply<'customers.get'>}): ReactNod
           control={control}
           name="paymentTerms"
           label={t('customers.paymentTerms')}
-          options={PAYMENT_TERMS.map(terms => ({
-            value: terms,
-            label: t(`orders.paymentTerms.${terms}`),
-          }))}
+          options={getPaymentTermsOptions()}
         />
         <FieldRow>
           <SelectField

@@ -69,7 +69,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
             )}
             <PendingCounts />
             <DueReminders />
-            <SetupSteps steps={summary?.setupSteps ?? []} />
+            <SetupSteps loadedSteps={summary?.setupSteps} />
           </View>
           <View style={hasTwoColumns && layout.fill}>
             <ModuleTiles />

@@ -1,11 +1,17 @@
 import type {ReactNode} from 'react';
-import type {SetupStep, SetupStepName} from '../../../domain/home/operations';
+import {
+  isSettingUp,
+  SETUP_STEP_NAMES,
+  type SetupStep,
+  type SetupStepName,
+} from '../../../domain/home/setupSteps';
 import {Icon} from '../../components/base/Icon';
 import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {sizes} from '../../constants/theme';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation, type AppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
 
 const STEP_OPENERS: Record<SetupStepName, (navigation: AppNavigation) => void> = {
   companyDetails: navigation => navigation.push('CompanyProfileForm'),
@@ -15,9 +21,18 @@ const STEP_OPENERS: Record<SetupStepName, (navigation: AppNavigation) => void> =
   quote: navigation => navigation.push('QuoteEditor', {}),
 };
 
-export function SetupSteps({steps}: {steps: readonly SetupStep[]}): ReactNode {
+const UNDONE_STEPS: SetupStep[] = SETUP_STEP_NAMES.map(name => ({name, isDone: false}));
+
+/** Holds its space while `loadedSteps` is undefined, so that the tiles below do not move under a tap. */
+export function SetupSteps({
+  loadedSteps,
+}: {
+  loadedSteps: readonly SetupStep[] | undefined;
+}): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const caller = useCaller();
+  const steps = loadedSteps ?? (isSettingUp(caller, Date.now()) ? UNDONE_STEPS : []);
   if (steps.length === 0) {
     return null;
   }
