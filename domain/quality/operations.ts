@@ -1,10 +1,11 @@
 import type {Period} from '../core/dates';
 import type {Decimal} from '../core/decimal';
-import {idInputSchema, type IdInput} from '../core/inputs';
+import {idInputSchema, pageKeys, type IdInput, type Page, type PageInput} from '../core/inputs';
 import {defineQuery} from '../core/operation';
 import {createObjectSchema, idSchema, periodSchema} from '../core/schemas';
 import type {PlanRow} from '../planning/planRows';
 import type {ProductSnapshot} from '../products/records';
+import type {InspectionRow} from './inspectionRows';
 import type {DefectTotal, ProductYield, WorkerOutput, Yield} from './reports';
 import type {LotReference, LotTrace, ProductLot} from './trace';
 
@@ -12,6 +13,10 @@ export const MAX_REPORT_DAYS = 366;
 
 export interface PeriodInput {
   period: Period;
+}
+
+export interface ListInspectionsInput extends PeriodInput, PageInput {
+  productId?: string;
 }
 
 export interface QualityReport extends Yield {
@@ -45,6 +50,10 @@ const periodInputSchema = createObjectSchema<PeriodInput>({period: periodSchema}
 export const qualityOperations = {
   'quality.getReport': defineQuery<PeriodInput, QualityReport>({
     input: periodInputSchema,
+    access: {modules: ['production']},
+  }),
+  'quality.listInspections': defineQuery<ListInspectionsInput, Page<InspectionRow>>({
+    input: createObjectSchema({...pageKeys, period: periodSchema, productId: idSchema.optional()}),
     access: {modules: ['production']},
   }),
   'quality.getShopFloorReport': defineQuery<PeriodInput, ShopFloorReport>({

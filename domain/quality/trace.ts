@@ -1,9 +1,10 @@
 import {sumBy} from 'es-toolkit';
 import type {CalendarDate} from '../core/dates';
-import type {Batch, ProductionPlan} from '../production/records';
+import type {ProductionPlan} from '../production/records';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
 import type {LotQuantity} from '../stock/records';
 import type {StockDocKind} from '../stockDocs/records';
+import type {InspectionRow} from './inspectionRows';
 
 export const TRACE_LIMITS = {lots: 500, movementsPerLot: 1000} as const;
 
@@ -30,21 +31,6 @@ export interface LotOrigin extends ProductLot {
   partyName: string;
   plan: TracedDocument | null;
 }
-
-export const INSPECTION_FIELDS = [
-  'id',
-  'number',
-  'stepName',
-  'inspectedDate',
-  'inspectorId',
-  'reportedQuantity',
-  'passedQuantity',
-  'failedQuantity',
-  'isRework',
-  'defects',
-] as const;
-
-export type InspectionRow = Pick<Batch, (typeof INSPECTION_FIELDS)[number]>;
 
 /** A plan that drew `quantity` from the traced lot, or from a lot made of it. */
 export interface LotUse extends ProductLot {

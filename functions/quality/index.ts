@@ -1,5 +1,6 @@
 import type {qualityOperations} from '../../domain/quality/operations';
 import type {ServerModule} from '../core/serverModule';
+import {listInspections} from './listInspections';
 import {getQualityReport, getShopFloorReport, updateDayTotals} from './periodReports';
 import {listFinishedPlans} from './planCosts';
 import {getPlanLots} from './planLots';
@@ -8,6 +9,7 @@ import {traceLot} from './traceLot';
 export const qualityServer: ServerModule<typeof qualityOperations> = {
   handlers: {
     'quality.getReport': getQualityReport,
+    'quality.listInspections': listInspections,
     'quality.getShopFloorReport': getShopFloorReport,
     'quality.listFinishedPlans': listFinishedPlans,
     'quality.getPlanLots': getPlanLots,

@@ -1,11 +1,10 @@
-import {pick, sortBy} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import type {ProductionPlan} from '../../domain/production/records';
+import {toInspectionRow, type InspectionRow} from '../../domain/quality/inspectionRows';
 import {
   getDrawnLots,
-  INSPECTION_FIELDS,
   TRACE_LIMITS,
-  type InspectionRow,
   type LotOrigin,
   type ProductLot,
 } from '../../domain/quality/trace';
@@ -57,7 +56,7 @@ async function loadInspections(
   return sortBy(batches, ['stepIndex', 'createdAt'])
     .filter(batch => batch.receipt === null || batch.receipt.id === lotId)
     .filter(batch => canViewRecord(context, 'batches', batch))
-    .map(batch => pick(batch, INSPECTION_FIELDS));
+    .map(toInspectionRow);
 }
 
 /** Follows `lot` to the plan that made it and to the lots that plan drew, at every level. */

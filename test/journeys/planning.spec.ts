@@ -163,7 +163,10 @@ test('the board flags a plan that will be late and its overloaded work centre', 
   await expect(app.getButton(/^Hot press/)).toContainText('120%');
 });
 
-test('the Quality segment shows first-pass yield and defects', async ({app, company}) => {
+test('the Quality segment leads from first-pass yield to its inspections', async ({
+  app,
+  company,
+}) => {
   const planId = await createPlan(company, {
     productId: await createAssembly(company),
     quantity: 20,
@@ -177,7 +180,8 @@ test('the Quality segment shows first-pass yield and defects', async ({app, comp
   await app.tapTab('Quality');
 
   await expect(app.getFigure('First-pass yield')).toContainText('75%');
-  await expect(app.getText('Crack')).toBeVisible();
+  await app.tapRow('First-pass yield');
+  await expect(app.getRow('15 of 20 passed')).toContainText('Crack × 5');
 });
 
 test('a finished lot is traced back to its rivets, and they on to the customer', async ({

@@ -13,7 +13,7 @@ const EIGHT_AVAILABLE = {productId: 'A', warehouseId: 'main', quantity: 8, ready
 test('available stock goes to the soonest shipment', () => {
   const needs = [buildNeed('SO-1', 5, '2027-02-01'), buildNeed('SO-2', 5, '2027-01-20')];
   expect(findUncoveredNeeds(needs, [EIGHT_AVAILABLE])).toMatchObject([
-    {orderNumber: 'SO-1', availableQuantity: 3, quantity: 2},
+    {orderNumber: 'SO-1', fromStockQuantity: 3, quantity: 2},
   ]);
 });
 

@@ -115,6 +115,41 @@ describe('yield', () => {
   });
 });
 
+describe('the inspection list', () => {
+  async function inspectTwoProducts() {
+    const [first, second] = [await startPlan(10), await startPlan(20)];
+    await inspectBatch(company, await reportOutput(company, first.workOrderId));
+    await inspectBatch(
+      company,
+      await reportOutput(company, second.workOrderId, {worker: 'secondWorker'}),
+    );
+    return {firstProductId: first.productId};
+  }
+
+  async function listInspections(caller: StaffKey, productId?: string) {
+    return (await company.call(caller, 'quality.listInspections', {...buildDayInput(), productId}))
+      .rows;
+  }
+
+  test('holds the batches inspected in the period', async () => {
+    await inspectTwoProducts();
+    expect(await listInspections('inspector')).toHaveLength(2);
+  });
+
+  test('filters by product', async () => {
+    const {firstProductId} = await inspectTwoProducts();
+    expect(await listInspections('inspector', firstProductId)).toMatchObject([
+      {passedQuantity: 10},
+    ]);
+  });
+
+  test('shows a worker only their own batches', async () => {
+    const {firstProductId} = await inspectTwoProducts();
+    expect(await listInspections('secondWorker')).toMatchObject([{passedQuantity: 20}]);
+    expect(await listInspections('secondWorker', firstProductId)).toEqual([]);
+  });
+});
+
 describe('defects', () => {
   test('are ranked by pieces, with scrap and rework added up', async () => {
     const {workOrderId} = await startPlan(20);

@@ -21,7 +21,7 @@ function NeedRow({need}: {need: UncoveredNeed}): ReactNode {
 
   async function planNeed(): Promise<void> {
     if (!shipment) {
-      navigation.push('ProductionPlanForm', {productId});
+      navigation.push('ProductionPlanForm', {productId, quantity: need.quantity});
       return;
     }
     const outcome = await command.run({shippingPlanId: shipment.id, productId});

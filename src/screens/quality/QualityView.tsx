@@ -13,17 +13,22 @@ import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {RowList} from '../../components/states/RowList';
 import {formatNumber, formatPercent} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 
-function ProductYieldRow({product}: {product: QualityReport['products'][number]}): ReactNode {
+interface ProductYieldRowProps {
+  product: QualityReport['products'][number];
+  period: Period;
+}
+
+function ProductYieldRow({product, period}: ProductYieldRowProps): ReactNode {
   const t = useTranslate();
-  const getOpener = useRecordOpener();
+  const navigation = useAppNavigation();
   const percent = Number(product.yieldPercent);
   return (
     <ListRow
       title={`${product.sku} ${product.name}`}
       amount={formatPercent(product.yieldPercent)}
-      onPress={getOpener('routes', product.productId)}
+      onPress={() => navigation.push('InspectionList', {period, product})}
       footer={
         <Panel>
           <DetailList
@@ -45,8 +50,9 @@ function ProductYieldRow({product}: {product: QualityReport['products'][number]}
   );
 }
 
-function QualitySummary({report}: {report: QualityReport}): ReactNode {
+function QualitySummary({report, period}: {report: QualityReport; period: Period}): ReactNode {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const {defects} = report;
   const failedQuantity = sumBy(defects, defect => defect.quantity);
   const scrappedQuantity = sumBy(defects, defect => defect.scrappedQuantity);
@@ -58,6 +64,7 @@ function QualitySummary({report}: {report: QualityReport}): ReactNode {
             label: t('quality.firstPassYield'),
             value: formatPercent(report.yieldPercent),
             caption: t('quality.passedOf', report),
+            onPress: () => navigation.push('InspectionList', {period}),
           },
           {
             label: t('quality.failed'),
@@ -97,8 +104,8 @@ export function QualityView({period}: {period: Period}): ReactNode {
   return (
     <RowList
       source={{data: rows, error, refetch}}
-      header={hasFindings && <QualitySummary report={report} />}
-      renderRow={product => <ProductYieldRow product={product} />}
+      header={hasFindings && <QualitySummary report={report} period={period} />}
+      renderRow={product => <ProductYieldRow product={product} period={period} />}
       empty={hasFindings ? null : {icon: 'check-decagram-outline', message: t('quality.empty')}}
     />
   );
