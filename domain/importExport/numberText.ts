@@ -15,6 +15,9 @@ const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
 };
 
+/** A spreadsheet writes a small quantity as 1E-05. */
+const EXPONENT_PATTERN = /^-?\d([.,]\d+)?E[+-]\d\d?$/i;
+
 function normalizeCharacters(text: string): string {
   return text.normalize('NFKC').replace(/[−–]/g, '-').trim();
 }
@@ -28,6 +31,9 @@ export function findCurrencySign(text: string): string | undefined {
 /** Reads "$ 1.678,73" or "(37)". Returns null when `text` is not a number with that decimal mark. */
 export function parseNumberText(text: string, decimalMark: DecimalMark): Decimal | null {
   const signedText = normalizeCharacters(text).replace(CURRENCY_AFFIX, '$1$4').trim();
+  if (EXPONENT_PATTERN.test(signedText)) {
+    return Big(signedText.replace(',', '.')).toFixed();
+  }
   const unsignedText = signedText.replace(/^-(.*)$|^(.*\d)-$|^\((.*)\)$/, '$1$2$3');
   const [, integerPart = '', fraction = ''] =
     NUMBER_PATTERNS[decimalMark].exec(unsignedText.replace(/^\+/, '').trim()) ?? [];

@@ -69,6 +69,16 @@ describe('a CSV file as people save it', () => {
     ).toMatchObject([{oemNumbers: ['4E0615301', '1813.E2'], vehicleModels: ['Golf 1,6', 'Polo']}]);
   });
 
+  test('a long list of vehicles is split at runs of spaces', async () => {
+    const vehicleModels = Array.from(
+      {length: 12},
+      (_, index) => `Golf 1.6 TDI from 20${index + 10}`,
+    );
+    expect(
+      await readValues(`SKU,Name,Vehicles\nA,Belt,${vehicleModels.join('   ')}`),
+    ).toMatchObject([{vehicleModels}]);
+  });
+
   test('a price column in another currency is pointed out', async () => {
     expect((await readFile('SKU,Name,Price,Cost\nA,Pad,$5,¥20')).foreignColumns).toEqual([
       {heading: 'Price', sign: '$'},

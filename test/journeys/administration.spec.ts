@@ -65,6 +65,24 @@ test('an import asks for the encoding, an unknown column and an ambiguous number
   await expect(app.getRow('Ölfilter')).toContainText('¥1,250.00');
 });
 
+test('an import whose reply is lost continues without doubling', async ({app, company, page}) => {
+  await app.signIn(company, 'admin');
+  await app.tapButton('Import/Export');
+  await app.tapRow('Who you buy from');
+  await app.chooseFile('Choose file', {
+    name: 'suppliers.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Supplier\nEastfield\nWestfield'),
+  });
+  await expect(app.getRow('Eastfield')).toBeVisible();
+  await page.route('**/api', route => route.fetch().then(() => route.abort()), {times: 1});
+  await app.tapButton('Import 2 rows');
+  await app.tapButton('OK');
+  await app.tapButton('Continue');
+  await expect(app.getText('2 rows imported')).toBeVisible();
+  expect(await company.readRecords('suppliers')).toHaveLength(2);
+});
+
 test('a filtered list is exported by a template and shared', async ({app, company}) => {
   await createLead(company, {name: '宁波汽配', owner: null, country: 'CN'});
   await createLead(company, {name: 'Gulf Line Spares'});

@@ -21,8 +21,8 @@ const PARTS_FILE = {
   ),
 };
 
-async function openFromSidebar(app: AppDriver, name: string) {
-  await app.tapButton('Menu');
+async function openModule(app: AppDriver, name: string) {
+  await app.tapTab('Home');
   await app.tapButton(name);
 }
 
@@ -64,7 +64,7 @@ test('move-in: a founder imports the parts, and a salesperson joins and leaves',
   });
 
   await test.step('import products, and then stock from the same file', async () => {
-    await openFromSidebar(app, 'Import/Export');
+    await openModule(app, 'Import/Export');
     await app.tapRow('SKUs, OEM numbers');
     await app.chooseFile('Choose file', PARTS_FILE);
     await expect(app.getRow('Front brake pad set')).toContainText('¥36.50');
@@ -77,7 +77,7 @@ test('move-in: a founder imports the parts, and a salesperson joins and leaves',
   });
 
   await test.step('invite a salesperson', async () => {
-    await openFromSidebar(app, 'Users and roles');
+    await openModule(app, 'Users and roles');
     await app.tapButton('Invite someone');
     await app.fillFields({'Full name': 'Amy Chen', Email: salesEmail});
     await app.tapButton('Send invitation');
@@ -98,9 +98,9 @@ test('move-in: a founder imports the parts, and a salesperson joins and leaves',
   await test.step('the salesperson sees only their own orders, and no cost', async () => {
     await createOrderAs(simulator, founderEmail, 'Nordteile Handel');
     await createOrderAs(simulator, salesEmail, 'Gulf Line Spares');
-    await openFromSidebar(salesApp, 'Orders');
+    await openModule(salesApp, 'Orders');
     await expect(salesApp.getRow('SO-')).toHaveText([/Gulf Line Spares/]);
-    await openFromSidebar(salesApp, 'Products');
+    await openModule(salesApp, 'Products');
     await salesApp.tapRow('Front brake pad set');
     await expect(salesApp.getFigure('On hand')).toContainText('240');
     await expect(salesApp.getText(/cost|21\.80/i)).toHaveCount(0);
@@ -108,7 +108,7 @@ test('move-in: a founder imports the parts, and a salesperson joins and leaves',
 
   await test.step('the open app follows a change of role', async () => {
     await app.openApp();
-    await openFromSidebar(app, 'Users and roles');
+    await openModule(app, 'Users and roles');
     await expect(app.getRow('Amy Chen')).not.toContainText('Invited');
     await app.tapRow('Amy Chen');
     await app.selectOption('Role', 'Sales manager');
@@ -119,7 +119,7 @@ test('move-in: a founder imports the parts, and a salesperson joins and leaves',
   await test.step('after deactivation the next call is refused', async () => {
     const [earlierCall] = await Promise.all([
       salesApp.page.waitForRequest(/\/api$/),
-      openFromSidebar(salesApp, 'Customers'),
+      openModule(salesApp, 'Customers'),
     ]);
     await app.tapRow('Amy Chen');
     await app.tapButton('Deactivate');

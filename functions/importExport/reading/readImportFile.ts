@@ -15,7 +15,7 @@ import type {CheckedRow} from '../problems';
 import {findHeadingRow, getHeadingText, suggestMapping, type HeadingAliases} from './headings';
 import {findForeignColumns, resolveDecimalMarks} from './numberColumns';
 import {readCsv} from './readCsv';
-import {createRowReader} from './readRows';
+import {readRows} from './readRows';
 import {readWorkbook} from './readWorkbook';
 import {
   assertRowCount,
@@ -114,7 +114,7 @@ export async function readImportFile(
     numberQuestions: resolved.questions,
     foreignColumns: findForeignColumns(resolved.columns, dataRows, baseCurrency),
     rows: isReadable
-      ? dataRows.map(createRowReader(input, {columns: resolved.columns, headingCells}))
+      ? await readRows(dataRows, input, {columns: resolved.columns, headingCells})
       : [],
   };
 }

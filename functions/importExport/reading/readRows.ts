@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+import {chunk, memoize} from 'es-toolkit';
 import {AppError} from '../../../domain/core/errors';
 import {normalizeSearchText} from '../../../domain/core/searchText';
 import {validateInput} from '../../../domain/core/validation';
@@ -11,6 +13,7 @@ import {readCell} from './readCell';
 import {getCellExcerpt, getCellText, isFilled, type Cell, type TableRow} from './table';
 
 const MAX_PROBLEMS_PER_ROW = 3;
+const ROWS_PER_TICK = 1000;
 
 const TOTALS_LABELS = new Set(
   'total|totals|subtotal|grand total|sum|合计|总计|小计|合計|總計|total general|summe|gesamt|итого|всего'
@@ -60,13 +63,19 @@ function findLayoutProblem(
 }
 
 /** Returns a function that turns a row's cells into validated values, or into the reasons why it cannot. */
-export function createRowReader(
+function createRowReader(
   {entity, mode}: ImportTarget,
   layout: RowLayout,
 ): (row: TableRow) => CheckedRow {
   const requiredFields = getRequiredFields(entity, mode);
   const columns = [...getFieldSchemas(entity)].flatMap(([field, schema]) =>
-    layout.columns.filter(column => column.field === field).map(column => ({...column, schema})),
+    layout.columns
+      .filter(column => column.field === field)
+      .map(column => ({
+        ...column,
+        // Prices, units and carton sizes repeat, and validation is the slowest part of reading.
+        readValue: memoize((cell: Cell): unknown => validateInput(schema, readCell(cell, column))),
+      })),
   );
   const labelColumn = columns.find(column => column.field === requiredFields[0]);
 
@@ -78,12 +87,11 @@ export function createRowReader(
     }
     const values: RowValues = {};
     const problems: RowProblem[] = [];
-    for (const column of columns) {
-      const {field, columnIndex, heading, schema} = column;
+    for (const {field, columnIndex, heading, readValue} of columns) {
       const cell = cells[columnIndex] ?? '';
       try {
         if (isFilled(cell)) {
-          values[field] = validateInput(schema, readCell(cell, column));
+          values[field] = readValue(cell);
         } else if (requiredFields.includes(field)) {
           throw new AppError('importExport.emptyCell');
         }
@@ -96,4 +104,19 @@ export function createRowReader(
     }
     return {rowNumber, label, values, problems: problems.slice(0, MAX_PROBLEMS_PER_ROW)};
   };
+}
+
+export async function readRows(
+  rows: readonly TableRow[],
+  target: ImportTarget,
+  layout: RowLayout,
+): Promise<CheckedRow[]> {
+  const readRow = createRowReader(target, layout);
+  const checkedRows: CheckedRow[] = [];
+  for (const tickRows of chunk(rows, ROWS_PER_TICK)) {
+    checkedRows.push(...tickRows.map(readRow));
+    // The process also serves other requests, including the app's connection check.
+    await setImmediate();
+  }
+  return checkedRows;
 }

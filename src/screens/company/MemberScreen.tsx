@@ -1,5 +1,6 @@
 import {pick} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import type {MemberDetail} from '../../../domain/company/peopleOperations';
 import {useApiQuery} from '../../api/useApiQuery';
 import {useCommand} from '../../api/useCommand';
@@ -20,6 +21,8 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {HandOverSheet, type HandOverPurpose} from './HandOverSheet';
+import {listRoleChoices} from './roleChoices';
+import {RoleSummary} from './RoleSummary';
 import {useMemberOptions} from './useMemberOptions';
 
 function MemberForm({member}: {member: MemberDetail}): ReactNode {
@@ -41,6 +44,8 @@ function MemberForm({member}: {member: MemberDetail}): ReactNode {
     },
   );
   const {control} = commandForm;
+  const roleId = useWatch({control, name: 'roleId'});
+  const selectedRole = listRoleChoices(roles).find(role => role.id === roleId);
   const statusAction: ButtonProps = user.isActive
     ? {
         label: t('company.deactivate'),
@@ -108,6 +113,7 @@ function MemberForm({member}: {member: MemberDetail}): ReactNode {
           {label: t('company.openTasks'), value: formatNumber(taskCount)},
         ]}
       />
+      {selectedRole && <RoleSummary role={selectedRole} />}
       {sheetPurpose && (
         <HandOverSheet
           member={member}

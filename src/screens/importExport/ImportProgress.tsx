@@ -57,6 +57,14 @@ function ImportResult({
                 },
               ]}
             />
+            {stockMapping && (
+              <Notice
+                tone="info"
+                icon="package-variant-closed"
+                title={t('importExport.hasStock')}
+                detail={t('importExport.hasStockHelp')}
+              />
+            )}
             {errorRows.length > 0 && (
               <SectionHeading
                 icon="alert-circle-outline"

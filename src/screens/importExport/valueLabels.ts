@@ -2,12 +2,16 @@ import type {StepType} from '../../../domain/core/records';
 import type {ExportEntity} from '../../../domain/importExport/exportEntities';
 import type {TemplateColumn} from '../../../domain/templates/records';
 import {describeStep} from '../../locales/describe';
-import {translateUnchecked} from '../../locales/i18n';
+import {translateUnchecked, type TranslationKey} from '../../locales/i18n';
 
 type Field = TemplateColumn['field'];
 
+type MessageGroup<Key> = Key extends `${infer Module}.${infer Group}.${string}`
+  ? `${Module}.${Group}`
+  : never;
+
 /** The group of messages that names each field's values. */
-type LabelGroups = Partial<Record<Field, string>>;
+type LabelGroups = Partial<Record<Field, MessageGroup<TranslationKey>>>;
 
 const SHARED_GROUPS: LabelGroups = {
   unit: 'core.units',
