@@ -30,10 +30,13 @@ export function buildQuery<T>(
   }
   if (orderBy) {
     const [field, direction] = orderBy;
-    query = query.orderBy(field, direction).orderBy(FieldPath.documentId(), direction);
-  }
-  if (cursor) {
-    query = query.startAfter(cursor.sortValue, cursor.id);
+    query = query.orderBy(field, direction);
+    // Ties are always ordered by id. A cursor needs that stated, but a sum aggregation rejects it.
+    if (cursor) {
+      query = query
+        .orderBy(FieldPath.documentId(), direction)
+        .startAfter(cursor.sortValue, cursor.id);
+    }
   }
   return limit === undefined ? query : query.limit(limit);
 }
