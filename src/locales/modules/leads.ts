@@ -13,7 +13,7 @@ export const en = {
   statuses: {
     new: 'New',
     assigned: 'Assigned',
-    following: 'Following up',
+    following: 'Following',
     converted: 'Converted',
     lost: 'Lost',
   },
