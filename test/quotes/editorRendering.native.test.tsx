@@ -50,9 +50,15 @@ function Editor() {
       pricing={PRICING}
       getLastPrice={() => undefined}
       onOpenLine={noop}
-      header={<LineFields form={form} index={EDITED_INDEX} product={PRODUCT} pricing={PRICING} />}
-      // The real editor also re-renders when the form becomes dirty.
-      footer={form.formState.isDirty && <Text>Edited</Text>}
+      onAddProducts={noop}
+      onPaste={noop}
+      header={
+        <>
+          <LineFields form={form} index={EDITED_INDEX} product={PRODUCT} pricing={PRICING} />
+          {/* The real editor also re-renders when the form becomes dirty. */}
+          {form.formState.isDirty && <Text>Edited</Text>}
+        </>
+      }
     />
   );
 }

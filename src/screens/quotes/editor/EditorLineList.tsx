@@ -2,6 +2,8 @@ import {useState, type ReactNode} from 'react';
 import type {LastPrice} from '../../../../domain/orders/lastPrices';
 import {MATCH_STATUSES, type MatchStatus} from '../../../../domain/quotes/inquiry/matchInquiry';
 import type {Pricing} from '../../../../domain/quotes/priceList';
+import {Button} from '../../../components/base/Button';
+import {layout} from '../../../components/base/layout';
 import {Segments} from '../../../components/blocks/Segments';
 import {RowList} from '../../../components/states/RowList';
 import {useTranslate} from '../../../locales/i18n';
@@ -17,7 +19,8 @@ interface EditorLineListProps {
   /** Must be stable, or every row renders with the list. */
   onOpenLine: (lineId: string) => void;
   header: ReactNode;
-  footer: ReactNode;
+  onAddProducts: () => void;
+  onPaste: () => void;
 }
 
 export function EditorLineList({
@@ -27,7 +30,8 @@ export function EditorLineList({
   getLastPrice,
   onOpenLine,
   header,
-  footer,
+  onAddProducts,
+  onPaste,
 }: EditorLineListProps): ReactNode {
   const t = useTranslate();
   const [filter, setFilter] = useState<MatchStatus | 'all'>('all');
@@ -53,7 +57,15 @@ export function EditorLineList({
       )}
       empty={
         filter === 'all'
-          ? {icon: 'clipboard-text-outline', message: t('quotes.editor.empty')}
+          ? {
+              icon: 'clipboard-text-outline',
+              message: t('quotes.editor.empty'),
+              action: {
+                label: t('quotes.editor.pasteList'),
+                icon: 'content-paste',
+                onPress: onPaste,
+              },
+            }
           : {icon: 'check-circle-outline', message: t('quotes.editor.emptySegment')}
       }
       header={
@@ -71,7 +83,15 @@ export function EditorLineList({
           )}
         </>
       }
-      footer={footer}
+      footer={
+        <Button
+          variant="outline"
+          icon="plus"
+          label={t('quotes.editor.addProducts')}
+          onPress={onAddProducts}
+          style={layout.block}
+        />
+      }
     />
   );
 }

@@ -1,8 +1,6 @@
 import {useRef, type ReactNode} from 'react';
-import {View} from 'react-native';
-import {layout} from '../../../components/base/layout';
 import {UnsavedWorkGuard} from '../../../components/forms/UnsavedWorkGuard';
-import {ActionBar, ButtonRow} from '../../../components/frame/ActionBar';
+import {ActionBar} from '../../../components/frame/ActionBar';
 import {Screen} from '../../../components/frame/Screen';
 import {useCommandForm} from '../../../hooks/useCommandForm';
 import type {FormValues} from '../../../hooks/useSchemaForm';
@@ -78,6 +76,9 @@ export function SalesEditor({
   return (
     <Screen
       title={title}
+      actions={[
+        {icon: 'plus', label: t('quotes.editor.addLine'), onPress: () => setOverlay('products')},
+      ]}
       barColor={isFast ? 'ink' : 'navy'}
       trailing={
         isQuote && <FastToggle value={isFast} onChange={value => form.setValue('isFast', value)} />
@@ -97,20 +98,8 @@ export function SalesEditor({
             )}
           </>
         }
-        footer={
-          <View style={layout.block}>
-            <ButtonRow
-              actions={[
-                {
-                  variant: 'outline',
-                  icon: 'plus',
-                  label: t('quotes.editor.addProducts'),
-                  onPress: () => setOverlay('products'),
-                },
-              ]}
-            />
-          </View>
-        }
+        onAddProducts={() => setOverlay('products')}
+        onPaste={pasteAction.onPress}
       />
       <LiveTotalsBand {...totalsProps} />
       <ActionBar
