@@ -4,8 +4,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ComponentType, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {enableScreens} from 'react-native-screens';
-import {useCatalogPrefetch} from '../cache/catalog/useCatalogStore';
 import {useBackgroundSync} from '../cache/useBackgroundSync';
+import {useQuotingPrefetch} from '../cache/useQuotingPrefetch';
 import {OverlayHost} from '../components/overlays/OverlayHost';
 import {useReminderNotifications} from '../hooks/useReminderNotifications';
 import {useCaller} from '../store/MemberContext';
@@ -43,7 +43,7 @@ export function MemberNavigator(): ReactNode {
   const {role} = useCaller();
   const [isReady, setIsReady] = useState(false);
   useBackgroundSync();
-  useCatalogPrefetch();
+  useQuotingPrefetch();
   useReminderNotifications(isReady);
   return (
     <NavigationContainer

@@ -100,7 +100,6 @@ test('a queued edit that conflicts stays visible and can be fixed', async ({
   await app.signIn(company, 'salesperson');
   await openLead(app);
   await context.setOffline(true);
-  await app.tapButton('More actions');
   await app.tapButton('Edit');
   await app.fillFields({Note: 'Typed offline'});
   await app.tapButton('Save');
