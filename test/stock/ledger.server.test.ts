@@ -5,6 +5,7 @@ import {createProduct} from '../../dev/scenarios/products';
 import {raiseOutbound, stockPlan} from '../../dev/scenarios/shipping';
 import {approveNote} from '../../dev/scenarios/stockDocs';
 import {DEFAULT_WAREHOUSE_ID as warehouseId} from '../../domain/company/records';
+import type {ProductQuantity} from '../../domain/stock/levels';
 import {LOTS_PER_PAGE} from '../../domain/stock/records';
 import type {CompanyContext} from '../../functions/core/context';
 import {runCompanyTransaction} from '../../functions/core/transaction';
@@ -50,7 +51,7 @@ test('a shortfall of 2 that is requested twice counts as 2 incoming', async () =
 
 test('shipping writes two documents per line', async () => {
   async function countWrites(lineCount: number) {
-    const lines = [];
+    const lines: ProductQuantity[] = [];
     while (lines.length < lineCount) {
       lines.push({productId: await createProduct(company, {onHand: 1}), quantity: 1});
     }
@@ -86,7 +87,7 @@ describe('more lots than the stock record holds', () => {
   });
 
   test('are issued oldest first across pages', async () => {
-    const issuedLotNumbers = [];
+    const issuedLotNumbers: string[] = [];
     for (const quantity of [LOTS_PER_PAGE - 1, LOTS_PER_PAGE + 2]) {
       const [line] = await runInTransaction(context =>
         issueStock(context, {
