@@ -15,9 +15,10 @@ import {createEnumSchema, createObjectSchema, idSchema} from '../core/schemas';
 import {PLAN_STATUSES, type ProductionPlan} from '../production/records';
 import type {DocumentLink} from '../registry/records';
 import type {Supply} from '../stock/supplies';
+import type {Buildable} from './buildable';
 import type {UncoveredNeed} from './demand';
 import type {PlanRow} from './planRows';
-import type {Buildable, MaterialStatus, Requirement} from './requirements';
+import type {MaterialStatus, Requirement} from './requirements';
 import type {WorkCenterLoad} from './schedule';
 
 export interface BoardRow extends PlanRow {

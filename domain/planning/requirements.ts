@@ -1,10 +1,8 @@
-import Big from 'big.js';
-import {minBy, takeWhile, uniq} from 'es-toolkit';
+import {takeWhile, uniq} from 'es-toolkit';
 import {mergeProductLines, type ProductLine} from '../core/productLines';
 import type {ProductionPlan} from '../production/records';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
 import {getLowLevelCodes} from '../routes/bomGraph';
-import type {BomLine} from '../routes/records';
 import {MaterialPool, type Consumer, type Coverage, type MaterialSources} from './MaterialPool';
 import {
   getBomNeeds,
@@ -25,11 +23,6 @@ export interface Requirement extends ProductSnapshot, Coverage {
   /** True when the product has a route. */
   isMade: boolean;
   needed: number;
-}
-
-export interface Buildable {
-  quantity: number;
-  limitingSku: string;
 }
 
 /** `incoming`: everything is covered, but some of it has not arrived. */
@@ -133,19 +126,4 @@ export function calculateRequirements(
     routes,
     need => pool.getCoverage(consumer, need),
   );
-}
-
-/** Returns how many units the available direct components make. Null for an empty `bom`. */
-export function calculateBuildable(
-  bom: readonly BomLine[],
-  getAvailableQuantity: (productId: string) => number,
-): Buildable | null {
-  const limits = bom.map(({productId, sku}) => {
-    const quantityPerUnit = bom
-      .filter(line => line.productId === productId)
-      .reduce((sum, line) => sum.plus(line.quantityPerUnit), Big(0));
-    const quantity = Big(getAvailableQuantity(productId)).div(quantityPerUnit);
-    return {quantity: quantity.round(0, Big.roundDown).toNumber(), limitingSku: sku};
-  });
-  return minBy(limits, limit => limit.quantity) ?? null;
 }

@@ -1,14 +1,11 @@
 import {sortBy, uniqBy} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
 import {createQuantityLookup} from '../../domain/core/productLines';
+import {calculateBuildable} from '../../domain/planning/buildable';
 import {MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
 import type {SupplyLink} from '../../domain/planning/operations';
 import {planReplenishment} from '../../domain/planning/replenishment';
-import {
-  calculateBuildable,
-  calculateRequirements,
-  type PlanningSnapshot,
-} from '../../domain/planning/requirements';
+import {calculateRequirements, type PlanningSnapshot} from '../../domain/planning/requirements';
 import type {ProductionPlan} from '../../domain/production/records';
 import type {DocumentLink} from '../../domain/registry/records';
 import type {Demand} from '../../domain/stock/supplies';

@@ -1,10 +1,7 @@
 import fc from 'fast-check';
+import {calculateBuildable} from '../../domain/planning/buildable';
 import {planReplenishment} from '../../domain/planning/replenishment';
-import {
-  calculateBuildable,
-  calculateRequirements,
-  getMaterialStatuses,
-} from '../../domain/planning/requirements';
+import {calculateRequirements, getMaterialStatuses} from '../../domain/planning/requirements';
 import {buildBom, buildRoutes} from '../routes/fixtures';
 import {expectAppError} from '../support/expectRefusal';
 import {buildChildPlan, buildPlan, buildPlanningSnapshot, CALENDAR, releaseDraft} from './fixtures';
@@ -68,6 +65,11 @@ describe('buildable quantity', () => {
   test('2 A and 1 B per unit, with 9 and 7 available, builds 4, limited by A', () => {
     const buildable = calculateBuildable(buildBom({A: 2, B: 1}), sku => (sku === 'A' ? 9 : 7));
     expect(buildable).toEqual({quantity: 4, limitingSku: 'A'});
+  });
+
+  test('0.5 per unit at each of two steps, with 3 available, builds 2', () => {
+    const bom = [...buildBom({A: 0.5}), ...buildBom({A: 0.5})];
+    expect(calculateBuildable(bom, () => 3)?.quantity).toBe(2);
   });
 
   test('a route without components has no limit', () => {

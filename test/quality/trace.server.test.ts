@@ -4,10 +4,12 @@ import {createCustomer} from '../../dev/scenarios/customers';
 import {createClosedOrder} from '../../dev/scenarios/orders';
 import {createPlan, drawMaterials, producePlan, releasePlan} from '../../dev/scenarios/production';
 import {createProduct} from '../../dev/scenarios/products';
+import {receiveDelivery, savePurchaseOrder} from '../../dev/scenarios/purchasing';
 import {createAssembly} from '../../dev/scenarios/routes';
 import {shipPlan} from '../../dev/scenarios/shipping';
 import {addOpeningStock} from '../../dev/scenarios/stock';
 import {reverseNote} from '../../dev/scenarios/stockDocs';
+import {createSupplier} from '../../dev/scenarios/suppliers';
 import type {LotReference} from '../../domain/quality/trace';
 import {expectRefusal} from '../support/expectRefusal';
 
@@ -104,6 +106,28 @@ describe('steel made into plates, then pads, then shipped', () => {
 
   test("another product's lot id is not found", async () => {
     await expectRefusal(traceLot({...padLot, lotId: steelLot.lotId}), 'core.notFound');
+  });
+});
+
+describe('a bought lot', () => {
+  let lot: LotReference;
+
+  beforeAll(async () => {
+    const productId = await createProduct(company);
+    const supplierId = await createSupplier(company, {name: 'Ningbo Steel'});
+    const orderId = await savePurchaseOrder(company, {
+      supplierId,
+      lines: [{productId, quantity: 10}],
+    });
+    lot = {productId, lotId: await receiveDelivery(company, orderId)};
+  });
+
+  test('traces back to its supplier', async () => {
+    expect((await traceLot(lot)).lot).toMatchObject({partyName: 'Ningbo Steel', quantity: 10});
+  });
+
+  test('does not name its supplier to an inspector', async () => {
+    expect((await traceLot(lot, 'inspector')).lot.partyName).toBe('');
   });
 });
 
