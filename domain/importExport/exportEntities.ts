@@ -20,6 +20,7 @@ export const EXPORT_ENTITIES = [
   'productionPlans',
   'workOrders',
   'batches',
+  'inspections',
   'tasks',
 ] as const;
 

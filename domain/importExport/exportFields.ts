@@ -13,6 +13,7 @@ const FIELDS_BY_KIND = {
     'contactPhone',
     'currency',
     'customerName',
+    'defects',
     'email',
     'hsCode',
     'incoterm',
@@ -92,6 +93,7 @@ const FIELDS_BY_KIND = {
     'date',
     'dueDate',
     'expectedDate',
+    'inspectedDate',
     'nextFollowUpDate',
     'paidDate',
     'shipDate',
@@ -100,7 +102,7 @@ const FIELDS_BY_KIND = {
   ],
   label: ['channel', 'kind', 'paymentTerms', 'stage', 'status', 'type', 'unit'],
   country: ['country', 'origin'],
-  member: ['assignee', 'ownerId', 'workerId'],
+  member: ['assignee', 'inspectorId', 'ownerId', 'workerId'],
   warehouse: ['warehouseId'],
 } as const satisfies Record<ExportKind, readonly string[]>;
 

@@ -278,6 +278,22 @@ export const EXPORT_LISTS: Record<ExportEntity, ExportList> = {
       earnings: row.earningsCents === undefined ? null : convertFromCents(row.earningsCents),
     }),
   ),
+  inspections: defineList(
+    ['quality.listInspections'],
+    [
+      'number',
+      'inspectedDate',
+      'sku',
+      'stepName',
+      'inspectorId',
+      'reportedQuantity',
+      'passedQuantity',
+      'defects',
+    ],
+    row => ({
+      defects: row.defects.map(({reason, quantity}) => `${reason} × ${quantity}`).join('\n'),
+    }),
+  ),
   tasks: defineList(['tasks.list'], ['type', 'reference', 'title', 'assignee', 'dueDate'], row => ({
     title: row.record?.summary.title,
   })),

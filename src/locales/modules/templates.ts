@@ -22,7 +22,6 @@ export const en = {
   addColumn: 'Add column',
   removeColumn: 'Remove {{name}}',
   delete: 'Delete template',
-  deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'It is removed for everyone. The built-in template stays.',
   move: {
     up: 'Move {{name}} up',
@@ -95,7 +94,6 @@ export const zh: ChineseMessages<typeof en> = {
   addColumn: '添加列',
   removeColumn: '移除{{name}}',
   delete: '删除模板',
-  deleteTitle: '删除“{{name}}”？',
   deleteMessage: '所有成员都将无法再使用此模板，内置模板不受影响。',
   move: {
     up: '上移{{name}}',

@@ -1,14 +1,14 @@
 import type {ReactNode} from 'react';
 import {INVITATION_VALIDITY_DAYS, type Role} from '../../../domain/company/records';
 import {Paragraph} from '../../components/blocks/containers';
-import {DropdownField, SelectField, TextField} from '../../components/forms/fields';
+import {TextField} from '../../components/forms/fields';
 import {FormSheet} from '../../components/forms/FormScreen';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {showToast} from '../../components/overlays/dialogs';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
-import {useMemberOptions} from './useMemberOptions';
+import {RoleAndTeamFields} from './RoleAndTeamFields';
 
 export function InviteSheet({
   roles,
@@ -18,7 +18,6 @@ export function InviteSheet({
   onClose: () => void;
 }): ReactNode {
   const t = useTranslate();
-  const {roleOptions, teamOptions} = useMemberOptions(roles);
   const commandForm = useCommandForm(
     'company.invite',
     {name: '', email: '', roleId: 'salesperson', teamId: null},
@@ -51,20 +50,7 @@ export function InviteSheet({
           label={t('account.email')}
           {...EMAIL_INPUT_PROPS}
         />
-        <FieldRow>
-          <DropdownField
-            control={control}
-            name="roleId"
-            label={t('company.role')}
-            options={roleOptions}
-          />
-          <SelectField
-            control={control}
-            name="teamId"
-            label={t('company.team')}
-            options={teamOptions}
-          />
-        </FieldRow>
+        <RoleAndTeamFields control={control} roles={roles} />
       </FieldGroup>
     </FormSheet>
   );

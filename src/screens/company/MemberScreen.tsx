@@ -8,10 +8,10 @@ import type {ButtonProps} from '../../components/base/Button';
 import {Figures} from '../../components/blocks/Figures';
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
-import {DropdownField, SelectField, TextField} from '../../components/forms/fields';
+import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {Strip, StripItem} from '../../components/frame/Strip';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {showToast} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
@@ -23,14 +23,13 @@ import {useCaller} from '../../store/MemberContext';
 import {HandOverSheet, type HandOverPurpose} from './HandOverSheet';
 import {listRoleChoices} from './roleChoices';
 import {RoleSummary} from './RoleSummary';
-import {useMemberOptions} from './useMemberOptions';
+import {RoleAndTeamFields} from './RoleAndTeamFields';
 
 function MemberForm({member}: {member: MemberDetail}): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const caller = useCaller();
   const {user, roles, recordCount, taskCount} = member;
-  const {roleOptions, teamOptions} = useMemberOptions(roles);
   const [sheetPurpose, setSheetPurpose] = useState<HandOverPurpose>();
   const reactivate = useCommand('company.reactivateMember');
   const commandForm = useCommandForm(
@@ -82,20 +81,7 @@ function MemberForm({member}: {member: MemberDetail}): ReactNode {
           label={t('company.fullName')}
           autoCapitalize="words"
         />
-        <FieldRow>
-          <DropdownField
-            control={control}
-            name="roleId"
-            label={t('company.role')}
-            options={roleOptions}
-          />
-          <SelectField
-            control={control}
-            name="teamId"
-            label={t('company.team')}
-            options={teamOptions}
-          />
-        </FieldRow>
+        <RoleAndTeamFields control={control} roles={roles} />
       </FieldGroup>
       <SectionHeading
         icon="briefcase-outline"

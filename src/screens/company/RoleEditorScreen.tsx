@@ -10,13 +10,14 @@ import {Segments} from '../../components/blocks/Segments';
 import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
-import {confirmAction, showToast} from '../../components/overlays/dialogs';
+import {showToast} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {describeRole} from '../../locales/describe';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {confirmDeletion} from './confirmDeletion';
 import {ActionFields, ModuleFields, VisibilityFields} from './PermissionFields';
 import {listRoleChoices, type RoleChoice} from './roleChoices';
 
@@ -52,12 +53,7 @@ function RoleEditor({role}: {role: RoleChoice}): ReactNode {
   }
 
   async function deleteRole(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('company.deleteTitle', {name: describeRole(role)}),
-      message: t('company.deleteRoleMessage'),
-      confirmLabel: t('core.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(describeRole(role), t('company.deleteRoleMessage'));
     if (isConfirmed && (await deleteCommand.run(pick(role, ['id', 'version']))).status === 'done') {
       navigation.goBack();
     }

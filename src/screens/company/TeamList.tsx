@@ -6,11 +6,11 @@ import {ListRow} from '../../components/blocks/ListRow';
 import {TextField} from '../../components/forms/fields';
 import {FormSheet} from '../../components/forms/FormScreen';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
-import {confirmAction} from '../../components/overlays/dialogs';
 import {RowList} from '../../components/states/RowList';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
+import {confirmDeletion} from './confirmDeletion';
 
 /** Without `team` it creates one. */
 export function TeamSheet({team, onClose}: {team?: NamedEntry; onClose: () => void}): ReactNode {
@@ -20,12 +20,7 @@ export function TeamSheet({team, onClose}: {team?: NamedEntry; onClose: () => vo
   const deleteCommand = useCommand('company.deleteTeam');
 
   async function deleteTeam(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('company.deleteTitle', values),
-      message: t('company.deleteTeamMessage'),
-      confirmLabel: t('core.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(values.name, t('company.deleteTeamMessage'));
     if (isConfirmed && (await deleteCommand.run({id: values.id})).status === 'done') {
       onClose();
     }

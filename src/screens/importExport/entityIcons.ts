@@ -9,6 +9,7 @@ export const ENTITY_ICONS: Record<ImportEntity | ExportEntity, IconName> = {
   bomLines: 'file-tree-outline',
   collectionItems: MODULES.collections.icon,
   customers: MODULES.customers.icon,
+  inspections: 'clipboard-search-outline',
   leads: MODULES.leads.icon,
   moneyDocs: 'bank-transfer',
   movements: 'swap-horizontal',

@@ -1,9 +1,10 @@
 import type {Template} from '../../../domain/templates/records';
 import {useCommand} from '../../api/useCommand';
 import type {ScreenFrameProps} from '../../components/frame/Screen';
-import {confirmAction, showToast} from '../../components/overlays/dialogs';
+import {showToast} from '../../components/overlays/dialogs';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {confirmDeletion} from '../company/confirmDeletion';
 
 interface TemplateFrame extends Pick<ScreenFrameProps, 'title' | 'menu'> {
   onSaved: () => void;
@@ -21,12 +22,7 @@ export function useTemplateFrame({
   const deleteCommand = useCommand('templates.delete');
 
   async function deleteTemplate(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('templates.deleteTitle', {name}),
-      message: t('templates.deleteMessage'),
-      confirmLabel: t('core.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(name, t('templates.deleteMessage'));
     if (isConfirmed && (await deleteCommand.run({id, version})).status === 'done') {
       navigation.goBack();
     }
