@@ -9,12 +9,13 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
-import {mapValues, once as runOnce} from 'es-toolkit';
-import {PROJECT_ID, type Ports} from './address';
+import {mapValues, once as runOnce, range} from 'es-toolkit';
+import {getFunctionUrl, PROJECT_ID, type Ports} from './address';
 import {exportEmulatorVariables, getPorts} from './ports';
 import {requireEmulatorTools} from './prerequisites';
 
 const CONFIG_TEMPLATE_PATH = 'test/firebase.json';
+const FUNCTION_WORKER_COUNT = 4;
 
 export interface EmulatorOptions {
   /** Holds the generated configuration and the logs. The built functions must be in its `functions` directory. */
@@ -46,6 +47,12 @@ function writeConfiguration(workingDirectory: string): void {
   );
 }
 
+/** The emulator starts a process per concurrent request, which can take long enough for the app to go offline. */
+async function warmFunctionWorkers(): Promise<void> {
+  const url = getFunctionUrl(getPorts(), 'api');
+  await Promise.all(range(FUNCTION_WORKER_COUNT).map(() => fetch(url, {method: 'OPTIONS'})));
+}
+
 /** Starts the Auth, Firestore and Functions emulators and resolves once they accept requests. */
 export async function startEmulators({
   workingDirectory,
@@ -69,7 +76,7 @@ export async function startEmulators({
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
-      FUNCTIONS_EMULATOR_PARALLEL: '4',
+      FUNCTIONS_EMULATOR_PARALLEL: String(FUNCTION_WORKER_COUNT),
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       ...process.env,
       NO_UPDATE_NOTIFIER: '1',
@@ -101,5 +108,6 @@ export async function startEmulators({
       ),
     );
   });
+  await warmFunctionWorkers();
   return stop;
 }
