@@ -56,6 +56,7 @@ async function createBackorder(
   for (const productionPlan of productionPlans) {
     store.updateKeepingVersion('productionPlans', productionPlan.id, {demand});
   }
+  store.update('shippingPlans', id, {supplies: [], hasArrivals: false});
   addHistory(context, 'shippingPlans', id, 'shipping.split', {number: backorder.number});
   return store.update('shippingPlans', backorder.id, {status: 'stocking', hasArrivals});
 }
@@ -68,11 +69,7 @@ export const shipReadyLines: Handler<'shipping.shipReady'> = async (context, {id
   const {readyLines, backorderLines} = splitLines(plan);
   const backorder =
     backorderLines.length > 0 ? await createBackorder(context, plan, backorderLines) : null;
-  const readyPlan = context.store.update('shippingPlans', id, {
-    ...getStockedFields(readyLines),
-    supplies: [],
-    hasArrivals: false,
-  });
+  const readyPlan = context.store.update('shippingPlans', id, getStockedFields(readyLines));
   return {
     note: toSavedRecord(await submitOutbound(context, readyPlan)),
     backorder: backorder && toSavedRecord(backorder),

@@ -146,7 +146,7 @@ export const zh: ChineseMessages<typeof en> = {
   generateOutbound: '生成出库单',
   reviewOutbound: '审核出库单',
   lockEverythingFirst: '全部数量锁定后才能生成出库单。',
-  shipReady: '先发已备部分',
+  shipReady: '部分发货',
   shipReadyHelp:
     '已锁定的 {{locked, number}} 将立即生成出库单，其余 {{remaining, number}} 转入补发计划。',
   splitPlan: '拆分并发货',

@@ -62,9 +62,6 @@ export function MoneyFields({
   const refundedAmount = subtractAmounts(order.collected, refundableAmount);
   return (
     <>
-      {payer === 'company' && isPositive(refundedAmount) && (
-        <Notice title={t('afterSales.alreadyRefunded', {amount: refundedAmount, currency})} />
-      )}
       <FieldGroup>
         {type === 'difference' && (
           <View role="radiogroup">
@@ -91,6 +88,9 @@ export function MoneyFields({
           }
         />
       </FieldGroup>
+      {payer === 'company' && isPositive(refundedAmount) && (
+        <Notice title={t('afterSales.alreadyRefunded', {amount: refundedAmount, currency})} />
+      )}
       {isPositive(amount) && (
         <Notice
           tone="info"

@@ -79,7 +79,7 @@ function ShippingPlanView({detail, refetch}: ShippingPlanViewProps): ReactNode {
         />
         <StripItem
           icon="cart-outline"
-          label={`${plan.orderNumber} · ${getEntryName(company.warehouses, plan.warehouseId)}`}
+          label={`${plan.orderNumber}\n${getEntryName(company.warehouses, plan.warehouseId)}`}
           onPress={getOpener('orders', plan.orderId)}
         />
       </Strip>

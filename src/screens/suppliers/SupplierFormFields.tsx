@@ -28,15 +28,15 @@ export function SupplierFormFields({control}: {control: Control<SaveSupplierInpu
           options={currencyOptions}
         />
       </FieldRow>
-      <FieldRow>
-        <TextField
-          control={control}
-          name="representative"
-          label={t('suppliers.representative')}
-          autoCapitalize="words"
-        />
-        <TextField control={control} name="phone" label={t('suppliers.phone')} inputMode="tel" />
-      </FieldRow>
+
+      <TextField
+        control={control}
+        name="representative"
+        label={t('suppliers.representative')}
+        autoCapitalize="words"
+      />
+      <TextField control={control} name="phone" label={t('suppliers.phone')} inputMode="tel" />
+
       <TextField
         control={control}
         name="email"

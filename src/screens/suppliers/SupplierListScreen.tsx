@@ -1,16 +1,19 @@
 import type {ReactNode} from 'react';
+import {canImport} from '../../../domain/importExport/importEntities';
 import {Screen} from '../../components/frame/Screen';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {SupplierListRow} from './SupplierListRow';
 import {useSupplierSearch} from './useSupplierSearch';
 
 export function SupplierListScreen({navigation}: ScreenProps<'SupplierList'>): ReactNode {
   const t = useTranslate();
-  const {canCall, hasModule} = useAccess();
+  const {role} = useCaller();
+  const {canCall} = useAccess();
   const {search, input, suppliers} = useSupplierSearch();
   const exportItem = useExportMenuItem('suppliers.list', input);
   const createAction = canCall('suppliers.save') && {
@@ -23,12 +26,11 @@ export function SupplierListScreen({navigation}: ScreenProps<'SupplierList'>): R
       search={search}
       actions={[createAction && {...createAction, icon: 'plus'}]}
       menu={[
-        createAction &&
-          hasModule('importExport') && {
-            icon: 'tray-arrow-down',
-            label: t('suppliers.import'),
-            onPress: () => navigation.push('Import', {entity: 'suppliers'}),
-          },
+        canImport(role, 'suppliers') && {
+          icon: 'tray-arrow-down',
+          label: t('suppliers.import'),
+          onPress: () => navigation.push('Import', {entity: 'suppliers'}),
+        },
         exportItem,
       ]}>
       <RowList
