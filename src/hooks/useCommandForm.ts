@@ -62,9 +62,11 @@ export function useCommandForm<Name extends CommandName>(
     queuedSave ? {...values, ...queuedSave.input, version} : values,
   );
   const command = useCommand(name, {errorDisplay: 'inline', getQueueLabel});
-  const savedValuesJson = useRef<string>(null);
+  const submission = useRef({valuesJson: '', isAccepted: false});
   const isSaved = useCallback(
-    () => savedValuesJson.current === JSON.stringify(form.getValues()),
+    () =>
+      submission.current.isAccepted &&
+      submission.current.valuesJson === JSON.stringify(form.getValues()),
     [form],
   );
   const draftId =
@@ -79,9 +81,14 @@ export function useCommandForm<Name extends CommandName>(
   const canAdoptVersion = hasSeenRefusal || (!queuedSave && Object.keys(dirtyFields).length === 0);
   const adoptVersion = useEffectEvent(() => {
     if ((form.getValues() as Partial<QueueableInput>).version !== version) {
+      const wasSubmitted = submission.current.valuesJson === JSON.stringify(form.getValues());
       form.reset((queuedSave ? {...form.getValues(), version} : values) as InputOf<Name>, {
         keepDirtyValues: true,
       });
+      // A save reloads its own record, which must not count as a new edit.
+      if (wasSubmitted) {
+        submission.current.valuesJson = JSON.stringify(form.getValues());
+      }
     }
   });
   useEffect(() => {
@@ -91,12 +98,12 @@ export function useCommandForm<Name extends CommandName>(
   }, [canAdoptVersion, version]);
 
   async function sendInput(input: InputOf<Name>): Promise<void> {
-    const valuesJson = JSON.stringify(form.getValues());
+    submission.current = {valuesJson: JSON.stringify(form.getValues()), isAccepted: false};
     const outcome = await command.run(input);
     if (outcome.status !== 'done' && outcome.status !== 'queued') {
       return;
     }
-    savedValuesJson.current = valuesJson;
+    submission.current.isAccepted = true;
     if (draftId) {
       void localData?.drafts.saveDraft(draftId, null);
     }

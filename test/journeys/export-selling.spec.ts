@@ -6,6 +6,7 @@ import {createProduct} from '../../functions/products/productWrites';
 import {postOpeningStock} from '../../functions/stock/openingStock';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
+import {approveVisibleNote} from './support/supplyChain';
 
 const MATCHED_COUNT = 160;
 const SHARED_NUMBER = '1K0 615 301 AB';
@@ -133,8 +134,7 @@ test('export-selling: a pasted inquiry of 200 lines becomes a settled order', as
     await app.tapRow('SP-0001');
     await app.tapButton('Stock order');
     await app.tapButton('Generate outbound note');
-    await app.tapButton('Approve');
-    await expect(app.getText(/^Approved$/)).toBeVisible();
+    await approveVisibleNote(app);
   });
 
   await test.step('finance confirms both payments, which settles the order', async () => {

@@ -12,7 +12,8 @@ export function useEditorStart(
   inquiryText: string | undefined,
 ): void {
   const {drafts} = useLocalData();
-  const hasCatalog = editor.catalog.products !== undefined;
+  const {products, refetch} = editor.catalog;
+  const hasCatalog = products !== undefined;
 
   const promptForInput = useEffectEvent(() => {
     // A picker would cover the offer to resume an unsaved draft.
@@ -38,7 +39,8 @@ export function useEditorStart(
   });
   useEffect(() => {
     if (hasCatalog && inquiryText) {
-      addInquiry(inquiryText);
+      // The phone's copy may lack recent products. The refresh also settles when it fails.
+      void refetch().then(() => addInquiry(inquiryText));
     }
-  }, [hasCatalog, inquiryText]);
+  }, [hasCatalog, inquiryText, refetch]);
 }
