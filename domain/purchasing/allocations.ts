@@ -6,7 +6,7 @@ import type {Allocation, PurchaseOrder, PurchasePlan} from './records';
 type AllocatedOrder = Pick<PurchaseOrder, 'status' | 'lines'>;
 
 /** Fills `capacities` in order with `quantity`, and leaves out those that get nothing. */
-export function fillAllocations(capacities: readonly Allocation[], quantity: number): Allocation[] {
+function fillAllocations(capacities: readonly Allocation[], quantity: number): Allocation[] {
   const allocations: Allocation[] = [];
   let remaining = quantity;
   for (const capacity of capacities) {

@@ -18,7 +18,7 @@ import {
 import type {ProductQuantity} from '../stock/levels';
 import type {PurchaseOrder, PurchasePlan} from './records';
 
-export const MAX_PLANS_PER_ORDER = 50;
+const MAX_PLANS_PER_ORDER = 50;
 
 export const planIdsSchema = createArraySchema(idSchema, MAX_PLANS_PER_ORDER).unique();
 
