@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {requireChromiumPath, requireEmulatorTools} from '../dev/emulators/prerequisites';
 import {assertIndexFileComplete, writeIndexFile} from '../scripts/firestoreIndexes';
 import {runCommand} from '../scripts/runCommand';
@@ -6,7 +7,11 @@ import {EMULATOR_CONFIG_PATH, startTestServers} from './support/testServers';
 const [suiteName, ...runnerArgs] = process.argv.slice(2);
 
 const runServerTests = () => runCommand('jest', [...runnerArgs, '--selectProjects', 'server']);
-const runJourneys = () => runCommand('playwright', ['test', ...runnerArgs]);
+// Playwright matches a name against the whole path, which includes the checkout's directory.
+const journeyArgs = runnerArgs.map(arg =>
+  existsSync(`test/journeys/${arg}.spec.ts`) ? `journeys/${arg}.spec.ts` : arg,
+);
+const runJourneys = () => runCommand('playwright', ['test', ...journeyArgs]);
 
 const SUITES = {
   all: {
