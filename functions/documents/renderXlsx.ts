@@ -18,6 +18,8 @@ import {estimateLineCount} from './layout/textMetrics';
 
 const FONT_SIZE_POINTS = 10;
 const LINE_HEIGHT_POINTS = 14;
+/** Excel's limit. */
+const MAX_ROW_HEIGHT_POINTS = 409;
 /** Converts a layout width to Excel's unit, the width of a digit, at FONT_SIZE_POINTS. */
 const PIXELS_PER_CHARACTER = 5.4;
 const LABEL_COLUMN_COUNT = 2;
@@ -56,7 +58,9 @@ function createLabeledRow({label, text}: LabeledText, columnCount: number): Row 
   );
   return [
     ...createSpan(label, LABEL_COLUMN_COUNT, {textColor: PRINT_COLORS.muted}),
-    ...createSpan(text, columnCount - LABEL_COLUMN_COUNT, {height: lineCount * LINE_HEIGHT_POINTS}),
+    ...createSpan(text, columnCount - LABEL_COLUMN_COUNT, {
+      height: Math.min(lineCount * LINE_HEIGHT_POINTS, MAX_ROW_HEIGHT_POINTS),
+    }),
   ];
 }
 

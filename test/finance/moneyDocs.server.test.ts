@@ -63,12 +63,24 @@ test("a supplier's amount reaches the buyer but not the warehouse clerk", async 
   );
 });
 
+test("the buyer does not find a customer's refund", async () => {
+  const {id} = await createRejectedRefund();
+  await expectRefusal(company.call('buyer', 'finance.get', {id}), 'core.notFound');
+});
+
 test('the list filters by status', async () => {
   const rejectedId = await createSupplierPayable();
   await rejectMoneyDoc(company, rejectedId);
   await createSupplierPayable();
   const {rows} = await company.call('finance', 'finance.list', {status: 'rejected'});
   expect(rows[0].id).toBe(rejectedId);
+});
+
+test('the list leaves out documents outside the scope', async () => {
+  await createSupplierPayable();
+  const caller = await addMemberWithRole(company, 'salesperson', {actions: ['makePayments']});
+  expect((await company.call(caller, 'finance.list', {})).rows).toEqual([]);
+  expect((await company.call(caller, 'finance.list', {status: 'pending'})).rows).toEqual([]);
 });
 
 describe("a cancelled order's rejected refund", () => {

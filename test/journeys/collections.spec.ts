@@ -24,6 +24,7 @@ test('acceptance 4: finance confirms a submitted payment of 45.00', async ({app,
   await expect(app.getField('Amount received')).toHaveValue('45.00');
   await app.addPhoto();
   await app.tapButton('Submit payment');
+  await expect(app.getFigure('Full payment')).toContainText('Submitted');
   await expect
     .poll(async () => (await company.readRecord('collectionItems', itemId)).photos)
     .toHaveLength(1);

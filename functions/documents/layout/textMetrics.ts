@@ -6,7 +6,7 @@ const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[ .,:;'|!()/fijlrtI-]/, 0.34],
   [/[mwMW]/, 0.95],
   [/\p{Lu}/u, 0.74],
-  [/[\d\p{Ll}×–]/u, 0.58],
+  [/[\d\p{Ll}–]/u, 0.58],
 ];
 
 function estimateCharacterWidth(character: string): number {

@@ -56,7 +56,7 @@ export const en = {
   details: 'Details',
   agreedTerms: 'Agreed terms',
   openOrders: 'Go to orders',
-  segments: {queue: 'Queue {{taskCount}}', items: 'Collections', moneyDocs: 'Other money'},
+  segments: {queue: 'Queue {{taskCount}}', items: 'Collections', moneyDocs: 'Pay and receive'},
   filters: {unpaid: 'To collect', overdue: 'Overdue'},
   kinds: {
     deposit: 'Deposit {{percent, percent}}',

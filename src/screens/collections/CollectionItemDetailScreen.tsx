@@ -37,6 +37,18 @@ function ItemDetails({item, items}: Pick<CollectionItemDetail, 'item' | 'items'>
   const isEnded = status === 'reversed' || status === 'cancelled';
   return (
     <>
+      {paidAmount ? (
+        <>
+          <SectionHeading icon="image-outline" title={t('collections.proof')} />
+          {item.photos.length === 0 && isEnded && <Paragraph>{t('collections.noProof')}</Paragraph>}
+          <RecordPhotos
+            collection="collectionItems"
+            id={item.id}
+            photos={item.photos}
+            isReadOnly={isEnded}
+          />
+        </>
+      ) : null}
       <SectionHeading icon="cash-check" title={t('collections.details')} />
       <DetailList
         details={[
@@ -70,18 +82,6 @@ function ItemDetails({item, items}: Pick<CollectionItemDetail, 'item' | 'items'>
           })),
         ]}
       />
-      {paidAmount ? (
-        <>
-          <SectionHeading icon="image-outline" title={t('collections.proof')} />
-          {item.photos.length === 0 && isEnded && <Paragraph>{t('collections.noProof')}</Paragraph>}
-          <RecordPhotos
-            collection="collectionItems"
-            id={item.id}
-            photos={item.photos}
-            isReadOnly={isEnded}
-          />
-        </>
-      ) : null}
     </>
   );
 }

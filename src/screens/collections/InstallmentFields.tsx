@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type {ReactNode} from 'react';
 import {useFieldArray, useWatch, type Control} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MAX_INSTALLMENTS, type Installment} from '../../../domain/collections/installments';
 import type {Currency} from '../../../domain/core/currencies';
 import {addDays} from '../../../domain/core/dates';
@@ -16,13 +16,15 @@ import {IconButton} from '../../components/base/IconButton';
 import {layout} from '../../components/base/layout';
 import {Text} from '../../components/base/Text';
 import {DateField, DecimalField} from '../../components/forms/fields';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {spacing} from '../../constants/theme';
 import type {FormValues} from '../../hooks/useSchemaForm';
 import {useTranslate} from '../../locales/i18n';
 import {getToday} from '../../store/companyClock';
 
 const DAYS_BETWEEN_INSTALLMENTS = 30;
+/** A Chinese date needs more than half of a narrow phone's row. */
+const MIN_FIELD_WIDTHS = {date: 162, amount: 84};
 
 interface PlanTotal {
   /** The most that the installments may add up to. */
@@ -59,6 +61,7 @@ export function InstallmentFields<Values extends {installments: Installment[] | 
   currency,
 }: PlanTotal & {control: Control<Values>}): ReactNode {
   const t = useTranslate();
+  const {fontScale} = useWindowDimensions();
   // Control is invariant in its values, and only `installments` is used here.
   const control = formControl as unknown as Control<FormValues<{installments: Installment[]}>>;
   const {fields, append, remove} = useFieldArray({control, name: 'installments'});
@@ -83,19 +86,21 @@ export function InstallmentFields<Values extends {installments: Installment[] | 
     <FieldGroup>
       {fields.map((field, index) => (
         <View key={field.id} style={styles.installment}>
-          <View style={layout.fill}>
-            <FieldRow>
+          <View style={styles.fields}>
+            <View style={[styles.date, {flexBasis: MIN_FIELD_WIDTHS.date * fontScale}]}>
               <DateField
                 control={control}
                 name={`installments.${index}.dueDate`}
                 label={t('collections.installmentDue', {position: index + 1})}
               />
+            </View>
+            <View style={[styles.amount, {flexBasis: MIN_FIELD_WIDTHS.amount * fontScale}]}>
               <DecimalField
                 control={control}
                 name={`installments.${index}.amount`}
                 label={t('collections.installmentAmount', {position: index + 1})}
               />
-            </FieldRow>
+            </View>
           </View>
           {fields.length > 1 && (
             <View style={styles.removeButton}>
@@ -126,6 +131,9 @@ export function InstallmentFields<Values extends {installments: Installment[] | 
 
 const styles = StyleSheet.create({
   installment: {flexDirection: 'row'},
+  fields: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  date: {flexGrow: 1},
+  amount: {flexGrow: 4, minWidth: 0},
   removeButton: {marginTop: spacing.lg, marginRight: -spacing.md},
   footer: {flexWrap: 'wrap', justifyContent: 'space-between', marginTop: -spacing.sm},
 });

@@ -126,10 +126,8 @@ export function PaymentForm({order, item}: PaymentFormProps): ReactNode {
         />
       )}
       <FieldGroup>
-        <FieldRow>
-          <DateField control={control} name="paidDate" label={t('collections.paidDate')} />
-          <TextField control={control} name="note" label={t('collections.noteLabel')} />
-        </FieldRow>
+        <DateField control={control} name="paidDate" label={t('collections.paidDate')} />
+        <TextField control={control} name="note" label={t('collections.noteLabel')} />
       </FieldGroup>
       <SectionHeading icon="image-outline" title={t('collections.proof')} />
       {item?.status === 'rejected' ? (
