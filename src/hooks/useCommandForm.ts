@@ -1,3 +1,4 @@
+import {isEqual, pickBy} from 'es-toolkit';
 import type Joi from 'joi';
 import {useCallback, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
@@ -36,6 +37,20 @@ export interface CommandForm<Values extends FieldValues> {
   buttonProps: Command<CommandName>['buttonProps'];
   /** Set for queueable saves, whose unsaved state is kept as a draft. */
   draftId: string | undefined;
+}
+
+/** Keeps each edited top-level field whole, because `keepDirtyValues` merges arrays by index and so mixes up lines. */
+function resetKeepingEdits<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  reloadedValues: Values,
+): void {
+  const loadedValues: FieldValues = form.formState.defaultValues ?? {};
+  const editedValues = pickBy<FieldValues>(
+    form.getValues(),
+    (value, field) => field !== 'version' && !isEqual(value, loadedValues[field]),
+  );
+  form.reset(reloadedValues);
+  form.reset({...reloadedValues, ...editedValues}, {keepDefaultValues: true});
 }
 
 /**
@@ -82,9 +97,10 @@ export function useCommandForm<Name extends CommandName>(
   const adoptVersion = useEffectEvent(() => {
     if ((form.getValues() as Partial<QueueableInput>).version !== version) {
       const wasSubmitted = submission.current.valuesJson === JSON.stringify(form.getValues());
-      form.reset((queuedSave ? {...form.getValues(), version} : values) as InputOf<Name>, {
-        keepDirtyValues: true,
-      });
+      resetKeepingEdits(
+        form,
+        (queuedSave ? {...form.getValues(), version} : values) as InputOf<Name>,
+      );
       // A save reloads its own record, which must not count as a new edit.
       if (wasSubmitted) {
         submission.current.valuesJson = JSON.stringify(form.getValues());

@@ -143,6 +143,30 @@ test('revising a sent quote keeps the earlier revision', async ({app, company}) 
   await expect(app.getRow('BP-1210')).toContainText('¥48.00');
 });
 
+test('a conflict keeps the edited lines and takes the other change', async ({app, company}) => {
+  const customerId = await createCustomer(company);
+  const lines = [
+    ...(await buildLines(company)),
+    {productId: await createProduct(company, {sku: 'OF-0915'}), quantity: 20},
+  ];
+  const id = await createQuote(company, {customerId, lines});
+  await openFirstRecord(app, company, 'Quotes');
+  await app.tapButton('Edit');
+  await expect(app.getButton('Save draft')).toBeVisible();
+  await app.tapRow('BP-1210');
+  await app.tapButton('Remove line');
+  await createQuote(company, {id, version: 1, customerId, lines, note: 'From another phone'});
+  await app.tapButton('Save draft');
+  await expect(app.getText('Changed by someone else')).toBeVisible();
+  await app.tapButton('Save draft');
+
+  await expect(app.getButton('Convert to order')).toBeVisible();
+  expect(await company.readRecord('quotes', id)).toMatchObject({
+    note: 'From another phone',
+    lines: [{sku: 'OF-0915'}],
+  });
+});
+
 test('Close deal can leave both plans for later', async ({app, company}) => {
   await createDraftOrder(company, {lines: await buildLines(company)});
   await openFirstRecord(app, company, 'Orders');
