@@ -50,6 +50,11 @@ export function getPlannableAmount(outstanding: Decimal, items: readonly PlanIte
   );
 }
 
+interface TrimmedItem<Item> {
+  item: Item;
+  plannedAmount: Decimal;
+}
+
 /**
  * Returns the unpaid items that must shrink, latest first, for the plan to stay within `outstanding`.
  * An item whose new `plannedAmount` is zero is no longer needed.
@@ -57,12 +62,12 @@ export function getPlannableAmount(outstanding: Decimal, items: readonly PlanIte
 export function trimUnpaidItems<Item extends PlanItem>(
   outstanding: Decimal,
   items: readonly Item[],
-): {item: Item; plannedAmount: Decimal}[] {
+): TrimmedItem<Item>[] {
   let remainingAmount = getUnplannedAmount(
     outstanding,
     items.filter(item => !isUnpaid(item)),
   );
-  const trimmedItems = [];
+  const trimmedItems: TrimmedItem<Item>[] = [];
   for (const item of sortByDueDate(items.filter(isUnpaid))) {
     if (Big(item.plannedAmount).gt(remainingAmount) || !isPositive(outstanding)) {
       trimmedItems.push({item, plannedAmount: remainingAmount});

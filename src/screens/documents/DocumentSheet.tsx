@@ -53,7 +53,7 @@ function LoadedSheet({
   const queryClient = useQueryClient();
   const [kind, setKind] = useState(initialKind);
   const [language, setLanguage] = useState(options.language);
-  const [templateId, setTemplateId] = useState(templates[0]?.id ?? null);
+  const [templateId, setTemplateId] = useState<string | null>(templates[0]?.id ?? null);
   const {documents} = options;
 
   async function renderDocument(format: FileOptions['format']): Promise<RenderedDocument> {
