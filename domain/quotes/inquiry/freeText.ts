@@ -156,6 +156,15 @@ export function readFreeText(text: string, findProductIds: FindProductIds): Inqu
         ? markedInGap
         : bareQuantities.filter(bare => isOverlapping(bare, gap));
     const isCertain = span && !rivalSpan && !isHalfOfSpacedNumber(foldedText, span, allParts);
-    return {...match, quantity: isCertain ? span.quantity : null};
+    if (!isCertain) {
+      return {...match, quantity: null};
+    }
+    // With the quantity found elsewhere, every group of the part number belongs to it.
+    const exactIds = findProductIds(match.partNumber);
+    return {
+      ...match,
+      candidateIds: exactIds.length > 0 ? exactIds : match.candidateIds,
+      quantity: span.quantity,
+    };
   });
 }

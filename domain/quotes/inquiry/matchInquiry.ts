@@ -53,7 +53,9 @@ function joinCells(row: Row): string {
 }
 
 function isTableRow(row: Row): boolean {
-  return compact(row).length > 1;
+  const [firstCell = '', ...otherCells] = compact(row);
+  // A word processor copies a list item as its marker, a tab and its text.
+  return otherCells.length > (/^(?:\d+[.)]|[-•·])$/.test(firstCell) ? 1 : 0);
 }
 
 function appendSection(

@@ -25,9 +25,9 @@ function getSpan(tokens: readonly Token[]): Span {
 /** Returns the ways to read `run` as one part number, longest first. */
 function listReadings(run: Token[], tokens: readonly Token[]): Token[][] {
   const {start, end} = getSpan(run);
-  const words = tokens.filter(token => token.kind === 'word' && mayBeAffix(token.text));
-  const prefix = words.find(word => word.end === start - 1);
-  const suffix = words.find(word => word.start === end + 1);
+  const affixes = tokens.filter(mayBeAffix);
+  const prefix = affixes.find(token => token.end === start - 1);
+  const suffix = affixes.find(token => token.start === end + 1);
   const [first] = run;
   const bases = [
     ...(prefix ? [[prefix, ...run]] : []),
@@ -62,8 +62,8 @@ function matchRun(
   const [best] = matches;
   if (best) {
     // "OF-1 200" is ambiguous when both OF-1 and OF-1200 exist.
-    const rivals = matches.filter(
-      match => match.start === best.start && isInteger(run[run.length - 1]),
+    const rivals = matches.filter(match =>
+      /^ ?\d+ ?$/.test(best.partNumber.replace(match.partNumber, '')),
     );
     return {...best, candidateIds: uniq([best, ...rivals].flatMap(match => match.candidateIds))};
   }
@@ -79,10 +79,21 @@ export function findPartNumbers(
   tokens: readonly Token[],
   findProductIds: FindProductIds,
 ): PartSpan[] {
-  const matchRuns = (runs: Token[][]): PartSpan[] =>
-    runs
-      .map(run => matchRun(text, run, tokens, findProductIds))
-      .filter(part => part.candidateIds.length > 0 || resemblesPartNumber(part.partNumber));
+  function matchRuns(runs: Token[][]): PartSpan[] {
+    const matches: PartSpan[] = [];
+    for (const run of runs) {
+      const matchedEnd = matches[matches.length - 1]?.end ?? 0;
+      const isUnused = (token: Token): boolean => token.start >= matchedEnd;
+      const part =
+        run.some(isUnused) &&
+        matchRun(text, run.filter(isUnused), tokens.filter(isUnused), findProductIds);
+      if (part && (part.candidateIds.length > 0 || resemblesPartNumber(part.partNumber))) {
+        matches.push(part);
+      }
+    }
+    return matches;
+  }
+
   // Beside another part number, a short integer is a quantity even if some SKU equals it.
   const [integerRuns, otherRuns] = partition(
     groupIntoRuns(tokens, foldWidth(text)),
@@ -113,4 +124,12 @@ export function matchPartText(partNumber: string, findProductIds: FindProductIds
     candidateIds: uniq(parts.flatMap(part => part.candidateIds)),
     isExact: parts.every(part => part.isExact && !hasAdjacentDigits(part)),
   };
+}
+
+/** Returns the products to choose from for an unmatched line, whose last group may have been a quantity. */
+export function findCandidateIds(partNumber: string, findProductIds: FindProductIds): string[] {
+  return uniq([
+    ...matchPartText(partNumber, findProductIds).candidateIds,
+    ...findProductIds(partNumber.replace(/ [1-9]\d*$/, '')),
+  ]);
 }

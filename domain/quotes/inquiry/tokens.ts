@@ -27,9 +27,9 @@ const NON_PART_NUMBER_PATTERNS = [
   /^(?:\d\d?[-./]\d\d?[-./]20\d\d|20\d\d[-./]\d\d?[-./]\d\d?)$/,
 ];
 
-/** True for a word such as "gdb", which belongs to a part number only if the catalogue says so. */
-export function mayBeAffix(text: string): boolean {
-  return /^[a-z]{1,4}$/i.test(text) && !SHORT_WORD_PATTERN.test(text);
+/** True for a token such as "gdb" or the oversize "10", which belongs to a part number only if the catalogue says so. */
+export function mayBeAffix({text}: Token): boolean {
+  return /^(?:[a-z]{1,4}|(?=.*\d).{1,5})$/i.test(text) && !SHORT_WORD_PATTERN.test(text);
 }
 
 function classifyToken(text: string): TokenKind {

@@ -2,7 +2,7 @@ import {attempt, without} from 'es-toolkit';
 import {useCallback, useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {getMatchStatus, type MatchStatus} from '../../../../domain/quotes/inquiry/matchInquiry';
-import {matchPartText} from '../../../../domain/quotes/inquiry/partNumbers';
+import {findCandidateIds} from '../../../../domain/quotes/inquiry/partNumbers';
 import type {FindProductIds, InquiryLine} from '../../../../domain/quotes/inquiry/types';
 import {
   assertLineCount,
@@ -60,7 +60,7 @@ export function useEditorLines(form: EditorForm, catalog: Catalog, pricing: Pric
         const candidateIds =
           productId || isDeclined
             ? []
-            : matchPartText(buyerPartNumber, createProductFinder(catalog)).candidateIds;
+            : findCandidateIds(buyerPartNumber, createProductFinder(catalog));
         return {
           id,
           index,
