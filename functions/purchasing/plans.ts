@@ -63,12 +63,22 @@ export const cancelPurchasePlan: Handler<'purchasing.cancelPlan'> = async (
 export const acknowledgeArrival: Handler<'purchasing.acknowledgeArrival'> = ({store}, {id}) =>
   toSavedRecord(store.update('purchasePlans', id, {hasArrivals: false}));
 
-/** Cancels the unfinished purchase plans of a shipping plan or production plan that is cancelled. */
+interface DemandPlan {
+  number: string;
+  status: string;
+  isClosedEarly?: boolean;
+}
+
+function isAbandoned(plan: DemandPlan | undefined): boolean {
+  return plan?.status === 'cancelled' || plan?.isClosedEarly === true;
+}
+
+/** Cancels the unfinished purchase plans of a shipping plan or production plan that is cancelled or closed early. */
 export async function cancelPlansOfDemand(
   context: CompanyContext,
-  {id, before, after}: Change<{number: string; status: string}>,
+  {id, before, after}: Change<DemandPlan>,
 ): Promise<void> {
-  if (after?.status !== 'cancelled' || before?.status === 'cancelled') {
+  if (!after || !isAbandoned(after) || isAbandoned(before)) {
     return;
   }
   const plans = await context.store.query('purchasePlans', {filters: [['demand.id', '==', id]]});

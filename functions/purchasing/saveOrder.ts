@@ -10,11 +10,14 @@ import {priceOrderLines} from '../../domain/purchasing/orderLines';
 import {isOrderEditable} from '../../domain/purchasing/progress';
 import type {PurchaseOrder, PurchasePlan} from '../../domain/purchasing/records';
 import type {DocumentLink} from '../../domain/registry/records';
+import type {StockDoc} from '../../domain/stockDocs/records';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
 import {allocateNumber} from '../core/documentNumbers';
 import {getVisibleRecord} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
+import {withdrawNote} from '../stockDocs/corrections';
+import {loadSourceNotes} from '../stockDocs/queries';
 import {requestDuePayments} from './payments';
 import {addProductSnapshots} from './plans';
 
@@ -124,6 +127,21 @@ async function placeOrder(context: Context, input: SavePurchaseOrderInput): Prom
   });
 }
 
+/** Withdraws the rejected deliveries that name a product or warehouse which `content` no longer has. */
+async function withdrawOutdatedNotes(
+  context: Context,
+  notes: readonly StockDoc[],
+  content: OrderContent,
+): Promise<void> {
+  const productIds = new Set(content.lines.map(line => line.productId));
+  const outdatedNotes = notes.filter(
+    ({status, warehouseId, lines}) =>
+      status === 'rejected' &&
+      (warehouseId !== content.warehouseId || lines.some(line => !productIds.has(line.productId))),
+  );
+  await Promise.all(outdatedNotes.map(note => withdrawNote(context, note.id)));
+}
+
 async function editOrder(context: Context, input: SavePurchaseOrderInput): Promise<PurchaseOrder> {
   const order = await context.store.get('purchaseOrders', input.id);
   if (!isOrderEditable(order)) {
@@ -137,7 +155,11 @@ async function editOrder(context: Context, input: SavePurchaseOrderInput): Promi
   ) {
     throw new AppError('purchasing.termsFixed');
   }
-  const content = await loadOrderContent(context, input, order);
+  const [content, notes] = await Promise.all([
+    loadOrderContent(context, input, order),
+    loadSourceNotes(context.store, order.id),
+  ]);
+  await withdrawOutdatedNotes(context, notes, content);
   addHistory(context, 'purchaseOrders', order.id, 'core.edited');
   return context.store.update('purchaseOrders', order.id, content);
 }

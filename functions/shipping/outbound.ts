@@ -56,7 +56,7 @@ async function createBackorder(
   for (const productionPlan of productionPlans) {
     store.updateKeepingVersion('productionPlans', productionPlan.id, {demand});
   }
-  store.update('shippingPlans', id, {supplies: [], hasArrivals: false});
+  store.update('shippingPlans', id, {hasArrivals: false});
   addHistory(context, 'shippingPlans', id, 'shipping.split', {number: backorder.number});
   return store.update('shippingPlans', backorder.id, {status: 'stocking', hasArrivals});
 }

@@ -36,11 +36,25 @@ function getSupplyState(plan: SupplyPlan): SupplyState {
   };
 }
 
+async function removeSupply(
+  {store}: CompanyContext,
+  planId: string,
+  supplyId: string,
+): Promise<void> {
+  const {supplies} = await store.get('shippingPlans', planId);
+  store.updateKeepingVersion('shippingPlans', planId, {
+    supplies: supplies.filter(supply => supply.id !== supplyId),
+  });
+}
+
 /** Keeps a shipping plan's `supplies` current, and flags an arrival so that the clerk gets a task. */
 export async function mirrorSupply(
   context: CompanyContext,
   {id, before, after}: Change<SupplyPlan>,
 ): Promise<void> {
+  if (before?.demand?.collection === 'shippingPlans' && before.demand.id !== after?.demand?.id) {
+    await removeSupply(context, before.demand.id, id);
+  }
   if (after?.demand?.collection !== 'shippingPlans') {
     return;
   }
