@@ -4,7 +4,7 @@ import type {CompanyContext} from '../core/context';
 import {getReminderTime} from '../core/timeZone';
 import {createOpenTask} from './createOpenTask';
 
-function getTaskId(source: RecordLink, step: PendingStep): string {
+export function getTaskId(source: RecordLink, step: PendingStep): string {
   return `${source.id}_${source.collection}_${step.type}`;
 }
 

@@ -1,0 +1,101 @@
+import {
+  checkCase,
+  checkCollected,
+  checkRefunds,
+  checkShipments,
+} from '../../domain/integrity/orderChecks';
+import {
+  checkBatches,
+  checkFinishedGoods,
+  checkMaterials,
+  checkWorkOrders,
+} from '../../domain/integrity/productionChecks';
+import {
+  checkDeliveries,
+  checkPurchasePlan,
+  checkSupplierPayments,
+} from '../../domain/integrity/purchasingChecks';
+import {createRecordScan, loadChildren} from './scan';
+
+export const productionScan = createRecordScan('productionPlans', {
+  pageSize: 30,
+  async loadChecker(store, plans) {
+    const [getMovements, getBatches, getNotes, getWorkOrders] = await Promise.all([
+      loadChildren(store, plans, 'movements', 'source.id'),
+      loadChildren(store, plans, 'batches', 'planId'),
+      loadChildren(store, plans, 'stockDocs', 'source.id'),
+      loadChildren(store, plans, 'workOrders', 'planId'),
+    ]);
+    return plan => [
+      ...checkMaterials(plan, getMovements(plan)),
+      ...checkBatches(plan, getBatches(plan)),
+      ...checkFinishedGoods(plan, getNotes(plan)),
+      ...checkWorkOrders(plan, getWorkOrders(plan)),
+    ];
+  },
+});
+
+export const collectionScan = createRecordScan('orders', {
+  async loadChecker(store, orders) {
+    const [getItems, getMoneyDocs] = await Promise.all([
+      loadChildren(store, orders, 'collectionItems', 'orderId'),
+      loadChildren(store, orders, 'moneyDocs', 'orderId'),
+    ]);
+    return order => [
+      ...checkCollected(order, getItems(order)),
+      ...checkRefunds(order, getMoneyDocs(order)),
+    ];
+  },
+});
+
+export const shipmentScan = createRecordScan('orders', {
+  async loadChecker(store, orders) {
+    const [getPlans, getNotes, getCases] = await Promise.all([
+      loadChildren(store, orders, 'shippingPlans', 'orderId'),
+      loadChildren(store, orders, 'stockDocs', 'orderId'),
+      loadChildren(store, orders, 'afterSales', 'orderId'),
+    ]);
+    return order =>
+      checkShipments(order, {
+        plans: getPlans(order),
+        notes: getNotes(order),
+        cases: getCases(order),
+      });
+  },
+});
+
+export const afterSaleScan = createRecordScan('afterSales', {
+  async loadChecker(store, cases) {
+    const [getNotes, getMoneyDocs] = await Promise.all([
+      loadChildren(store, cases, 'stockDocs', 'source.id'),
+      loadChildren(store, cases, 'moneyDocs', 'source.id'),
+    ]);
+    return afterSale => checkCase(afterSale, getNotes(afterSale), getMoneyDocs(afterSale));
+  },
+});
+
+export const purchaseOrderScan = createRecordScan('purchaseOrders', {
+  async loadChecker(store, orders) {
+    const [getNotes, getMoneyDocs] = await Promise.all([
+      loadChildren(store, orders, 'stockDocs', 'source.id'),
+      loadChildren(store, orders, 'moneyDocs', 'source.id'),
+    ]);
+    return order => [
+      ...checkDeliveries(order, getNotes(order)),
+      ...checkSupplierPayments(order, getMoneyDocs(order)),
+    ];
+  },
+});
+
+export const purchasePlanScan = createRecordScan('purchasePlans', {
+  async loadChecker(store, plans) {
+    const getOrders = await loadChildren(
+      store,
+      plans,
+      'purchaseOrders',
+      'planIds',
+      'array-contains-any',
+    );
+    return plan => checkPurchasePlan(plan, getOrders(plan));
+  },
+});
