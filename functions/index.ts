@@ -5,8 +5,11 @@ import {defineString, projectID} from 'firebase-functions/params';
 import {DEFAULT_REGION} from '../domain/core/protocol';
 import {createApiFunction} from './core/apiFunction';
 import {createEnvironment} from './core/createEnvironment';
+import {createStorefrontFunction} from './storefront/storefrontFunction';
 
-setGlobalOptions({region: defineString('AXLEPORT_REGION', {default: DEFAULT_REGION})});
+const region = defineString('AXLEPORT_REGION', {default: DEFAULT_REGION});
+
+setGlobalOptions({region});
 
 const getEnvironment = once(() =>
   createEnvironment({
@@ -17,3 +20,8 @@ const getEnvironment = once(() =>
 );
 
 export const api = createApiFunction(getEnvironment);
+
+export const storefront = createStorefrontFunction(
+  getEnvironment,
+  () => `https://${region.value()}-${projectID.value()}.cloudfunctions.net/storefront`,
+);

@@ -9,6 +9,7 @@ import {createPipelineScenarios} from './pipeline';
 import {createProductionScenarios} from './production';
 import {runPurchasing} from './purchasing';
 import {createRoutes} from './routes';
+import {createStorefront} from './storefront';
 import {runTimeline} from './timeline';
 
 const HISTORY_DAYS = 120;
@@ -36,5 +37,6 @@ export async function buildDemoCompany(options: CompanyOptions = {}): Promise<Si
     runPurchasing(demo),
   ]);
   company.setDaysAgo(0);
+  await createStorefront(demo);
   return company;
 }

@@ -75,6 +75,8 @@ export type PartSku = keyof typeof PARTS;
 export type Sku = PartSku | keyof typeof COMPONENTS;
 export type ProductIds = Record<Sku, string>;
 
+export const PART_SKUS = Object.keys(PARTS) as PartSku[];
+
 export function getListPrice(sku: PartSku): string {
   return PARTS[sku][5];
 }

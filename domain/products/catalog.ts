@@ -6,7 +6,14 @@ import {buildSearchText} from './partIndex';
 import {EDITABLE_PRODUCT_KEYS} from './productFields';
 import type {Product} from './records';
 
-const PRODUCT_KEYS = ['id', ...EDITABLE_PRODUCT_KEYS, 'hasRoute', 'isArchived'] as const;
+const PRODUCT_KEYS = [
+  'id',
+  ...EDITABLE_PRODUCT_KEYS,
+  'hasRoute',
+  'isArchived',
+  'isPublished',
+  'publicPrice',
+] as const;
 
 const STOCK_KEYS = ['onHand', 'locked', 'incoming', 'levels', 'unitCost', 'stockCost'] as const;
 

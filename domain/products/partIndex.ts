@@ -25,7 +25,7 @@ interface IndexEntry<Part> {
 }
 
 /** Mercedes-Benz numbers have 10 digits and an optional suffix, and are often written without their A. */
-function addMercedesPrefix(normalizedNumber: string): string {
+export function addMercedesPrefix(normalizedNumber: string): string {
   return /^\d{10}(\d\d){0,2}$/.test(normalizedNumber) ? `a${normalizedNumber}` : normalizedNumber;
 }
 

@@ -20,6 +20,8 @@ export interface PriceBreak {
   unitPrice: Decimal;
 }
 
+export type PublicPrice = Pick<PriceBreak, 'currency' | 'unitPrice'>;
+
 /** Quantities and unit cost live in the product's Stock record, so stock can move while the product is edited. */
 export interface Product extends StoredRecord {
   sku: string;
@@ -37,6 +39,10 @@ export interface Product extends StoredRecord {
   hasRoute: boolean;
   /** An archived product keeps its stock and documents but is left out of pickers. */
   isArchived: boolean;
+  /** Shown on the storefront unless archived. */
+  isPublished: boolean;
+  /** Null shows "Price on request". */
+  publicPrice: PublicPrice | null;
   photos: Photo[];
 }
 

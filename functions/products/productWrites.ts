@@ -49,6 +49,8 @@ export async function createProduct(
     id,
     hasRoute: false,
     isArchived: false,
+    isPublished: false,
+    publicPrice: null,
     photos: [],
   });
   store.create('stock', {id, ...buildEmptyStock(toProductSnapshot(product), unitCost)});

@@ -22,6 +22,8 @@ const PRODUCT: CatalogProduct = {
   listPrice: '5.00',
   hasRoute: false,
   isArchived: false,
+  isPublished: false,
+  publicPrice: null,
   onHand: 0,
   locked: 0,
   incoming: 0,
