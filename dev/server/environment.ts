@@ -2,11 +2,17 @@ import {once} from 'es-toolkit';
 import {createEnvironment} from '../../functions/core/createEnvironment';
 import {PROJECT_ID} from '../emulators/address';
 
-export const getEmulatorEnvironment = once(() =>
-  createEnvironment({
+export const getEmulatorEnvironment = once(() => {
+  // Without them the Admin SDK would look for real credentials.
+  if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+    throw new Error(
+      'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set, as "npm run test:server" does',
+    );
+  }
+  return createEnvironment({
     baseUrl: `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`,
     projectId: PROJECT_ID,
     // The Auth emulator accepts this token as the project's owner.
     getAccessToken: () => Promise.resolve('owner'),
-  }),
-);
+  });
+});

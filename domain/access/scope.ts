@@ -2,6 +2,7 @@ import type {Company, Role, User} from '../company/records';
 import type {Relation} from '../core/operation';
 import type {OwnedRecord, StoredRecord} from '../core/records';
 import {getRecordDefinition, type CollectionName} from '../registry/records';
+import {getScopeModules} from './parentModules';
 import {getWidestScope, hasAction, type Scope} from './permissions';
 
 /** A signed-in, active member. */
@@ -34,10 +35,14 @@ export function getAudienceKeys({
   return ownerId === null ? sharedWith : [`owner:${ownerId}`, ...sharedWith];
 }
 
-/** Returns the audience keys that admit `caller` to records of `collection`, or null when every record does. */
-export function getCallerAudienceKeys(caller: Caller, collection: CollectionName): string[] | null {
-  const {modules, isScoped, unassignedAction} = getRecordDefinition(collection);
-  const scope = getWidestScope(caller.role, modules);
+/** Returns the audience keys that admit `caller` to `record`, or without it to the lists of `collection`. Null admits to all. */
+export function getCallerAudienceKeys(
+  caller: Caller,
+  collection: CollectionName,
+  record?: StoredRecord,
+): string[] | null {
+  const {isScoped, unassignedAction} = getRecordDefinition(collection);
+  const scope = getWidestScope(caller.role, getScopeModules(collection, record));
   if (scope === undefined) {
     return [];
   }
@@ -61,7 +66,7 @@ export function canViewRecord(
   collection: CollectionName,
   record: StoredRecord,
 ): boolean {
-  const callerKeys = getCallerAudienceKeys(caller, collection);
+  const callerKeys = getCallerAudienceKeys(caller, collection, record);
   if (callerKeys === null) {
     return true;
   }

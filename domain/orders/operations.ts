@@ -83,12 +83,12 @@ const OWNER_ACCESS: AccessRule = {
 
 export const ordersOperations = {
   'orders.list': defineQuery<ListOrdersInput, SalesPage<OrderListRow>>({
-    input: createObjectSchema({
+    input: createObjectSchema<ListOrdersInput>({
       ...salesListKeys,
       status: createEnumSchema(ORDER_STATUS_FILTERS).optional(),
       channel: createEnumSchema(CHANNELS).optional(),
       productId: idSchema.optional(),
-    }),
+    }).oxor('customerId', 'channel', 'productId'),
     access: {modules: ['orders']},
   }),
   'orders.get': defineQuery<IdInput, OrderDetail>({

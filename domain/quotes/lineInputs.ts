@@ -28,7 +28,8 @@ export function createUnmatchedLine(
   return {
     id: createId(),
     productId: null,
-    buyerPartNumber: buyerPartNumber.slice(0, LIMITS.nameLength),
+    // The cut can split a surrogate pair, which the server would refuse.
+    buyerPartNumber: buyerPartNumber.slice(0, LIMITS.nameLength).replace(/[\ud800-\udbff]$/, ''),
     quantity,
     unitPrice: ZERO_AMOUNT,
     discountPercent: '0',

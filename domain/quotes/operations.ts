@@ -82,11 +82,11 @@ const OWNER_ACCESS: AccessRule = {
 
 export const quotesOperations = {
   'quotes.list': defineQuery<ListQuotesInput, SalesPage<QuoteListRow>>({
-    input: createObjectSchema({
+    input: createObjectSchema<ListQuotesInput>({
       ...salesListKeys,
       status: createEnumSchema(QUOTE_STATUSES).optional(),
       opportunityId: idSchema.optional(),
-    }),
+    }).oxor('ownerId', 'customerId', 'opportunityId'),
     access: {modules: ['quotes']},
   }),
   'quotes.get': defineQuery<IdInput, QuoteDetail>({input: idInputSchema, access: VIEWER_ACCESS}),

@@ -1,6 +1,7 @@
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
 import type {Aggregate} from '../core/CompanyDatabase';
 import type {Context} from '../core/context';
+import {aggregateInParts} from '../core/disjunctions';
 import type {Filter} from '../core/querySpec';
 import {applyScope} from '../core/scopedReads';
 
@@ -11,5 +12,10 @@ export function aggregateInScope<Name extends CollectionName>(
   filters: Filter<RecordOf<Name>>[],
   sumField?: keyof RecordOf<Name> & string,
 ): Promise<Aggregate> {
-  return context.store.aggregate(collection, applyScope(context, collection, {filters}), sumField);
+  return aggregateInParts(
+    context.store,
+    collection,
+    applyScope(context, collection, {filters}),
+    sumField,
+  );
 }

@@ -5,6 +5,7 @@ import {getCallerAudienceKeys} from '../../domain/access/scope';
 import {AppError} from '../../domain/core/errors';
 import {LIMITS} from '../../domain/core/limits';
 import type {Context} from '../core/context';
+import {queryInParts} from '../core/disjunctions';
 import type {Filter} from '../core/querySpec';
 import type {Handler} from '../core/serverModule';
 import {getUnpaidFilters} from './customerBalance';
@@ -25,7 +26,7 @@ export const getAgedReceivables: Handler<'collections.getAgedReceivables'> = asy
       orderBy: ['outstandingBaseCents', 'desc'],
       limit: LIMITS.totalledRows,
     }),
-    store.query('collectionItems', {
+    queryInParts(store, 'collectionItems', {
       filters: [getScopeFilter(context), ...getUnpaidFilters(today)],
       orderBy: ['dueDate', 'asc'],
       limit: MAX_REPORT_ITEMS,

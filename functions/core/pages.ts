@@ -1,6 +1,7 @@
 import type {Cursor, Page} from '../../domain/core/inputs';
 import {LIMITS} from '../../domain/core/limits';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
+import {queryInParts} from './disjunctions';
 import type {QuerySpec} from './querySpec';
 import type {UnitOfWork} from './UnitOfWork';
 
@@ -12,7 +13,7 @@ export async function queryPage<Name extends CollectionName>(
   collection: Name,
   {orderBy = NEWEST_FIRST, limit = LIMITS.pageSize, ...spec}: QuerySpec<RecordOf<Name>>,
 ): Promise<Page<RecordOf<Name>>> {
-  const rows = await store.query(collection, {...spec, orderBy, limit});
+  const rows = await queryInParts(store, collection, {...spec, orderBy, limit});
   const lastRow = rows[limit - 1];
   const nextCursor = lastRow
     ? {sortValue: lastRow[orderBy[0]] as Cursor['sortValue'], id: lastRow.id}

@@ -9,13 +9,14 @@ import {createObjectSchema, idSchema, nameSchema} from '../../domain/core/schema
 import {validateInput} from '../../domain/core/validation';
 import {getOperationDefinition, isOperationName} from '../../domain/registry/operations';
 import type {UntypedHandler} from '../registry/createRegistry';
+import {assertStorableInput} from './assertStorableInput';
 import {assertTargetAllowed, getTargetLink, loadCaller, type TargetInput} from './authorize';
 import {createCompanyContext, type Context} from './context';
 import type {Identity, ServerEnvironment} from './environment';
 import {getCompletedRequestId, runOnce} from './idempotency';
 import {createReadOnlyStore} from './readOnlyStore';
 import {getUtcOffsetMinutes} from './timeZone';
-import {runTransaction, type TransactionOutcome} from './transaction';
+import {runTransaction, runTriggers, type TransactionOutcome} from './transaction';
 import type {UnitOfWork} from './UnitOfWork';
 
 const requestSchema = createObjectSchema<ApiRequest>({
@@ -65,7 +66,10 @@ async function runHandler(
     await assertTargetAllowed(context, operation.access.target, request.input as TargetInput);
   }
   try {
-    return await handler(context, request.input);
+    const result: unknown = await handler(context, request.input);
+    // Run here, so that a trigger's refusal loses its hidden fields too.
+    await runTriggers(context);
+    return result;
   } catch (error) {
     throw error instanceof AppError
       ? new AppError(error.code, omitHiddenFields(context.role, error.values))
@@ -105,6 +109,7 @@ export async function handleRequest(
   const operation = getOperationDefinition(name);
   const handler = environment.registry.handlers[name];
   const request = {name, requestId, input: validateInput(operation.input, input)};
+  assertStorableInput(request.input);
   if (operation.kind === 'account') {
     return {result: await handler({environment, identity}, request.input)};
   }

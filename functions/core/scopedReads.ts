@@ -5,6 +5,7 @@ import type {ListTotals, Page} from '../../domain/core/inputs';
 import {LIMITS} from '../../domain/core/limits';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
 import type {Context} from './context';
+import {aggregateInParts} from './disjunctions';
 import {NEWEST_FIRST, queryPage} from './pages';
 import type {QuerySpec} from './querySpec';
 
@@ -57,6 +58,6 @@ export async function sumVisibleRecords<Name extends CollectionName>(
   centsField?: keyof RecordOf<Name> & string,
 ): Promise<ListTotals> {
   const spec = applyScope(context, collection, {filters, orderBy, limit: LIMITS.totalledRows});
-  const {count, sum} = await context.store.aggregate(collection, spec, centsField);
-  return {count, amount: convertFromCents(sum), isCapped: count === LIMITS.totalledRows};
+  const {count, sum} = await aggregateInParts(context.store, collection, spec, centsField);
+  return {count, amount: convertFromCents(sum), isCapped: count >= LIMITS.totalledRows};
 }

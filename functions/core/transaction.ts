@@ -14,7 +14,7 @@ export interface TransactionOutcome<Result> {
   result: Result;
 }
 
-async function runTriggers(context: CompanyContext): Promise<void> {
+export async function runTriggers(context: CompanyContext): Promise<void> {
   // A trigger's own writes can fire further triggers.
   for (
     let changes = context.store.takeNewChanges();

@@ -1,6 +1,4 @@
-import {sumBy} from 'es-toolkit';
 import {getCallerAudienceKeys} from '../../domain/access/scope';
-import {UNPAID_STATUSES} from '../../domain/collections/records';
 import type {Period} from '../../domain/core/dates';
 import {calculatePercent, convertFromCents} from '../../domain/core/decimal';
 import {getPrecedingPeriod, type FigureName, type FigureValues} from '../../domain/home/figures';
@@ -8,6 +6,7 @@ import type {CollectionName, RecordOf} from '../../domain/registry/records';
 import {aggregateInScope} from '../analysis/aggregateInScope';
 import {getPeriodFilters} from '../analysis/periodFilters';
 import {sumDailyCounter} from '../analysis/totalsQueries';
+import {getUnpaidFilters} from '../collections/customerBalance';
 import type {Aggregate} from '../core/CompanyDatabase';
 import type {Context} from '../core/context';
 
@@ -15,26 +14,16 @@ type FieldOf<Name extends CollectionName> = keyof RecordOf<Name> & string;
 
 type FigureLoader = (context: Context, period: Period) => Promise<FigureValues>;
 
-/** Runs one query per status, because an `in` filter would multiply a team scope past 30 disjunctions. */
-async function sumOverStatuses(
-  statuses: readonly string[],
-  aggregateStatus: (statusFilter: ['status', '==', string]) => Promise<Aggregate>,
-): Promise<Aggregate> {
-  const parts = await Promise.all(
-    statuses.map(status => aggregateStatus(['status', '==', status])),
-  );
-  return {count: sumBy(parts, part => part.count), sum: sumBy(parts, part => part.sum)};
-}
-
 /** The figure counts the records in `statuses`, and its detail those that are past `dueField`. */
 function createBacklogLoader<
   Name extends 'shippingPlans' | 'productionPlans' | 'purchasePlans' | 'purchaseOrders',
 >(collection: Name, statuses: RecordOf<Name>['status'][], dueField: FieldOf<Name>): FigureLoader {
   return async context => {
     const countRecords = (dueBefore?: string): Promise<Aggregate> =>
-      sumOverStatuses(statuses, statusFilter =>
-        aggregateInScope(context, collection, [statusFilter, [dueField, '<', dueBefore]]),
-      );
+      aggregateInScope(context, collection, [
+        ['status', 'in', statuses],
+        [dueField, '<', dueBefore],
+      ]);
     const [open, late] = await Promise.all([countRecords(), countRecords(context.today)]);
     return {value: open.count, detail: late.count};
   };
@@ -79,13 +68,11 @@ export const FIGURE_LOADERS: Record<FigureName, FigureLoader> = {
         },
         'outstandingBaseCents',
       ),
-      sumOverStatuses(UNPAID_STATUSES, statusFilter =>
-        aggregateInScope(
-          context,
-          'collectionItems',
-          [statusFilter, ['dueDate', '<', context.today]],
-          'plannedBaseCents',
-        ),
+      aggregateInScope(
+        context,
+        'collectionItems',
+        getUnpaidFilters(context.today),
+        'plannedBaseCents',
       ),
     ]);
     return {value: convertFromCents(outstanding.sum), detail: convertFromCents(overdue.sum)};

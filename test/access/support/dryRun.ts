@@ -1,0 +1,78 @@
+import {memoize} from 'es-toolkit';
+import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
+import {getEmulatorEnvironment} from '../../../dev/server/environment';
+import {AppError} from '../../../domain/core/errors';
+import type {Identity} from '../../../functions/core/environment';
+import {handleRequest} from '../../../functions/core/pipeline';
+
+/** Fields that replace the stored ones during one call, by `<collection>/<id>`. */
+export type Overrides = Record<string, object>;
+
+export interface Outcome {
+  /** 'ok', the code of an AppError, or 'internal: ' and the message of any other error. */
+  status: string;
+  /** The result, or the values of the AppError. */
+  reply?: unknown;
+  writtenPaths: string[];
+}
+
+// Nothing is committed, so a document never changes after its first read.
+const readDocument = memoize((reference: DocumentReference) => reference.get(), {
+  getCacheKey: reference => reference.path,
+});
+
+function createDryRunFirestore(overrides: Overrides, writtenPaths: string[]): Firestore {
+  const {firestore} = getEmulatorEnvironment();
+  async function readWithOverrides(reference: DocumentReference) {
+    const snapshot = await readDocument(reference);
+    const fields = overrides[`${reference.parent.id}/${reference.id}`];
+    return fields ? {data: () => ({...snapshot.data(), ...fields})} : snapshot;
+  }
+  function recordWrite(reference: DocumentReference, fields = {}, options = {}) {
+    // A batch validates the fields at once. It is never committed.
+    firestore.batch().set(reference, fields, options);
+    writtenPaths.push(reference.path);
+  }
+  const getAll = (...references: DocumentReference[]) =>
+    Promise.all(references.map(readWithOverrides));
+  const transaction = {
+    getAll,
+    get: source => source.get(),
+    set: recordWrite,
+    create: recordWrite,
+    delete: recordWrite,
+  };
+  return Object.assign(Object.create(firestore), {
+    getAll,
+    doc: (path: string) => firestore.doc(path),
+    collection: (path: string) => firestore.collection(path),
+    runTransaction: work => work(transaction),
+  });
+}
+
+/** Runs an operation through the real pipeline on the emulator's data, and discards its writes. */
+export async function dryRun(
+  identity: Identity | null,
+  name: string,
+  input: unknown,
+  overrides: Overrides = {},
+): Promise<Outcome> {
+  const writtenPaths: string[] = [];
+  const environment = {
+    ...getEmulatorEnvironment(),
+    firestore: createDryRunFirestore(overrides, writtenPaths),
+    sendPasswordSetupMail: async () => {},
+  };
+  try {
+    const {result} = await handleRequest(environment, identity, {name, input, requestId: 'dryRun'});
+    return {status: 'ok', reply: result, writtenPaths};
+  } catch (error) {
+    return error instanceof AppError
+      ? {status: error.code, reply: error.values, writtenPaths}
+      : {status: `internal: ${error}`, writtenPaths};
+  }
+}
+
+export function isInternalError({status}: Pick<Outcome, 'status'>) {
+  return status.startsWith('internal');
+}
