@@ -1,4 +1,10 @@
-import {doc, onSnapshot, type Firestore, type Unsubscribe} from 'firebase/firestore';
+import {
+  doc,
+  onSnapshot,
+  type Firestore,
+  type FirestoreError,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import type {Caller} from '../../domain/access/scope';
 import type {Company, Role, User} from '../../domain/company/records';
 import {ignorePermissionDenied} from '../api/listenerErrors';
@@ -33,11 +39,21 @@ export function watchCaller(
     dependentSubscriptions.forEach(unsubscribe => unsubscribe());
   }
 
+  function handleDeactivation(): void {
+    stopDependents();
+    latest = {};
+    onCaller(null);
+  }
+
+  // Every active member may read the company, and this refusal can arrive without the user's own change.
+  function handleCompanyError(error: FirestoreError): void {
+    ignorePermissionDenied(error);
+    handleDeactivation();
+  }
+
   function handleUser(user: User): void {
     if (!user.isActive) {
-      stopDependents();
-      latest = {};
-      onCaller(null);
+      handleDeactivation();
       return;
     }
     if (user.roleId !== latest.user?.roleId) {
@@ -46,7 +62,7 @@ export function watchCaller(
         onSnapshot(
           companyDocument,
           snapshot => updateLatest({company: snapshot.data() as Company}),
-          ignorePermissionDenied,
+          handleCompanyError,
         ),
         onSnapshot(
           doc(companyDocument, 'roles', user.roleId),
