@@ -13,6 +13,14 @@ const nodeProject = {
   },
 };
 
+const nativeProject = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee|nanoid|standard-navigation)/)',
+  ],
+};
+
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: Number(process.env.AXLEPORT_TEST_WORKERS ?? 2),
@@ -21,7 +29,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'domain',
-      testRegex: '(?<!\\.server|\\.native)\\.test\\.tsx?$',
+      testRegex: '(?<!\\.server|\\.native|\\.screens)\\.test\\.tsx?$',
       setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
     },
     {
@@ -32,13 +40,18 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/serverSetup.ts'],
     },
     {
+      ...nativeProject,
       displayName: 'native',
-      preset: '@react-native/jest-preset',
-      transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee)/)',
-      ],
-      roots: ['<rootDir>/test'],
       testRegex: '\\.native\\.test\\.tsx?$',
+    },
+    {
+      ...nativeProject,
+      displayName: 'screens',
+      testRegex: '\\.screens\\.test\\.tsx$',
+      // Firestore's React Native build needs XMLHttpRequest, so its Node build reaches the emulator.
+      testEnvironment: 'node',
+      testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
+      setupFilesAfterEnv: ['<rootDir>/test/screens/mockNativeLibraries.ts'],
     },
   ],
 };

@@ -12,6 +12,13 @@ const journeyArgs = runnerArgs.map(arg =>
   existsSync(`test/journeys/${arg}.spec.ts`) ? `journeys/${arg}.spec.ts` : arg,
 );
 const runJourneys = () => runCommand('playwright', ['test', ...journeyArgs]);
+const runScreenTests = () => runCommand('jest', [...runnerArgs, '--selectProjects', 'screens']);
+const captureScreenshots = () =>
+  runCommand('playwright', [
+    'test',
+    '--config=test/screens/screenshots.config.ts',
+    `--grep=${runnerArgs.join('|') || '.'}`,
+  ]);
 
 const SUITES = {
   all: {
@@ -24,6 +31,8 @@ const SUITES = {
   },
   server: {needsWebApp: false, steps: [runServerTests]},
   e2e: {needsWebApp: true, steps: [runJourneys]},
+  screens: {needsWebApp: false, steps: [runScreenTests]},
+  screenshots: {needsWebApp: true, steps: [captureScreenshots]},
   indexes: {
     needsWebApp: true,
     steps: [runServerTests, runJourneys, () => writeIndexFile(EMULATOR_CONFIG_PATH)],

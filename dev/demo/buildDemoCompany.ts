@@ -1,7 +1,5 @@
-import dayjs from 'dayjs';
 import {SimulatedCompany, type CompanyOptions} from '../company/SimulatedCompany';
 import {STAFF_KEYS} from '../company/staff';
-import {addWarehouse} from '../scenarios/stock';
 import {createCatalog} from './catalog';
 import {createCustomers} from './customers';
 import {createOrderScenarios} from './orders';
@@ -9,8 +7,10 @@ import {createPipelineScenarios} from './pipeline';
 import {createProductionScenarios} from './production';
 import {runPurchasing} from './purchasing';
 import {createRoutes} from './routes';
+import {runAdministration, saveSettings} from './settings';
+import {runPortDepot} from './stock';
 import {createStorefront} from './storefront';
-import {runTimeline} from './timeline';
+import {DEMO_TIME_ZONE, getWorkingTime, runTimeline} from './timeline';
 
 const HISTORY_DAYS = 120;
 
@@ -18,12 +18,13 @@ const HISTORY_DAYS = 120;
 export async function buildDemoCompany(options: CompanyOptions = {}): Promise<SimulatedCompany> {
   const company = await SimulatedCompany.create({
     ...options,
-    startTime: dayjs().subtract(HISTORY_DAYS, 'day').valueOf(),
+    timeZone: DEMO_TIME_ZONE,
+    startTime: getWorkingTime(HISTORY_DAYS),
   });
   for (const key of STAFF_KEYS) {
     await company.getIdentity(key);
   }
-  await addWarehouse(company, 'Port depot');
+  await saveSettings(company);
   const demo = {
     company,
     productIds: await createCatalog(company),
@@ -35,6 +36,8 @@ export async function buildDemoCompany(options: CompanyOptions = {}): Promise<Si
     ...createProductionScenarios(demo),
     ...createPipelineScenarios(demo),
     runPurchasing(demo),
+    runPortDepot(demo),
+    runAdministration(demo),
   ]);
   company.setDaysAgo(0);
   await createStorefront(demo);

@@ -88,6 +88,21 @@ async function* runOpportunities({company, customerIds}: Demo): Scenario {
     stage: 'negotiating',
     expectedDate,
   });
+  await createOpportunity(company, {
+    owner: 'secondSalesperson',
+    customerId: customerIds.nordteile,
+    title: 'Coated discs for vans',
+    expectedAmount: '255000.00',
+    stage: 'sampling',
+    expectedDate: addDays(expectedDate, 30),
+  });
+  await createOpportunity(company, {
+    customerId: customerIds.andes,
+    title: 'Suspension parts for a taxi fleet',
+    expectedAmount: '94000.00',
+    stage: 'quoted',
+    expectedDate: addDays(expectedDate, -10),
+  });
   yield 3;
   await addFollowUp(company, 'opportunities', opportunityId, {
     note: 'Box artwork approved. Wants 3% off above two containers.',

@@ -18,6 +18,12 @@ function buildScrapInspection(reason: string, quantity: number): Inspection {
   return {defects: [{reason, quantity, disposition: 'scrap'}]};
 }
 
+const FINISHING_CHECK_RESULTS: Inspection['checkResults'] = [
+  {checkId: 'thickness', readings: ['17.4', '17.5', '17.3', '17.6', '17.5'], isConforming: null},
+  {checkId: 'flatness', readings: ['0.08', '0.11', '0.19', '0.09', '0.12'], isConforming: null},
+  {checkId: 'marking', readings: [], isConforming: true},
+];
+
 function createStockPlan(
   {company, productIds}: Demo,
   sku: Sku,
@@ -43,7 +49,7 @@ async function* runFinishedPadPlan(
   await producePlan(demo.company, planId, [
     buildScrapInspection('Edge crack', crackedCount),
     {},
-    buildScrapInspection('Out of flat', 3),
+    {...buildScrapInspection('Out of flat', 3), checkResults: FINISHING_CHECK_RESULTS},
   ]);
 }
 

@@ -1,4 +1,5 @@
 import {
+  createPurchasePlan,
   enterDelivery,
   payPurchaseOrder,
   receiveDelivery,
@@ -13,11 +14,15 @@ export async function* runPurchasing({company, productIds: ids}: Demo): Scenario
   const filterSupplierId = await createSupplier(company, {
     name: 'Ruian Clearflow Filters',
     representative: 'Lan Ye',
+    email: 'lan.ye@clearflow.test',
+    phone: '+86 577 5550 0117',
     address: '66 Tangxia Avenue, Ruian, Zhejiang',
   });
   const foundryId = await createSupplier(company, {
     name: 'Laizhou Ironbridge Foundry',
     representative: 'Gang Ma',
+    email: 'orders@ironbridge.test',
+    phone: '+86 535 5550 0163',
     address: '9 Shahe Industrial Park, Laizhou, Shandong',
   });
 
@@ -46,6 +51,15 @@ export async function* runPurchasing({company, productIds: ids}: Demo): Scenario
     lines: [{...plateLine, purchasePrice: '1.95'}],
   });
   await payPurchaseOrder(company, plateOrderId);
+
+  yield 2;
+  await createPurchasePlan(company, {
+    note: 'For the next brake shoe run',
+    lines: [
+      {productId: ids['LN-2305'], quantity: 6000},
+      {productId: ids['RV-0408'], quantity: 50_000},
+    ],
+  });
 
   yield 1;
   await enterDelivery(company, plateOrderId, [{...plateLine, quantity: 4000}]);

@@ -11,6 +11,10 @@ export type CountryCode = string;
 
 export const COUNTRY_CODES: CountryCode[] = Object.keys(countries.getAlpha2Codes());
 
+/** The library's first English name for these is the formal one, such as "People's Republic of China". */
+const CODES_SHOWN_BY_ALIAS = ['CN', 'RU', 'TZ', 'US'];
+
 export function getCountryName(code: CountryCode, language: Language): string {
-  return countries.getName(code, language) ?? code;
+  const select = CODES_SHOWN_BY_ALIAS.includes(code) ? 'alias' : 'official';
+  return countries.getName(code, language, {select}) ?? code;
 }

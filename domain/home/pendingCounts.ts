@@ -4,6 +4,8 @@ import type {StepType} from '../core/records';
 import {FREE_TASK_TYPE, type Task} from '../tasks/records';
 
 const MIN_SHOWN_TYPES = 4;
+/** An admin can act on every type, which would push the modules off the screen. */
+const MAX_SHOWN_TYPES = 8;
 
 /** Each action's everyday steps, in order of priority. */
 const EVERYDAY_STEPS: [Action, StepType][] = [
@@ -48,5 +50,5 @@ export function countPendingByType(
     shownTypes.map(type => ({type, count: counts[type] ?? 0})),
     ['count'],
     ['desc'],
-  );
+  ).slice(0, MAX_SHOWN_TYPES);
 }

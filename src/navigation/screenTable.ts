@@ -3,7 +3,7 @@ import type {ScreenName, ScreenProps} from './types';
 
 /** A module's screens, by route name. */
 export type ScreenTable<Params> = {
-  [Name in keyof Params & ScreenName]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Params & ScreenName]: ComponentType<ScreenProps<Name>>;
 };
 
 export interface RecordParams {

@@ -30,7 +30,7 @@ describe('a commercial invoice', () => {
     ["the buyer's reference", 'BC-2027/014'],
     ['OEM numbers', '1K0 615 301 AB'],
     ['HS codes', '8708.30'],
-    ['the origin', 'Republic of China'],
+    ['the origin', '>China<'],
     ['the Incoterm', 'FOB Ningbo'],
     ['the payment terms', '30% deposit'],
     ['bank details', '3870 5550 1122'],

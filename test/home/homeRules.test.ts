@@ -1,6 +1,8 @@
+import {range} from 'es-toolkit';
 import {PRESET_NAMES, ROLE_PRESETS} from '../../domain/access/presets';
 import {parseDocumentNumber} from '../../domain/home/documentNumbers';
 import {getFigureNames, getPrecedingPeriod} from '../../domain/home/figures';
+import type {StepType} from '../../domain/core/records';
 import {countPendingByType} from '../../domain/home/pendingCounts';
 import {COLLECTION_NAMES, getRecordDefinition} from '../../domain/registry/records';
 import {en} from '../../src/locales/modules/home';
@@ -45,6 +47,11 @@ test('pending types come first, largest first, before everyday types at zero', (
     {type: 'tasks.free', count: 1},
     {type: 'production.draw', count: 0},
   ]);
+});
+
+test('at most eight types are counted', () => {
+  const tasks = range(12).map(index => ({type: `module.step${index}` as StepType}));
+  expect(countPendingByType(ROLE_PRESETS.admin, tasks)).toHaveLength(8);
 });
 
 test.each(PRESET_NAMES)('the everyday types of %s are declared steps', preset => {

@@ -6,6 +6,7 @@ export const layout = StyleSheet.create({
   /** Lets text in a row wrap or truncate instead of pushing its neighbours out. */
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  column: {gap: spacing.sm},
   gutter: {marginHorizontal: spacing.gutter},
   /** The outer margins of a block on a page. */
   block: {marginHorizontal: spacing.gutter, marginTop: spacing.md},

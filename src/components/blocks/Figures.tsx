@@ -6,6 +6,7 @@ import {layout} from '../base/layout';
 import type {OptionalItems} from '../base/optionalItems';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
+import {useIsLargeText} from '../base/useIsLargeText';
 
 export interface Figure {
   label: string;
@@ -38,9 +39,10 @@ export interface FigureCard {
 
 const MAX_LARGE_VALUE_LENGTH = 10;
 
-/** Navy and ink cards, two to a row. */
+/** Navy and ink cards, two to a row unless text is large. */
 export function FigureCards({cards}: {cards: OptionalItems<FigureCard>}): ReactNode {
-  return chunk(compact(cards), 2).map((pair, rowIndex) => (
+  const columnCount = useIsLargeText() ? 1 : 2;
+  return chunk(compact(cards), columnCount).map((pair, rowIndex) => (
     <View key={rowIndex} style={[layout.block, styles.cards]}>
       {pair.map(({label, value, caption, onPress}, columnIndex) => (
         <Touchable
@@ -74,7 +76,7 @@ export function FigureCards({cards}: {cards: OptionalItems<FigureCard>}): ReactN
 }
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs},
   figure: {flexGrow: 1, minWidth: 60, gap: 2},
   cards: {flexDirection: 'row', gap: spacing.md},
   card: {flex: 1, padding: spacing.md, borderRadius: radius.card},

@@ -7,6 +7,7 @@ import type {OptionalItems} from '../base/optionalItems';
 import {Pill, type PillProps} from '../base/Pill';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
+import {useIsLargeText} from '../base/useIsLargeText';
 import {Facts} from './Facts';
 
 export interface ListRowProps {
@@ -36,26 +37,28 @@ export function ListRow({
   footer,
   children,
 }: ListRowProps): ReactNode {
+  const isStacked = useIsLargeText();
+  const sideStyle = isStacked ? styles.stackedSide : styles.side;
   return (
     <View testID="list-row" style={[layout.gutter, styles.row]}>
       <View style={layout.row}>
         {leading}
         <Touchable onPress={onPress} style={styles.content}>
-          <View style={[layout.row, styles.titleLine]}>
-            <Text variant="title" numberOfLines={3} style={layout.fill}>
+          <View style={!isStacked && [layout.row, styles.titleLine]}>
+            <Text variant="title" numberOfLines={3} style={!isStacked && layout.fill}>
               {title}
             </Text>
             {amount !== undefined && (
-              <Text variant="amount" color={amountColor} align="right" style={styles.side}>
+              <Text variant="amount" color={amountColor} align="right" style={sideStyle}>
                 {amount}
               </Text>
             )}
           </View>
           {(compact(facts).length > 0 || pill) && (
-            <View style={layout.row}>
+            <View style={isStacked ? layout.column : layout.row}>
               <Facts facts={facts} />
               {pill && (
-                <View style={styles.side}>
+                <View style={sideStyle}>
                   <Pill {...pill} />
                 </View>
               )}
@@ -81,4 +84,5 @@ const styles = StyleSheet.create({
   },
   titleLine: {alignItems: 'flex-start'},
   side: {maxWidth: '55%'},
+  stackedSide: {alignSelf: 'flex-start'},
 });

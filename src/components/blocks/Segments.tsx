@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    marginBottom: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.strip,
   },

@@ -61,7 +61,11 @@ export function BarRow({
         <Text variant="title">{value}</Text>
       </View>
       <ProgressBar segments={[{value: fraction, color}]} total={1} />
-      {detail ? <Text variant="meta">{detail}</Text> : null}
+      {detail ? (
+        <Text variant="meta" style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -77,4 +81,5 @@ const styles = StyleSheet.create({
   },
   segment: {minWidth: 2, flexShrink: 1},
   barRow: {minHeight: sizes.touchTarget, gap: spacing.xs, paddingVertical: 6},
+  detail: {marginBottom: spacing.xs},
 });

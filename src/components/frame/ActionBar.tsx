@@ -7,6 +7,7 @@ import {IconButton, type IconAction} from '../base/IconButton';
 import {layout} from '../base/layout';
 import type {OptionalItems} from '../base/optionalItems';
 import {Text} from '../base/Text';
+import {useIsLargeText} from '../base/useIsLargeText';
 
 export interface ActionBarProps {
   /** The main action goes last. */
@@ -19,8 +20,9 @@ export interface ActionBarProps {
 /** Equal-width buttons, under any error and the reasons for the disabled ones. */
 export function ButtonRow({actions, disc, errorMessage}: ActionBarProps): ReactNode {
   const buttons = compact(actions);
+  const isStacked = useIsLargeText() && buttons.length > 1;
   return (
-    <View style={styles.column}>
+    <View style={layout.column}>
       {errorMessage ? (
         <Text role="alert" aria-live="assertive" variant="label" color="red">
           {errorMessage}
@@ -31,10 +33,10 @@ export function ButtonRow({actions, disc, errorMessage}: ActionBarProps): ReactN
           {reason}
         </Text>
       ))}
-      <View style={styles.buttons}>
+      <View style={isStacked ? layout.column : styles.buttons}>
         {disc && <IconButton {...disc} color="ink" background="accent" />}
         {buttons.map((button, index) => (
-          <Button key={index} {...button} style={layout.fill} />
+          <Button key={index} {...button} style={!isStacked && layout.fill} />
         ))}
       </View>
     </View>
@@ -56,8 +58,7 @@ export function ActionBar(props: ActionBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {backgroundColor: colors.white},
+  bar: {backgroundColor: colors.white, borderTopWidth: 1, borderTopColor: colors.cardBorder},
   content: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
-  column: {gap: spacing.sm},
   buttons: {flexDirection: 'row', gap: 10},
 });

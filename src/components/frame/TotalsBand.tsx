@@ -45,11 +45,14 @@ export function TotalsBand({label, value, breakdown = []}: TotalsBandProps): Rea
 
 const styles = StyleSheet.create({
   band: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
     backgroundColor: colors.navy,
   },
-  label: {flex: 1, fontWeight: '600', textTransform: 'uppercase'},
+  label: {flexGrow: 1, flexBasis: '30%', fontWeight: '600', textTransform: 'uppercase'},
   breakdown: {paddingVertical: spacing.xs, backgroundColor: colors.strip},
 });

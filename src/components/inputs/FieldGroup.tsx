@@ -1,18 +1,17 @@
 import {Children, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../constants/theme';
 import {layout} from '../base/layout';
-
-const STACKING_FONT_SCALE = 1.5;
+import {useIsLargeText} from '../base/useIsLargeText';
 
 /** A column of fields inside the page gutter. */
 export function FieldGroup({children}: {children: ReactNode}): ReactNode {
-  return <View style={[layout.gutter, styles.group]}>{children}</View>;
+  return <View style={[layout.block, styles.group]}>{children}</View>;
 }
 
 /** Fields side by side. They stack when the user's text size is large. */
 export function FieldRow({children}: {children: ReactNode}): ReactNode {
-  if (useWindowDimensions().fontScale >= STACKING_FONT_SCALE) {
+  if (useIsLargeText()) {
     return children;
   }
   return (
@@ -23,6 +22,6 @@ export function FieldRow({children}: {children: ReactNode}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: {gap: spacing.md, marginTop: spacing.sm},
+  group: {gap: spacing.md},
   row: {flexDirection: 'row', gap: 10},
 });

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {useTranslate} from '../../locales/i18n';
 import {Icon, type IconName} from '../base/Icon';
 import {IconButton} from '../base/IconButton';
@@ -25,18 +25,12 @@ export function PressableInput({
 }: PressableInputProps): ReactNode {
   const t = useTranslate();
   const shownText = text || t('core.select');
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <FieldFrame {...frameProps}>
       <View style={layout.row}>
         <Touchable
           aria-label={`${frameProps.label}: ${shownText}`}
-          onPress={openPicker}
+          onPress={onPress}
           style={[
             fieldStyles.box,
             layout.fill,

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {Platform} from 'react-native';
 import type {Decimal} from '../../../domain/core/decimal';
 import {formatInteger, normalizeNumberText, parseInteger, representsInteger} from './numberText';
 import {TextInput, type TextInputProps} from './TextInput';
@@ -10,7 +11,12 @@ interface NumberInputProps<Value> extends Omit<TextInputProps, 'value' | 'onChan
 }
 
 export type IntegerInputProps = NumberInputProps<number>;
-export type DecimalInputProps = NumberInputProps<Decimal>;
+export interface DecimalInputProps extends NumberInputProps<Decimal> {
+  /** Brings a keyboard with a minus key, which the decimal keypad lacks. */
+  isSigned?: boolean;
+}
+
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** Reports NaN while the text is not a whole number; use `readTypedNumber` for live totals. */
 export function IntegerInput({value, onChange, ...props}: IntegerInputProps): ReactNode {
@@ -28,10 +34,10 @@ export function IntegerInput({value, onChange, ...props}: IntegerInputProps): Re
 }
 
 /** Reports the text as typed, which may be incomplete; use `readTypedNumber` for live totals. */
-export function DecimalInput({onChange, ...props}: DecimalInputProps): ReactNode {
+export function DecimalInput({onChange, isSigned, ...props}: DecimalInputProps): ReactNode {
   return (
     <TextInput
-      inputMode="decimal"
+      {...(isSigned ? {keyboardType: SIGNED_KEYBOARD_TYPE} : {inputMode: 'decimal'})}
       selectTextOnFocus
       {...props}
       onChange={text => onChange(text === '' ? null : text)}

@@ -1,5 +1,5 @@
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect, useEffectEvent, useId, type ReactNode} from 'react';
+import {useContext, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode} from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -35,6 +35,12 @@ export function Overlay({label, onClose, children}: OverlayProps): ReactNode {
     onClose();
     return true;
   });
+
+  // KeyboardAvoidingView ignores a keyboard that was already open, which would then cover the content.
+  // A layout effect runs before the portal mounts any autofocused field.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     useOverlayStore.setState(({ids}) => ({ids: [...ids, id]}));

@@ -91,12 +91,11 @@ export function PhotoInput({files, onChange, maxCount}: PhotoInputProps): ReactN
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm},
   cell: {width: TILE_SIZE, gap: 2},
-  tile: {width: TILE_SIZE, height: TILE_SIZE},
+  tile: {width: TILE_SIZE, height: TILE_SIZE, borderWidth: 1, borderColor: colors.stripRule},
   addTile: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.navy,
     borderRadius: radius.control,

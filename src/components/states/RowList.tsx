@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import type {PagedRows} from '../../api/usePagedQuery';
 import {spacing} from '../../constants/theme';
 import {layout} from '../base/layout';
@@ -40,7 +40,9 @@ export function RowList<Row extends {id: string}>({
       renderItem={({item, index}) => renderRow(item, index)}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={rows ? empty && <EmptyState {...empty} /> : fallback}
-      ListFooterComponent={<>{source.hasNextPage ? fallback : footer}</>}
+      ListFooterComponent={
+        <>{source.hasNextPage ? <View testID="next-page">{fallback}</View> : footer}</>
+      }
       onEndReached={source.hasNextPage ? source.loadNextPage : undefined}
       onEndReachedThreshold={1}
       initialNumToRender={14}

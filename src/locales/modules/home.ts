@@ -28,7 +28,7 @@ export const en = {
     refunded: '{{amount}} refunded',
     opportunities_one: '{{count, number}} opportunity',
     opportunities_other: '{{count, number}} opportunities',
-    late: '{{count, number}} late',
+    late: '{{count, number}} past due',
     cancelled: '{{count, number}} cancelled',
     unitsInStock_one: '{{count, number}} unit into stock',
     unitsInStock_other: '{{count, number}} units into stock',

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {accountOperations} from '../../../domain/account/operations';
 import {useApi} from '../../api/ApiClient';
 import {SelectField, TextField} from '../../components/forms/fields';
-import {ActionBar} from '../../components/frame/ActionBar';
+import {ButtonRow} from '../../components/frame/ActionBar';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {useCurrencyOptions} from '../../components/inputs/SelectInput';
 import {getLanguage, useTranslate} from '../../locales/i18n';
@@ -49,11 +49,11 @@ export function CompanySetupPage({onCreated}: {onCreated: () => Promise<void>}):
           label={t('account.timeZone')}
           options={useTimeZoneOptions(timeZone)}
         />
+        <ButtonRow
+          errorMessage={errorMessage}
+          actions={[{label: t('account.createCompany'), isLoading, onPress: submit}]}
+        />
       </FieldGroup>
-      <ActionBar
-        errorMessage={errorMessage}
-        actions={[{label: t('account.createCompany'), isLoading, onPress: submit}]}
-      />
     </AccountPage>
   );
 }

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {signInSchema, signUpSchema, type Credentials} from '../../../domain/account/credentials';
 import {Button} from '../../components/base/Button';
 import {TextField} from '../../components/forms/fields';
-import {ActionBar} from '../../components/frame/ActionBar';
+import {ButtonRow} from '../../components/frame/ActionBar';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {useTranslate} from '../../locales/i18n';
@@ -43,18 +43,18 @@ function CredentialsForm({
           isNew={isNewAccount}
           onSubmitEditing={submit}
         />
+        <ButtonRow
+          errorMessage={errorMessage}
+          actions={[
+            {
+              label: t(isNewAccount ? 'account.signUp' : 'account.signIn'),
+              variant: 'primary',
+              isLoading,
+              onPress: submit,
+            },
+          ]}
+        />
       </FieldGroup>
-      <ActionBar
-        errorMessage={errorMessage}
-        actions={[
-          {
-            label: t(isNewAccount ? 'account.signUp' : 'account.signIn'),
-            variant: 'primary',
-            isLoading,
-            onPress: submit,
-          },
-        ]}
-      />
     </>
   );
 }

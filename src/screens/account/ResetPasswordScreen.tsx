@@ -5,7 +5,7 @@ import {LOCALE_TAGS} from '../../../domain/core/languages';
 import {Button} from '../../components/base/Button';
 import {Notice} from '../../components/blocks/Notice';
 import {TextField} from '../../components/forms/fields';
-import {ActionBar} from '../../components/frame/ActionBar';
+import {ButtonRow} from '../../components/frame/ActionBar';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {getLanguage, useTranslate} from '../../locales/i18n';
@@ -48,12 +48,14 @@ export function ResetPasswordScreen({
         />
       </FieldGroup>
       {acceptedValues && <Notice tone="success" title={t('account.resetSent', acceptedValues)} />}
-      <ActionBar
-        errorMessage={errorMessage}
-        actions={[
-          {label: t('account.sendResetLink'), variant: 'primary', isLoading, onPress: submit},
-        ]}
-      />
+      <FieldGroup>
+        <ButtonRow
+          errorMessage={errorMessage}
+          actions={[
+            {label: t('account.sendResetLink'), variant: 'primary', isLoading, onPress: submit},
+          ]}
+        />
+      </FieldGroup>
       <Button
         variant="link"
         label={t('account.signInPrompt')}

@@ -56,7 +56,7 @@ export function OrderCollections({order, items}: CollectionPlan): ReactNode {
         <ButtonRow
           actions={[
             canWriteOff && {
-              label: t('collections.writeOff'),
+              label: t('collections.writeOffOrder'),
               variant: 'outline',
               onPress: writeOffSheet.open,
             },

@@ -34,11 +34,13 @@ export function CheckFields({control}: {control: Control<RouteStepInput>}): Reac
           {kind === 'measure' && (
             <FieldRow>
               <DecimalField
+                isSigned
                 control={control}
                 name={`checks.${index}.min`}
                 label={t('routes.checks.min')}
               />
               <DecimalField
+                isSigned
                 control={control}
                 name={`checks.${index}.max`}
                 label={t('routes.checks.max')}

@@ -84,7 +84,6 @@ export function WarehouseListScreen(): ReactNode {
           canEdit && {
             label: t('stock.newWarehouse'),
             icon: 'plus',
-            variant: 'primary',
             onPress: () => setEditedWarehouse({id: createId(), name: ''}),
           },
         ]}

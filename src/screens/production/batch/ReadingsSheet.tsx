@@ -76,10 +76,7 @@ export function ReadingsSheet({check, readings, onChange, onClose}: ReadingsShee
               key={index}
               {...fieldProps}
               autoFocus={readings.length === 0 && index === 0}
-              // The iOS decimal keypad has no minus sign.
-              inputMode={
-                [check.min, check.max].some(limit => limit?.startsWith('-')) ? 'text' : 'decimal'
-              }
+              isSigned={[check.min, check.max].some(limit => limit !== null && Number(limit) <= 0)}
               value={text}
               onChange={value =>
                 setTexts(
