@@ -6,7 +6,7 @@ import {Paragraph} from '../../components/blocks/containers';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {showToast} from '../../components/overlays/dialogs';
 import {RecordPhotos} from '../../components/photos/RecordPhotos';
@@ -48,15 +48,13 @@ function CompanyProfileForm({profile}: {profile: Reply<'company.getProfile'>}): 
           label={t('account.email')}
           {...EMAIL_INPUT_PROPS}
         />
-        <FieldRow>
-          <TextField control={control} name="phone" label={t('company.phone')} inputMode="tel" />
-          <TextField
-            control={control}
-            name="taxNumber"
-            label={t('company.taxNumber')}
-            {...CODE_INPUT_PROPS}
-          />
-        </FieldRow>
+        <TextField control={control} name="phone" label={t('company.phone')} inputMode="tel" />
+        <TextField
+          control={control}
+          name="taxNumber"
+          label={t('company.taxNumber')}
+          {...CODE_INPUT_PROPS}
+        />
       </FieldGroup>
       <SectionHeading icon="image-outline" title={t('company.logo')} />
       <RecordPhotos collection="companyProfiles" id={profile.id} photos={profile.photos} />
