@@ -1,6 +1,7 @@
 import {once} from 'es-toolkit';
 import {createEnvironment} from '../../functions/core/createEnvironment';
 import {PROJECT_ID} from '../emulators/address';
+import {retryClosedTransactions} from './retryClosedTransactions';
 
 export const getEmulatorEnvironment = once(() => {
   // Without them the Admin SDK would look for real credentials.
@@ -9,10 +10,12 @@ export const getEmulatorEnvironment = once(() => {
       'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set, as "npm run test:server" does',
     );
   }
-  return createEnvironment({
+  const environment = createEnvironment({
     baseUrl: `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`,
     projectId: PROJECT_ID,
     // The Auth emulator accepts this token as the project's owner.
     getAccessToken: () => Promise.resolve('owner'),
   });
+  retryClosedTransactions(environment.firestore);
+  return environment;
 });

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import {sumBy, uniq} from 'es-toolkit';
-import {sumAmounts, type Decimal} from '../core/decimal';
+import {sumAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
 import type {ProductionPlan} from '../production/records';
 import {getUnorderedLines} from '../purchasing/plans';
 import type {PurchaseOrder, PurchasePlan} from '../purchasing/records';
@@ -39,7 +39,7 @@ function compareLevels(
 
 /** `stock` must carry all of its lots. */
 export function checkLedger(stock: Stock, movements: readonly Movement[]): Mismatch[] {
-  const stockCost = stock.stockCost ?? 0;
+  const stockCost = stock.stockCost ?? ZERO_AMOUNT;
   return [
     ...compareFigures('movementCount', stock.movementCount, movements.length),
     ...compareFigures('onHand', stock.onHand, getLevel(stock).onHand),

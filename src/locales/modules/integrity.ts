@@ -5,7 +5,7 @@ export const en = {
     'Compares every total with the records behind it. Nothing is changed, and everyone can keep working.',
   running: 'Running check {{current}} of {{total}}',
   paused: 'Paused at check {{current}} of {{total}}',
-  keepOpen: 'Going back ends the check. A large company takes a few minutes.',
+  keepOpen: 'Going back ends the check. The more records, the longer it takes.',
   allPassed: 'Everything adds up',
   allPassedHelp: 'Every total matches the records behind it.',
   findingsHelp:
@@ -20,7 +20,7 @@ export const en = {
   checking: 'Checking',
   passed: 'Passed',
   unnumberedRecord: 'Record without a number',
-  values: 'Shows {{stored, number}}, records give {{expected, number}}',
+  values: 'Shows {{stored}}, records give {{expected}}',
   actions: {
     idle: 'Start check',
     running: 'Pause',
@@ -82,7 +82,7 @@ export const zh: ChineseMessages<typeof en> = {
   introduction: '将各项合计与原始单据逐一核对。不会修改任何数据，同事可照常工作。',
   running: '正在进行第 {{current}} 项检查，共 {{total}} 项',
   paused: '已暂停于第 {{current}} 项，共 {{total}} 项',
-  keepOpen: '返回上一页将结束检查。数据较多时需要几分钟。',
+  keepOpen: '返回上一页将结束检查。记录越多，所需时间越长。',
   allPassed: '数据全部一致',
   allPassedHelp: '各项合计均与原始单据相符。',
   findingsHelp: '可打开各单据查看历史记录，并将此清单交给 Axleport 服务器的维护人员。',
@@ -93,7 +93,7 @@ export const zh: ChineseMessages<typeof en> = {
   checking: '检查中',
   passed: '通过',
   unnumberedRecord: '无编号记录',
-  values: '显示 {{stored, number}}，按单据应为 {{expected, number}}',
+  values: '显示 {{stored}}，按单据应为 {{expected}}',
   actions: {
     idle: '开始检查',
     running: '暂停',

@@ -1,4 +1,7 @@
+import {mapValues} from 'es-toolkit';
 import type {ReactNode} from 'react';
+import type {Decimal} from '../../../domain/core/decimal';
+import {formatMoney, formatNumber} from '../../../domain/core/numberFormat';
 import type {Finding} from '../../../domain/integrity/findings';
 import type {CheckName} from '../../../domain/integrity/operations';
 import type {CheckProgress} from '../../../domain/integrity/progress';
@@ -23,6 +26,11 @@ const CHECK_ICONS: Record<CheckName, IconName> = {
   tasks: 'clipboard-check-outline',
 };
 
+/** Amounts arrive with two decimal places, and quantities with none. */
+function formatFigure(value: Decimal): string {
+  return value.includes('.') ? formatMoney(value) : formatNumber(value);
+}
+
 function FindingRow({finding}: {finding: Finding}): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
@@ -31,12 +39,14 @@ function FindingRow({finding}: {finding: Finding}): ReactNode {
   return (
     <ListRow
       title={record ? reference || t('integrity.unnumberedRecord') : formatDate(reference)}
-      facts={[values && t('integrity.values', values)]}
       onPress={onPress}
       trailing={onPress && <Icon name="chevron-right" />}>
       <Text variant="meta" color="ink">
         {t(`integrity.subjects.${subject}`)}
       </Text>
+      {values && (
+        <Text variant="meta">{t('integrity.values', mapValues(values, formatFigure))}</Text>
+      )}
     </ListRow>
   );
 }
