@@ -1,5 +1,5 @@
 import {attempt, xor} from 'es-toolkit';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   getMatchStatus,
@@ -43,6 +43,11 @@ export function InquirySheet({catalog, onAdd, onClose}: InquirySheetProps): Reac
   const lines = inquiry ? includeOtherRows(inquiry, includedTexts) : [];
   const otherRows = inquiry?.otherRows ?? [];
 
+  // The phone's copy may lack recent products. The refresh also settles when it fails.
+  const {refetch} = catalog;
+  const [isRefreshing, setIsRefreshing] = useState(true);
+  useEffect(() => void refetch().then(() => setIsRefreshing(false)), [refetch]);
+
   async function requestClose(): Promise<void> {
     if (text === '' || (await confirmDiscard())) {
       onClose();
@@ -58,6 +63,7 @@ export function InquirySheet({catalog, onAdd, onClose}: InquirySheetProps): Reac
           actions={[
             lines.length > 0 && {
               label: t('quotes.inquiry.addLines', {count: lines.length}),
+              isLoading: isRefreshing,
               disabledReason: catalog.products ? undefined : t('quotes.inquiry.needsCatalog'),
               onPress: () => onAdd(lines) && onClose(),
             },
