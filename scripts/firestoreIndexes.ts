@@ -21,13 +21,14 @@ function collectRequiredIndexes(emulatorConfigPath: string): IndexFile {
     {encoding: 'utf8'},
   );
   const {indexes} = JSON.parse(output.slice(output.indexOf('{'))) as IndexFile;
-  const exemptions = COLLECTION_NAMES.flatMap(collectionGroup =>
-    (getRecordDefinition(collectionGroup).unindexedFields ?? []).map(fieldPath => ({
+  const exemptions = COLLECTION_NAMES.flatMap(collectionGroup => {
+    const {unindexedFields = [], jsonFields = []} = getRecordDefinition(collectionGroup);
+    return [...unindexedFields, ...jsonFields].map(fieldPath => ({
       collectionGroup,
       fieldPath,
       indexes: [],
-    })),
-  );
+    }));
+  });
   const ttlPolicies = COLLECTIONS_WITH_TTL.map(collectionGroup => ({
     collectionGroup,
     fieldPath: 'expiresAt',

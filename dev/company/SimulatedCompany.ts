@@ -4,6 +4,7 @@ import type {Redacted} from '../../domain/access/hiddenFields';
 import type {CreateCompanyInput} from '../../domain/account/operations';
 import type {CalendarDate, Timestamp} from '../../domain/core/dates';
 import {createId} from '../../domain/core/ids';
+import type {ApiReply, ApiRequest} from '../../domain/core/protocol';
 import type {InputOf, OperationName, ResultOf} from '../../domain/registry/operations';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
 import type {Identity, ServerEnvironment, Usage} from '../../functions/core/environment';
@@ -37,6 +38,9 @@ const DEFAULT_SETTINGS: CreateCompanyInput = {
 export class SimulatedCompany {
   id = '';
   readonly environment: ServerEnvironment;
+  /** Runs in this process by default. The benchmark replaces it with the HTTP callable. */
+  sendRequest = (identity: Identity | null, request: ApiRequest): Promise<ApiReply> =>
+    handleRequest(this.environment, identity, request);
   private readonly identities = new Map<StaffKey, Promise<Identity>>();
   private readonly usage: Usage = {readCount: 0, writeCount: 0};
   private clockOffsetMs = 0;
@@ -84,7 +88,7 @@ export class SimulatedCompany {
     requestId = createId(),
   ): Promise<Redacted<ResultOf<Name>>> {
     const identity = typeof caller === 'string' ? await this.getIdentity(caller) : caller;
-    const {result} = await handleRequest(this.environment, identity, {name, input, requestId});
+    const {result} = await this.sendRequest(identity, {name, input, requestId});
     return result as Redacted<ResultOf<Name>>;
   }
 

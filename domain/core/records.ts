@@ -71,6 +71,11 @@ export interface RecordDefinition<T> {
   getPendingSteps?(record: T): PendingStep[];
   /** Bulky fields that no query filters or sorts by. */
   unindexedFields?: readonly string[];
+  /**
+   * Arrays and objects that are stored as unindexed JSON text, because the Firestore SDK validates and encodes
+   * every nested value on its own. No query, `merge`, security rule or listener may use them.
+   */
+  jsonFields?: readonly string[];
 }
 
 export type RecordDefinitions<Records> = {[Name in keyof Records]: RecordDefinition<Records[Name]>};

@@ -108,7 +108,8 @@ export const ordersRecords: RecordDefinitions<OrdersRecords> = {
     numberPrefixes: ['SO'],
     steps: {'orders.closeDeal': {}, 'orders.planCollection': {}, 'orders.planShipping': {}},
     getPendingSteps: getOrderSteps,
-    unindexedFields: ['lines', 'cancelledLines', 'note', 'shippingMarks'],
+    unindexedFields: ['note', 'shippingMarks'],
+    jsonFields: ['lines', 'cancelledLines'],
   },
   containerSettings: {modules: [], isScoped: false},
 };

@@ -198,7 +198,7 @@ export const productionRecords: RecordDefinitions<ProductionRecords> = {
       'production.review': {approveOperation: 'production.keepForStock'},
     },
     getPendingSteps: getPlanSteps,
-    unindexedFields: ['steps', 'materials'],
+    jsonFields: ['steps', 'materials'],
   },
   workOrders: {
     modules: ['production'],

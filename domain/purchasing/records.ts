@@ -109,7 +109,8 @@ export const purchasingRecords: RecordDefinitions<PurchasingRecords> = {
       'purchasing.acknowledgeArrival': {approveOperation: 'purchasing.acknowledgeArrival'},
     },
     getPendingSteps: getPurchasePlanSteps,
-    unindexedFields: ['lines', 'note'],
+    unindexedFields: ['note'],
+    jsonFields: ['lines'],
   },
   purchaseOrders: {
     modules: ['purchasing'],
@@ -121,6 +122,7 @@ export const purchasingRecords: RecordDefinitions<PurchasingRecords> = {
       'purchasing.close': {approveOperation: 'purchasing.closeOrder'},
     },
     getPendingSteps: getPurchaseOrderSteps,
-    unindexedFields: ['lines', 'note', 'plans', 'payments'],
+    unindexedFields: ['note'],
+    jsonFields: ['lines', 'plans', 'payments'],
   },
 };

@@ -57,7 +57,8 @@ export const quotesRecords: RecordDefinitions<QuotesRecords> = {
       }
       return status === 'accepted' ? [{type: 'quotes.convert', assignee: ownerId}] : [];
     },
-    unindexedFields: ['lines', 'notOfferedLines', 'earlierRevisions', 'note', 'shippingMarks'],
+    unindexedFields: ['note', 'shippingMarks'],
+    jsonFields: ['lines', 'notOfferedLines', 'earlierRevisions'],
   },
-  quoteRevisions: {modules: [], isScoped: false, unindexedFields: ['lines', 'notOfferedLines']},
+  quoteRevisions: {modules: [], isScoped: false, jsonFields: ['lines', 'notOfferedLines']},
 };

@@ -69,6 +69,6 @@ export interface RoutesRecords {
 }
 
 export const routesRecords: RecordDefinitions<RoutesRecords> = {
-  routes: {modules: ['production'], isScoped: false, unindexedFields: ['steps', 'bom']},
+  routes: {modules: ['production'], isScoped: false, jsonFields: ['steps', 'bom']},
   workshops: {modules: ['production'], isScoped: false},
 };

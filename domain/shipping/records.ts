@@ -55,6 +55,7 @@ export const shippingRecords: RecordDefinitions<ShippingRecords> = {
       'shipping.raiseOutbound': {},
     },
     getPendingSteps: getShippingSteps,
-    unindexedFields: ['lines', 'photos', 'supplies'],
+    unindexedFields: ['photos'],
+    jsonFields: ['lines', 'supplies'],
   },
 };

@@ -9,8 +9,6 @@ export function buildEmptyStock(
   unitCost: Decimal | null,
 ): Omit<Stock, keyof StoredRecord> {
   return {
-    ...product,
-    ...valueAtUnitCost(0, unitCost),
     onHand: 0,
     locked: 0,
     incoming: 0,
@@ -19,5 +17,7 @@ export function buildEmptyStock(
     lots: [],
     lotPageCount: 0,
     movementCount: 0,
+    ...product,
+    ...valueAtUnitCost(0, unitCost),
   };
 }

@@ -84,7 +84,7 @@ export interface StockRecords {
 }
 
 export const stockRecords: RecordDefinitions<StockRecords> = {
-  stock: {modules: ['stock', 'products'], isScoped: false, unindexedFields: ['levels', 'lots']},
-  lotPages: {modules: [], isScoped: false, unindexedFields: ['lots']},
-  movements: {modules: ['stock', 'products'], isScoped: false, unindexedFields: ['lots']},
+  stock: {modules: ['stock', 'products'], isScoped: false, jsonFields: ['levels', 'lots']},
+  lotPages: {modules: [], isScoped: false, jsonFields: ['lots']},
+  movements: {modules: ['stock', 'products'], isScoped: false, jsonFields: ['lots']},
 };

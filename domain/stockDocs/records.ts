@@ -83,6 +83,6 @@ export const stockDocsRecords: RecordDefinitions<StockDocsRecords> = {
       'stockDocs.correct': {},
     },
     getPendingSteps: getStockDocSteps,
-    unindexedFields: ['lines'],
+    jsonFields: ['lines'],
   },
 };

@@ -9,6 +9,7 @@ import type {StoredRecord} from '../../domain/core/records';
 import type {CollectionName, RecordLink} from '../../domain/registry/records';
 import type {ServerEnvironment} from './environment';
 import {buildQuery, type QuerySpec} from './querySpec';
+import {decodeRecord, encodeRecord} from './recordEncoding';
 
 export interface Aggregate {
   count: number;
@@ -41,7 +42,7 @@ export class CompanyDatabase {
     const query = buildQuery(this.getCollection(collection), spec);
     const snapshot = await (this.transaction ? this.transaction.get(query) : query.get());
     this.reportReads(snapshot.size);
-    return snapshot.docs.map(document => document.data() as StoredRecord);
+    return snapshot.docs.map(document => decodeRecord(collection, document.data()));
   }
 
   async aggregate<T>(
@@ -59,8 +60,8 @@ export class CompanyDatabase {
     return {count, sum};
   }
 
-  write(link: RecordLink, fields: object): void {
-    this.beginWrite().set(this.getDocument(link), fields);
+  write(link: RecordLink, record: StoredRecord): void {
+    this.beginWrite().set(this.getDocument(link), encodeRecord(link.collection, record));
   }
 
   merge(link: RecordLink, fields: object): void {
@@ -77,7 +78,10 @@ export class CompanyDatabase {
       ? this.transaction.getAll(...references)
       : this.environment.firestore.getAll(...references));
     this.reportReads(links.length);
-    return snapshots.map(snapshot => snapshot.data() as StoredRecord | undefined);
+    return links.map(({collection}, index) => {
+      const data = snapshots[index]?.data();
+      return data && decodeRecord(collection, data);
+    });
   }
 
   private reportReads(documentCount: number): void {

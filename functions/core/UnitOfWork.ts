@@ -120,7 +120,9 @@ export class UnitOfWork {
   ): RecordOf<Name> {
     const link = {collection, id: fields.id ?? createId()};
     this.deletions.delete(getRecordPath(link));
-    const record = {...fields, id: link.id, version: 1, createdAt: this.now, updatedAt: this.now};
+    const metadata = {id: link.id, version: 1, createdAt: this.now, updatedAt: this.now};
+    // New keys after a leading spread give each object its own V8 hidden class, which slows large imports.
+    const record = Object.assign({}, fields, metadata);
     return this.setCurrent(this.track(link, undefined), record) as RecordOf<Name>;
   }
 
@@ -180,7 +182,7 @@ export class UnitOfWork {
     const changes: Change[] = [];
     for (const entry of this.entries.values()) {
       if (entry.current !== entry.announced) {
-        changes.push({...entry.link, before: entry.announced, after: entry.current});
+        changes.push({before: entry.announced, after: entry.current, ...entry.link});
         entry.announced = entry.current;
       }
     }
@@ -191,7 +193,7 @@ export class UnitOfWork {
   getNetChanges(): Change[] {
     return [...this.entries.values()]
       .filter(entry => entry.current !== entry.stored)
-      .map(entry => ({...entry.link, before: entry.stored, after: entry.current}));
+      .map(entry => ({before: entry.stored, after: entry.current, ...entry.link}));
   }
 
   flush(): void {
