@@ -1,3 +1,4 @@
+import {compact, uniq} from 'es-toolkit';
 import {normalizeSearchText} from '../core/searchText';
 import {NgramFilter} from './NgramFilter';
 import type {Product} from './records';
@@ -16,6 +17,9 @@ export interface SearchOptions<Part> {
 }
 
 export const SEARCH_RESULT_LIMIT = 200;
+
+/** Part numbers are grouped by their last characters, which takes far less memory than a key for each. */
+const NUMBER_SUFFIX_LENGTH = 4;
 
 interface IndexEntry<Part> {
   slot: number;
@@ -46,6 +50,7 @@ function compareEntries(first: IndexEntry<unknown>, second: IndexEntry<unknown>)
 export class PartIndex<Part extends SearchablePart> {
   private readonly entriesById = new Map<string, IndexEntry<Part>>();
   private readonly entriesBySlot: IndexEntry<Part>[] = [];
+  private readonly slotsByNumberSuffix = new Map<string, number[]>();
   private readonly ngrams = new NgramFilter();
   private sortedEntries: IndexEntry<Part>[] | null = null;
 
@@ -62,7 +67,9 @@ export class PartIndex<Part extends SearchablePart> {
         sortKey: part.sku.toLowerCase(),
         text: part.searchText ?? buildSearchText(part),
       };
-      this.ngrams.addText(entry.slot, entry.text);
+      if (previous?.text !== entry.text) {
+        this.indexText(entry);
+      }
       if (previous?.sortKey === entry.sortKey) {
         // Updating in place keeps `sortedEntries` valid.
         Object.assign(previous, entry);
@@ -86,8 +93,12 @@ export class PartIndex<Part extends SearchablePart> {
 
   /** Returns every part that has `partNumber` as its whole SKU or as a whole OEM number, in SKU order. */
   findByNumber(partNumber: string): Part[] {
-    const normalized = normalizeSearchText(partNumber);
-    return normalized === '' ? [] : this.findContaining([`|${addMercedesPrefix(normalized)}|`], {});
+    const normalized = addMercedesPrefix(normalizeSearchText(partNumber));
+    const term = `|${normalized}|`;
+    const slots = this.slotsByNumberSuffix.get(normalized.slice(-NUMBER_SUFFIX_LENGTH)) ?? [];
+    return this.getSortedParts(
+      uniq(slots.filter(slot => this.entriesBySlot[slot]?.text.includes(term))),
+    );
   }
 
   /** Returns whole-number matches, then parts that contain `text`, then parts that contain each of its words. */
@@ -102,6 +113,20 @@ export class PartIndex<Part extends SearchablePart> {
     return [...new Set([...exactMatches, ...phraseMatches, ...wordMatches])].slice(0, limit);
   }
 
+  /** An earlier text of the slot stays indexed, so every look-up checks its candidates against the current one. */
+  private indexText({slot, text}: IndexEntry<Part>): void {
+    this.ngrams.addText(slot, text);
+    for (const partNumber of compact(text.split('|').slice(0, -1))) {
+      const suffix = partNumber.slice(-NUMBER_SUFFIX_LENGTH);
+      const slots = this.slotsByNumberSuffix.get(suffix);
+      if (slots) {
+        slots.push(slot);
+      } else {
+        this.slotsByNumberSuffix.set(suffix, [slot]);
+      }
+    }
+  }
+
   private findContaining(
     terms: readonly string[],
     {filter, limit = Infinity}: SearchOptions<Part>,
@@ -114,8 +139,11 @@ export class PartIndex<Part extends SearchablePart> {
         (filter?.(entry.part) ?? true)
       );
     };
-    return this.ngrams
-      .findSlots(terms, isMatch, limit)
+    return this.getSortedParts(this.ngrams.findSlots(terms, isMatch, limit));
+  }
+
+  private getSortedParts(slots: readonly number[]): Part[] {
+    return slots
       .flatMap(slot => this.entriesBySlot[slot] ?? [])
       .sort(compareEntries)
       .map(entry => entry.part);

@@ -65,9 +65,11 @@ export function toProductSnapshot(
   };
 }
 
-/** Reserves a SKU. Its id is a hash of the SKU's case-insensitive form. */
-export interface SkuEntry extends StoredRecord {
-  productId: string;
+export type SkuEntry = [skuKey: string, productId: string];
+
+/** Reserves the SKUs whose `getSkuKey` hashes to this record's id. */
+export interface SkuShard extends StoredRecord {
+  entries: SkuEntry[];
 }
 
 /** Lists the products whose catalogue entry one transaction changed. Never updated after its commit. */
@@ -92,7 +94,7 @@ export const MAX_PRODUCT_PHOTOS = 6;
 
 export interface ProductsRecords {
   products: Product;
-  skus: SkuEntry;
+  skus: SkuShard;
   catalogChanges: CatalogChange;
 }
 
@@ -101,8 +103,9 @@ export const productsRecords: RecordDefinitions<ProductsRecords> = {
     modules: PRODUCT_MODULES,
     isScoped: false,
     photos: {maxCount: MAX_PRODUCT_PHOTOS, actions: ['editProducts', 'manageStorefront']},
-    unindexedFields: ['oemNumbers', 'vehicleModels', 'carton', 'listPriceBreaks', 'photos'],
+    unindexedFields: ['photos'],
+    jsonFields: ['oemNumbers', 'vehicleModels', 'carton', 'listPriceBreaks'],
   },
-  skus: {modules: [], isScoped: false},
+  skus: {modules: [], isScoped: false, jsonFields: ['entries']},
   catalogChanges: {modules: [], isScoped: false, unindexedFields: ['productIds']},
 };

@@ -45,13 +45,13 @@ export async function createProduct(
   assertConsistentProduct(fields);
   await Promise.all([reserveSku(store, fields.sku, id), incrementProductCount(store)]);
   const product = store.create('products', {
-    ...fields,
     id,
     hasRoute: false,
     isArchived: false,
     isPublished: false,
     publicPrice: null,
     photos: [],
+    ...fields,
   });
   store.create('stock', {id, ...buildEmptyStock(toProductSnapshot(product), unitCost)});
   return product;

@@ -1,12 +1,29 @@
 import {createHash} from 'node:crypto';
 import {AppError} from '../../domain/core/errors';
 import {getSkuKey} from '../../domain/products/productFields';
-import type {Product} from '../../domain/products/records';
+import type {Product, SkuEntry} from '../../domain/products/records';
 import type {UnitOfWork} from '../core/UnitOfWork';
 
-// A SKU may hold characters that a document id may not.
-function getSkuEntryId(sku: string): string {
-  return createHash('sha256').update(getSkuKey(sku)).digest('hex').slice(0, 32);
+/** A batch of imported rows touches at most this many records. At 50,000 products each holds about 30 KB. */
+const SHARD_COUNT = 64;
+
+function getShardId(skuKey: string): string {
+  return String(createHash('sha256').update(skuKey).digest().readUInt8() % SHARD_COUNT);
+}
+
+function findProductId(entries: readonly SkuEntry[], skuKey: string): string | undefined {
+  return entries.find(([key]) => key === skuKey)?.[1];
+}
+
+async function updateShard(
+  store: UnitOfWork,
+  skuKey: string,
+  updateEntries: (entries: readonly SkuEntry[]) => SkuEntry[],
+): Promise<void> {
+  const id = getShardId(skuKey);
+  await store.find('skus', id);
+  // Concurrent calls resume from the same read, so take the shard's current state synchronously.
+  store.create('skus', {id, entries: updateEntries(store.peek('skus', id)?.entries ?? [])});
 }
 
 /** Returns the product id of each of `skus`, in order, ignoring letter case. Takes one round trip. */
@@ -15,7 +32,10 @@ export function findProductIdsBySku(
   skus: readonly string[],
 ): Promise<(string | undefined)[]> {
   return Promise.all(
-    skus.map(async sku => (await store.find('skus', getSkuEntryId(sku)))?.productId),
+    skus.map(getSkuKey).map(async skuKey => {
+      const shard = await store.find('skus', getShardId(skuKey));
+      return findProductId(shard?.entries ?? [], skuKey);
+    }),
   );
 }
 
@@ -30,14 +50,14 @@ export async function findProductsBySku(
   );
 }
 
-export async function reserveSku(store: UnitOfWork, sku: string, productId: string): Promise<void> {
-  const id = getSkuEntryId(sku);
-  await store.find('skus', id);
-  // Concurrent calls resume from the same read, so take the entry's current state synchronously.
-  if (store.peek('skus', id)) {
-    throw new AppError('products.duplicateSku', {sku});
-  }
-  store.create('skus', {id, productId});
+export function reserveSku(store: UnitOfWork, sku: string, productId: string): Promise<void> {
+  const skuKey = getSkuKey(sku);
+  return updateShard(store, skuKey, entries => {
+    if (findProductId(entries, skuKey)) {
+      throw new AppError('products.duplicateSku', {sku});
+    }
+    return [...entries, [skuKey, productId]];
+  });
 }
 
 export async function changeSku(
@@ -45,8 +65,11 @@ export async function changeSku(
   product: Product,
   newSku: string,
 ): Promise<void> {
-  if (getSkuKey(newSku) !== getSkuKey(product.sku)) {
+  const previousKey = getSkuKey(product.sku);
+  if (getSkuKey(newSku) !== previousKey) {
     await reserveSku(store, newSku, product.id);
-    store.delete('skus', getSkuEntryId(product.sku));
+    await updateShard(store, previousKey, entries =>
+      entries.filter(([key]) => key !== previousKey),
+    );
   }
 }
