@@ -22,6 +22,28 @@ export function isWithdrawn({documents}: Pick<AfterSale, 'documents'>): boolean 
   return documents.every(({status}) => status === 'withdrawn');
 }
 
+export function isReceivedReturn(afterSale: AfterSale): boolean {
+  return afterSale.type === 'return' && afterSale.status === 'closed' && !isWithdrawn(afterSale);
+}
+
+/** Returns the case among `orderCases` that refunds the return `returnId` and was not withdrawn. */
+export function findRefundOfReturn(
+  orderCases: readonly AfterSale[],
+  returnId: string,
+): AfterSale | undefined {
+  return orderCases.find(afterSale => afterSale.returnId === returnId && !isWithdrawn(afterSale));
+}
+
+export function assertReturnRefundable(orderCases: readonly AfterSale[], returnId: string): void {
+  if (!orderCases.some(afterSale => afterSale.id === returnId && isReceivedReturn(afterSale))) {
+    throw new AppError('afterSales.returnNotReceived');
+  }
+  const refund = findRefundOfReturn(orderCases, returnId);
+  if (refund) {
+    throw new AppError('afterSales.returnAlreadyRefunded', {number: refund.number});
+  }
+}
+
 /** Returns the amount as a case stores it: negative when the company pays. */
 export function getSignedAmount({kind, amount}: Pick<MoneyDoc, 'kind' | 'amount'>): Decimal {
   return kind === 'payable' ? roundAmount(Big(amount).neg()) : amount;

@@ -23,7 +23,9 @@ import {
   positiveAmountSchema,
   reasonSchema,
 } from '../core/schemas';
+import {searchTextSchema} from '../customers/nameSearch';
 import type {MoneyDocRow} from '../finance/moneyDocRow';
+import type {OrderListRow} from '../orders/operations';
 import type {Order} from '../orders/records';
 import type {ProductQuantity} from '../stock/levels';
 import type {LineSummary, StockDocRow} from '../stockDocs/rows';
@@ -44,12 +46,19 @@ export interface ListAfterSalesInput extends PageInput {
   orderId?: string;
 }
 
+export interface ListCompletedOrdersInput extends PageInput {
+  /** An order number, or the start of a word in a customer's name. A search returns one page. */
+  searchText?: string;
+}
+
 export interface AfterSaleDetail {
   afterSale: AfterSale;
   notes: StockDocRow[];
   moneyDocs: MoneyDocRow[];
-  /** What the customer was charged for the goods of a received return. Null for any other case. */
+  /** What the customer was charged for the goods of a received return that has no refund yet. Otherwise null. */
   returnedValue: Decimal | null;
+  /** The case that refunds this return's goods. */
+  refund: Pick<AfterSale, 'id' | 'number'> | null;
 }
 
 /** What a new case on one order may hold. */
@@ -74,6 +83,8 @@ export interface OpenAfterSaleInput extends IdInput {
   amount?: Decimal;
   /** For a price difference, whose sign it gives. */
   payer?: (typeof PAYERS)[number];
+  /** For a refund: the received return whose goods it pays back. */
+  returnId?: string;
 }
 
 function requireForTypes(types: readonly AfterSaleType[], schema: Joi.Schema): Joi.Schema {
@@ -101,6 +112,11 @@ export const afterSalesOperations = {
     }).oxor('status', 'orderId'),
     access: {modules: ['afterSales']},
   }),
+  /** Lists the completed orders, on which a case can be opened. */
+  'afterSales.listOrders': defineQuery<ListCompletedOrdersInput, Page<OrderListRow>>({
+    input: createObjectSchema({...pageKeys, searchText: searchTextSchema.optional()}),
+    access: {modules: ['orders'], actions: ['sell']},
+  }),
   'afterSales.get': defineQuery<IdInput, AfterSaleDetail>({
     input: idInputSchema,
     access: {target: caseTarget},
@@ -119,6 +135,7 @@ export const afterSalesOperations = {
       lines: requireForTypes(GOODS_TYPES, createProductQuantitiesSchema(countSchema)),
       amount: requireForTypes(['refund', 'difference'], positiveAmountSchema),
       payer: requireForTypes(['difference'], createEnumSchema(PAYERS)),
+      returnId: requireForTypes(['refund'], idSchema.optional()),
     }),
     access: ORDER_SELLER,
   }),

@@ -34,6 +34,8 @@ export interface AfterSale extends OwnedRecord, OrderChildFields {
   currency: Currency;
   /** Positive when the customer pays and negative when the company does. Null for a return and an exchange. */
   amount: Decimal | null;
+  /** The return whose goods this refund pays back. Null for any other case. */
+  returnId: string | null;
   /** Mirrors the case's notes and money documents, except the reversed notes. */
   documents: CaseDocument[];
 }

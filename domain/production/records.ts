@@ -164,6 +164,8 @@ export interface Batch extends OwnedRecord, StepReference, Pick<RouteStep, 'aql'
   passedQuantity: number;
   failedQuantity: number;
   defects: Defect[];
+  /** The distinct reasons of `defects`, for array-contains queries. */
+  failureReasons: string[];
   checkResults: CheckResult[];
   sample: SampleResult | null;
   /** Tagged with their defect's reason. */

@@ -2,7 +2,7 @@ import type {Period} from '../core/dates';
 import type {Decimal} from '../core/decimal';
 import {idInputSchema, pageKeys, type IdInput, type Page, type PageInput} from '../core/inputs';
 import {defineQuery} from '../core/operation';
-import {createObjectSchema, idSchema, periodSchema} from '../core/schemas';
+import {createObjectSchema, idSchema, periodSchema, shortTextSchema} from '../core/schemas';
 import type {PlanRow} from '../planning/planRows';
 import type {ProductSnapshot} from '../products/records';
 import type {InspectionRow} from './inspectionRows';
@@ -17,6 +17,8 @@ export interface PeriodInput {
 
 export interface ListInspectionsInput extends PeriodInput, PageInput {
   productId?: string;
+  /** The empty string selects failures without a reason. */
+  defectReason?: string;
 }
 
 export interface QualityReport extends Yield {
@@ -53,7 +55,12 @@ export const qualityOperations = {
     access: {modules: ['production']},
   }),
   'quality.listInspections': defineQuery<ListInspectionsInput, Page<InspectionRow>>({
-    input: createObjectSchema({...pageKeys, period: periodSchema, productId: idSchema.optional()}),
+    input: createObjectSchema<ListInspectionsInput>({
+      ...pageKeys,
+      period: periodSchema,
+      productId: idSchema.optional(),
+      defectReason: shortTextSchema.optional(),
+    }).oxor('productId', 'defectReason'),
     access: {modules: ['production']},
   }),
   'quality.getShopFloorReport': defineQuery<PeriodInput, ShopFloorReport>({

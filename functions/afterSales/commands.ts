@@ -1,3 +1,4 @@
+import {assertReturnRefundable} from '../../domain/afterSales/cases';
 import type {OpenAfterSaleInput} from '../../domain/afterSales/operations';
 import type {AfterSale} from '../../domain/afterSales/records';
 import {getWarehouse} from '../../domain/company/directory';
@@ -13,7 +14,7 @@ import type {Handler} from '../core/serverModule';
 import {createMoneyDoc, reviseMoneyDoc, withdrawMoneyDoc} from '../finance/moneyDocs';
 import {withdrawNote} from '../stockDocs/corrections';
 import {createCaseNote, toCaseLink} from './documents';
-import {getCompletedOrder} from './limits';
+import {getCompletedOrder, loadOrderCases} from './limits';
 
 // The triggers in documents.ts check each document against the order's caps and copy it to the case.
 
@@ -45,6 +46,10 @@ async function createFirstDocument(
 
 export const openAfterSale: Handler<'afterSales.open'> = async (context, input) => {
   const order = await getCompletedOrder(context.store, input.id);
+  const {returnId = null} = input;
+  if (returnId) {
+    assertReturnRefundable(await loadOrderCases(context.store, order.id), returnId);
+  }
   const afterSale = context.store.create('afterSales', {
     ...getOrderChildFields(order),
     number: await allocateNumber(context, 'AS'),
@@ -55,6 +60,7 @@ export const openAfterSale: Handler<'afterSales.open'> = async (context, input) 
     currency: order.currency,
     lines: [],
     amount: null,
+    returnId,
     documents: [],
   });
   addHistory(context, 'afterSales', afterSale.id, 'core.created');

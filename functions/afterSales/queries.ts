@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import {omit} from 'es-toolkit';
-import {isWithdrawn} from '../../domain/afterSales/cases';
+import {omit, pick} from 'es-toolkit';
+import {findRefundOfReturn, isReceivedReturn} from '../../domain/afterSales/cases';
 import type {AfterSaleRow} from '../../domain/afterSales/operations';
 import type {AfterSale} from '../../domain/afterSales/records';
 import {getSalesValue} from '../../domain/afterSales/returns';
@@ -11,6 +11,7 @@ import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
 import {loadMoneyDocRows} from '../purchasing/queries';
 import {loadSourceNotes} from '../stockDocs/queries';
+import {loadOrderCases} from './limits';
 
 export function toAfterSaleRow(afterSale: AfterSale): AfterSaleRow {
   return {...omit(afterSale, ['lines', 'reason']), ...summarizeLines(afterSale.lines)};
@@ -33,18 +34,20 @@ export const listAfterSales: Handler<'afterSales.list'> = async (
 
 export const getAfterSale: Handler<'afterSales.get'> = async ({store}, {id}) => {
   const afterSale = await store.get('afterSales', id);
-  const isReceivedReturn =
-    afterSale.type === 'return' && afterSale.status === 'closed' && !isWithdrawn(afterSale);
-  const [notes, moneyDocs, order] = await Promise.all([
+  const hasReturnedGoods = isReceivedReturn(afterSale);
+  const [notes, moneyDocs, order, orderCases] = await Promise.all([
     loadSourceNotes(store, id),
     loadMoneyDocRows(store, id),
-    isReceivedReturn ? store.get('orders', afterSale.orderId) : null,
+    hasReturnedGoods ? store.get('orders', afterSale.orderId) : null,
+    hasReturnedGoods ? loadOrderCases(store, afterSale.orderId) : [],
   ]);
+  const refund = findRefundOfReturn(orderCases, id);
   return {
     afterSale,
     notes: notes.map(toStockDocRow),
     moneyDocs,
-    returnedValue: order && getSalesValue(order, afterSale.lines),
+    returnedValue: order && !refund ? getSalesValue(order, afterSale.lines) : null,
+    refund: refund ? pick(refund, ['id', 'number']) : null,
   };
 };
 

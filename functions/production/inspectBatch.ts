@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
 import {applyInspection} from '../../domain/production/inspection';
@@ -55,6 +56,7 @@ export const inspectBatch: Handler<'production.inspectBatch'> = async (
   return toSavedRecord(
     store.update('batches', id, {
       ...findings,
+      failureReasons: uniq(findings.defects.map(defect => defect.reason)),
       status: 'inspected',
       inspectedDate: today,
       inspectorId: user.id,

@@ -44,6 +44,7 @@ function createBatch(
     passedQuantity: step.needsInspection ? 0 : quantity,
     failedQuantity: 0,
     defects: [],
+    failureReasons: [],
     checkResults: [],
     sample: null,
     photos: [],

@@ -1,13 +1,35 @@
+import {getOwnerIdsInScope} from '../../domain/access/scope';
+import type {Page} from '../../domain/core/inputs';
+import type {Batch} from '../../domain/production/records';
 import {toInspectionRow} from '../../domain/quality/inspectionRows';
-import {mapPage} from '../core/pages';
+import type {Context} from '../core/context';
+import {mapPage, queryPage} from '../core/pages';
+import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
 
+/** A query allows one array filter, so here scope goes by owner, as it does in the quality report. */
+function listBatchesWithDefect(
+  context: Context,
+  defectReason: string,
+  {filters = [], ...spec}: QuerySpec<Batch>,
+): Promise<Page<Batch>> {
+  const ownerIds = getOwnerIdsInScope(context, context.role.modules.production ?? 'own');
+  return queryPage(context.store, 'batches', {
+    ...spec,
+    filters: [
+      ['failureReasons', 'array-contains', defectReason],
+      ['ownerId', 'in', ownerIds ?? undefined],
+      ...filters,
+    ],
+  });
+}
+
 export const listInspections: Handler<'quality.listInspections'> = async (
   context,
-  {period, productId, cursor},
+  {period, productId, defectReason, cursor},
 ) => {
-  const page = await listVisibleRecords(context, 'batches', {
+  const spec: QuerySpec<Batch> = {
     filters: [
       ['status', '==', 'inspected'],
       ['productId', '==', productId],
@@ -16,6 +38,10 @@ export const listInspections: Handler<'quality.listInspections'> = async (
     ],
     orderBy: ['inspectedDate', 'desc'],
     cursor,
-  });
+  };
+  const page =
+    defectReason === undefined
+      ? await listVisibleRecords(context, 'batches', spec)
+      : await listBatchesWithDefect(context, defectReason, spec);
   return mapPage(page, toInspectionRow);
 };

@@ -150,6 +150,34 @@ describe('the inspection list', () => {
   });
 });
 
+describe('the inspections of one defect reason', () => {
+  beforeEach(async () => {
+    const {planId} = await startPlan(20, {steps: [{}, {}, {}]});
+    await producePlan(company, planId, [
+      {defects: [{reason: 'Crack', quantity: 2, disposition: 'scrap'}]},
+      {failedQuantity: 1},
+    ]);
+  });
+
+  async function listStepNames(caller: StaffKey, defectReason: string) {
+    const input = {...buildDayInput(), defectReason};
+    const {rows} = await company.call(caller, 'quality.listInspections', input);
+    return rows.map(row => row.stepName);
+  }
+
+  test.each([
+    ['Crack', ['Step 1']],
+    ['', ['Step 2']],
+  ])('%j lists the batches of %j', async (defectReason, expectedStepNames) => {
+    expect(await listStepNames('inspector', defectReason)).toEqual(expectedStepNames);
+  });
+
+  test('show a worker only their own batches', async () => {
+    expect(await listStepNames('worker', 'Crack')).toEqual(['Step 1']);
+    expect(await listStepNames('secondWorker', 'Crack')).toEqual([]);
+  });
+});
+
 describe('defects', () => {
   test('are ranked by pieces, with scrap and rework added up', async () => {
     const {workOrderId} = await startPlan(20);

@@ -57,6 +57,7 @@ export function AfterSaleActions({
   notes,
   moneyDocs,
   returnedValue,
+  refund,
 }: AfterSaleDetail): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
@@ -84,6 +85,11 @@ export function AfterSaleActions({
             },
           payment?.status === 'rejected' &&
             isSeller && {label: t('stockDocs.correct'), onPress: resendSheet.open},
+          refund && {
+            label: t('afterSales.openRefund', {number: refund.number}),
+            variant: 'outline',
+            onPress: () => navigation.push('AfterSaleDetail', {id: refund.id}),
+          },
           returnedValue &&
             canCall('afterSales.open') && {
               label: t('afterSales.refundGoods'),
@@ -92,6 +98,7 @@ export function AfterSaleActions({
                 navigation.push('AfterSaleForm', {
                   orderId: afterSale.orderId,
                   refund: {
+                    returnId: afterSale.id,
                     amount: returnedValue,
                     reason: t('afterSales.refundReason', {number: afterSale.number}),
                   },

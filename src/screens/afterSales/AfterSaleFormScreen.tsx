@@ -36,6 +36,7 @@ function AfterSaleForm({limits, refund}: AfterSaleFormProps): ReactNode {
       lines: returnableLines.map(({productId}) => ({productId, quantity: 0})),
       amount: refund?.amount ?? null,
       payer: 'company',
+      returnId: refund?.returnId,
     },
     {onSaved: ({id}) => navigation.replace('AfterSaleDetail', {id})},
   );

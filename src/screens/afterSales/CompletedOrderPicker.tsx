@@ -1,11 +1,10 @@
-import {useState, type ReactNode} from 'react';
-import {normalizeSearchText} from '../../../domain/core/searchText';
+import type {ReactNode} from 'react';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {ListRow} from '../../components/blocks/ListRow';
-import {ActionBar} from '../../components/frame/ActionBar';
 import {Picker} from '../../components/overlays/Picker';
 import {formatDate, formatMoney, formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
+import {useNameSearch} from '../customers/useNameSearch';
 
 interface CompletedOrderPickerProps {
   /** Runs after `onClose`. */
@@ -13,15 +12,10 @@ interface CompletedOrderPickerProps {
   onClose: () => void;
 }
 
-/** Searches the pages loaded so far. */
 export function CompletedOrderPicker({onPick, onClose}: CompletedOrderPickerProps): ReactNode {
   const t = useTranslate();
-  const [text, setText] = useState('');
-  const orders = usePagedQuery('orders.list', {status: 'completed'});
-  const searchKey = normalizeSearchText(text);
-  const matches = orders.data?.filter(({number, customerName}) =>
-    normalizeSearchText(`${number} ${customerName}`).includes(searchKey),
-  );
+  const {search, searchText} = useNameSearch();
+  const orders = usePagedQuery('afterSales.listOrders', {searchText});
 
   function pickOrder(orderId: string): void {
     onClose();
@@ -31,8 +25,8 @@ export function CompletedOrderPicker({onPick, onClose}: CompletedOrderPickerProp
   return (
     <Picker
       title={t('afterSales.chooseOrder')}
-      search={{text, onChange: setText, placeholder: t('afterSales.searchOrders')}}
-      source={{data: matches, error: orders.error, refetch: orders.refetch}}
+      search={{...search, placeholder: t('afterSales.searchOrders')}}
+      source={orders}
       renderRow={order => (
         <ListRow
           title={order.customerName}
@@ -42,17 +36,6 @@ export function CompletedOrderPicker({onPick, onClose}: CompletedOrderPickerProp
         />
       )}
       emptyMessage={t('afterSales.noCompletedOrders')}
-      footer={
-        <ActionBar
-          actions={[
-            orders.hasNextPage && {
-              label: t('afterSales.loadOlderOrders'),
-              variant: 'outline',
-              onPress: orders.loadNextPage,
-            },
-          ]}
-        />
-      }
       onClose={onClose}
     />
   );

@@ -7,8 +7,8 @@ import {AfterSaleListScreen} from './AfterSaleListScreen';
 export type AfterSalesScreenParams = {
   AfterSaleList: undefined;
   AfterSaleDetail: RecordParams;
-  /** `refund` prefills a refund, as for goods that have been returned. */
-  AfterSaleForm: {orderId: string; refund?: {amount: Decimal; reason: string}};
+  /** `refund` prefills the refund of a received return. */
+  AfterSaleForm: {orderId: string; refund?: {returnId: string; amount: Decimal; reason: string}};
 };
 
 export const afterSalesScreens: ScreenTable<AfterSalesScreenParams> = {

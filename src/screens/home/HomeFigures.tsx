@@ -1,19 +1,16 @@
 import type {ReactNode} from 'react';
-import type {ModuleName} from '../../../domain/access/permissions';
 import type {Currency} from '../../../domain/core/currencies';
 import type {Period} from '../../../domain/core/dates';
 import {getFigureNames, type FigureName, type HomeFigure} from '../../../domain/home/figures';
 import {FigureCards} from '../../components/blocks/Figures';
 import {formatNumber, formatPercent} from '../../locales/format';
 import {translate, useTranslate, type TranslationKey} from '../../locales/i18n';
-import {openTab} from '../../navigation/navigationRef';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {formatCardMoney} from '../analysis/cardMoney';
+import {FIGURE_OPENERS} from './figureOpeners';
 
 interface FigureStyle {
-  /** The module that the card opens. */
-  module: ModuleName;
   formatValue: (value: HomeFigure['value'], currency: Currency) => string;
   /** Takes the figure's `detail` as `count` or `amount`. */
   captionKey?: TranslationKey;
@@ -24,41 +21,21 @@ const BLANK_LINE = '\u00a0';
 const BACKLOG_STYLE = {formatValue: formatNumber, captionKey: 'home.captions.late'} as const;
 
 const FIGURE_STYLES: Record<FigureName, FigureStyle> = {
-  ordersClosed: {module: 'orders', formatValue: formatCardMoney, captionKey: 'analysis.orderCount'},
-  toCollect: {
-    module: 'collections',
-    formatValue: formatCardMoney,
-    captionKey: 'home.captions.overdue',
-  },
-  collected: {
-    module: 'collections',
-    formatValue: formatCardMoney,
-    captionKey: 'home.captions.refunded',
-  },
-  pipeline: {
-    module: 'opportunities',
-    formatValue: formatCardMoney,
-    captionKey: 'home.captions.opportunities',
-  },
-  toShip: {module: 'shipping', ...BACKLOG_STYLE},
-  shipped: {module: 'shipping', formatValue: formatNumber},
-  toOrder: {module: 'purchasing', ...BACKLOG_STYLE},
-  openPurchases: {module: 'purchasing', ...BACKLOG_STYLE},
-  purchasesPlaced: {
-    module: 'purchasing',
-    formatValue: formatNumber,
-    captionKey: 'home.captions.cancelled',
-  },
-  inProduction: {module: 'production', ...BACKLOG_STYLE},
-  plansFinished: {
-    module: 'production',
-    formatValue: formatNumber,
-    captionKey: 'home.captions.unitsInStock',
-  },
-  reported: {module: 'production', formatValue: formatNumber, captionKey: 'home.captions.batches'},
-  earned: {module: 'production', formatValue: formatCardMoney},
-  toInspect: {module: 'production', formatValue: formatNumber, captionKey: 'home.captions.batches'},
-  passRate: {module: 'production', formatValue: formatPercent, captionKey: 'home.captions.failed'},
+  ordersClosed: {formatValue: formatCardMoney, captionKey: 'analysis.orderCount'},
+  toCollect: {formatValue: formatCardMoney, captionKey: 'home.captions.overdue'},
+  collected: {formatValue: formatCardMoney, captionKey: 'home.captions.refunded'},
+  pipeline: {formatValue: formatCardMoney, captionKey: 'home.captions.opportunities'},
+  toShip: BACKLOG_STYLE,
+  shipped: {formatValue: formatNumber},
+  toOrder: BACKLOG_STYLE,
+  openPurchases: BACKLOG_STYLE,
+  purchasesPlaced: {formatValue: formatNumber, captionKey: 'home.captions.cancelled'},
+  inProduction: BACKLOG_STYLE,
+  plansFinished: {formatValue: formatNumber, captionKey: 'home.captions.unitsInStock'},
+  reported: {formatValue: formatNumber, captionKey: 'home.captions.batches'},
+  earned: {formatValue: formatCardMoney},
+  toInspect: {formatValue: formatNumber, captionKey: 'home.captions.batches'},
+  passRate: {formatValue: formatPercent, captionKey: 'home.captions.failed'},
 };
 
 function formatCaption(
@@ -91,16 +68,13 @@ export function HomeFigures({figures, period}: HomeFiguresProps): ReactNode {
   return (
     <FigureCards
       cards={getFigureNames(role).map(name => {
-        const {module, formatValue, captionKey} = FIGURE_STYLES[name];
+        const {formatValue, captionKey} = FIGURE_STYLES[name];
         const figure = figures?.find(candidate => candidate.name === name);
         return {
           label: t(`home.figures.${name}`),
           value: formatValue(figure?.value ?? null, company.baseCurrency),
           caption: figure ? formatCaption(figure, company.baseCurrency) : captionKey && BLANK_LINE,
-          onPress: () =>
-            name === 'ordersClosed'
-              ? navigation.push('OrderList', {status: 'booked', period})
-              : openTab(role, module),
+          onPress: () => FIGURE_OPENERS[name](navigation, period),
         };
       })}
     />

@@ -10,6 +10,7 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {getToday} from '../../store/companyClock';
 import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {InspectionQueueView} from '../production/InspectionQueueView';
 import {MyWorkView} from '../production/MyWorkView';
 import {QualityView} from '../quality/QualityView';
@@ -20,11 +21,11 @@ import {useBoardMenu} from './useBoardMenu';
 
 const SEGMENTS = ['plans', 'myWork', 'inspect', 'quality'] as const;
 
-type Segment = (typeof SEGMENTS)[number];
+export type BoardSegment = (typeof SEGMENTS)[number];
 
-function getVisibleSegments(role: Permissions): Segment[] {
+function getVisibleSegments(role: Permissions): BoardSegment[] {
   const canSeeOthersWork = role.modules.production !== 'own';
-  const visibility: Record<Segment, boolean> = {
+  const visibility: Record<BoardSegment, boolean> = {
     plans: canSeeOthersWork || hasAction(role, 'planProduction'),
     myWork: hasAction(role, 'produce'),
     inspect: canSeeOthersWork || hasAction(role, 'inspect'),
@@ -33,24 +34,33 @@ function getVisibleSegments(role: Permissions): Segment[] {
   return SEGMENTS.filter(segment => visibility[segment]);
 }
 
-function getInitialSegment(role: Permissions): Segment {
+function getInitialSegment(role: Permissions): BoardSegment {
   if (!hasAction(role, 'planProduction') && hasAction(role, 'produce', 'inspect')) {
     return hasAction(role, 'produce') ? 'myWork' : 'inspect';
   }
   return getVisibleSegments(role)[0] ?? 'quality';
 }
 
-export function ProductionBoardScreen({navigation}: ScreenProps<'ProductionBoard'>): ReactNode {
+export function ProductionBoardScreen({
+  navigation,
+  route: {params},
+}: ScreenProps<'ProductionBoard'>): ReactNode {
   const t = useTranslate();
   const {role, user} = useCaller();
-  const [segment, setSegment] = useState(getInitialSegment(role));
-  const [filter, setFilter] = useState<PlanFilter>({status: 'open'});
+  const [segment, setSegment] = useState(params?.segment ?? getInitialSegment(role));
+  const [filter, setFilter] = useState<PlanFilter>({status: params?.status ?? 'open'});
   const [searchText, setSearchText] = useState('');
-  const [period, setPeriod] = useState(getPresetPeriod('last30Days'));
+  const [period, setPeriod] = useState(params?.period ?? getPresetPeriod('last30Days'));
   const showsEndedPlans = selectsEndedPlans(filter);
   const listInput = {
     status: filter.status === 'open' ? undefined : filter.status,
     productId: showsEndedPlans ? filter.productId : undefined,
+  };
+  const exportItems = {
+    plans: useExportMenuItem('planning.listPlans', listInput),
+    myWork: useExportMenuItem('production.listWorkOrders', {queue: 'ready'}),
+    inspect: useExportMenuItem('production.listPendingBatches', {}),
+    quality: useExportMenuItem('quality.listInspections', {period}),
   };
   const search = {
     text: searchText,
@@ -61,7 +71,7 @@ export function ProductionBoardScreen({navigation}: ScreenProps<'ProductionBoard
     <Screen
       title={t('access.modules.production')}
       search={segment === 'plans' ? search : undefined}
-      menu={useBoardMenu(listInput)}
+      menu={useBoardMenu(exportItems[segment])}
       actions={[
         hasAction(role, 'planProduction') && {
           icon: 'plus',

@@ -1,9 +1,12 @@
+import type {Period} from '../../../domain/core/dates';
+import type {ProductionPlan} from '../../../domain/production/records';
 import type {ScreenTable} from '../../navigation/screenTable';
 import {OrderDemandScreen} from './OrderDemandScreen';
-import {ProductionBoardScreen} from './ProductionBoardScreen';
+import {ProductionBoardScreen, type BoardSegment} from './ProductionBoardScreen';
 
 export type PlanningScreenParams = {
-  ProductionBoard: undefined;
+  ProductionBoard:
+    {segment?: BoardSegment; status?: ProductionPlan['status']; period?: Period} | undefined;
   OrderDemand: undefined;
 };
 

@@ -1,12 +1,10 @@
-import type {ListPlansInput} from '../../../domain/planning/operations';
 import type {OptionalItems} from '../../components/base/optionalItems';
 import type {MenuItem} from '../../components/overlays/MenuSheet';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useExportMenuItem} from '../importExport/useExportMenuItem';
 
-export function useBoardMenu(listInput: ListPlansInput): OptionalItems<MenuItem> {
+export function useBoardMenu(exportItem: MenuItem | false): OptionalItems<MenuItem> {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {canCall} = useAccess();
@@ -31,6 +29,6 @@ export function useBoardMenu(listInput: ListPlansInput): OptionalItems<MenuItem>
       label: t('routes.workshop.title'),
       onPress: () => navigation.push('WorkshopSettings'),
     },
-    useExportMenuItem('planning.listPlans', listInput),
+    exportItem,
   ];
 }

@@ -22,10 +22,10 @@ import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {getBatchPill} from './productionText';
 
-export function MyOutputScreen({navigation}: ScreenProps<'MyOutput'>): ReactNode {
+export function MyOutputScreen({navigation, route}: ScreenProps<'MyOutput'>): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
-  const [period, setPeriod] = useState(() => getPresetPeriod('thisMonth'));
+  const [period, setPeriod] = useState(() => route.params?.period ?? getPresetPeriod('thisMonth'));
   const batches = usePagedQuery('production.listMyOutput', {period});
   const exportItem = useExportMenuItem('production.listMyOutput', {period});
   const totals = batches.firstPage?.totals;

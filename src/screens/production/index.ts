@@ -1,3 +1,4 @@
+import type {Period} from '../../../domain/core/dates';
 import type {EditorParams, RecordParams, ScreenTable} from '../../navigation/screenTable';
 import {BatchScreen} from './batch/BatchScreen';
 import {MyOutputScreen} from './MyOutputScreen';
@@ -10,7 +11,7 @@ export type ProductionScreenParams = {
   ProductionPlanForm: EditorParams & {productId?: string; quantity?: number};
   WorkOrderDetail: RecordParams;
   BatchDetail: RecordParams;
-  MyOutput: undefined;
+  MyOutput: {period: Period} | undefined;
 };
 
 export const productionScreens: ScreenTable<ProductionScreenParams> = {

@@ -1,5 +1,7 @@
+import type {Redacted} from '../../../domain/access/hiddenFields';
 import type {Unit} from '../../../domain/core/units';
 import type {Batch, StepReference, WorkOrderStatus} from '../../../domain/production/records';
+import type {StepRow} from '../../../domain/production/replies';
 import type {QualityCheck} from '../../../domain/routes/records';
 import type {PillProps} from '../../components/base/Pill';
 import type {Figure} from '../../components/blocks/Figures';
@@ -36,6 +38,21 @@ export function getBatchPill(status: Batch['status']): PillProps {
 /** "Step 2 of 3, Riveting". */
 export function formatStepPosition({stepIndex, stepCount, stepName}: StepReference): string {
   return translate('production.stepOf', {position: stepIndex + 1, stepCount, stepName});
+}
+
+/** The counts above zero, such as "90 reported". */
+export function describeStepCounts(step: Redacted<StepRow>): string[] {
+  const counts = [
+    ['ready', step.readyQuantity - step.awaitingReworkQuantity],
+    ['reported', step.reportedQuantity],
+    ['awaitingInspection', step.awaitingInspectionQuantity],
+    ['passed', step.passedQuantity],
+    ['awaitingRework', step.awaitingReworkQuantity],
+    ['scrapped', step.scrappedQuantity + step.abandonedQuantity],
+  ] as const;
+  return counts
+    .filter(([, quantity]) => quantity > 0)
+    .map(([name, quantity]) => translate(`production.counts.${name}`, {quantity}));
 }
 
 /** "4 per set" or "¥0.50 per set". */

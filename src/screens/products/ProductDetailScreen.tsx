@@ -15,6 +15,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {formatNumber} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {MovementList} from '../stock/MovementList';
 import {ProductStockView} from '../stock/ProductStockView';
 import {RevaluationSheet} from '../stock/RevaluationSheet';
@@ -35,6 +36,7 @@ function ProductPage({product, onRefresh}: ProductPageProps): ReactNode {
   const [segment, setSegment] = useState<Segment>('stock');
   const revaluationSheet = useDisclosure();
   const {editAction, menu, buttons} = useProductActions(product, revaluationSheet.open);
+  const exportItem = useExportMenuItem('stock.listMovements', {id: product.id});
   const segments: Segment[] = canCall('stock.listMovements')
     ? ['stock', 'details', 'movements', 'history']
     : ['stock', 'details', 'history'];
@@ -43,7 +45,10 @@ function ProductPage({product, onRefresh}: ProductPageProps): ReactNode {
     : editAction?.onPress;
 
   return (
-    <Screen title={t('products.product')} actions={[editAction]} menu={menu}>
+    <Screen
+      title={t('products.product')}
+      actions={[editAction]}
+      menu={[...menu, segment === 'movements' && exportItem]}>
       <ProductStrip sku={product.sku} name={product.name} />
       <ScrollBody onRefresh={onRefresh}>
         {product.isArchived && (

@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
 import {createId} from '../../../domain/core/ids';
-import {UNITS} from '../../../domain/core/units';
 import type {ImageFile} from '../../../domain/media/records';
 import type {SaveProductInput} from '../../../domain/products/operations';
 import {DEFAULT_PRODUCT_FIELDS} from '../../../domain/products/productFields';
@@ -9,10 +8,8 @@ import {toSaveProductInput} from '../../../domain/products/saveInput';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
-import {SelectField, TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {ComputedField} from '../../components/inputs/FieldFrame';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {showToast} from '../../components/overlays/dialogs';
 import {PhotoInput} from '../../components/photos/PhotoGrid';
 import {RecordPhotos} from '../../components/photos/RecordPhotos';
@@ -22,6 +19,7 @@ import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {IdentityFields} from './IdentityFields';
 import {PricingFields} from './PricingFields';
 import {ShippingFields} from './ShippingFields';
 import {TextListField} from './TextListField';
@@ -49,38 +47,15 @@ function ProductForm({values, product}: ProductFormProps): ReactNode {
     },
   });
   const {form, control} = commandForm;
-  const unitLabel = t('products.fields.unit');
 
   return (
     <FormScreen
       title={t(product ? 'products.editProduct' : 'products.newProduct')}
       commandForm={commandForm}>
-      <FieldGroup>
-        <FieldRow>
-          <TextField
-            control={control}
-            name="sku"
-            label={t('products.fields.sku')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          {product?.isUnitEditable === false ? (
-            <ComputedField
-              label={unitLabel}
-              hint={t('products.unitLockedHint')}
-              value={t(`core.units.${product.unit}`)}
-            />
-          ) : (
-            <SelectField
-              control={control}
-              name="unit"
-              label={unitLabel}
-              options={UNITS.map(value => ({value, label: t(`core.units.${value}`)}))}
-            />
-          )}
-        </FieldRow>
-        <TextField control={control} name="name" label={t('core.name')} />
-      </FieldGroup>
+      <IdentityFields
+        control={control}
+        fixedUnit={product?.isUnitEditable === false ? product.unit : undefined}
+      />
       <SectionHeading icon="car-outline" title={t('products.sections.fitment')} />
       <FieldGroup>
         <TextListField control={control} name="oemNumbers" />

@@ -4,13 +4,18 @@ import {useCatalogSearch} from '../../cache/catalog/useCatalogSearch';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {Checkbox} from '../../components/inputs/toggles';
 import {Picker} from '../../components/overlays/Picker';
+import {useAccess} from '../../hooks/useAccess';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useTranslate} from '../../locales/i18n';
+import {NewProductSheet} from './NewProductSheet';
 import {ProductRow} from './ProductRow';
 
 type ProductPickerProps = {
   title?: string;
   /** Archived products are always left out. */
   filter?: (product: CatalogProduct) => boolean;
+  /** Offers to create a product. Defaults to false with a `filter`, which a new product may not pass. */
+  allowsCreate?: boolean;
   /** Also called just before `onPick` or `onPickMany`. */
   onClose: () => void;
 } & (
@@ -22,11 +27,14 @@ type ProductPickerProps = {
 export function ProductPicker({
   title,
   filter,
+  allowsCreate = !filter,
   onClose,
   onPick,
   onPickMany,
 }: ProductPickerProps): ReactNode {
   const t = useTranslate();
+  const canCreate = useAccess().canCall('products.save') && allowsCreate;
+  const newProductSheet = useDisclosure();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<CatalogProduct[]>([]);
   const isOffered = useCallback(
@@ -55,43 +63,53 @@ export function ProductPicker({
   }
 
   return (
-    <Picker
-      title={title ?? t(onPick ? 'products.pickOne' : 'products.pickMany')}
-      search={{
-        text: searchText,
-        onChange: setSearchText,
-        placeholder: t('products.searchPlaceholder'),
-      }}
-      source={source}
-      emptyMessage={t('products.noneToPick')}
-      onClose={onClose}
-      renderRow={product => (
-        <ProductRow
-          product={product}
-          searchText={searchText}
-          onPress={() => pickProduct(product)}
-          leading={
-            onPickMany && (
-              <Checkbox
-                isLabelHidden
-                label={t('core.selectNamed', {name: product.sku})}
-                value={isSelected(product)}
-                onChange={() => pickProduct(product)}
-              />
-            )
-          }
+    <>
+      <Picker
+        title={title ?? t(onPick ? 'products.pickOne' : 'products.pickMany')}
+        search={{
+          text: searchText,
+          onChange: setSearchText,
+          placeholder: t('products.searchPlaceholder'),
+        }}
+        source={source}
+        createAction={canCreate && {label: t('products.newProduct'), onPress: newProductSheet.open}}
+        emptyMessage={t(canCreate ? 'products.emptyHelp' : 'products.noneToPick')}
+        onClose={onClose}
+        renderRow={product => (
+          <ProductRow
+            product={product}
+            searchText={searchText}
+            onPress={() => pickProduct(product)}
+            leading={
+              onPickMany && (
+                <Checkbox
+                  isLabelHidden
+                  label={t('core.selectNamed', {name: product.sku})}
+                  value={isSelected(product)}
+                  onChange={() => pickProduct(product)}
+                />
+              )
+            }
+          />
+        )}
+        footer={
+          <ActionBar
+            actions={[
+              selection.length > 0 && {
+                label: t('products.addSelected', {count: selection.length}),
+                onPress: confirmSelection,
+              },
+            ]}
+          />
+        }
+      />
+      {newProductSheet.isOpen && (
+        <NewProductSheet
+          initialSku={searchText}
+          onSaved={setSearchText}
+          onClose={newProductSheet.close}
         />
       )}
-      footer={
-        <ActionBar
-          actions={[
-            selection.length > 0 && {
-              label: t('products.addSelected', {count: selection.length}),
-              onPress: confirmSelection,
-            },
-          ]}
-        />
-      }
-    />
+    </>
   );
 }

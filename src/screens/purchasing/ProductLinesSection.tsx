@@ -74,7 +74,12 @@ export function ProductLinesSection({
         style={layout.block}
       />
       {picker.isOpen && (
-        <ProductPicker filter={isNewProduct} onPickMany={onAdd} onClose={picker.close} />
+        <ProductPicker
+          filter={isNewProduct}
+          allowsCreate
+          onPickMany={onAdd}
+          onClose={picker.close}
+        />
       )}
     </>
   );

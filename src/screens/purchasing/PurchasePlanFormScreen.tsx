@@ -8,7 +8,7 @@ import {useApiQuery} from '../../api/useApiQuery';
 import {DateField, IntegerField, TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {WarehouseField} from '../../components/forms/WarehouseField';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
@@ -47,15 +47,8 @@ function PurchasePlanForm({plan}: {plan?: PurchasePlan}): ReactNode {
       title={t(plan ? 'purchasing.editPlan' : 'purchasing.newPlan')}
       commandForm={commandForm}>
       <FieldGroup>
-        <FieldRow>
-          <DateField
-            control={control}
-            name="dueDate"
-            label={t('purchasing.neededBy')}
-            isClearable
-          />
-          <WarehouseField control={control} name="warehouseId" />
-        </FieldRow>
+        <DateField control={control} name="dueDate" label={t('purchasing.neededBy')} isClearable />
+        <WarehouseField control={control} name="warehouseId" />
       </FieldGroup>
       <ProductLinesSection
         lines={fields}

@@ -18,11 +18,14 @@ import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {PurchaseOrderListRow} from './PurchaseOrderListRow';
 import {PurchasePlanList} from './PurchasePlanList';
 
-export function PurchasingListScreen({navigation}: ScreenProps<'PurchasingList'>): ReactNode {
+export function PurchasingListScreen({
+  navigation,
+  route,
+}: ScreenProps<'PurchasingList'>): ReactNode {
   const t = useTranslate();
   const {canCall} = useAccess();
   const [segment, setSegment] = useState<'plans' | 'orders'>(
-    canCall('purchasing.saveOrder') ? 'plans' : 'orders',
+    route.params?.segment ?? (canCall('purchasing.saveOrder') ? 'plans' : 'orders'),
   );
   const [planStatus, setPlanStatus] = useState<PurchasePlanStatus | undefined>('open');
   const [orderStatus, setOrderStatus] = useState<PurchaseOrderStatus>();

@@ -8,7 +8,7 @@ import {PurchasingListScreen} from './PurchasingListScreen';
 import {ReceiveGoodsScreen} from './ReceiveGoodsScreen';
 
 export type PurchasingScreenParams = {
-  PurchasingList: undefined;
+  PurchasingList: {segment: 'plans' | 'orders'} | undefined;
   PurchasePlanDetail: RecordParams;
   PurchasePlanForm: Partial<RecordParams>;
   PurchaseOrderDetail: RecordParams;

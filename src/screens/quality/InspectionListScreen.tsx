@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {Screen} from '../../components/frame/Screen';
-import {ProductStrip, Strip} from '../../components/frame/Strip';
+import {ProductStrip, Strip, StripItem} from '../../components/frame/Strip';
 import {RowList} from '../../components/states/RowList';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
@@ -13,9 +13,9 @@ import {InspectionListRow} from './InspectionListRow';
 export function InspectionListScreen({route}: ScreenProps<'InspectionList'>): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
-  const {product} = route.params;
+  const {product, defectReason} = route.params;
   const [period, setPeriod] = useState(route.params.period);
-  const input = {period, productId: product?.productId};
+  const input = {period, productId: product?.productId, defectReason};
   const inspections = usePagedQuery('quality.listInspections', input);
   const exportItem = useExportMenuItem('quality.listInspections', input);
   return (
@@ -29,6 +29,9 @@ export function InspectionListScreen({route}: ScreenProps<'InspectionList'>): Re
       )}
       <Strip>
         <PeriodFilter value={period} onChange={setPeriod} />
+        {defectReason !== undefined && (
+          <StripItem icon="alert-circle-outline" label={defectReason || t('production.noReason')} />
+        )}
       </Strip>
       <RowList
         source={inspections}

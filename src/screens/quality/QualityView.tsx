@@ -87,6 +87,7 @@ function QualitySummary({report, period}: {report: QualityReport; period: Period
             ...defect,
             percent: calculatePercent(defect.quantity, failedQuantity),
           })}
+          onPress={() => navigation.push('InspectionList', {period, defectReason: defect.reason})}
         />
       ))}
       {report.products.length > 0 && (

@@ -7,7 +7,7 @@ import {LotTraceScreen} from './LotTraceScreen';
 import {ShopFloorReportScreen} from './ShopFloorReportScreen';
 
 export type QualityScreenParams = {
-  InspectionList: {period: Period; product?: ProductSnapshot};
+  InspectionList: {period: Period; product?: ProductSnapshot; defectReason?: string};
   LotTrace: LotReference;
   ShopFloorReport: undefined;
 };

@@ -88,6 +88,7 @@ export function MaterialsSection({
         <ProductPicker
           title={t('routes.editor.addMaterials')}
           filter={product => product.id !== productId}
+          allowsCreate
           onPickMany={products => addLines(products, firstStep.id)}
           onClose={picker.close}
         />

@@ -11,10 +11,10 @@ import type {ScreenProps} from '../../navigation/types';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {ShippingPlanListRow} from './ShippingPlanListRow';
 
-export function ShippingListScreen({navigation}: ScreenProps<'ShippingList'>): ReactNode {
+export function ShippingListScreen({navigation, route}: ScreenProps<'ShippingList'>): ReactNode {
   const t = useTranslate();
   const {hasModule} = useAccess();
-  const [status, setStatus] = useState<ShippingFilter | undefined>('open');
+  const [status, setStatus] = useState<ShippingFilter | undefined>(route.params?.status ?? 'open');
   const plans = usePagedQuery('shipping.list', {status});
   const exportItem = useExportMenuItem('shipping.list', {status});
   const notesLink = {label: t('stockDocs.title'), onPress: () => navigation.push('StockDocList')};

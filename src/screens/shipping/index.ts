@@ -1,9 +1,10 @@
+import type {ShippingFilter} from '../../../domain/shipping/operations';
 import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
 import {ShippingListScreen} from './ShippingListScreen';
 import {ShippingPlanDetailScreen} from './ShippingPlanDetailScreen';
 
 export type ShippingScreenParams = {
-  ShippingList: undefined;
+  ShippingList: {status: ShippingFilter} | undefined;
   ShippingPlanDetail: RecordParams;
 };
 

@@ -25,6 +25,7 @@ import {PlanMaterials} from './PlanMaterials';
 import {PlanPurpose} from './PlanPurpose';
 import {PlanSteps} from './PlanSteps';
 import {usePlanActions} from './usePlanActions';
+import {usePlanShareAction} from './usePlanShareAction';
 
 type PlanSegment = 'requirements' | 'steps' | 'materials' | 'cost' | 'lots' | 'history';
 
@@ -64,12 +65,16 @@ function PlanPage({
   const t = useTranslate();
   const getOpener = useRecordOpener();
   const {menu, buttons, sheet} = usePlanActions(plan);
+  const shareAction = usePlanShareAction(plan);
   const [chosenSegment, setChosenSegment] = useState<PlanSegment>();
   const segments = getSegments(plan);
   const segment = segments.find(candidate => candidate === chosenSegment) ?? segments[0];
   const {costReport} = plan;
   return (
-    <Screen title={t('production.plan.title', {number: plan.number})} menu={menu}>
+    <Screen
+      title={t('production.plan.title', {number: plan.number})}
+      actions={[shareAction]}
+      menu={menu}>
       <ProductStrip
         sku={plan.sku}
         name={plan.name}

@@ -14,10 +14,10 @@ import {Facts} from '../../../components/blocks/Facts';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {colors, radius, spacing} from '../../../constants/theme';
 import {formatReference} from '../../../locales/format';
-import {translate, useTranslate} from '../../../locales/i18n';
+import {useTranslate} from '../../../locales/i18n';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {useCaller} from '../../../store/MemberContext';
-import {getWorkOrderPill} from '../productionText';
+import {describeStepCounts, getWorkOrderPill} from '../productionText';
 
 const MARKER_SIZE = 26;
 
@@ -44,20 +44,6 @@ function StepMarker({step, position, isLast}: StepMarkerProps): ReactNode {
       {!isLast && <View style={styles.connector} />}
     </View>
   );
-}
-
-function getCountFacts(step: Redacted<StepRow>): string[] {
-  const counts = [
-    ['ready', step.readyQuantity - step.awaitingReworkQuantity],
-    ['reported', step.reportedQuantity],
-    ['awaitingInspection', step.awaitingInspectionQuantity],
-    ['passed', step.passedQuantity],
-    ['awaitingRework', step.awaitingReworkQuantity],
-    ['scrapped', step.scrappedQuantity + step.abandonedQuantity],
-  ] as const;
-  return counts
-    .filter(([, quantity]) => quantity > 0)
-    .map(([name, quantity]) => translate(`production.counts.${name}`, {quantity}));
 }
 
 /** The plan's work orders as a timeline. */
@@ -95,7 +81,7 @@ export function PlanSteps({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
               facts={[
                 formatReference(step.workOrderNumber),
                 getEntryName(company.members, step.assigneeId),
-                ...getCountFacts(step),
+                ...describeStepCounts(step),
               ]}
             />
             <ProgressBar

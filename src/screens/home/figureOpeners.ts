@@ -1,0 +1,25 @@
+import type {Period} from '../../../domain/core/dates';
+import type {FigureName} from '../../../domain/home/figures';
+import type {AppNavigation} from '../../navigation/useAppNavigation';
+
+type FigureOpener = (navigation: AppNavigation, period: Period) => void;
+
+/** Each opens the list of the records that its figure counts. */
+export const FIGURE_OPENERS: Record<FigureName, FigureOpener> = {
+  ordersClosed: (navigation, period) => navigation.push('OrderList', {status: 'booked', period}),
+  toCollect: navigation => navigation.push('CollectionList', {status: 'unpaid'}),
+  collected: navigation => navigation.push('CollectionList', {status: 'confirmed'}),
+  pipeline: navigation => navigation.push('OpportunityList'),
+  toShip: navigation => navigation.push('ShippingList'),
+  shipped: navigation => navigation.push('ShippingList', {status: 'shipped'}),
+  toOrder: navigation => navigation.push('PurchasingList', {segment: 'plans'}),
+  openPurchases: navigation => navigation.push('PurchasingList', {segment: 'orders'}),
+  purchasesPlaced: navigation => navigation.push('PurchasingList', {segment: 'orders'}),
+  inProduction: navigation => navigation.push('ProductionBoard', {status: 'released'}),
+  plansFinished: navigation => navigation.push('ProductionBoard', {status: 'done'}),
+  reported: (navigation, period) => navigation.push('MyOutput', {period}),
+  earned: (navigation, period) => navigation.push('MyOutput', {period}),
+  toInspect: navigation => navigation.push('ProductionBoard', {segment: 'inspect'}),
+  passRate: (navigation, period) =>
+    navigation.push('ProductionBoard', {segment: 'quality', period}),
+};
