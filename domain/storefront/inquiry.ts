@@ -31,7 +31,7 @@ export const INQUIRY_LIMITS = {
 const RATE_WINDOW_MS = 60 * 60 * 1000;
 
 // A longer number after a separator is more likely a second part number than a quantity.
-const PART_AND_QUANTITY_PATTERN = /^([^\t]+)(?:\t|[,;，；]) *([1-9]\d{0,4})$/;
+const PART_AND_QUANTITY_PATTERN = /^([^\t,;，；]+)[\t,;，；] *([1-9]\d{0,4})$/;
 
 export interface Inquiry {
   lines: {productId: string; quantity: number}[];
@@ -52,7 +52,8 @@ function readPastedRow(row: string): InquiryLine {
   const [, text, quantityText] = PART_AND_QUANTITY_PATTERN.exec(row) ?? [];
   const quantity = Number(quantityText);
   const mayBeGroupedNumber = /(?:^|[^\d-])\d{1,3},\d{3}$/.test(row);
-  return text && !isModelYear(quantity) && !mayBeGroupedNumber
+  const mayStartWithQuantity = /^\d{1,5} *$/.test(text ?? '');
+  return text && !isModelYear(quantity) && !mayBeGroupedNumber && !mayStartWithQuantity
     ? {text: text.trim(), quantity}
     : {text: row, quantity: null};
 }

@@ -1,4 +1,6 @@
 import {range} from 'es-toolkit';
+import {formatInquiryText} from '../../domain/leads/inquiryText';
+import {matchInquiry} from '../../domain/quotes/inquiry/matchInquiry';
 import {appendToInquiryLog, INQUIRY_LIMITS, readPastedList} from '../../domain/storefront/inquiry';
 import {
   buildSearchPrefixes,
@@ -77,6 +79,33 @@ describe('a pasted list', () => {
   ])('keeps the ambiguous row %j as written', text =>
     expect(readPastedList(text)).toEqual([{text, quantity: null}]),
   );
+});
+
+test.each([
+  '04465-02220, 200\n1605824, 80',
+  '04465-02220 200 pcs\n1605824 x 80',
+  '1\t04465-02220\tPads\t200\n2\t1605824\tDisc\t80',
+  '200\t04465-02220\n80\t1605824',
+  'Name\tOEM\tQty\nPads\t04465-02220\t200\nDisc\t1605824\t80',
+  'OEM;Name;Qty\n04465-02220;Pads;200\n1605824;Disc;80',
+  'OEM,Name,Qty\n04465-02220,Pads,200\n1605824,Disc,80',
+])('a basket line and the pasted list %j both reach the Fast quote', pastedList => {
+  const expected = [
+    {candidateIds: ['BP-1210'], quantity: 40},
+    {candidateIds: ['04465-02220'], quantity: 200},
+    {candidateIds: ['1605824'], quantity: 80},
+  ];
+  const findProductIds = (partNumber: string) =>
+    expected.flatMap(line => line.candidateIds).filter(id => id === partNumber);
+  const text = formatInquiryText([{text: 'BP-1210', quantity: 40}, ...readPastedList(pastedList)]);
+  expect(matchInquiry(text, findProductIds).lines).toMatchObject(expected);
+});
+
+test('a basket quantity that resembles a year reaches the Fast quote', () => {
+  const text = formatInquiryText([{text: 'BP-1210', quantity: 2020}]);
+  expect(matchInquiry(text, () => []).lines).toMatchObject([
+    {partNumber: 'BP-1210', quantity: 2020},
+  ]);
 });
 
 describe('rate limits', () => {

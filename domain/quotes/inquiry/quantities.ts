@@ -19,8 +19,11 @@ const MARKED_QUANTITY_PATTERNS = [
   ),
   // "200 pcs", "200个", "10 cartons"
   new RegExp(String.raw`${NUMBER_START}${NUMBER}\s*(?:${UNIT}|(${PACKAGE_UNIT}))`, 'gi'),
-  // "200 x 04465-02220"
-  new RegExp(String.raw`(?<=^|[,;:] ?|[a-z]{3} )${NUMBER} ?[xX×](?=\s)`, 'g'),
+  // "200 x 04465-02220", but not the part number in "1605824 x 80"
+  new RegExp(
+    String.raw`(?<=^|[,;:] ?|[a-z]{3} )(?!\d{6,} ?[xX×] \d{1,5}(?![\d-]))${NUMBER} ?[xX×](?=\s)`,
+    'g',
+  ),
   // "04465-02220x200", but not the thread size "M10x50"
   new RegExp(String.raw`(?<=[A-Z\d-]{7})x${NUMBER}(?:\s*${UNIT}|${NUMBER_END})`, 'g'),
 ];

@@ -3,6 +3,7 @@ import type {ChineseMessages} from '../types';
 export const en = {
   title: 'Storefront',
   onTitle: 'Your site is live',
+  onHelp: 'Address: {{slug}}',
   offTitle: 'Your site is off',
   offHelp: 'Switch it on so that buyers can find your published parts and send inquiries.',
   openSite: 'Open site',
@@ -61,6 +62,7 @@ export const en = {
 export const zh: ChineseMessages<typeof en> = {
   title: '独立站',
   onTitle: '网站已上线',
+  onHelp: '网站地址：{{slug}}',
   offTitle: '网站未开启',
   offHelp: '开启后，买家即可查找已上架的配件并发送询盘。',
   openSite: '打开网站',

@@ -1,3 +1,4 @@
+import {formatInquiryText} from '../../../domain/leads/inquiryText';
 import {isLeadOpen} from '../../../domain/leads/records';
 import type {Reply} from '../../api/callOperation';
 import {useCommand} from '../../api/useCommand';
@@ -17,9 +18,7 @@ export function useConvertButton(lead: Reply<'leads.get'>): ButtonProps | false 
   const canQuoteInquiry = inquiryLines.length > 0 && canCall('quotes.save');
 
   function quoteInquiry(customerId: string): void {
-    const inquiryText = inquiryLines
-      .map(({text, quantity}) => `${text}\t${quantity ?? ''}`)
-      .join('\n');
+    const inquiryText = formatInquiryText(inquiryLines);
     navigation.push('QuoteEditor', {customerId, isFast: true, inquiryText});
   }
 

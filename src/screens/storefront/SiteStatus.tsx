@@ -1,13 +1,10 @@
 import type {ReactNode} from 'react';
-import {getSiteUrl} from '../../../domain/storefront/urls';
 import {useApiQuery} from '../../api/useApiQuery';
 import {Notice} from '../../components/blocks/Notice';
 import {useTranslate} from '../../locales/i18n';
-import {useServices} from '../../services/ServicesContext';
 
 export function SiteStatus({onPress}: {onPress?: () => void}): ReactNode {
   const t = useTranslate();
-  const {storefrontUrl} = useServices();
   const {data: settings} = useApiQuery('storefront.getSettings', {});
   if (!settings) {
     return null;
@@ -17,7 +14,7 @@ export function SiteStatus({onPress}: {onPress?: () => void}): ReactNode {
       tone="success"
       icon="web"
       title={t('storefront.onTitle')}
-      detail={getSiteUrl(storefrontUrl, settings.slug)}
+      detail={t('storefront.onHelp', {slug: settings.slug})}
       onPress={onPress}
     />
   ) : (

@@ -20,7 +20,7 @@ function summarizeValues(values: readonly string[], searchText: string): string 
   const prefix = toSearchPrefix(searchText);
   const value =
     values.find(candidate => normalizeSearchText(candidate).includes(prefix)) ?? values[0];
-  return values.length > 1 ? `${value} +${values.length - 1}` : (value ?? null);
+  return values.length > 1 ? `${value}\u00a0+${values.length - 1}` : (value ?? null);
 }
 
 /** An add button that becomes a stepper, which moves by whole cartons. */

@@ -58,7 +58,7 @@ header .outline { padding: 0 11px; }
 .search .button { border-radius: 0 4px 4px 0; }
 .hero { padding: 28px 0 20px; }
 .hero .container { display: grid; align-items: center; gap: 8px 72px; }
-.hero h1 { font-size: clamp(26px, 4vw, 40px); letter-spacing: -.02em; }
+.hero h1 { font-size: clamp(26px, 4vw, 40px); letter-spacing: -.02em; text-wrap: balance; }
 .hero p { max-width: 640px; margin: 12px 0 20px; color: var(--strip); }
 .hero a { display: inline-block; margin-top: 4px; padding: 11px 0; color: #fff; font-weight: 600; text-underline-offset: 4px; }
 .steps { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; padding-top: 16px; border-top: 1px solid #ffffff38; counter-reset: step; font-size: 13px; line-height: 1.25; }
@@ -88,7 +88,7 @@ const CATALOG_STYLES = `
 .card:hover { border-color: var(--rule); }
 .card a { display: grid; text-decoration: none; }
 .card .cover { width: calc(100% + 2 * var(--inset)); margin: calc(-1 * var(--inset)); margin-bottom: var(--inset); }
-.cover { aspect-ratio: 4 / 3; object-fit: contain; }
+.cover { aspect-ratio: 4 / 3; background: var(--page); object-fit: contain; }
 .no-photo { display: grid; place-content: center; justify-items: center; gap: 6px; padding: 8px; overflow: hidden; background: var(--strip); color: var(--navy); font-weight: 700; letter-spacing: .06em; text-align: center; }
 .no-photo .icon { width: 40px; height: 40px; stroke-width: 1.2; }
 .sku { display: block; color: var(--navy); font-size: 13px; font-weight: 700; letter-spacing: .03em; }
