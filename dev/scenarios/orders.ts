@@ -3,8 +3,9 @@ import {DEFAULT_WAREHOUSE_ID} from '../../domain/company/records';
 import {addDays} from '../../domain/core/dates';
 import {createId} from '../../domain/core/ids';
 import {DEFAULT_LEAD_TIME_DAYS} from '../../domain/orders/lifecycle';
-import type {CloseDealInput, ClosedDeal, Shipment} from '../../domain/orders/operations';
+import type {CloseDealInput, ClosedDeal} from '../../domain/orders/operations';
 import type {SalesDocumentInput, SalesLineInput} from '../../domain/orders/salesInput';
+import type {ShippingSchedule} from '../../domain/shipping/operations';
 import type {SimulatedCompany} from '../company/SimulatedCompany';
 import type {StaffKey} from '../company/staff';
 import {createCustomer} from './customers';
@@ -57,7 +58,7 @@ export async function createDraftOrder(
   return (await company.call(options.owner ?? 'salesperson', 'orders.save', input)).id;
 }
 
-export interface CloseDealOptions extends Partial<CloseDealInput>, Partial<Shipment> {
+export interface CloseDealOptions extends Partial<CloseDealInput>, Partial<ShippingSchedule> {
   owner?: StaffKey;
 }
 
@@ -93,7 +94,7 @@ export interface ClosedOrder {
 
 export async function createClosedOrder(
   company: SimulatedCompany,
-  {warehouseId, shipDate, ...options}: SalesOptions & Partial<Shipment>,
+  {warehouseId, shipDate, ...options}: SalesOptions & Partial<ShippingSchedule>,
 ): Promise<ClosedOrder> {
   const orderId = await createDraftOrder(company, options);
   const {shippingPlanId, collectionItemIds} = await closeDeal(company, orderId, {

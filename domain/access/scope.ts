@@ -27,12 +27,17 @@ export function getOwnerIdsInScope({user, company}: Caller, scope: Scope): strin
   return company.members.filter(member => member.teamId === user.teamId).map(member => member.id);
 }
 
+/** Returns the audience key of the records that `userId` owns. */
+export function getOwnerKey(userId: string): string {
+  return `owner:${userId}`;
+}
+
 /** Stored as `audienceKeys`, so that a single array filter applies any scope. */
 export function getAudienceKeys({
   ownerId,
   sharedWith,
 }: Pick<OwnedRecord, 'ownerId' | 'sharedWith'>): string[] {
-  return ownerId === null ? sharedWith : [`owner:${ownerId}`, ...sharedWith];
+  return ownerId === null ? sharedWith : [getOwnerKey(ownerId), ...sharedWith];
 }
 
 /** Returns the audience keys that admit `caller` to `record`, or without it to the lists of `collection`. Null admits to all. */
@@ -50,7 +55,7 @@ export function getCallerAudienceKeys(
   if (ownerIds === null) {
     return null;
   }
-  const keys = [...ownerIds.map(ownerId => `owner:${ownerId}`), caller.user.id];
+  const keys = [...ownerIds.map(getOwnerKey), caller.user.id];
   return unassignedAction && hasAction(caller.role, unassignedAction)
     ? [...keys, unassignedAction]
     : keys;

@@ -12,6 +12,7 @@ import {
   type ReasonInput,
   type VersionedInput,
 } from '../core/inputs';
+import type {LineSummary} from '../core/lineSummary';
 import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
 import {createProductQuantitiesSchema} from '../core/productLines';
 import type {SavedRecord} from '../core/records';
@@ -28,7 +29,7 @@ import type {MoneyDocRow} from '../finance/moneyDocRow';
 import type {OrderListRow} from '../orders/operations';
 import type {Order} from '../orders/records';
 import type {ProductQuantity} from '../stock/levels';
-import type {LineSummary, StockDocRow} from '../stockDocs/rows';
+import type {StockDocRow} from '../stockDocs/rows';
 import {GOODS_TYPES} from './cases';
 import {
   AFTER_SALE_STATUSES,
@@ -95,13 +96,13 @@ function requireForTypes(types: readonly AfterSaleType[], schema: Joi.Schema): J
   });
 }
 
-const caseTarget: Target = {collection: 'afterSales', relation: 'viewer'};
-const ORDER_SELLER: AccessRule = {
+const CASE_TARGET: Target = {collection: 'afterSales', relation: 'viewer'};
+const ORDER_SELLER_ACCESS: AccessRule = {
   modules: ['afterSales'],
   actions: ['sell'],
   target: {collection: 'orders', relation: 'viewer'},
 };
-const CASE_SELLER: AccessRule = {actions: ['sell'], target: caseTarget};
+const CASE_SELLER_ACCESS: AccessRule = {actions: ['sell'], target: CASE_TARGET};
 
 export const afterSalesOperations = {
   'afterSales.list': defineQuery<ListAfterSalesInput, Page<AfterSaleRow>>({
@@ -119,12 +120,12 @@ export const afterSalesOperations = {
   }),
   'afterSales.get': defineQuery<IdInput, AfterSaleDetail>({
     input: idInputSchema,
-    access: {target: caseTarget},
+    access: {target: CASE_TARGET},
   }),
   /** `id` is the order. */
   'afterSales.getLimits': defineQuery<IdInput, AfterSaleLimits>({
     input: idInputSchema,
-    access: ORDER_SELLER,
+    access: ORDER_SELLER_ACCESS,
   }),
   'afterSales.open': defineCommand<OpenAfterSaleInput, SavedRecord>({
     input: createObjectSchema({
@@ -137,16 +138,16 @@ export const afterSalesOperations = {
       payer: requireForTypes(['difference'], createEnumSchema(PAYERS)),
       returnId: requireForTypes(['refund'], idSchema.optional()),
     }),
-    access: ORDER_SELLER,
+    access: ORDER_SELLER_ACCESS,
   }),
   /** Sends the case's rejected money document to finance again. */
   'afterSales.resendPayment': defineCommand<VersionedInput & {amount: Decimal}, null>({
     input: createObjectSchema({...versionedKeys, amount: positiveAmountSchema}),
-    access: CASE_SELLER,
+    access: CASE_SELLER_ACCESS,
   }),
   /** Withdraws every undecided document, which closes the case. */
   'afterSales.withdraw': defineCommand<ReasonInput, null>({
     input: reasonInputSchema,
-    access: CASE_SELLER,
+    access: CASE_SELLER_ACCESS,
   }),
 };

@@ -3,6 +3,7 @@ import {prorateAmount, sumAmounts, type Decimal} from '../core/decimal';
 import {AppError} from '../core/errors';
 import {createQuantityLookup, mergeProductLines, type ProductLine} from '../core/productLines';
 import type {Order} from '../orders/records';
+import {sumCosts} from '../production/costArithmetic';
 import type {ProductQuantity} from '../stock/levels';
 import type {ReceiptLine} from '../stock/postings';
 import {getProductLine} from '../stockDocs/rules';
@@ -82,14 +83,9 @@ function getShippedCost(
   const lines = order.lines.filter(
     line => line.productId === productId && line.shippedQuantity > 0,
   );
-  const costs = lines.flatMap(line => line.shippedCost ?? []);
-  return costs.length === lines.length
-    ? prorateAmount(
-        sumAmounts(costs),
-        quantity,
-        sumBy(lines, line => line.shippedQuantity),
-      )
-    : null;
+  const shippedCost = sumCosts(lines.map(line => line.shippedCost));
+  const shippedQuantity = sumBy(lines, line => line.shippedQuantity);
+  return shippedCost === null ? null : prorateAmount(shippedCost, quantity, shippedQuantity);
 }
 
 /** Returns what enters stock of each line of the return `note`, at the value it shipped at. */

@@ -1,7 +1,7 @@
 import {mapValues} from 'es-toolkit';
 import type {CollectionItem} from '../collections/records';
 import type {CalendarDate} from '../core/dates';
-import {convertToCents, multiplyAmount, type Decimal} from '../core/decimal';
+import {convertToBaseCents, convertToCents, multiplyAmount, type Decimal} from '../core/decimal';
 import {isSupplierPurpose, type MoneyDoc} from '../finance/records';
 import type {Lead} from '../leads/records';
 import {isBooked} from '../orders/progress';
@@ -60,10 +60,6 @@ function locateRow(day: Location, dimension: SalesShard['dimension'], recordId: 
     fields: {...day.fields, dimension},
     group: ['rows', toRowKey(recordId)],
   };
-}
-
-function convertToBaseCents(amount: Decimal, exchangeRate: Decimal): number {
-  return convertToCents(multiplyAmount(amount, exchangeRate));
 }
 
 function getCostCounters(cost: Decimal | null): SalesCounters {

@@ -1,6 +1,11 @@
-import type {Period} from '../core/dates';
 import type {Decimal} from '../core/decimal';
-import {pageKeys, type Page, type PageInput} from '../core/inputs';
+import {
+  pageKeys,
+  periodInputSchema,
+  type Page,
+  type PageInput,
+  type PeriodInput,
+} from '../core/inputs';
 import {defineQuery} from '../core/operation';
 import {createEnumSchema, createObjectSchema, periodSchema} from '../core/schemas';
 import type {Unit} from '../core/units';
@@ -8,12 +13,6 @@ import type {Funnel} from './funnel';
 import type {OrderCostRow} from './orderCosts';
 import type {Performance} from './performance';
 import {SALES_DIMENSIONS, type SalesDimension, type SalesFigures, type SalesGroup} from './sales';
-
-export interface PeriodInput {
-  period: Period;
-}
-
-export const periodInputSchema = createObjectSchema<PeriodInput>({period: periodSchema});
 
 export interface SalesInput extends PeriodInput {
   dimension: SalesDimension;

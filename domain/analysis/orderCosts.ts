@@ -1,18 +1,8 @@
-import {compact, pick, sumBy} from 'es-toolkit';
-import {
-  calculatePercent,
-  convertFromCents,
-  subtractAmounts,
-  sumAmounts,
-  type Decimal,
-} from '../core/decimal';
-import {
-  calculateMargin,
-  calculateTotalCost,
-  getUnknownCostSkus,
-  type Margin,
-} from '../orders/pricing';
-import {getOrderedQuantity} from '../orders/progress';
+import {pick, sumBy} from 'es-toolkit';
+import {calculatePercent, convertFromCents, type Decimal} from '../core/decimal';
+import {compareCosts} from '../orders/costComparison';
+import {calculateMargin, getUnknownCostSkus, type Margin} from '../orders/pricing';
+import {getOrderedQuantity, hasShipped} from '../orders/progress';
 import type {Order} from '../orders/records';
 
 /** In the base currency. A cost is null while it is unknown. */
@@ -31,21 +21,9 @@ export interface OrderCostRow
   unknownCostSkus: string[];
 }
 
-function compareShippedCosts({lines}: Order): OrderCostRow['shipment'] {
-  const shippedLines = lines.filter(line => line.shippedQuantity > 0);
-  if (shippedLines.length === 0) {
-    return null;
-  }
-  const quotedCost = calculateTotalCost(
-    shippedLines.map(line => ({...line, quantity: line.shippedQuantity})),
-  );
-  const knownCosts = compact(shippedLines.map(line => line.shippedCost));
-  const shippedCost = knownCosts.length === shippedLines.length ? sumAmounts(knownCosts) : null;
-  return {
-    quotedCost,
-    shippedCost,
-    varianceCost: quotedCost && shippedCost && subtractAmounts(shippedCost, quotedCost),
-  };
+function compareShippedCosts(order: Order): OrderCostRow['shipment'] {
+  const {quotedCost, shippedCost, costDifference} = compareCosts(order);
+  return hasShipped(order) ? {quotedCost, shippedCost, varianceCost: costDifference} : null;
 }
 
 export function toOrderCostRow(order: Order): OrderCostRow {

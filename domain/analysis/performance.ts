@@ -51,19 +51,19 @@ export function buildPerformance(
     };
   }
 
-  const listed = performers.filter(
+  const listedPerformers = performers.filter(
     member =>
       (member.isActive && member.isSeller) ||
       Object.values(sumFigures([member])).some(value => Number(value) !== 0),
   );
   const teamRows = teams.flatMap(team => {
-    const members = listed.filter(member => member.teamId === team.id);
+    const members = listedPerformers.filter(member => member.teamId === team.id);
     return members.length > 0 ? {...team, ...sumFigures(members)} : [];
   });
   return {
-    total: sumFigures(listed),
+    total: sumFigures(listedPerformers),
     users: sortByOrderAmount(
-      listed.map(member => ({id: member.id, name: member.name, ...sumFigures([member])})),
+      listedPerformers.map(member => ({id: member.id, name: member.name, ...sumFigures([member])})),
     ),
     teams: sortByOrderAmount(teamRows),
   };

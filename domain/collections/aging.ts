@@ -1,13 +1,18 @@
 import {orderBy} from 'es-toolkit';
 import {countDaysBetween, type CalendarDate} from '../core/dates';
-import {convertToCents, multiplyAmount, sumAmounts, type Decimal} from '../core/decimal';
+import {
+  convertToCents,
+  multiplyAmount,
+  subtractToZero,
+  sumAmounts,
+  type Decimal,
+} from '../core/decimal';
 import {getOutstanding} from '../orders/progress';
 import type {Order} from '../orders/records';
 import type {OrderBalance} from './orderBalance';
-import {subtractToZero} from './plan';
 import type {CollectionItem} from './records';
 
-export const AGE_BUCKETS = ['notDue', 'upTo30', 'upTo60', 'upTo90', 'over90'] as const;
+const AGE_BUCKETS = ['notDue', 'upTo30', 'upTo60', 'upTo90', 'over90'] as const;
 
 export type AgeBucket = (typeof AGE_BUCKETS)[number];
 

@@ -1,11 +1,17 @@
 import Big from 'big.js';
 import {pick} from 'es-toolkit';
-import {isPositive, subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {
+  getSmallerAmount,
+  isPositive,
+  subtractAmounts,
+  subtractToZero,
+  ZERO_AMOUNT,
+  type Decimal,
+} from '../core/decimal';
 import {AppError} from '../core/errors';
 import type {MoneyDoc} from '../finance/records';
 import {getOutstanding, isBooked} from '../orders/progress';
 import type {Order} from '../orders/records';
-import {getSmallerAmount, subtractToZero} from './plan';
 
 const BALANCE_FIELDS = [
   'id',

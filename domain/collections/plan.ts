@@ -1,14 +1,7 @@
 import Big from 'big.js';
 import {sortBy, sumBy} from 'es-toolkit';
-import {
-  isPositive,
-  roundAmount,
-  subtractAmounts,
-  sumAmounts,
-  ZERO_AMOUNT,
-  type Decimal,
-} from '../core/decimal';
-import {isUnpaid, type CollectionItem} from './records';
+import {isPositive, subtractToZero, sumAmounts, type Decimal} from '../core/decimal';
+import {isItemOpen, isUnpaid, type CollectionItem} from './records';
 
 export const MAX_ITEMS_PER_ORDER = 200;
 
@@ -16,16 +9,6 @@ export type PlanItem = Pick<
   CollectionItem,
   'id' | 'sequence' | 'status' | 'dueDate' | 'plannedAmount'
 >;
-
-/** Returns `minuend` less `subtrahends`, or zero when they exceed it. */
-export function subtractToZero(minuend: Decimal, ...subtrahends: Decimal[]): Decimal {
-  const difference = subtractAmounts(minuend, ...subtrahends);
-  return isPositive(difference) ? difference : ZERO_AMOUNT;
-}
-
-export function getSmallerAmount(first: Decimal, second: Decimal): Decimal {
-  return roundAmount(Big(first).lt(second) ? first : second);
-}
 
 export function sortByDueDate<Item extends PlanItem>(items: readonly Item[]): Item[] {
   return sortBy(items, ['dueDate', 'sequence']);
@@ -38,7 +21,7 @@ export function getPlanVersion(items: readonly Pick<CollectionItem, 'version'>[]
 
 /** Returns the part of `outstanding` that no unpaid or submitted item covers. */
 export function getUnplannedAmount(outstanding: Decimal, items: readonly PlanItem[]): Decimal {
-  const openItems = items.filter(item => isUnpaid(item) || item.status === 'submitted');
+  const openItems = items.filter(isItemOpen);
   return subtractToZero(outstanding, sumAmounts(openItems.map(item => item.plannedAmount)));
 }
 

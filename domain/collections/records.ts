@@ -5,17 +5,8 @@ import type {OwnedRecord, PendingStep, Photo, RecordDefinitions} from '../core/r
 import type {OrderChildFields} from '../orders/orderChild';
 import type {Message} from '../tasks/summary';
 
-export const COLLECTION_STATUSES = [
-  'pending',
-  'submitted',
-  'rejected',
-  'confirmed',
-  'writtenOff',
-  'reversed',
-  'cancelled',
-] as const;
-
-export type CollectionStatus = (typeof COLLECTION_STATUSES)[number];
+export type CollectionStatus =
+  'pending' | 'submitted' | 'rejected' | 'confirmed' | 'writtenOff' | 'reversed' | 'cancelled';
 
 /** The statuses in which an item waits for sales to submit a payment. */
 export const UNPAID_STATUSES: readonly CollectionStatus[] = ['pending', 'rejected'];
@@ -57,6 +48,11 @@ export interface CollectionItem extends OwnedRecord, OrderChildFields {
 
 export function isUnpaid({status}: Pick<CollectionItem, 'status'>): boolean {
   return UNPAID_STATUSES.includes(status);
+}
+
+/** True while the item still expects money. */
+export function isItemOpen(item: Pick<CollectionItem, 'status'>): boolean {
+  return isUnpaid(item) || item.status === 'submitted';
 }
 
 export function isOverdue(

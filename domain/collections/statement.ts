@@ -2,12 +2,18 @@ import Big from 'big.js';
 import {sortBy, uniq} from 'es-toolkit';
 import type {Currency} from '../core/currencies';
 import type {CalendarDate, Period} from '../core/dates';
-import {isPositive, subtractAmounts, sumAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {
+  isPositive,
+  subtractAmounts,
+  subtractToZero,
+  sumAmounts,
+  ZERO_AMOUNT,
+  type Decimal,
+} from '../core/decimal';
 import type {MoneyDoc} from '../finance/records';
 import type {Order} from '../orders/records';
 import type {DocumentLink} from '../registry/records';
 import {getChargedAmount, type OrderBalance} from './orderBalance';
-import {subtractToZero} from './plan';
 import {isOverdue, type CollectionItem} from './records';
 
 /** A debit raises what the customer owes, and a credit lowers it. */

@@ -56,13 +56,16 @@ export interface MemberDetail {
 
 const memberKeys = {name: nameSchema, roleId: idSchema, teamId: idSchema.allow(null)};
 
-const adminAccess: AccessRule = {actions: ['administer']};
-const userAccess: AccessRule = {...adminAccess, target: {collection: 'users', relation: 'viewer'}};
+const ADMIN_ACCESS: AccessRule = {actions: ['administer']};
+const USER_ACCESS: AccessRule = {
+  ...ADMIN_ACCESS,
+  target: {collection: 'users', relation: 'viewer'},
+};
 
 export const peopleOperations = {
   'company.getPeople': defineQuery<EmptyInput, People>({
     input: emptyInputSchema,
-    access: adminAccess,
+    access: ADMIN_ACCESS,
   }),
   /** Lists active members, optionally only the holders of `action`. */
   'company.listMembers': defineQuery<ListMembersInput, Member[]>({
@@ -71,38 +74,38 @@ export const peopleOperations = {
   }),
   'company.invite': defineCommand<InviteInput, SavedRecord>({
     input: createObjectSchema({...memberKeys, email: emailSchema}),
-    access: adminAccess,
+    access: ADMIN_ACCESS,
   }),
   'company.withdrawInvitation': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: {...adminAccess, target: {collection: 'invitations', relation: 'viewer'}},
+    access: {...ADMIN_ACCESS, target: {collection: 'invitations', relation: 'viewer'}},
   }),
   'company.getMember': defineQuery<IdInput, MemberDetail>({
     input: idInputSchema,
-    access: userAccess,
+    access: USER_ACCESS,
   }),
   'company.saveMember': defineCommand<VersionedInput & MemberFields, SavedRecord>({
     input: createObjectSchema({...versionedKeys, ...memberKeys}),
-    access: userAccess,
+    access: USER_ACCESS,
   }),
   'company.deactivateMember': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: userAccess,
+    access: USER_ACCESS,
   }),
   'company.reactivateMember': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: userAccess,
+    access: USER_ACCESS,
   }),
   /** Moves one batch of the user's records and tasks. Repeat it until `isComplete`. */
   'company.handOver': defineCommand<HandOverInput, {isComplete: boolean}>({
     input: createObjectSchema({...idKeys, successorId: idSchema}),
-    access: userAccess,
+    access: USER_ACCESS,
   }),
   'company.saveTeam': defineCommand<NamedEntry, IdInput>({
     input: createObjectSchema({...idKeys, name: nameSchema}),
-    access: adminAccess,
+    access: ADMIN_ACCESS,
   }),
-  'company.deleteTeam': defineCommand<IdInput, null>({input: idInputSchema, access: adminAccess}),
+  'company.deleteTeam': defineCommand<IdInput, null>({input: idInputSchema, access: ADMIN_ACCESS}),
   /** With a preset's name as `id`, an empty `name` keeps the preset's translated name. */
   'company.saveRole': defineCommand<SaveRoleInput, SavedRecord>({
     input: createObjectSchema({
@@ -115,10 +118,13 @@ export const peopleOperations = {
         HIDEABLE_FIELDS.length,
       ).unique(),
     }),
-    access: {...adminAccess, target: {collection: 'roles', relation: 'viewer', allowsCreate: true}},
+    access: {
+      ...ADMIN_ACCESS,
+      target: {collection: 'roles', relation: 'viewer', allowsCreate: true},
+    },
   }),
   'company.deleteRole': defineCommand<VersionedInput, null>({
     input: versionedInputSchema,
-    access: {...adminAccess, target: {collection: 'roles', relation: 'viewer'}},
+    access: {...ADMIN_ACCESS, target: {collection: 'roles', relation: 'viewer'}},
   }),
 };

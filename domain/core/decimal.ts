@@ -40,6 +40,16 @@ export function subtractAmounts(minuend: DecimalSource, ...subtrahends: DecimalS
   return roundAmount(Big(minuend).minus(sumAmounts(subtrahends)));
 }
 
+/** Returns `minuend` less `subtrahends`, or zero when they exceed it. */
+export function subtractToZero(minuend: Decimal, ...subtrahends: Decimal[]): Decimal {
+  const difference = subtractAmounts(minuend, ...subtrahends);
+  return isPositive(difference) ? difference : ZERO_AMOUNT;
+}
+
+export function getSmallerAmount(first: Decimal, second: Decimal): Decimal {
+  return roundAmount(Big(first).lt(second) ? first : second);
+}
+
 /** Returns `value` × `factor` as an amount: a price by a quantity, or an amount by a rate. */
 export function multiplyAmount(value: DecimalSource, factor: DecimalSource): Decimal {
   return roundAmount(Big(value).times(factor));
@@ -66,6 +76,10 @@ export function isPositive(value: DecimalSource): boolean {
 /** Firestore can only sum and increment numbers, and integer cents keep that exact. */
 export function convertToCents(amount: DecimalSource): number {
   return Big(roundAmount(amount)).times(100).toNumber();
+}
+
+export function convertToBaseCents(amount: Decimal, exchangeRate: Decimal): number {
+  return convertToCents(multiplyAmount(amount, exchangeRate));
 }
 
 export function convertFromCents(cents: number): Decimal {

@@ -1,8 +1,10 @@
 import Joi from 'joi';
+import type {Period} from './dates';
 import type {Decimal} from './decimal';
 import {
   createObjectSchema,
   idSchema,
+  periodSchema,
   reasonSchema,
   versionSchema,
   type SchemaKeys,
@@ -21,6 +23,10 @@ export interface VersionedInput extends IdInput {
 
 export interface ReasonInput extends VersionedInput {
   reason: string;
+}
+
+export interface PeriodInput {
+  period: Period;
 }
 
 /** The sort value and id of the last row of the previous page. */
@@ -60,3 +66,4 @@ export const idInputSchema = createObjectSchema<IdInput>(idKeys);
 export const versionedInputSchema = createObjectSchema<VersionedInput>(versionedKeys);
 export const reasonInputSchema = createObjectSchema<ReasonInput>(reasonKeys);
 export const pageInputSchema = createObjectSchema<PageInput>(pageKeys);
+export const periodInputSchema = createObjectSchema<PeriodInput>({period: periodSchema});

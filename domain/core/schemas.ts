@@ -63,7 +63,6 @@ function createAmountSchema(min: number | string): Joi.StringSchema {
 
 export const amountSchema = createAmountSchema(0);
 export const positiveAmountSchema = createAmountSchema('0.01');
-export const signedAmountSchema = createAmountSchema(-LIMITS.amount);
 export const priceSchema = createDecimalSchema({
   decimalPlaces: 4,
   min: 0,

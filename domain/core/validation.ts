@@ -28,7 +28,7 @@ export const VALIDATION_RULES = {
 
 export type ValidationRule = (typeof VALIDATION_RULES)[keyof typeof VALIDATION_RULES] | 'invalid';
 
-export function getValidationRule(joiErrorType: string): ValidationRule {
+function getValidationRule(joiErrorType: string): ValidationRule {
   const rules: Partial<Record<string, ValidationRule>> = VALIDATION_RULES;
   return rules[joiErrorType] ?? 'invalid';
 }

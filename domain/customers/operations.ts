@@ -10,11 +10,11 @@ import {
   type PageInput,
   type VersionedInput,
 } from '../core/inputs';
+import {searchTextSchema, type NameIndex} from '../core/nameSearch';
 import {defineCommand, defineQuery} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {createObjectSchema} from '../core/schemas';
 import {customerKeys, type CustomerFields, type CustomerOption} from './customerFields';
-import {searchTextSchema, type NameIndex} from './nameSearch';
 import type {Contact, Customer} from './records';
 
 export const RECENT_CUSTOMER_COUNT = 200;

@@ -1,9 +1,9 @@
 import type {CountryCode} from '../core/countries';
 import type {Currency} from '../core/currencies';
+import type {NameIndex} from '../core/nameSearch';
 import type {OwnedRecord, RecordDefinitions} from '../core/records';
 import type {Channel} from '../leads/channels';
 import type {Incoterm, PaymentTerms} from '../orders/terms';
-import type {NameIndex} from './nameSearch';
 
 export interface Contact {
   name: string;

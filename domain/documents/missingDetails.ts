@@ -13,7 +13,10 @@ export interface MissingDetail {
 }
 
 /** Returns the priced lines, each with its product's details. */
-export function getProductLines({content, masterData}: IssueData): (PricedLine & ProductDetails)[] {
+export function getDetailedLines({
+  content,
+  masterData,
+}: IssueData): (PricedLine & ProductDetails)[] {
   const products = new Map(masterData.products.map(product => [product.id, product]));
   return content.lines.filter(isPricedLine).flatMap(line => {
     const product = products.get(line.productId);
@@ -27,7 +30,7 @@ export function isInvoice(kind: DocumentKind): boolean {
 
 export function findMissingDetails(kind: DocumentKind, data: IssueData): MissingDetail[] {
   const {issuer, counterparty} = data.masterData;
-  const lines = getProductLines(data);
+  const lines = getDetailedLines(data);
   const customsSkus = uniq(
     lines.filter(line => !line.hsCode || !line.origin).map(line => line.sku),
   );

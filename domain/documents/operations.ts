@@ -10,10 +10,10 @@ import type {EmailText} from '../templates/emailTemplates';
 import {DOCUMENT_KINDS, SOURCE_COLLECTIONS, type DocumentKind, type DocumentSource} from './kinds';
 import type {MissingDetail} from './missingDetails';
 
-const FILE_FORMATS = ['pdf', 'xlsx'] as const;
+const DOCUMENT_FORMATS = ['pdf', 'xlsx'] as const;
 
 export interface FileOptions {
-  format: (typeof FILE_FORMATS)[number];
+  format: (typeof DOCUMENT_FORMATS)[number];
   language: Language;
 }
 
@@ -55,7 +55,7 @@ const sourceKeys: SchemaKeys<DocumentSource> = {
   collection: createEnumSchema(SOURCE_COLLECTIONS),
 };
 const fileKeys: SchemaKeys<FileOptions> = {
-  format: createEnumSchema(FILE_FORMATS),
+  format: createEnumSchema(DOCUMENT_FORMATS),
   language: createEnumSchema(LANGUAGES),
 };
 

@@ -1,4 +1,4 @@
-import type {BankDetails} from '../company/records';
+import type {CompanyProfile} from '../company/records';
 import type {CountryCode} from '../core/countries';
 import type {Currency} from '../core/currencies';
 import type {CalendarDate} from '../core/dates';
@@ -22,7 +22,7 @@ export function isPricedLine(line: DocumentLine): line is PricedLine {
   return 'productId' in line;
 }
 
-export const SALES_TERM_FIELDS = [
+export const PRINTED_TERMS_FIELDS = [
   'paymentTerms',
   'incoterm',
   'incotermPlace',
@@ -42,7 +42,7 @@ export interface SourceContent {
   lines: DocumentLine[];
   total: Decimal;
   note: string;
-  salesTerms?: Pick<SalesDocument, (typeof SALES_TERM_FIELDS)[number]>;
+  salesTerms?: Pick<SalesDocument, (typeof PRINTED_TERMS_FIELDS)[number]>;
   quote?: {revision: number; validUntil: CalendarDate};
   shipment?: {orderNumber: string; shipDate: CalendarDate};
   purchase?: {expectedDate: CalendarDate; depositPercent: Decimal; warehouseId: string};
@@ -66,13 +66,8 @@ export interface MasterData {
   warehouseName: string;
 }
 
-export interface Issuer {
+export interface Issuer extends Omit<CompanyProfile, 'photos'> {
   name: string;
-  address: string;
-  phone: string;
-  email: string;
-  taxNumber: string;
-  bank: BankDetails;
   logoKey: string | null;
 }
 

@@ -1,8 +1,8 @@
-import {periodInputSchema, type PeriodInput} from '../analysis/operations';
 import type {CountryCode} from '../core/countries';
+import {periodInputSchema, type PeriodInput} from '../core/inputs';
+import {searchTextSchema} from '../core/nameSearch';
 import {defineQuery} from '../core/operation';
 import {createObjectSchema} from '../core/schemas';
-import {searchTextSchema} from '../customers/nameSearch';
 import type {RecordLink} from '../registry/records';
 import type {HomeFigure} from './figures';
 import type {SetupStep} from './setupSteps';

@@ -7,8 +7,8 @@ const MIN_SHOWN_TYPES = 4;
 /** An admin can act on every type, which would push the modules off the screen. */
 const MAX_SHOWN_TYPES = 8;
 
-/** Each action's everyday steps, in order of priority. */
-const EVERYDAY_STEPS: [Action, StepType][] = [
+/** Each action's default steps, in order of priority. */
+const DEFAULT_STEPS: [Action, StepType][] = [
   ['confirmPayments', 'collections.confirm'],
   ['approveStock', 'stockDocs.approveOutbound'],
   ['approveStock', 'stockDocs.approveInbound'],
@@ -32,17 +32,17 @@ export interface PendingCount {
   count: number;
 }
 
-/** Counts `tasks` by type, largest first, and fills the row with the role's everyday types at zero. */
+/** Counts `tasks` by type, largest first, and fills the row with the role's default types at zero. */
 export function countPendingByType(
   role: Permissions,
   tasks: readonly Pick<Task, 'type'>[],
 ): PendingCount[] {
   const counts = countBy(tasks, task => task.type);
   const pendingTypes = uniq(tasks.map(task => task.type));
-  const everydayTypes = EVERYDAY_STEPS.filter(([action]) => hasAction(role, action)).map(
+  const defaultTypes = DEFAULT_STEPS.filter(([action]) => hasAction(role, action)).map(
     ([, type]) => type,
   );
-  const shownTypes = uniq<StepType>([...pendingTypes, ...everydayTypes, FREE_TASK_TYPE]).slice(
+  const shownTypes = uniq<StepType>([...pendingTypes, ...defaultTypes, FREE_TASK_TYPE]).slice(
     0,
     Math.max(MIN_SHOWN_TYPES, pendingTypes.length),
   );

@@ -89,7 +89,7 @@ export interface NumberQuestion extends FileColumn {
   field: ImportField;
 }
 
-export interface SortedRows {
+export interface ClassifiedRows {
   /** Each is the `rows` of one `importExport.saveRows`. */
   batches: AcceptedRow[][];
   skippedRows: ExcludedRow[];
@@ -97,7 +97,7 @@ export interface SortedRows {
 }
 
 /** Holds no rows while there are `missingFields` or `numberQuestions`. */
-export interface ImportPreview extends SortedRows {
+export interface ImportPreview extends ClassifiedRows {
   sheetNames: string[];
   sheetName: string;
   headingRowNumber: number;

@@ -13,6 +13,7 @@ import {
   type ReasonInput,
   type VersionedInput,
 } from '../core/inputs';
+import {searchTextSchema, type NameIndex} from '../core/nameSearch';
 import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
@@ -24,7 +25,6 @@ import {
   shortTextSchema,
 } from '../core/schemas';
 import {channelSchema} from '../customers/customerFields';
-import {searchTextSchema, type NameIndex} from '../customers/nameSearch';
 import type {Channel} from './channels';
 import {
   FOLLOW_UP_COLLECTIONS,
@@ -91,13 +91,13 @@ export interface LeadDetail extends Omit<Lead, keyof NameIndex> {
   followUps: Page<FollowUp>;
 }
 
-const WORK_ON_LEAD: AccessRule = {
+const SELLER_ACCESS: AccessRule = {
   modules: ['leads'],
   actions: ['sell'],
   target: {collection: 'leads', relation: 'viewer'},
 };
 
-const TRIAGE_LEAD: AccessRule = {...WORK_ON_LEAD, actions: ['sell', 'assignLeads']};
+const SELLER_OR_ASSIGNER_ACCESS: AccessRule = {...SELLER_ACCESS, actions: ['sell', 'assignLeads']};
 
 export const leadsOperations = {
   'leads.save': defineCommand<SaveLeadInput, SavedRecord>({
@@ -109,7 +109,10 @@ export const leadsOperations = {
       isUnassigned: Joi.boolean(),
     }),
     // An assigned lead is shared with nobody, so 'team' admits others only while it has no owner.
-    access: {...TRIAGE_LEAD, target: {collection: 'leads', relation: 'team', allowsCreate: true}},
+    access: {
+      ...SELLER_OR_ASSIGNER_ACCESS,
+      target: {collection: 'leads', relation: 'team', allowsCreate: true},
+    },
     isQueueable: true,
   }),
   'leads.assign': defineCommand<AssignLeadsInput, {assignedCount: number}>({
@@ -121,24 +124,24 @@ export const leadsOperations = {
   }),
   'leads.addFollowUp': defineCommand<FollowUpInput, SavedRecord>({
     input: followUpInputSchema,
-    access: WORK_ON_LEAD,
+    access: SELLER_ACCESS,
     isQueueable: true,
   }),
   'leads.convert': defineCommand<VersionedInput, {customerId: string}>({
     input: versionedInputSchema,
-    access: WORK_ON_LEAD,
+    access: SELLER_ACCESS,
   }),
   'leads.markLost': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: TRIAGE_LEAD,
+    access: SELLER_OR_ASSIGNER_ACCESS,
   }),
   'leads.reopen': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: TRIAGE_LEAD,
+    access: SELLER_OR_ASSIGNER_ACCESS,
   }),
   'leads.get': defineQuery<IdInput, LeadDetail>({
     input: idInputSchema,
-    access: {target: WORK_ON_LEAD.target},
+    access: {target: SELLER_ACCESS.target},
   }),
   'leads.list': defineQuery<ListLeadsInput, Page<LeadRow>>({
     input: createObjectSchema({

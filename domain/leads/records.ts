@@ -1,8 +1,8 @@
 import type {CountryCode} from '../core/countries';
 import type {CalendarDate} from '../core/dates';
 import type {Decimal} from '../core/decimal';
+import type {NameIndex} from '../core/nameSearch';
 import type {OwnedRecord, PendingStep, RecordDefinitions} from '../core/records';
-import type {NameIndex} from '../customers/nameSearch';
 import type {Contact} from '../customers/records';
 import type {Channel} from './channels';
 import {getFollowUpSteps, type FollowUp, type FollowUpDates} from './followUps';

@@ -7,7 +7,7 @@ export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'] as 
 export type ImageContentType = (typeof IMAGE_CONTENT_TYPES)[number];
 
 /** Its base64 form stays below Firestore's 1 MiB document limit. */
-export const MAX_IMAGE_KILOBYTES = 700;
+const MAX_IMAGE_KILOBYTES = 700;
 
 export const PHOTO_MAX_EDGE_PIXELS = 1280;
 export const PHOTO_QUALITY = 0.7;

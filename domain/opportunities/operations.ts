@@ -67,7 +67,7 @@ export interface OpportunityDetail extends Opportunity {
 
 const stageSchema = createEnumSchema(OPPORTUNITY_STAGES);
 
-const WORK_ON_OPPORTUNITY: AccessRule = {
+const SELLER_ACCESS: AccessRule = {
   modules: ['opportunities'],
   actions: ['sell'],
   target: {collection: 'opportunities', relation: 'viewer'},
@@ -86,31 +86,31 @@ export const opportunitiesOperations = {
       note: noteSchema,
     }),
     access: {
-      ...WORK_ON_OPPORTUNITY,
+      ...SELLER_ACCESS,
       target: {collection: 'opportunities', relation: 'owner', allowsCreate: true},
     },
     isQueueable: true,
   }),
   'opportunities.setStage': defineCommand<SetStageInput, SavedRecord>({
     input: createObjectSchema({...versionedKeys, stage: stageSchema}),
-    access: {...WORK_ON_OPPORTUNITY, target: {collection: 'opportunities', relation: 'owner'}},
+    access: {...SELLER_ACCESS, target: {collection: 'opportunities', relation: 'owner'}},
   }),
   'opportunities.addFollowUp': defineCommand<FollowUpInput, SavedRecord>({
     input: followUpInputSchema,
-    access: WORK_ON_OPPORTUNITY,
+    access: SELLER_ACCESS,
     isQueueable: true,
   }),
   'opportunities.markLost': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: WORK_ON_OPPORTUNITY,
+    access: SELLER_ACCESS,
   }),
   'opportunities.reopen': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: WORK_ON_OPPORTUNITY,
+    access: SELLER_ACCESS,
   }),
   'opportunities.get': defineQuery<IdInput, OpportunityDetail>({
     input: idInputSchema,
-    access: {target: WORK_ON_OPPORTUNITY.target},
+    access: {target: SELLER_ACCESS.target},
   }),
   'opportunities.list': defineQuery<ListOpportunitiesInput, OpportunityPage>({
     input: createObjectSchema({

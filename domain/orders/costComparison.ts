@@ -1,5 +1,6 @@
 import type {Redacted} from '../access/hiddenFields';
-import {subtractAmounts, sumAmounts, type Decimal} from '../core/decimal';
+import {sumAmounts, type Decimal} from '../core/decimal';
+import {subtractCost, sumCosts} from '../production/costArithmetic';
 import {calculateLineTotal, calculateMargin, calculateTotalCost, type Margin} from './pricing';
 import type {Order} from './records';
 
@@ -18,14 +19,13 @@ export function compareCosts({
   const shippedLines = lines
     .filter(line => line.shippedQuantity > 0)
     .map(line => ({...line, quantity: line.shippedQuantity}));
-  const knownCosts = shippedLines.flatMap(line => line.shippedCost ?? []);
-  const shippedCost = knownCosts.length === shippedLines.length ? sumAmounts(knownCosts) : null;
+  const shippedCost = sumCosts(shippedLines.map(line => line.shippedCost ?? null));
   const quotedCost = calculateTotalCost(shippedLines);
   const total = sumAmounts(shippedLines.map(calculateLineTotal));
   return {
     ...calculateMargin({total, exchangeRate}, shippedCost),
     quotedCost,
     shippedCost,
-    costDifference: shippedCost && quotedCost && subtractAmounts(shippedCost, quotedCost),
+    costDifference: subtractCost(shippedCost, quotedCost),
   };
 }

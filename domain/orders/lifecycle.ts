@@ -1,10 +1,11 @@
 import {uniq} from 'es-toolkit';
 import {multiplyAmount, ZERO_AMOUNT, type Decimal} from '../core/decimal';
 import {AppError} from '../core/errors';
+import type {ProductLine} from '../core/productLines';
 import {toProductSnapshot} from '../products/records';
 import {calculateLineTotal, calculateTotalCost} from './pricing';
 import {hasShipped, isFullyShipped} from './progress';
-import type {CancelledLine, Order, OrderLine, SalesLine} from './records';
+import type {Order, OrderLine, SalesLine} from './records';
 
 /** Close deal proposes shipment this many days ahead. */
 export const DEFAULT_LEAD_TIME_DAYS = 30;
@@ -57,7 +58,7 @@ export function assertCancellable(order: Order): void {
 /** Splits a part-shipped order into what shipped and what closing short cancels. */
 export function splitByShipment(order: Order): {
   shippedLines: OrderLine[];
-  cancelledLines: CancelledLine[];
+  cancelledLines: ProductLine[];
 } {
   if (!hasShipped(order)) {
     throw new AppError('orders.nothingShipped');

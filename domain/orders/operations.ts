@@ -1,5 +1,4 @@
 import {installmentsSchema, type Installment} from '../collections/installments';
-import type {CalendarDate} from '../core/dates';
 import type {Decimal} from '../core/decimal';
 import {
   idInputSchema,
@@ -16,10 +15,10 @@ import {
   createDecimalSchema,
   createEnumSchema,
   createObjectSchema,
-  dateSchema,
   idSchema,
 } from '../core/schemas';
 import {CHANNELS, type Channel} from '../leads/channels';
+import {scheduleKeys, type ShippingSchedule} from '../shipping/operations';
 import {CONTAINER_TYPES, type ContainerSize} from './containers';
 import type {CustomerInsight} from './lastPrices';
 import type {OrderDetail} from './orderDetail';
@@ -35,7 +34,7 @@ import {
 } from './salesInput';
 import {SALES_ROW_FIELDS, salesListKeys, type SalesListInput, type SalesPage} from './salesList';
 
-export const MAX_ORDER_TEAM_SIZE = 20;
+const MAX_ORDER_TEAM_SIZE = 20;
 
 /** 'booked' selects closed and completed orders, which are the ones that reports count. */
 export const ORDER_STATUS_FILTERS = [...ORDER_STATUSES, 'booked'] as const;
@@ -58,16 +57,11 @@ export interface OrderListRow extends Pick<Order, (typeof ORDER_ROW_FIELDS)[numb
   outstanding: Decimal;
 }
 
-export interface Shipment {
-  warehouseId: string;
-  shipDate: CalendarDate;
-}
-
 /** A null plan is left for later, and the owner gets a task for it. */
 export interface CloseDealInput
   extends VersionedInput, Pick<Order, 'exchangeRate' | 'paymentTerms'> {
   installments: Installment[] | null;
-  shipment: Shipment | null;
+  shipment: ShippingSchedule | null;
 }
 
 export interface ClosedDeal extends SavedRecord {
@@ -117,9 +111,7 @@ export const ordersOperations = {
       exchangeRate: salesTermsKeys.exchangeRate,
       paymentTerms: salesTermsKeys.paymentTerms,
       installments: installmentsSchema.allow(null),
-      shipment: createObjectSchema<Shipment>({warehouseId: idSchema, shipDate: dateSchema}).allow(
-        null,
-      ),
+      shipment: createObjectSchema<ShippingSchedule>(scheduleKeys).allow(null),
     }),
     access: {...OWNER_ACCESS, target: {collection: 'orders', relation: 'viewer'}},
   }),

@@ -5,10 +5,10 @@ import {
   multiplyAmount,
   roundAmount,
   subtractAmounts,
-  sumAmounts,
   type Decimal,
   type DecimalSource,
 } from '../core/decimal';
+import {sumCosts} from '../production/costArithmetic';
 
 interface PricedQuantity {
   quantity: DecimalSource;
@@ -36,10 +36,11 @@ export interface CostedLine {
 
 /** Returns null when the cost of any line is unknown. */
 export function calculateTotalCost(lines: readonly CostedLine[]): Decimal | null {
-  const lineCosts = lines.flatMap(({unitCost, quantity}) =>
-    unitCost == null ? [] : multiplyAmount(unitCost, quantity),
+  return sumCosts(
+    lines.map(({unitCost, quantity}) =>
+      unitCost == null ? null : multiplyAmount(unitCost, quantity),
+    ),
   );
-  return lineCosts.length === lines.length ? sumAmounts(lineCosts) : null;
 }
 
 export function getUnknownCostSkus(lines: readonly CostedLine[]): string[] {

@@ -1,9 +1,8 @@
 import {sumBy} from 'es-toolkit';
 import {
-  convertToCents,
+  convertToBaseCents,
   isPositive,
-  multiplyAmount,
-  subtractAmounts,
+  subtractToZero,
   ZERO_AMOUNT,
   type Decimal,
 } from '../core/decimal';
@@ -18,8 +17,9 @@ interface OrderQuantities {
 
 /** What the customer still owes, in the order's currency. Never negative: an excess is a payable. */
 export function getOutstanding(order: OrderAmounts): Decimal {
-  const balance = subtractAmounts(order.total, order.collected, order.bankFees, order.writtenOff);
-  return order.status !== 'cancelled' && isPositive(balance) ? balance : ZERO_AMOUNT;
+  return order.status === 'cancelled'
+    ? ZERO_AMOUNT
+    : subtractToZero(order.total, order.collected, order.bankFees, order.writtenOff);
 }
 
 export function getOrderedQuantity({lines}: OrderQuantities): number {
@@ -40,7 +40,7 @@ export function isBooked({status}: Pick<Order, 'status'>): boolean {
 }
 
 /** A booked order is completed only while it is fully shipped and fully settled. */
-export function deriveStatus(order: OrderAmounts & OrderQuantities): OrderStatus {
+function deriveStatus(order: OrderAmounts & OrderQuantities): OrderStatus {
   if (!isBooked(order)) {
     return order.status;
   }
@@ -57,7 +57,7 @@ export function deriveOrderFields(order: Order): DerivedOrderFields {
     status: deriveStatus(order),
     isBooked: isBooked(order),
     outstandingBaseCents: isBooked(order)
-      ? convertToCents(multiplyAmount(getOutstanding(order), order.exchangeRate))
+      ? convertToBaseCents(getOutstanding(order), order.exchangeRate)
       : 0,
     liveBaseCents: order.status === 'cancelled' ? 0 : order.totalBaseCents,
   };

@@ -1,6 +1,7 @@
 import type {Currency} from '../core/currencies';
 import type {CalendarDate} from '../core/dates';
 import type {Decimal} from '../core/decimal';
+import type {ProductLine} from '../core/productLines';
 import type {OwnedRecord, RecordDefinitions, StoredRecord} from '../core/records';
 import type {Channel} from '../leads/channels';
 import type {ProductSnapshot} from '../products/records';
@@ -55,10 +56,6 @@ export const ORDER_STATUSES = ['draft', 'closed', 'completed', 'cancelled'] as c
 
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export interface CancelledLine extends ProductSnapshot {
-  quantity: number;
-}
-
 export interface Order extends SalesDocument {
   status: OrderStatus;
   quoteId: string | null;
@@ -85,7 +82,7 @@ export interface Order extends SalesDocument {
   /** Collection items that still expect money. */
   openCollectionItemCount: number;
   /** What closing short took off the order. */
-  cancelledLines: CancelledLine[];
+  cancelledLines: ProductLine[];
   /** Why the order was cancelled or closed short. */
   endReason: string;
 }

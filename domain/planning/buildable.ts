@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import {minBy, sumBy} from 'es-toolkit';
-import type {Decimal, DecimalSource} from '../core/decimal';
-import {calculateNeed} from '../production/progress';
+import type {Decimal} from '../core/decimal';
+import {calculateCoverage, calculateNeed} from '../production/progress';
 import type {BomLine} from '../routes/records';
 
 export interface Buildable {
@@ -9,19 +9,15 @@ export interface Buildable {
   limitingSku: string;
 }
 
-function divideRoundingDown(dividend: number, divisor: DecimalSource): number {
-  return Big(dividend).div(divisor).round(0, Big.roundDown).toNumber();
-}
-
 /** `lineQuantities` holds the `quantityPerUnit` of each BOM line of one component. */
 function countCoveredUnits(available: number, lineQuantities: readonly Decimal[]): number {
   const totalPerUnit = lineQuantities.reduce((sum, quantity) => sum.plus(quantity), Big(0));
-  let unitCount = divideRoundingDown(available, totalPerUnit);
+  let unitCount = calculateCoverage(totalPerUnit.toFixed(), available);
   // Each line rounds its need up, so step down to the next count at which one line needs less.
   while (sumBy(lineQuantities, quantity => calculateNeed(quantity, unitCount)) > available) {
     unitCount = Math.max(
       ...lineQuantities.map(quantity =>
-        divideRoundingDown(calculateNeed(quantity, unitCount) - 1, quantity),
+        calculateCoverage(quantity, calculateNeed(quantity, unitCount) - 1),
       ),
     );
   }

@@ -8,7 +8,7 @@ import {getRemainingWork, getStepWork, getUndrawnNeeds} from './openPlans';
 import {calculateRequirements, getPlanTree, type PlanningSnapshot} from './requirements';
 import {getMaterialDueDate, type WorkCalendar} from './schedule';
 
-export const MAX_CHILD_PLANS = 200;
+const MAX_CHILD_PLANS = 200;
 
 export interface Shortage extends ProductLine {
   dueDate: CalendarDate;

@@ -66,7 +66,7 @@ export function getMaterialStatuses(snapshot: PlanningSnapshot): Map<string, Mat
 }
 
 /** Nets each product once, after all its parents, and passes only its shortage down to its components. */
-export function explodeNeeds(
+function explodeNeeds(
   directNeeds: readonly ProductLine[],
   routes: RouteGraph,
   getCoverage: (need: ProductLine) => Coverage,
@@ -111,11 +111,11 @@ export function calculateRequirements(
   const {openPlans, routes} = snapshot;
   const planTree = getPlanTree(plan, openPlans);
   const pool = new MaterialPool(snapshot);
-  const plansAhead = takeWhile(
+  const higherPriorityPlans = takeWhile(
     sortByMaterialPriority(openPlans),
     other => !planTree.includes(other),
   );
-  plansAhead.forEach(other => allocatePlan(pool, other, snapshot));
+  higherPriorityPlans.forEach(other => allocatePlan(pool, other, snapshot));
 
   const consumer = {
     warehouseId: plan.warehouseId,

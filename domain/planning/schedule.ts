@@ -15,7 +15,7 @@ import {addWorkingDays, countWorkingDays} from './workingDays';
 /** One 8-hour shift: the capacity of a step without a work center. */
 export const DEFAULT_MINUTES_PER_DAY = 480;
 
-// Keeps the forecast of an absurd quantity a valid date.
+// Bounds the forecast so that a very large quantity still gives a valid date.
 const MAX_WORKING_DAYS = 3000;
 
 export interface WorkCalendar extends Pick<WorkshopSettings, 'workCenters' | 'workingWeekdays'> {

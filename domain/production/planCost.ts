@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {
+  getSmallerAmount,
   multiplyAmount,
   prorateAmount,
   roundPrice,
@@ -78,6 +79,6 @@ export function calculateReceiptCost(plan: ProductionPlan, quantity: number): Co
     return null;
   }
   const share = prorateAmount(outstandingCost, quantity, plan.incomingQuantity);
-  const cappedShare = Big(share).gt(unreceivedCost) ? unreceivedCost : share;
+  const cappedShare = getSmallerAmount(share, unreceivedCost);
   return Big(cappedShare).lt(0) ? ZERO_AMOUNT : cappedShare;
 }

@@ -44,19 +44,19 @@ export interface CloseEarlyInput extends ReasonInput {
   leftovers: Settlement;
 }
 
-const plannerAccess: AccessRule = {
+const PLANNER_ACCESS: AccessRule = {
   actions: ['planProduction'],
   target: {collection: 'productionPlans', relation: 'viewer'},
 };
 
 const versionedCommand = defineCommand<VersionedInput, SavedRecord>({
   input: versionedInputSchema,
-  access: plannerAccess,
+  access: PLANNER_ACCESS,
 });
 
 const reasonCommand = defineCommand<ReasonInput, SavedRecord>({
   input: reasonInputSchema,
-  access: plannerAccess,
+  access: PLANNER_ACCESS,
 });
 
 export const planOperations = {
@@ -93,7 +93,7 @@ export const planOperations = {
       stepIndex: countSchema.allow(null),
       assigneeId: idSchema.allow(null),
     }),
-    access: plannerAccess,
+    access: PLANNER_ACCESS,
   }),
   /** Returns the new draft. */
   'production.topUp': versionedCommand,
@@ -102,6 +102,6 @@ export const planOperations = {
   'production.cancel': reasonCommand,
   'production.closeEarly': defineCommand<CloseEarlyInput, SavedRecord>({
     input: createObjectSchema({...reasonKeys, leftovers: createEnumSchema(SETTLEMENTS)}),
-    access: plannerAccess,
+    access: PLANNER_ACCESS,
   }),
 };

@@ -43,7 +43,7 @@ export interface MaterialsInput extends IdInput {
   reason: string;
 }
 
-const workerAccess: AccessRule = {
+const WORKER_ACCESS: AccessRule = {
   actions: ['produce'],
   target: {collection: 'workOrders', relation: 'viewer'},
 };
@@ -64,7 +64,7 @@ const materialsKeys = {
 
 const materialsCommandWithReason = defineCommand<MaterialsInput, null>({
   input: createObjectSchema({...materialsKeys, reason: reasonSchema}),
-  access: workerAccess,
+  access: WORKER_ACCESS,
 });
 
 export const workOrderOperations = {
@@ -78,17 +78,17 @@ export const workOrderOperations = {
   }),
   'production.drawMaterials': defineCommand<WorkInput, null>({
     input: createObjectSchema(workKeys),
-    access: workerAccess,
+    access: WORKER_ACCESS,
   }),
   'production.drawExtra': materialsCommandWithReason,
   'production.spoilMaterials': materialsCommandWithReason,
   'production.returnMaterials': defineCommand<MaterialsInput, null>({
     input: createObjectSchema({...materialsKeys, reason: noteSchema}),
-    access: workerAccess,
+    access: WORKER_ACCESS,
   }),
   /** Returns the new batch. */
   'production.reportOutput': defineCommand<ReportInput, SavedRecord>({
     input: createObjectSchema({...workKeys, isRework: Joi.boolean().optional()}),
-    access: workerAccess,
+    access: WORKER_ACCESS,
   }),
 };

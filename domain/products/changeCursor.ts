@@ -5,7 +5,7 @@ import type {Cursor} from '../core/inputs';
 import type {CatalogChange} from './records';
 
 /**
- * A change is stamped when its transaction starts, so it can commit after a later one has been read.
+ * A change gets its `createdAt` when its transaction starts, so it can commit after a later one has been read.
  * Firestore aborts a transaction after 270 seconds; the rest of the window allows for clock skew.
  */
 export const COMMIT_WINDOW_MS = 300_000;

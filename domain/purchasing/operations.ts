@@ -64,9 +64,9 @@ export interface PurchaseOrderDetail {
   deliveries: StockDocRow[];
 }
 
-const planTarget: Target = {collection: 'purchasePlans', relation: 'viewer'};
-const orderTarget: Target = {collection: 'purchaseOrders', relation: 'viewer'};
-const BUYER: AccessRule = {actions: ['purchase'], target: orderTarget};
+const PLAN_TARGET: Target = {collection: 'purchasePlans', relation: 'viewer'};
+const ORDER_TARGET: Target = {collection: 'purchaseOrders', relation: 'viewer'};
+const BUYER_ACCESS: AccessRule = {actions: ['purchase'], target: ORDER_TARGET};
 
 const planOperations = {
   'purchasing.listPlans': defineQuery<
@@ -81,7 +81,7 @@ const planOperations = {
   }),
   'purchasing.getPlan': defineQuery<IdInput, PurchasePlanDetail>({
     input: idInputSchema,
-    access: {target: planTarget},
+    access: {target: PLAN_TARGET},
   }),
   'purchasing.savePlan': defineCommand<SavePurchasePlanInput, SavedRecord>({
     input: savePurchasePlanSchema,
@@ -120,7 +120,7 @@ const orderOperations = {
   }),
   'purchasing.getOrder': defineQuery<IdInput, PurchaseOrderDetail>({
     input: idInputSchema,
-    access: {target: orderTarget},
+    access: {target: ORDER_TARGET},
   }),
   /** Places an order, or edits one that has no delivery yet. */
   'purchasing.saveOrder': defineCommand<SavePurchaseOrderInput, SavedRecord>({
@@ -134,23 +134,23 @@ const orderOperations = {
   /** Returns the pending inbound note. */
   'purchasing.receive': defineCommand<ReceiveInput, SavedRecord>({
     input: receiveSchema,
-    access: {actions: ['receiveGoods'], target: orderTarget},
+    access: {actions: ['receiveGoods'], target: ORDER_TARGET},
   }),
   'purchasing.resendPayments': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: BUYER,
+    access: BUYER_ACCESS,
   }),
   'purchasing.closeOrder': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: BUYER,
+    access: BUYER_ACCESS,
   }),
   'purchasing.closeOrderShort': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: BUYER,
+    access: BUYER_ACCESS,
   }),
   'purchasing.cancelOrder': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: BUYER,
+    access: BUYER_ACCESS,
   }),
 };
 

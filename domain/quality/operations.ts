@@ -1,6 +1,13 @@
-import type {Period} from '../core/dates';
 import type {Decimal} from '../core/decimal';
-import {idInputSchema, pageKeys, type IdInput, type Page, type PageInput} from '../core/inputs';
+import {
+  idInputSchema,
+  pageKeys,
+  periodInputSchema,
+  type IdInput,
+  type Page,
+  type PageInput,
+  type PeriodInput,
+} from '../core/inputs';
 import {defineQuery} from '../core/operation';
 import {createObjectSchema, idSchema, periodSchema, shortTextSchema} from '../core/schemas';
 import type {PlanRow} from '../planning/planRows';
@@ -10,10 +17,6 @@ import type {DefectTotal, ProductYield, WorkerOutput, Yield} from './reports';
 import type {LotReference, LotTrace, ProductLot} from './trace';
 
 export const MAX_REPORT_DAYS = 366;
-
-export interface PeriodInput {
-  period: Period;
-}
 
 export interface ListInspectionsInput extends PeriodInput, PageInput {
   productId?: string;
@@ -46,8 +49,6 @@ export interface PlanLots {
   outputLots: ProductLot[];
   componentLots: ProductLot[];
 }
-
-const periodInputSchema = createObjectSchema<PeriodInput>({period: periodSchema});
 
 export const qualityOperations = {
   'quality.getReport': defineQuery<PeriodInput, QualityReport>({

@@ -7,12 +7,10 @@ import {companyRecords, type CompanyRecords} from '../company/records';
 import {customersRecords, type CustomersRecords} from '../customers/records';
 import {documentsRecords, type DocumentsRecords} from '../documents/records';
 import {financeRecords, type FinanceRecords} from '../finance/records';
-import {importExportRecords, type ImportExportRecords} from '../importExport/records';
 import {leadsRecords, type LeadsRecords} from '../leads/records';
 import {mediaRecords, type MediaRecords} from '../media/records';
 import {opportunitiesRecords, type OpportunitiesRecords} from '../opportunities/records';
 import {ordersRecords, type OrdersRecords} from '../orders/records';
-import {planningRecords, type PlanningRecords} from '../planning/records';
 import {productionRecords, type ProductionRecords} from '../production/records';
 import {productsRecords, type ProductsRecords} from '../products/records';
 import {purchasingRecords, type PurchasingRecords} from '../purchasing/records';
@@ -38,12 +36,10 @@ export interface Records
     CustomersRecords,
     DocumentsRecords,
     FinanceRecords,
-    ImportExportRecords,
     LeadsRecords,
     MediaRecords,
     OpportunitiesRecords,
     OrdersRecords,
-    PlanningRecords,
     ProductionRecords,
     ProductsRecords,
     PurchasingRecords,
@@ -80,12 +76,10 @@ const RECORD_DEFINITIONS: RecordDefinitions<Records> = {
   ...customersRecords,
   ...documentsRecords,
   ...financeRecords,
-  ...importExportRecords,
   ...leadsRecords,
   ...mediaRecords,
   ...opportunitiesRecords,
   ...ordersRecords,
-  ...planningRecords,
   ...productionRecords,
   ...productsRecords,
   ...purchasingRecords,

@@ -5,16 +5,6 @@ export function toBomLineInput(line: BomLineInput): BomLineInput {
   return pick(line, ['id', 'productId', 'stepId', 'quantityPerUnit']);
 }
 
-/** Replaces the entry that has `entry.id`, or appends `entry`. */
-export function upsertById<Entry extends {id: string}>(
-  entries: readonly Entry[],
-  entry: Entry,
-): Entry[] {
-  return entries.some(({id}) => id === entry.id)
-    ? entries.map(other => (other.id === entry.id ? entry : other))
-    : [...entries, entry];
-}
-
 /** Swaps the step at `index` with the one before it. */
 export function moveStepUp(steps: readonly RouteStepInput[], index: number): RouteStepInput[] {
   const swappedPair = steps.slice(index - 1, index + 1).reverse();

@@ -61,14 +61,14 @@ export interface CoverShortfallInput extends IdInput {
   productIds?: string[];
 }
 
-const scheduleKeys = {warehouseId: idSchema, shipDate: dateSchema};
+export const scheduleKeys = {warehouseId: idSchema, shipDate: dateSchema};
 const coverShortfallSchema = createObjectSchema<CoverShortfallInput>({
   ...idKeys,
   productIds: createArraySchema(idSchema, LIMITS.documentLines).min(1).optional(),
 });
 
-const target: Target = {collection: 'shippingPlans', relation: 'viewer'};
-const CLERK: AccessRule = {actions: ['stockOrders'], target};
+const PLAN_TARGET: Target = {collection: 'shippingPlans', relation: 'viewer'};
+const CLERK_ACCESS: AccessRule = {actions: ['stockOrders'], target: PLAN_TARGET};
 
 export const shippingOperations = {
   'shipping.list': defineQuery<ListShippingPlansInput, Page<ShippingPlanRow>>({
@@ -77,7 +77,7 @@ export const shippingOperations = {
   }),
   'shipping.get': defineQuery<IdInput, ShippingPlanDetail>({
     input: idInputSchema,
-    access: {target},
+    access: {target: PLAN_TARGET},
   }),
   /** `id` is the order. */
   'shipping.createPlan': defineCommand<IdInput & ShippingSchedule, SavedRecord>({
@@ -86,31 +86,31 @@ export const shippingOperations = {
   }),
   'shipping.reschedule': defineCommand<VersionedInput & ShippingSchedule, SavedRecord>({
     input: createObjectSchema({...versionedKeys, ...scheduleKeys}),
-    access: {actions: ['sell', 'stockOrders'], target},
+    access: {actions: ['sell', 'stockOrders'], target: PLAN_TARGET},
   }),
   /** Locks what is available of whatever the plan still needs. */
   'shipping.stock': defineCommand<IdInput, SavedRecord & {isReady: boolean}>({
     input: idInputSchema,
-    access: CLERK,
+    access: CLERK_ACCESS,
   }),
   'shipping.releaseLocks': defineCommand<QuantitiesInput, SavedRecord>({
     input: quantitiesInputSchema,
-    access: CLERK,
+    access: CLERK_ACCESS,
   }),
   /** Returns the new plan, or none when the shortfall is already covered. */
   'shipping.generatePurchasePlan': defineCommand<CoverShortfallInput, {plans: SavedRecord[]}>({
     input: coverShortfallSchema,
-    access: CLERK,
+    access: CLERK_ACCESS,
   }),
   /** Returns one new plan for each short product that has a route. */
   'shipping.generateProductionPlans': defineCommand<CoverShortfallInput, {plans: SavedRecord[]}>({
     input: coverShortfallSchema,
-    access: CLERK,
+    access: CLERK_ACCESS,
   }),
   /** Creates the outbound note, or sends the rejected one again. Returns the note. */
   'shipping.raiseOutbound': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
-    access: CLERK,
+    access: CLERK_ACCESS,
   }),
   /** Moves what is not locked to a backorder plan and raises the outbound note for the rest. */
   'shipping.shipReady': defineCommand<
@@ -118,6 +118,6 @@ export const shippingOperations = {
     {note: SavedRecord; backorder: SavedRecord | null}
   >({
     input: versionedInputSchema,
-    access: CLERK,
+    access: CLERK_ACCESS,
   }),
 };

@@ -1,5 +1,5 @@
 import {pick, sumBy} from 'es-toolkit';
-import {summarizeLines, type LineSummary} from '../stockDocs/rows';
+import {summarizeLines, type LineSummary} from '../core/lineSummary';
 import type {ShippingPlan} from './records';
 import {getShortfalls} from './shortfalls';
 

@@ -1,11 +1,6 @@
-import {
-  prorateAmount,
-  subtractAmounts,
-  sumAmounts,
-  ZERO_AMOUNT,
-  type Decimal,
-} from '../core/decimal';
+import {prorateAmount, subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
 import type {OrderLine} from '../orders/records';
+import {sumCosts} from '../production/costArithmetic';
 import type {StockDocLine} from '../stockDocs/records';
 
 type ShippedFields = Pick<OrderLine, 'shippedQuantity' | 'shippedCost'>;
@@ -18,8 +13,7 @@ export const addShipment: ShipmentEffect = (
   {quantity, totalCost},
 ) => ({
   shippedQuantity: shippedQuantity + quantity,
-  shippedCost:
-    shippedCost === null || totalCost === null ? null : sumAmounts([shippedCost, totalCost]),
+  shippedCost: sumCosts([shippedCost, totalCost]),
 });
 
 function getRemainingCost(

@@ -60,8 +60,8 @@ export const quantitiesInputSchema = createObjectSchema<QuantitiesInput>({
   lines: createProductQuantitiesSchema(countSchema),
 });
 
-const target: Target = {collection: 'stockDocs', relation: 'viewer'};
-const APPROVER: AccessRule = {actions: ['approveStock'], target};
+const NOTE_TARGET: Target = {collection: 'stockDocs', relation: 'viewer'};
+const APPROVER_ACCESS: AccessRule = {actions: ['approveStock'], target: NOTE_TARGET};
 
 export const stockDocsOperations = {
   'stockDocs.list': defineQuery<ListStockDocsInput, Page<StockDocRow>>({
@@ -72,30 +72,33 @@ export const stockDocsOperations = {
     }),
     access: {modules: ['stock', 'shipping']},
   }),
-  'stockDocs.get': defineQuery<IdInput, StockDocDetail>({input: idInputSchema, access: {target}}),
+  'stockDocs.get': defineQuery<IdInput, StockDocDetail>({
+    input: idInputSchema,
+    access: {target: NOTE_TARGET},
+  }),
   'stockDocs.approve': defineCommand<ApproveStockDocInput, SavedRecord>({
     input: createObjectSchema({
       ...versionedKeys,
       scrappedLines: createProductQuantitiesSchema(countSchema).optional(),
     }),
-    access: APPROVER,
+    access: APPROVER_ACCESS,
   }),
   'stockDocs.reject': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: APPROVER,
+    access: APPROVER_ACCESS,
   }),
   /** Returns the reversal note. */
   'stockDocs.reverse': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: APPROVER,
+    access: APPROVER_ACCESS,
   }),
   /** Sends a rejected note again with corrected quantities. An outbound note is sent again from its plan. */
   'stockDocs.resend': defineCommand<QuantitiesInput, SavedRecord>({
     input: quantitiesInputSchema,
-    access: {actions: ['receiveGoods', 'sell'], target},
+    access: {actions: ['receiveGoods', 'sell'], target: NOTE_TARGET},
   }),
   'stockDocs.withdraw': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
-    access: {actions: ['stockOrders', 'receiveGoods', 'sell'], target},
+    access: {actions: ['stockOrders', 'receiveGoods', 'sell'], target: NOTE_TARGET},
   }),
 };

@@ -2,7 +2,7 @@ import {uniqBy} from 'es-toolkit';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
 import type {PurchaseOrder, PurchaseOrderLine} from '../purchasing/records';
 
-export interface LastPrice
+export interface LastPurchasePrice
   extends
     ProductSnapshot,
     Pick<PurchaseOrderLine, 'purchasePrice'>,
@@ -12,7 +12,7 @@ export interface LastPrice
 }
 
 /** Returns each product's price on the first of `orders`, which are newest first, that is not cancelled. */
-export function getLastPrices(orders: readonly PurchaseOrder[]): LastPrice[] {
+export function getLastPurchasePrices(orders: readonly PurchaseOrder[]): LastPurchasePrice[] {
   const prices = orders
     .filter(order => order.status !== 'cancelled')
     .flatMap(({id, number, currency, date, lines}) =>

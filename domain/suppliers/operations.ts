@@ -7,12 +7,12 @@ import {
   type PageInput,
   type VersionedInput,
 } from '../core/inputs';
+import {searchTextSchema, type NameIndex} from '../core/nameSearch';
 import {defineCommand, defineQuery} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {createObjectSchema} from '../core/schemas';
-import {searchTextSchema, type NameIndex} from '../customers/nameSearch';
 import type {PurchaseOrderRow} from '../purchasing/rows';
-import type {LastPrice} from './lastPrices';
+import type {LastPurchasePrice} from './lastPrices';
 import type {Supplier, SupplierFields} from './records';
 import {supplierKeys} from './schemas';
 
@@ -26,7 +26,7 @@ export interface SupplierDetail {
   orders: PurchaseOrderRow[];
   hasMoreOrders: boolean;
   /** Taken from `orders`. */
-  lastPurchasePrices: LastPrice[];
+  lastPurchasePrices: LastPurchasePrice[];
 }
 
 export const suppliersOperations = {

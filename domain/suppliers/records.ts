@@ -1,7 +1,7 @@
 import type {CountryCode} from '../core/countries';
 import type {Currency} from '../core/currencies';
+import type {NameIndex} from '../core/nameSearch';
 import type {RecordDefinitions, StoredRecord} from '../core/records';
-import type {NameIndex} from '../customers/nameSearch';
 
 export interface SupplierFields {
   name: string;

@@ -44,11 +44,11 @@ const columnTemplateTypeKeys = {
   }),
 };
 
-const templateAccess: AccessRule = {
+const TEMPLATE_ACCESS: AccessRule = {
   modules: ['templates'],
   target: {collection: 'templates', relation: 'viewer'},
 };
-const saveAccess: AccessRule = {
+const SAVE_ACCESS: AccessRule = {
   modules: ['templates'],
   target: {collection: 'templates', relation: 'viewer', allowsCreate: true},
 };
@@ -58,7 +58,7 @@ export const templatesOperations = {
     input: emptyInputSchema,
     access: {modules: ['templates']},
   }),
-  'templates.get': defineQuery<IdInput, Template>({input: idInputSchema, access: templateAccess}),
+  'templates.get': defineQuery<IdInput, Template>({input: idInputSchema, access: TEMPLATE_ACCESS}),
   /** The company's own templates, by name. A null `templateId` selects the built-in one. */
   'templates.listEmailOptions': defineQuery<{entity: EmailEntity}, NamedEntry[]>({
     input: createObjectSchema({entity: emailEntitySchema}),
@@ -76,7 +76,7 @@ export const templatesOperations = {
       subject: nameSchema,
       body: reasonSchema,
     }),
-    access: saveAccess,
+    access: SAVE_ACCESS,
   }),
   'templates.saveColumns': defineCommand<SaveColumnsInput, SavedRecord>({
     input: createObjectSchema({
@@ -90,10 +90,10 @@ export const templatesOperations = {
         .min(1)
         .unique('field'),
     }),
-    access: saveAccess,
+    access: SAVE_ACCESS,
   }),
   'templates.delete': defineCommand<VersionedInput, null>({
     input: versionedInputSchema,
-    access: templateAccess,
+    access: TEMPLATE_ACCESS,
   }),
 };

@@ -1,7 +1,12 @@
 import type {Membership} from '../../domain/account/operations';
+import type {MemberFields} from '../../domain/company/peopleOperations';
+import type {Company} from '../../domain/company/records';
+import type {Timestamp} from '../../domain/core/dates';
 import {AppError} from '../../domain/core/errors';
-import type {AccountContext} from '../core/context';
-import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
+import {createCompanyContext, type AccountContext} from '../core/context';
+import type {DocumentReference} from 'firebase-admin/firestore';
+import {runTransaction} from '../core/transaction';
+import {UnitOfWork} from '../core/UnitOfWork';
 
 /** `accounts/{userId}` is the only document outside a company. It keeps an account in a single company. */
 function getAccountDocument({environment, identity}: AccountContext): DocumentReference {
@@ -12,14 +17,30 @@ export async function findMembership(context: AccountContext): Promise<Membershi
   return (await getAccountDocument(context).get()).data() as Membership | undefined;
 }
 
-/** Locks the account and returns the function that writes its membership, to call after the last read. */
-export async function reserveMembership(
-  context: AccountContext,
-  transaction: Transaction,
-): Promise<(membership: Membership) => void> {
-  const account = await transaction.get(getAccountDocument(context));
-  if (account.exists) {
-    throw new AppError('account.alreadyInCompany');
-  }
-  return membership => transaction.create(account.ref, membership);
+interface NewMembership {
+  company: Company;
+  member: MemberFields;
+}
+
+/** Adds the account to the company that `prepareMembership` loads or creates, in one transaction. */
+export async function createMembership(
+  accountContext: AccountContext,
+  companyId: string,
+  prepareMembership: (store: UnitOfWork, now: Timestamp) => Promise<NewMembership>,
+): Promise<Membership> {
+  const {environment, identity} = accountContext;
+  const {userId, email} = identity;
+  const membership = {companyId};
+  await runTransaction(environment, companyId, async (store, now, transaction) => {
+    const account = await transaction.get(getAccountDocument(accountContext));
+    if (account.exists) {
+      throw new AppError('account.alreadyInCompany');
+    }
+    const {company, member} = await prepareMembership(store, now);
+    store.create('users', {...member, id: userId, email, isActive: true, language: null});
+    transaction.create(account.ref, membership);
+    const context = createCompanyContext({environment, store, company, actorId: userId, now});
+    return {context, result: null};
+  });
+  return membership;
 }

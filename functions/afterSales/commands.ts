@@ -13,10 +13,10 @@ import {allocateNumber} from '../core/documentNumbers';
 import type {Handler} from '../core/serverModule';
 import {createMoneyDoc, reviseMoneyDoc, withdrawMoneyDoc} from '../finance/moneyDocs';
 import {withdrawNote} from '../stockDocs/corrections';
-import {createCaseNote, toCaseLink} from './documents';
+import {createCaseNote, toCaseLink} from './caseNotes';
 import {getCompletedOrder, loadOrderCases} from './limits';
 
-// The triggers in documents.ts check each document against the order's caps and copy it to the case.
+// The functions in triggers.ts check each document against the order's caps and copy it to the case.
 
 async function createFirstDocument(
   context: Context,

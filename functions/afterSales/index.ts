@@ -1,10 +1,10 @@
 import type {afterSalesOperations} from '../../domain/afterSales/operations';
 import type {ServerModule} from '../core/serverModule';
 import {openAfterSale, resendCasePayment, withdrawAfterSale} from './commands';
-import {followCaseNote, followCasePayment} from './documents';
 import {getAfterSaleLimits} from './limits';
 import {listCompletedOrders} from './listOrders';
 import {getAfterSale, listAfterSales, summarizeAfterSale} from './queries';
+import {syncCaseWithNote, syncCaseWithPayment} from './triggers';
 
 export const afterSalesServer: ServerModule<typeof afterSalesOperations> = {
   handlers: {
@@ -16,6 +16,6 @@ export const afterSalesServer: ServerModule<typeof afterSalesOperations> = {
     'afterSales.resendPayment': resendCasePayment,
     'afterSales.withdraw': withdrawAfterSale,
   },
-  triggers: {stockDocs: followCaseNote, moneyDocs: followCasePayment},
+  triggers: {stockDocs: syncCaseWithNote, moneyDocs: syncCaseWithPayment},
   summarizers: {afterSales: summarizeAfterSale},
 };

@@ -4,18 +4,14 @@ import type {AfterSale} from '../../domain/afterSales/records';
 import {getReturnableLines} from '../../domain/afterSales/returns';
 import {DEFAULT_WAREHOUSE_ID} from '../../domain/company/records';
 import {AppError} from '../../domain/core/errors';
-import type {MoneyDoc} from '../../domain/finance/records';
 import type {Order} from '../../domain/orders/records';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadOrderMoneyDocs} from '../finance/queries';
 import {loadOrderPlans} from '../shipping/planning';
 
 export function loadOrderCases(store: UnitOfWork, orderId: string): Promise<AfterSale[]> {
   return store.query('afterSales', {filters: [['orderId', '==', orderId]]});
-}
-
-export function loadOrderMoneyDocs(store: UnitOfWork, orderId: string): Promise<MoneyDoc[]> {
-  return store.query('moneyDocs', {filters: [['orderId', '==', orderId]]});
 }
 
 export async function getCompletedOrder(store: UnitOfWork, id: string): Promise<Order> {

@@ -11,9 +11,9 @@ import {
 } from '../../domain/analysis/sales';
 import type {Period} from '../../domain/core/dates';
 import {LIMITS} from '../../domain/core/limits';
-import {getPeriodFilters} from './periodFilters';
 import type {Context} from '../core/context';
 import {mapPage, queryPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {Handler} from '../core/serverModule';
 import {getCountedOwnerIds, loadDailyTotals, loadSalesShards} from './totalsQueries';
 

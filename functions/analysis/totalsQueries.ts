@@ -8,8 +8,8 @@ import {
   type SalesShard,
 } from '../../domain/analysis/records';
 import type {Period} from '../../domain/core/dates';
-import {getPeriodFilters} from './periodFilters';
 import type {Context} from '../core/context';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {Filter} from '../core/querySpec';
 
 /** Returns the owners whose figures `module` shows to `caller`, or undefined when it shows everyone's. */

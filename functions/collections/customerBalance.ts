@@ -1,17 +1,7 @@
 import type {CustomerBalance} from '../../domain/collections/aging';
-import {UNPAID_STATUSES, type CollectionItem} from '../../domain/collections/records';
-import type {CalendarDate} from '../../domain/core/dates';
 import {convertFromCents} from '../../domain/core/decimal';
 import type {CompanyContext} from '../core/context';
-import type {Filter} from '../core/querySpec';
-
-/** Selects unpaid items, and with `dueBefore` only those due before that date. */
-export function getUnpaidFilters(dueBefore?: CalendarDate): Filter<CollectionItem>[] {
-  return [
-    ['status', 'in', UNPAID_STATUSES],
-    ['dueDate', '<', dueBefore],
-  ];
-}
+import {getUnpaidFilters} from './filters';
 
 /** Covers all the customer's orders, whoever owns them, because it informs credit decisions. Costs two reads. */
 export async function loadCustomerBalance(

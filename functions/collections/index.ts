@@ -3,8 +3,8 @@ import type {ServerModule} from '../core/serverModule';
 import {reversePayment, reverseWriteOff, writeOffBalance} from './corrections';
 import {loadCustomerBalance} from './customerBalance';
 import {confirmPayment, rejectPayment, submitPayment, submitUnplannedPayment} from './payments';
-import {savePlan} from './plans';
-import {getItem, getPlan, listItems, summarizeItem} from './queries';
+import {saveCollectionPlan} from './plans';
+import {getItem, getCollectionPlan, listItems, summarizeItem} from './queries';
 import {settleEndedOrder} from './refunds';
 import {getAgedReceivables, loadStatement} from './reports';
 
@@ -12,8 +12,8 @@ export const collectionsServer: ServerModule<typeof collectionsOperations> = {
   handlers: {
     'collections.list': listItems,
     'collections.get': getItem,
-    'collections.getPlan': getPlan,
-    'collections.savePlan': savePlan,
+    'collections.getPlan': getCollectionPlan,
+    'collections.savePlan': saveCollectionPlan,
     'collections.submitPayment': submitPayment,
     'collections.submitUnplannedPayment': submitUnplannedPayment,
     'collections.confirmPayment': confirmPayment,

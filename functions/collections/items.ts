@@ -1,5 +1,4 @@
 import {
-  getSmallerAmount,
   getUnplannedAmount,
   MAX_ITEMS_PER_ORDER,
   trimUnpaidItems,
@@ -7,9 +6,9 @@ import {
 import type {CollectionItem} from '../../domain/collections/records';
 import {
   calculatePercent,
-  convertToCents,
+  convertToBaseCents,
+  getSmallerAmount,
   isPositive,
-  multiplyAmount,
   ZERO_AMOUNT,
   type Decimal,
 } from '../../domain/core/decimal';
@@ -59,7 +58,7 @@ export function getPlannedFields(
   return {
     plannedPercent: calculatePercent(plannedAmount, total),
     plannedAmount,
-    plannedBaseCents: convertToCents(multiplyAmount(plannedAmount, exchangeRate)),
+    plannedBaseCents: convertToBaseCents(plannedAmount, exchangeRate),
   };
 }
 

@@ -1,13 +1,13 @@
 import type {Payment} from '../../domain/collections/operations';
 import {assertNoOverpayment} from '../../domain/collections/orderBalance';
-import {getSmallerAmount, getUnplannedAmount} from '../../domain/collections/plan';
+import {getUnplannedAmount} from '../../domain/collections/plan';
 import {
   getSettledAmount,
   getShortAmount,
   isUnpaid,
   type CollectionItem,
 } from '../../domain/collections/records';
-import {convertToCents, multiplyAmount, ZERO_AMOUNT} from '../../domain/core/decimal';
+import {convertToBaseCents, getSmallerAmount, ZERO_AMOUNT} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord, type SavedRecord} from '../../domain/core/records';
 import {getOutstanding} from '../../domain/orders/progress';
@@ -49,7 +49,7 @@ function recordPayment(
     context.store.update('collectionItems', item.id, {
       status: 'submitted',
       paidAmount,
-      paidBaseCents: convertToCents(multiplyAmount(paidAmount, item.exchangeRate)),
+      paidBaseCents: convertToBaseCents(paidAmount, item.exchangeRate),
       bankFee: bankFee ?? ZERO_AMOUNT,
       paidDate,
       note,

@@ -59,7 +59,7 @@ function rescheduleItem(
   });
 }
 
-export const savePlan: Handler<'collections.savePlan'> = async (
+export const saveCollectionPlan: Handler<'collections.savePlan'> = async (
   context,
   {id, planVersion, installments},
 ) => {

@@ -14,7 +14,8 @@ import type {Message} from '../../domain/tasks/summary';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
-import {getUnpaidFilters} from './customerBalance';
+import {loadOrderPlans} from '../shipping/planning';
+import {getUnpaidFilters} from './filters';
 import {loadOrderWithItems} from './items';
 
 function getListSpec(status: CollectionFilter, today: CalendarDate): QuerySpec<CollectionItem> {
@@ -45,10 +46,10 @@ export const getItem: Handler<'collections.get'> = async (context, {id}) => {
   return {item, order: toOrderBalance(order), items: sortByDueDate(items)};
 };
 
-export const getPlan: Handler<'collections.getPlan'> = async (context, {id}) => {
+export const getCollectionPlan: Handler<'collections.getPlan'> = async (context, {id}) => {
   const [{order, items}, shippingPlans] = await Promise.all([
     loadOrderWithItems(context, id),
-    context.store.query('shippingPlans', {filters: [['orderId', '==', id]]}),
+    loadOrderPlans(context.store, id),
   ]);
   const shipDates = shippingPlans
     .filter(plan => plan.status !== 'cancelled')

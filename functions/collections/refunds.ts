@@ -9,6 +9,7 @@ import type {Order} from '../../domain/orders/records';
 import type {CompanyContext} from '../core/context';
 import type {Trigger} from '../core/serverModule';
 import {createMoneyDoc, reviseMoneyDoc, withdrawMoneyDoc} from '../finance/moneyDocs';
+import {loadOrderMoneyDocs} from '../finance/queries';
 import {loadOrderWithItems, trimPlan, type OrderWithItems} from './items';
 
 /** Money that has arrived must be confirmed before the total drops, or it could never be refunded. */
@@ -54,7 +55,7 @@ export async function loadOrderPayables(
   {store}: CompanyContext,
   orderId: string,
 ): Promise<MoneyDoc[]> {
-  const moneyDocs = await store.query('moneyDocs', {filters: [['orderId', '==', orderId]]});
+  const moneyDocs = await loadOrderMoneyDocs(store, orderId);
   return moneyDocs.filter(({kind, status}) => kind === 'payable' && status !== 'withdrawn');
 }
 

@@ -1,33 +1,26 @@
 import {ageReceivables} from '../../domain/collections/aging';
 import type {Statement, StatementInput} from '../../domain/collections/operations';
 import {buildStatement} from '../../domain/collections/statement';
-import {getCallerAudienceKeys} from '../../domain/access/scope';
 import {AppError} from '../../domain/core/errors';
 import {LIMITS} from '../../domain/core/limits';
 import type {Context} from '../core/context';
 import {queryInParts} from '../core/disjunctions';
 import type {Filter} from '../core/querySpec';
 import type {Handler} from '../core/serverModule';
-import {getUnpaidFilters} from './customerBalance';
+import {getReceivablesScopeFilter, getUnpaidFilters} from './filters';
 
 const MAX_REPORT_ITEMS = 5000;
-
-/** An order and its children share one audience, so the scope of collection items selects all of them alike. */
-function getScopeFilter(context: Context): Filter<unknown> {
-  const audienceKeys = getCallerAudienceKeys(context, 'collectionItems');
-  return ['audienceKeys', 'array-contains-any', audienceKeys ?? undefined];
-}
 
 export const getAgedReceivables: Handler<'collections.getAgedReceivables'> = async context => {
   const {store, today} = context;
   const [orders, overdueItems] = await Promise.all([
     store.query('orders', {
-      filters: [getScopeFilter(context), ['outstandingBaseCents', '>', 0]],
+      filters: [getReceivablesScopeFilter(context), ['outstandingBaseCents', '>', 0]],
       orderBy: ['outstandingBaseCents', 'desc'],
       limit: LIMITS.totalledRows,
     }),
     queryInParts(store, 'collectionItems', {
-      filters: [getScopeFilter(context), ...getUnpaidFilters(today)],
+      filters: [getReceivablesScopeFilter(context), ...getUnpaidFilters(today)],
       orderBy: ['dueDate', 'asc'],
       limit: MAX_REPORT_ITEMS,
     }),
@@ -44,7 +37,7 @@ export async function loadStatement(
 ): Promise<Statement> {
   const {store, today} = context;
   const filters: Filter<{customerId: string}>[] = [
-    getScopeFilter(context),
+    getReceivablesScopeFilter(context),
     ['customerId', '==', id],
   ];
   const [customer, orders, items, moneyDocs] = await Promise.all([

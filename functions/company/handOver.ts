@@ -1,86 +1,49 @@
-import {sortBy, sumBy, uniq} from 'es-toolkit';
-import {getAudienceKeys, isOwnedRecord} from '../../domain/access/scope';
+import {sumBy, uniq} from 'es-toolkit';
+import {isOwnedRecord} from '../../domain/access/scope';
 import {getActiveMember} from '../../domain/company/directory';
 import type {Member} from '../../domain/company/records';
 import {canTakeOver} from '../../domain/company/roleRules';
 import {AppError} from '../../domain/core/errors';
+import {LIMITS} from '../../domain/core/limits';
 import type {OwnedRecord} from '../../domain/core/records';
-import {
-  COLLECTION_NAMES,
-  getRecordDefinition,
-  type CollectionName,
-  type RecordOf,
-} from '../../domain/registry/records';
-import {FREE_TASK_TYPE, type Task} from '../../domain/tasks/records';
+import type {CollectionName} from '../../domain/registry/records';
+import {FREE_TASK_TYPE} from '../../domain/tasks/records';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
-import type {Filter} from '../core/querySpec';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {countRecordsByCollection, getAudienceFilter, getOpenTaskFilters} from './memberWork';
 
 const RECORDS_PER_BATCH = 100;
 const TASKS_PER_BATCH = 200;
 /** Leaves room in one commit for the plans and notes that follow a large order. */
 const JSON_LENGTH_PER_BATCH = 500_000;
+/** Each order line increments a sales shard, and Firestore allows 500 increments per document in a commit. */
+const ORDER_LINES_PER_BATCH = LIMITS.documentLines;
 
-/** Orders come before the records that inherit their audience. */
-const SCOPED_COLLECTIONS = sortBy(
-  COLLECTION_NAMES.map(name => ({name, ...getRecordDefinition(name)})).filter(
-    ({isScoped}) => isScoped,
-  ),
-  [definition => Number(definition.inheritsOrderAudience ?? false)],
-).map(({name}) => name);
-
-interface HeldRecord {
+interface ScopedRecord {
   collection: CollectionName;
   record: OwnedRecord;
-}
-
-function getAudienceFilter(userId: string): Filter<RecordOf<CollectionName>> {
-  return [
-    'audienceKeys',
-    'array-contains-any',
-    getAudienceKeys({ownerId: userId, sharedWith: [userId]}),
-  ];
-}
-
-function getOpenTaskFilters(userId: string): Filter<Task>[] {
-  return [
-    ['assignee', '==', userId],
-    ['status', '==', 'open'],
-  ];
-}
-
-/** Counts the records that `userId` owns or shares. */
-export function countRecordsByCollection(
-  store: UnitOfWork,
-  userId: string,
-): Promise<{collection: CollectionName; count: number}[]> {
-  return Promise.all(
-    SCOPED_COLLECTIONS.map(async collection => {
-      const {count} = await store.aggregate(collection, {filters: [getAudienceFilter(userId)]});
-      return {collection, count};
-    }),
-  );
-}
-
-export async function countOpenTasks(store: UnitOfWork, userId: string): Promise<number> {
-  return (await store.aggregate('tasks', {filters: getOpenTaskFilters(userId)})).count;
 }
 
 async function loadRecordBatch(
   store: UnitOfWork,
   userId: string,
   collections: CollectionName[],
-): Promise<HeldRecord[]> {
-  const batch: HeldRecord[] = [];
+): Promise<ScopedRecord[]> {
+  const batch: ScopedRecord[] = [];
   let jsonLength = 0;
+  let orderLineCount = 0;
   for (const collection of collections) {
     const records = await store.query(collection, {
       filters: [getAudienceFilter(userId)],
       limit: RECORDS_PER_BATCH - batch.length,
     });
     for (const record of records) {
+      orderLineCount += collection === 'orders' && 'lines' in record ? record.lines.length : 0;
+      if (orderLineCount > ORDER_LINES_PER_BATCH) {
+        return batch;
+      }
       if (isOwnedRecord(record)) {
         batch.push({collection, record});
         jsonLength += JSON.stringify(record).length;
@@ -111,7 +74,7 @@ async function reassignPlanSteps(
 
 async function transferRecord(
   context: Context,
-  {collection, record}: HeldRecord,
+  {collection, record}: ScopedRecord,
   predecessorId: string,
   successor: Member,
 ): Promise<void> {
@@ -128,7 +91,7 @@ async function transferRecord(
 }
 
 /** Process tasks and reminders follow their records, so only free tasks are moved here. */
-export const handOver: Handler<'company.handOver'> = async (context, {id, successorId}) => {
+export const handOverWork: Handler<'company.handOver'> = async (context, {id, successorId}) => {
   const {store} = context;
   const predecessor = await store.get('users', id);
   const successor = getActiveMember(context.company, successorId);
@@ -146,7 +109,7 @@ export const handOver: Handler<'company.handOver'> = async (context, {id, succes
   }
   const collections = recordCounts.filter(({count}) => count > 0).map(({collection}) => collection);
   const batch = await loadRecordBatch(store, id, collections);
-  await Promise.all(batch.map(held => transferRecord(context, held, id, successor)));
+  await Promise.all(batch.map(entry => transferRecord(context, entry, id, successor)));
   for (const task of freeTasks) {
     store.update('tasks', task.id, {
       assignee: successorId,

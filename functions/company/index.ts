@@ -1,8 +1,9 @@
 import type {companyOperations} from '../../domain/company/operations';
 import type {ServerModule} from '../core/serverModule';
-import {handOver} from './handOver';
+import {handOverWork} from './handOver';
 import {inviteMember, withdrawInvitation} from './invitations';
-import {listMembers, mirrorUser} from './members';
+import {listMembers} from './members';
+import {mirrorUser} from './mirrorUser';
 import {deactivateMember, getMember, getPeople, reactivateMember, saveMember} from './people';
 import {createEmptyProfile, loadCompanyProfile, saveProfile} from './profile';
 import {deleteRole, saveRole} from './roles';
@@ -25,7 +26,7 @@ export const companyServer: ServerModule<typeof companyOperations> = {
     'company.saveMember': saveMember,
     'company.deactivateMember': deactivateMember,
     'company.reactivateMember': reactivateMember,
-    'company.handOver': handOver,
+    'company.handOver': handOverWork,
     'company.saveTeam': saveTeam,
     'company.deleteTeam': deleteTeam,
     'company.saveRole': saveRole,

@@ -1,11 +1,10 @@
-import {isEqual, pick, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {hasAction, type Action} from '../../domain/access/permissions';
 import {getActiveMember} from '../../domain/company/directory';
 import type {Member} from '../../domain/company/records';
 import {AppError} from '../../domain/core/errors';
-import {LIMITS} from '../../domain/core/limits';
 import type {CompanyContext} from '../core/context';
-import type {Handler, Trigger} from '../core/serverModule';
+import type {Handler} from '../core/serverModule';
 
 /** Returns the active member `userId`, or throws when their role cannot do the work they are being given. */
 export async function getMemberWithAction(
@@ -29,36 +28,4 @@ export const listMembers: Handler<'company.listMembers'> = async ({store, compan
   return members.filter(member =>
     roles.some(role => role.id === member.roleId && hasAction(role, action)),
   );
-};
-
-/** Mirrors a user into the company's member directory and the user's custom claims. */
-export const mirrorUser: Trigger<'users'> = async (context, {before, after}) => {
-  if (!after) {
-    return;
-  }
-  const company = await context.store.get('company', context.company.id);
-  const member: Member = pick(after, ['id', 'name', 'roleId', 'teamId', 'isActive']);
-  const members = [...company.members.filter(other => other.id !== member.id), member].sort(
-    (a, b) => a.name.localeCompare(b.name),
-  );
-  if (members.filter(other => other.isActive).length > LIMITS.members) {
-    throw new AppError('company.tooManyMembers', {limit: LIMITS.members});
-  }
-  if (
-    member.teamId &&
-    members.filter(other => other.teamId === member.teamId).length > LIMITS.teamMembers
-  ) {
-    throw new AppError('company.teamFull', {limit: LIMITS.teamMembers});
-  }
-  if (!isEqual(members, company.members)) {
-    context.store.updateKeepingVersion('company', company.id, {members});
-  }
-  if (before?.roleId !== after.roleId) {
-    context.afterCommit.push(() =>
-      context.environment.auth.setCustomUserClaims(after.id, {
-        companyId: company.id,
-        roleId: after.roleId,
-      }),
-    );
-  }
 };

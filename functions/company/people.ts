@@ -2,7 +2,7 @@ import {sumBy} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
 import type {Handler} from '../core/serverModule';
-import {countOpenTasks, countRecordsByCollection} from './handOver';
+import {countOpenTasks, countRecordsByCollection} from './memberWork';
 import {loadPendingInvitations} from './pendingInvitations';
 import {assertAdminRemains, getOrCreateRole, loadRoles} from './roles';
 import {assertTeamExists} from './teams';

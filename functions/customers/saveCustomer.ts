@@ -1,11 +1,11 @@
 import {canSeeField} from '../../domain/access/hiddenFields';
+import {buildNameIndex} from '../../domain/core/nameSearch';
 import {toSavedRecord} from '../../domain/core/records';
 import {
   CUSTOMER_DEFAULTS,
   omitEmptyContacts,
   type CustomerFields,
 } from '../../domain/customers/customerFields';
-import {buildNameIndex} from '../../domain/customers/nameSearch';
 import type {Customer} from '../../domain/customers/records';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';

@@ -1,4 +1,5 @@
 import {compact, difference, union, xor} from 'es-toolkit';
+import {getOwnerKey} from '../../domain/access/scope';
 import type {OwnedRecord} from '../../domain/core/records';
 import type {CompanyContext} from '../core/context';
 import type {Trigger} from '../core/serverModule';
@@ -22,7 +23,7 @@ async function hasDealWithCustomer(
     DEAL_COLLECTIONS.map(collection =>
       store.query(collection, {
         filters: [
-          ['audienceKeys', 'array-contains-any', [userId, `owner:${userId}`]],
+          ['audienceKeys', 'array-contains-any', [userId, getOwnerKey(userId)]],
           ['customerId', '==', customerId],
         ],
         // One of the matches may be the deal that this transaction takes from the user.
@@ -42,12 +43,12 @@ async function changeSharing(
   if (xor(previousIds, currentIds).length === 0) {
     return;
   }
-  const leaverIds = difference(previousIds, currentIds);
+  const formerMemberIds = difference(previousIds, currentIds);
   const [customer, keepsAccess] = await Promise.all([
     context.store.get('customers', customerId),
-    Promise.all(leaverIds.map(userId => hasDealWithCustomer(context, customerId, userId))),
+    Promise.all(formerMemberIds.map(userId => hasDealWithCustomer(context, customerId, userId))),
   ]);
-  const removedIds = leaverIds.filter((_userId, index) => !keepsAccess[index]);
+  const removedIds = formerMemberIds.filter((_userId, index) => !keepsAccess[index]);
   const sharedWith = difference(union(customer.sharedWith, currentIds), removedIds).filter(
     userId => userId !== customer.ownerId,
   );

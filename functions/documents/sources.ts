@@ -5,7 +5,7 @@ import {sumAmounts} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import type {DocumentKind, DocumentSource} from '../../domain/documents/kinds';
 import {
-  SALES_TERM_FIELDS,
+  PRINTED_TERMS_FIELDS,
   type PricedLine,
   type SourceContent,
 } from '../../domain/documents/records';
@@ -41,7 +41,7 @@ function getSalesContent(source: SalesDocument): Omit<SourceContent, 'lines'> {
   return {
     ...pick(source, ['number', 'date', 'currency', 'total', 'note']),
     party: {collection: 'customers', id: source.customerId},
-    salesTerms: pick(source, SALES_TERM_FIELDS),
+    salesTerms: pick(source, PRINTED_TERMS_FIELDS),
   };
 }
 

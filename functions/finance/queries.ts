@@ -1,7 +1,9 @@
 import {toMoneyDocRow} from '../../domain/finance/moneyDocRow';
+import type {MoneyDoc} from '../../domain/finance/records';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
 
 export const listMoneyDocs: Handler<'finance.list'> = async (context, {status, cursor}) =>
   mapPage(
@@ -25,3 +27,7 @@ export const summarizeMoneyDoc: Summarizer<'moneyDocs'> = (_context, moneyDoc) =
     ],
   };
 };
+
+export function loadOrderMoneyDocs(store: UnitOfWork, orderId: string): Promise<MoneyDoc[]> {
+  return store.query('moneyDocs', {filters: [['orderId', '==', orderId]]});
+}

@@ -1,14 +1,13 @@
-import {getCallerAudienceKeys} from '../../domain/access/scope';
 import type {Period} from '../../domain/core/dates';
 import {calculatePercent, convertFromCents} from '../../domain/core/decimal';
 import {getPrecedingPeriod, type FigureName, type FigureValues} from '../../domain/home/figures';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
-import {aggregateInScope} from '../analysis/aggregateInScope';
-import {getPeriodFilters} from '../analysis/periodFilters';
 import {sumDailyCounter} from '../analysis/totalsQueries';
-import {getUnpaidFilters} from '../collections/customerBalance';
+import {getReceivablesScopeFilter, getUnpaidFilters} from '../collections/filters';
+import {aggregateInScope} from '../core/aggregateInScope';
 import type {Aggregate} from '../core/CompanyDatabase';
 import type {Context} from '../core/context';
+import {getPeriodFilters} from '../core/periodFilters';
 
 type FieldOf<Name extends CollectionName> = keyof RecordOf<Name> & string;
 
@@ -55,16 +54,11 @@ export const FIGURE_LOADERS: Record<FigureName, FigureLoader> = {
     };
   },
   async toCollect(context) {
-    // An order and its collection items share one audience, and this scope also serves a role without Orders.
-    const audienceKeys = getCallerAudienceKeys(context, 'collectionItems') ?? undefined;
     const [outstanding, overdue] = await Promise.all([
       context.store.aggregate(
         'orders',
         {
-          filters: [
-            ['audienceKeys', 'array-contains-any', audienceKeys],
-            ['outstandingBaseCents', '>', 0],
-          ],
+          filters: [getReceivablesScopeFilter(context), ['outstandingBaseCents', '>', 0]],
         },
         'outstandingBaseCents',
       ),

@@ -9,8 +9,8 @@ import {
   type CollectionName,
 } from '../../domain/registry/records';
 import type {Context} from '../core/context';
+import {searchByName} from '../core/searchByName';
 import type {Handler} from '../core/serverModule';
-import {searchByName} from '../customers/searchByName';
 
 const PARTY_NAME_FIELDS = ['customerName', 'supplierName', 'partyName', 'name'];
 

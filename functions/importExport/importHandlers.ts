@@ -15,11 +15,11 @@ import type {ImportEntity} from '../../domain/importExport/importValues';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
 import {loadTemplates} from '../templates/queries';
+import {classifyRows} from './classifyRows';
 import {getImporter} from './importers';
 import {isSkipReason} from './problems';
 import {buildAliases, suggestMapping, type HeadingAliases} from './reading/headings';
 import {readImportFile} from './reading/readImportFile';
-import {sortRows} from './sortRows';
 
 function assertImportAllowed(
   {role}: Context,
@@ -78,7 +78,7 @@ export const previewImport: Handler<'importExport.preview'> = async (context, in
     baseCurrency: context.company.baseCurrency,
   });
   const stockMapping = entity === 'products' ? suggestStockMapping(context, reading) : null;
-  return {...reading, stockMapping, ...(await sortRows(context, rows, input))};
+  return {...reading, stockMapping, ...(await classifyRows(context, rows, input))};
 };
 
 export const saveRows: Handler<'importExport.saveRows'> = async (context, {rows, ...target}) => {

@@ -1,8 +1,8 @@
 import {omitHiddenFields} from '../../domain/access/hiddenFields';
 import {hasAction} from '../../domain/access/permissions';
 import {AppError} from '../../domain/core/errors';
+import {buildNameIndex} from '../../domain/core/nameSearch';
 import {toSavedRecord} from '../../domain/core/records';
-import {buildNameIndex} from '../../domain/customers/nameSearch';
 import {applyFollowUp} from '../../domain/leads/followUps';
 import {assertLeadOpen, getOpenLeadProgress} from '../../domain/leads/progress';
 import {isLeadOpen} from '../../domain/leads/records';

@@ -1,4 +1,4 @@
-import {buildNameIndex} from '../../domain/customers/nameSearch';
+import {buildNameIndex} from '../../domain/core/nameSearch';
 import {NO_FOLLOW_UP_DATES} from '../../domain/leads/followUps';
 import {LEAD_DEFAULTS, type LeadFields} from '../../domain/leads/leadFields';
 import {getOpenLeadProgress} from '../../domain/leads/progress';

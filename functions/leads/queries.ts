@@ -1,23 +1,24 @@
 import {omit, uniqBy} from 'es-toolkit';
 import {canSeeField} from '../../domain/access/hiddenFields';
-import {getCallerAudienceKeys} from '../../domain/access/scope';
+import {getCallerAudienceKeys, getOwnerKey} from '../../domain/access/scope';
 import type {Page} from '../../domain/core/inputs';
+import {omitNameIndex} from '../../domain/core/nameSearch';
 import {getCompanyKey} from '../../domain/leads/duplicates';
 import type {Duplicate, LeadFilters, LeadRow} from '../../domain/leads/operations';
 import type {Lead} from '../../domain/leads/records';
-import {getPeriodFilters} from '../analysis/periodFilters';
 import type {Context} from '../core/context';
 import {mapPage, queryPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
 import {applyScope, listVisibleRecords} from '../core/scopedReads';
+import {searchByName} from '../core/searchByName';
 import type {Handler} from '../core/serverModule';
-import {searchByName} from '../customers/searchByName';
 import {listFollowUps} from './followUps';
 
 const MAX_DUPLICATES = 3;
 
 function toLeadRow(lead: Lead): LeadRow {
-  return omit(lead, ['nameKey', 'namePrefixes', 'inquiryLines']);
+  return omit(omitNameIndex(lead), ['inquiryLines']);
 }
 
 /** Filters by owner through `audienceKeys`, so that the filter shares the indexes of the data scope. */
@@ -29,7 +30,7 @@ async function listLeadsOfOwner(
   if (ownerId === undefined) {
     return mapPage(await listVisibleRecords(context, 'leads', spec), toLeadRow);
   }
-  const ownerKey = `owner:${ownerId}`;
+  const ownerKey = getOwnerKey(ownerId);
   if (getCallerAudienceKeys(context, 'leads')?.includes(ownerKey) === false) {
     return {rows: [], nextCursor: null};
   }
@@ -47,7 +48,7 @@ function matchesFilters(lead: Lead, filters: LeadFilters): boolean {
 }
 
 export const getLead: Handler<'leads.get'> = async (context, {id}) => ({
-  ...omit(await context.store.get('leads', id), ['nameKey', 'namePrefixes']),
+  ...omitNameIndex(await context.store.get('leads', id)),
   followUps: await listFollowUps(context, {collection: 'leads', id}),
 });
 

@@ -5,7 +5,7 @@ import {
   type Opportunity,
   type OpportunityStatus,
 } from '../../domain/opportunities/records';
-import {aggregateInScope} from '../analysis/aggregateInScope';
+import {aggregateInScope} from '../core/aggregateInScope';
 import type {Context} from '../core/context';
 import type {Filter} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';

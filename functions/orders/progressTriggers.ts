@@ -1,6 +1,6 @@
 import {sumBy} from 'es-toolkit';
 import {isMatch} from 'es-toolkit/compat';
-import {isUnpaid, type CollectionItem} from '../../domain/collections/records';
+import {isItemOpen, type CollectionItem} from '../../domain/collections/records';
 import {deriveOrderFields} from '../../domain/orders/progress';
 import type {ShippingPlan} from '../../domain/shipping/records';
 import type {Trigger} from '../core/serverModule';
@@ -40,7 +40,7 @@ export const trackPlannedQuantity: Trigger<'shippingPlans'> = ({store}, {before,
   );
 
 function countOpenItems(item: CollectionItem | undefined): number {
-  return item && (isUnpaid(item) || item.status === 'submitted') ? 1 : 0;
+  return item && isItemOpen(item) ? 1 : 0;
 }
 
 export const trackOpenCollectionItems: Trigger<'collectionItems'> = ({store}, {before, after}) =>

@@ -9,11 +9,11 @@ import {
   type UncoveredNeed,
 } from '../../domain/planning/demand';
 import {MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
+import {queryAnyOf} from '../core/queryAnyOf';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {createProductionPlan} from '../production/createProductionPlan';
 import {loadOpenDocuments, type OpenDocuments} from './loadSnapshot';
-import {queryAnyOf} from '../routes/queryAnyOf';
 
 /** Returns what closed orders still need of products with a route. */
 export async function loadUncoveredNeeds(

@@ -5,9 +5,9 @@ import type {PlanningSnapshot} from '../../domain/planning/requirements';
 import type {ProductionPlan} from '../../domain/production/records';
 import type {PurchasePlan} from '../../domain/purchasing/records';
 import type {ShippingPlan} from '../../domain/shipping/records';
+import {queryAnyOf} from '../core/queryAnyOf';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {getLoadedStock, loadBomGraph} from '../routes/loadBomGraph';
-import {queryAnyOf} from '../routes/queryAnyOf';
 
 export interface OpenDocuments {
   /** Drafts and released plans, soonest due first. */

@@ -6,6 +6,7 @@ import type {Batch} from '../../domain/production/records';
 import type {BatchRow, OutputPage} from '../../domain/production/replies';
 import {canUndoReport} from '../../domain/production/reporting';
 import {mapPage, queryPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
@@ -79,11 +80,7 @@ export const listMyOutput: Handler<'production.listMyOutput'> = async (
   {period, cursor},
 ) => {
   const spec: QuerySpec<Batch> = {
-    filters: [
-      ['workerId', '==', user.id],
-      ['date', '>=', period.from],
-      ['date', '<=', period.to],
-    ],
+    filters: [['workerId', '==', user.id], ...getPeriodFilters('date', period)],
   };
   const [page, totals] = await Promise.all([
     queryPage(store, 'batches', {...spec, orderBy: ['date', 'desc'], cursor}),

@@ -39,17 +39,6 @@ export function findProductIdsBySku(
   );
 }
 
-/** Returns the product of each of `skus`, in order, ignoring letter case. Takes two round trips. */
-export async function findProductsBySku(
-  store: UnitOfWork,
-  skus: readonly string[],
-): Promise<(Product | undefined)[]> {
-  const productIds = await findProductIdsBySku(store, skus);
-  return Promise.all(
-    productIds.map(id => (id === undefined ? undefined : store.get('products', id))),
-  );
-}
-
 export function reserveSku(store: UnitOfWork, sku: string, productId: string): Promise<void> {
   const skuKey = getSkuKey(sku);
   return updateShard(store, skuKey, entries => {

@@ -1,10 +1,11 @@
 import type {qualityOperations} from '../../domain/quality/operations';
 import type {ServerModule} from '../core/serverModule';
 import {listInspections} from './listInspections';
-import {getQualityReport, getShopFloorReport, updateDayTotals} from './periodReports';
+import {getQualityReport, getShopFloorReport} from './periodReports';
 import {listFinishedPlans} from './planCosts';
 import {getPlanLots} from './planLots';
 import {traceLot} from './traceLot';
+import {updateDayTotals} from './updateDayTotals';
 
 export const qualityServer: ServerModule<typeof qualityOperations> = {
   handlers: {

@@ -4,6 +4,7 @@ import type {Batch} from '../../domain/production/records';
 import {toInspectionRow} from '../../domain/quality/inspectionRows';
 import type {Context} from '../core/context';
 import {mapPage, queryPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
@@ -33,8 +34,7 @@ export const listInspections: Handler<'quality.listInspections'> = async (
     filters: [
       ['status', '==', 'inspected'],
       ['productId', '==', productId],
-      ['inspectedDate', '>=', period.from],
-      ['inspectedDate', '<=', period.to],
+      ...getPeriodFilters('inspectedDate', period),
     ],
     orderBy: ['inspectedDate', 'desc'],
     cursor,

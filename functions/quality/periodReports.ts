@@ -3,7 +3,6 @@ import {addDays, countDaysBetween, type Period} from '../../domain/core/dates';
 import {calculatePercent, type Decimal} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toProductSnapshot} from '../../domain/products/records';
-import {getDayIncrements} from '../../domain/quality/dayTotals';
 import {MAX_REPORT_DAYS} from '../../domain/quality/operations';
 import type {ProductionDay} from '../../domain/quality/records';
 import {
@@ -13,31 +12,21 @@ import {
   sumYield,
 } from '../../domain/quality/reports';
 import type {Context} from '../core/context';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
-import type {Handler, Trigger} from '../core/serverModule';
+import type {Handler} from '../core/serverModule';
 import {loadWorkInProgress} from './planCosts';
 
 const RECENT_DAY_COUNT = 30;
 
-export const updateDayTotals: Trigger<'batches'> = ({store}, {before, after}) => {
-  const workerId = (after ?? before)?.workerId;
-  for (const {date, totals} of getDayIncrements(before, after)) {
-    store.merge('productionDays', `${date}_${workerId}`, {date, workerId}, totals);
-  }
-};
-
 /** Selects the days of `period` for the workers in the caller's production scope. */
-function buildDaysQuery(context: Context, {from, to}: Period): QuerySpec<ProductionDay> {
-  if (countDaysBetween(from, to) >= MAX_REPORT_DAYS) {
+function buildDaysQuery(context: Context, period: Period): QuerySpec<ProductionDay> {
+  if (countDaysBetween(period.from, period.to) >= MAX_REPORT_DAYS) {
     throw new AppError('quality.periodTooLong', {limit: MAX_REPORT_DAYS});
   }
   const workerIds = getOwnerIdsInScope(context, context.role.modules.production ?? 'own');
   return {
-    filters: [
-      ['workerId', 'in', workerIds ?? undefined],
-      ['date', '>=', from],
-      ['date', '<=', to],
-    ],
+    filters: [['workerId', 'in', workerIds ?? undefined], ...getPeriodFilters('date', period)],
   };
 }
 

@@ -10,7 +10,7 @@ import type {Handler} from '../core/serverModule';
 import {getSalesFilters, LATEST_DATE_FIRST} from '../orders/salesPages';
 import {getRevisionId} from './saveQuote';
 
-export function toQuoteRow(quote: Quote): QuoteListRow {
+function toQuoteRow(quote: Quote): QuoteListRow {
   return pick(quote, QUOTE_ROW_FIELDS);
 }
 

@@ -11,11 +11,11 @@ import {assertBomValid, assertStepsValid} from '../../domain/routes/routeRules';
 import type {SaveRouteInput} from '../../domain/routes/schemas';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
+import {queryAnyOf} from '../core/queryAnyOf';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {updateProduct} from '../products/productWrites';
 import {getLoadedStock, loadBomGraph} from './loadBomGraph';
-import {queryAnyOf} from './queryAnyOf';
 import {loadWorkshop} from './workshop';
 
 /** Counts the levels of assemblies above the deepest use of any of `productIds`. */

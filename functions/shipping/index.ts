@@ -1,8 +1,9 @@
 import type {shippingOperations} from '../../domain/shipping/operations';
 import type {ServerModule} from '../core/serverModule';
+import {cancelPlansOfEndedOrder} from './orderTrigger';
 import {raiseOutbound, shipReadyLines} from './outbound';
-import {followOutboundNote} from './outboundTrigger';
-import {cancelPlansOfEndedOrder, createPlanForOrder, reschedulePlan} from './planning';
+import {syncPlanWithOutboundNote} from './outboundTrigger';
+import {createPlanForOrder, rescheduleShippingPlan} from './planning';
 import {getShippingPlan, listShippingPlans, summarizeShippingPlan} from './queries';
 import {generateProductionPlans, generatePurchasePlan} from './shortfalls';
 import {releasePlanLocks, stockPlan} from './stocking';
@@ -13,7 +14,7 @@ export const shippingServer: ServerModule<typeof shippingOperations> = {
     'shipping.list': listShippingPlans,
     'shipping.get': getShippingPlan,
     'shipping.createPlan': createPlanForOrder,
-    'shipping.reschedule': reschedulePlan,
+    'shipping.reschedule': rescheduleShippingPlan,
     'shipping.stock': stockPlan,
     'shipping.releaseLocks': releasePlanLocks,
     'shipping.generatePurchasePlan': generatePurchasePlan,
@@ -23,7 +24,7 @@ export const shippingServer: ServerModule<typeof shippingOperations> = {
   },
   triggers: {
     orders: cancelPlansOfEndedOrder,
-    stockDocs: followOutboundNote,
+    stockDocs: syncPlanWithOutboundNote,
     purchasePlans: mirrorSupply,
     productionPlans: mirrorSupply,
   },

@@ -61,7 +61,7 @@ async function undoShipment(
   );
 }
 
-export const followOutboundNote = createNoteTrigger(
+export const syncPlanWithOutboundNote = createNoteTrigger(
   'shippingPlans',
   async (context, {state, note, sourceId}) => {
     const plan = await context.store.get('shippingPlans', sourceId);

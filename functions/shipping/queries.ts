@@ -11,6 +11,7 @@ import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadProductWithStock} from '../products/loadProductWithStock';
 import {summarizeGoods} from '../stockDocs/summarizeGoods';
 import {loadOrderPlans} from './planning';
 
@@ -35,10 +36,7 @@ function loadStockingLines(
   const getLocked = createQuantityLookup(lines, line => line.lockedQuantity);
   return Promise.all(
     mergeProductLines(lines).map(async line => {
-      const [product, stock] = await Promise.all([
-        store.get('products', line.productId),
-        store.get('stock', line.productId),
-      ]);
+      const [product, stock] = await loadProductWithStock(store, line.productId);
       const lockedQuantity = getLocked(line.productId);
       return {
         ...line,

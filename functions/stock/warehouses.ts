@@ -1,4 +1,5 @@
 import {AppError} from '../../domain/core/errors';
+import {upsertById} from '../../domain/core/upsertById';
 import {MAX_WAREHOUSES} from '../../domain/stock/operations';
 import type {Handler} from '../core/serverModule';
 
@@ -11,11 +12,6 @@ export const saveWarehouse: Handler<'stock.saveWarehouse'> = ({store, company}, 
   if (others.length >= MAX_WAREHOUSES) {
     throw new AppError('stock.tooManyWarehouses', {limit: MAX_WAREHOUSES});
   }
-  const isNew = others.length === company.warehouses.length;
-  store.update('company', company.id, {
-    warehouses: isNew
-      ? [...others, warehouse]
-      : company.warehouses.map(other => (other.id === id ? warehouse : other)),
-  });
+  store.update('company', company.id, {warehouses: upsertById(company.warehouses, warehouse)});
   return {id};
 };

@@ -7,7 +7,7 @@ import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {reverseMovements} from '../stock/ledger';
 import {createStockDoc} from './createStockDoc';
-import {postStockDoc} from './postStockDoc';
+import {postPendingNote} from './postPendingNote';
 
 // Shipping, purchasing and after-sales update a note's source in their triggers on `stockDocs`.
 
@@ -28,7 +28,7 @@ export const approveStockDoc: Handler<'stockDocs.approve'> = async (
   if (note.kind !== 'returnIn' && scrappedLines.length > 0) {
     throw new AppError('stockDocs.onlyReturnsScrap');
   }
-  const lines = await postStockDoc(context, note, scrappedLines);
+  const lines = await postPendingNote(context, note, scrappedLines);
   addHistory(context, 'stockDocs', id, 'core.approved');
   return toSavedRecord(
     store.update('stockDocs', id, {status: 'approved', date: today, approvedById: user.id, lines}),

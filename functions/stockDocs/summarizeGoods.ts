@@ -1,7 +1,7 @@
 import {getEntryName} from '../../domain/company/directory';
 import type {Company} from '../../domain/company/records';
+import {summarizeLines} from '../../domain/core/lineSummary';
 import type {ProductLine} from '../../domain/core/productLines';
-import {summarizeLines} from '../../domain/stockDocs/rows';
 import type {TaskSummary} from '../../domain/tasks/summary';
 
 /** Builds the inbox card of a document that lists goods. An empty `title` is replaced by the first product. */

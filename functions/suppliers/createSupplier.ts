@@ -1,4 +1,4 @@
-import {buildNameIndex} from '../../domain/customers/nameSearch';
+import {buildNameIndex} from '../../domain/core/nameSearch';
 import type {Supplier, SupplierFields} from '../../domain/suppliers/records';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';

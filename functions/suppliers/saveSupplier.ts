@@ -1,6 +1,6 @@
 import {AppError} from '../../domain/core/errors';
+import {buildNameIndex} from '../../domain/core/nameSearch';
 import {toSavedRecord} from '../../domain/core/records';
-import {buildNameIndex} from '../../domain/customers/nameSearch';
 import {addHistory} from '../activity/history';
 import type {Handler} from '../core/serverModule';
 import {createSupplier} from './createSupplier';

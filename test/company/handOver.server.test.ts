@@ -111,3 +111,16 @@ test('many records move in several batches', async () => {
 
 test('a successor whose role cannot do the work is refused', () =>
   expectRefusal(handOver('salesperson', 'worker'), 'company.cannotTakeOver'));
+
+test('one batch moves at most 500 order lines', async () => {
+  const productId = await createProduct(company);
+  const lines = range(251).map(() => ({productId, quantity: 1}));
+  const deals = [
+    await createClosedOrder(company, {owner: 'salesManager', lines}),
+    await createClosedOrder(company, {owner: 'salesManager', lines}),
+  ];
+  await handOver('salesManager', 'admin');
+  const orders = await Promise.all(deals.map(({orderId}) => company.readRecord('orders', orderId)));
+  const successorId = await company.getUserId('admin');
+  expect(orders.filter(order => order.ownerId === successorId)).toHaveLength(1);
+});

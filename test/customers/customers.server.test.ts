@@ -1,6 +1,8 @@
+import {range} from 'es-toolkit';
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import type {StaffKey} from '../../dev/company/staff';
 import {createCustomer} from '../../dev/scenarios/customers';
+import {importFile} from '../../dev/scenarios/importExport';
 import {createOpportunity} from '../../dev/scenarios/opportunities';
 import {createClosedOrder, createDraftOrder} from '../../dev/scenarios/orders';
 import {createProduct} from '../../dev/scenarios/products';
@@ -126,4 +128,14 @@ test('a save by a role that cannot see contacts leaves them unchanged', async ()
   await overrideRole(company, 'salesManager', {hiddenFields: ['customerContact']});
   await renameCustomer('salesManager', id);
   expect((await company.readRecord('customers', id)).contacts).toHaveLength(1);
+});
+
+test('a name is found among more than a page of names with the same first 12 letters', async () => {
+  const otherCompany = await SimulatedCompany.create();
+  const names = range(100, 200).map(number => `International Parts ${number}`);
+  await importFile(otherCompany, 'customers', ['Company', ...names].join('\n'));
+  const {rows} = await otherCompany.call('admin', 'customers.list', {
+    searchText: 'international parts 15',
+  });
+  expect(rows.map(row => row.name)).toEqual(names.slice(50, 60));
 });

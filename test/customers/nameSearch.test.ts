@@ -1,4 +1,4 @@
-import {buildNameIndex, toNamePrefix} from '../../domain/customers/nameSearch';
+import {buildNameIndex, toNamePrefix} from '../../domain/core/nameSearch';
 
 test.each([
   ['Gulf Line Spares', 'gulf l'],

@@ -1,6 +1,6 @@
 import {readSheet} from 'read-excel-file/node';
 import type {DocumentKind} from '../../domain/documents/kinds';
-import {paginate} from '../../functions/documents/html/paginate';
+import {paginateTables} from '../../functions/documents/html/paginate';
 import {renderHtml} from '../../functions/documents/html/renderHtml';
 import {formatCell} from '../../functions/documents/layout/documentLayout';
 import {DOCUMENT_TEXTS} from '../../functions/documents/layout/texts';
@@ -93,7 +93,7 @@ test('a quotation keeps a line that is not offered at its index', () => {
 
 test('pagination keeps all 200 rows in order', () => {
   const layout = buildLayout('quotation', buildSampleIssue('quotation', 200));
-  const pages = paginate(layout);
+  const pages = paginateTables(layout);
   expect(pages.length).toBeGreaterThan(1);
   expect(pages.flat().flatMap(part => part.rows)).toEqual(layout.tables[0].rows);
 });

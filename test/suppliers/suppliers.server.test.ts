@@ -37,6 +37,12 @@ test('a renamed supplier is found by any word of its new name', async () => {
   expect(await searchNames('filt')).toEqual(['Ruian Filter Media']);
 });
 
+test('a search tells apart names that share their first 12 letters', async () => {
+  await createSupplier(company, {name: 'Ningbo Precision Casting'});
+  await createSupplier(company, {name: 'Ningbo Precision Rubber'});
+  expect(await searchNames('ningbo precision r')).toEqual(['Ningbo Precision Rubber']);
+});
+
 test('the list is sorted by name', async () => {
   await createSupplier(company, {name: 'anhui Castings'});
   expect((await searchNames(''))[0]).toBe('anhui Castings');

@@ -8,7 +8,7 @@ import {
   parseQuantity,
   type QuantitySpan,
 } from './quantities';
-import {tokenize, type Token} from './tokens';
+import {tokenizeText, type Token} from './tokens';
 import type {FindProductIds, InquiryLine, Span} from './types';
 
 const CORRESPONDENCE_PATTERN =
@@ -102,18 +102,18 @@ function scanLine(
   markedQuantities: QuantitySpan[],
   findProductIds: FindProductIds,
 ): LineScan {
-  const tokens = tokenize(foldWidth(text), markedQuantities);
+  const tokens = tokenizeText(foldWidth(text), markedQuantities);
   const allParts = findPartNumbers(text, tokens, findProductIds);
   // In "5Q0 411 315 kit", 315 completes a known part number and counts nothing.
-  const trueQuantities = markedQuantities.filter(({start, end}) => {
+  const confirmedQuantities = markedQuantities.filter(({start, end}) => {
     const part = allParts.find(other => other.end + 1 === start && other.candidateIds.length === 0);
     return (
       !part ||
       findProductIds(part.partNumber + text.slice(start, end).replace(/\D+$/, '')).length === 0
     );
   });
-  return trueQuantities.length < markedQuantities.length
-    ? scanLine(text, trueQuantities, findProductIds)
+  return confirmedQuantities.length < markedQuantities.length
+    ? scanLine(text, confirmedQuantities, findProductIds)
     : {markedQuantities, tokens, allParts};
 }
 
@@ -151,11 +151,11 @@ export function readFreeText(text: string, findProductIds: FindProductIds): Inqu
       ? {start: parts[index - 1]?.end ?? 0, end: parts.length === 1 ? text.length : start}
       : {start: end, end: parts[index + 1]?.start ?? text.length};
     const markedInGap = markedQuantities.filter(span => isOverlapping(span, gap));
-    const [span, rivalSpan] =
+    const [span, secondSpan] =
       markedInGap.length > 0
         ? markedInGap
         : bareQuantities.filter(bare => isOverlapping(bare, gap));
-    const isCertain = span && !rivalSpan && !isHalfOfSpacedNumber(foldedText, span, allParts);
+    const isCertain = span && !secondSpan && !isHalfOfSpacedNumber(foldedText, span, allParts);
     if (!isCertain) {
       return {...match, quantity: null};
     }

@@ -5,7 +5,7 @@ const CHAT_PREFIX_PATTERN =
   /^(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]{6,10},? \d\d?:\d\d(?: ?[ap]m)? -) ?(?:[^:]{1,40}: ?)?/i;
 const LIST_MARKER_PATTERN =
   /^(?:[-–•*·>]+\s*|(?:#|no\.? ?|item )\d{1,3}[.:)]?\s+|\(?\d{1,3}(?:[)、]|[.:](?!\d))\s*)/i;
-// The lookahead spares the first group of a Bosch number such as 1 987 432 003.
+// The lookahead excludes the first group of a Bosch number such as 1 987 432 003.
 const BARE_ROW_NUMBER_PATTERN = /^(?!\d \d{3} \d{3} \d{3})([1-9]\d{0,2})(?:[.,;]\s*|\s+)/;
 
 function removePrefix(text: string, pattern: RegExp): string {

@@ -72,10 +72,10 @@ function appendSection(
     const text = texts[index] ?? '';
     const previousLine = lines[lines.length - 1];
     // In a chat, "200 pcs" often follows its part number as a message of its own.
-    const loneQuantity =
+    const standaloneQuantity =
       /[^\d.,]/.test(text) && findProductIds(text).length === 0 ? parseQuantity(text) : null;
-    if (previousLine?.quantity === null && loneQuantity !== null) {
-      previousLine.quantity = loneQuantity;
+    if (previousLine?.quantity === null && standaloneQuantity !== null) {
+      previousLine.quantity = standaloneQuantity;
       return;
     }
     const rowLines = isTableRow(row)
@@ -94,7 +94,7 @@ export function matchInquiry(text: string, findProductIds: FindProductIds): Inqu
     throw new AppError('quotes.inquiryTooLong', {limit: MAX_INQUIRY_LENGTH});
   }
   const rows = splitIntoRows(text);
-  // Leaves room for as many headings, greetings and lone quantities as there are lines.
+  // Leaves room for as many headings, greetings and standalone quantities as there are lines.
   assertLineCount(rows.length / 2);
   if (rows.some(row => row.join().length > MAX_ROW_LENGTH)) {
     throw new AppError('quotes.inquiryRowTooLong', {limit: MAX_ROW_LENGTH});

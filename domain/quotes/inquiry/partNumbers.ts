@@ -1,7 +1,7 @@
 import {partition, uniq} from 'es-toolkit';
 import {normalizeSearchText} from '../../core/searchText';
 import {foldWidth} from './quantities';
-import {groupIntoRuns, mayBeAffix, tokenize, type Token} from './tokens';
+import {groupIntoRuns, mayBeAffix, tokenizeText, type Token} from './tokens';
 import type {FindProductIds, PartMatch, Span} from './types';
 
 export interface PartSpan extends PartMatch, Span {}
@@ -59,13 +59,18 @@ function matchRun(
   const matches = listReadings(run, tokens)
     .map(matchReading)
     .filter(match => match.candidateIds.length > 0);
-  const [best] = matches;
-  if (best) {
+  const [longestMatch] = matches;
+  if (longestMatch) {
     // "OF-1 200" is ambiguous when both OF-1 and OF-1200 exist.
-    const rivals = matches.filter(match =>
-      /^ ?\d+ ?$/.test(best.partNumber.replace(match.partNumber, '')),
+    const alternativeMatches = matches.filter(match =>
+      /^ ?\d+ ?$/.test(longestMatch.partNumber.replace(match.partNumber, '')),
     );
-    return {...best, candidateIds: uniq([best, ...rivals].flatMap(match => match.candidateIds))};
+    return {
+      ...longestMatch,
+      candidateIds: uniq(
+        [longestMatch, ...alternativeMatches].flatMap(match => match.candidateIds),
+      ),
+    };
   }
   // A suffix can name another version of the part, so a match without it is only a candidate.
   const hasSuffix = run[run.length - 1]?.kind === 'letters';
@@ -113,7 +118,7 @@ export function matchPartText(partNumber: string, findProductIds: FindProductIds
     return {partNumber, candidateIds: exactIds, isExact: true};
   }
   const foldedText = foldWidth(partNumber);
-  const parts = findPartNumbers(partNumber, tokenize(foldedText, []), findProductIds).filter(
+  const parts = findPartNumbers(partNumber, tokenizeText(foldedText, []), findProductIds).filter(
     part => part.candidateIds.length > 0 && resemblesPartNumber(part.partNumber),
   );
   const hasAdjacentDigits = ({start, end}: Span): boolean =>

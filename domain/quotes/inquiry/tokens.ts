@@ -45,7 +45,7 @@ function classifyToken(text: string): TokenKind {
 }
 
 /** Skips the text of `excludedSpans`. */
-export function tokenize(foldedText: string, excludedSpans: readonly Span[]): Token[] {
+export function tokenizeText(foldedText: string, excludedSpans: readonly Span[]): Token[] {
   const maskedText = excludedSpans.reduce(
     (text, {start, end}) => text.slice(0, start).padEnd(end) + text.slice(end),
     foldedText,

@@ -47,7 +47,7 @@ function estimateBoxesHeight(boxes: (LabeledText | PartyBlock)[], boxesPerRow: n
   );
 }
 
-function estimateOpeningHeight({parties, fields}: DocumentLayout): number {
+function estimateHeaderHeight({parties, fields}: DocumentLayout): number {
   return (
     METRICS.letterheadHeight +
     estimateBoxesHeight(parties, BOXES_PER_ROW.parties) +
@@ -55,7 +55,7 @@ function estimateOpeningHeight({parties, fields}: DocumentLayout): number {
   );
 }
 
-function estimateClosingHeight({notes, signatures}: DocumentLayout): number {
+function estimateFooterHeight({notes, signatures}: DocumentLayout): number {
   const notesHeight = notes.length > 0 ? estimateBoxesHeight(notes, BOXES_PER_ROW.notes) : 0;
   return signatures.length > 0
     ? notesHeight + METRICS.signatureSpace + estimateBoxesHeight(signatures, BOXES_PER_ROW.parties)
@@ -66,10 +66,10 @@ function estimateClosingHeight({notes, signatures}: DocumentLayout): number {
  * Splits the tables into pages, leaving room for the notes and signatures on the last one.
  * The server does this because the iOS web view neither repeats table headings nor numbers pages.
  */
-export function paginate(layout: DocumentLayout): TablePart[][] {
+export function paginateTables(layout: DocumentLayout): TablePart[][] {
   let page: TablePart[] = [];
   const pages = [page];
-  let usedHeight = estimateOpeningHeight(layout);
+  let usedHeight = estimateHeaderHeight(layout);
 
   function startPage(): void {
     page = [];
@@ -91,9 +91,9 @@ export function paginate(layout: DocumentLayout): TablePart[][] {
         (hasTotals ? estimateCellsHeight(table, table.totals) : 0);
       const isTableStarted = page.at(-1)?.table === table;
       // The last row stays with the totals and signatures, so that no page is signed without a figure on it.
-      const closingHeight =
-        hasTotals && table === layout.tables.at(-1) ? estimateClosingHeight(layout) : 0;
-      const requiredHeight = (isTableStarted ? 0 : headingHeight) + height + closingHeight;
+      const footerHeight =
+        hasTotals && table === layout.tables.at(-1) ? estimateFooterHeight(layout) : 0;
+      const requiredHeight = (isTableStarted ? 0 : headingHeight) + height + footerHeight;
       if (usedHeight + requiredHeight > PAGE_HEIGHT) {
         startPage();
       }

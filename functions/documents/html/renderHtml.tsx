@@ -4,7 +4,7 @@ import {renderToStaticMarkup} from 'react-dom/server';
 import {LOCALE_TAGS} from '../../../domain/core/languages';
 import {toDataUri, type ImageFile} from '../../../domain/media/records';
 import {PAGE_WIDTH, type DocumentLayout} from '../layout/documentLayout';
-import {BOXES_PER_ROW, paginate, type TablePart} from './paginate';
+import {BOXES_PER_ROW, paginateTables, type TablePart} from './paginate';
 import {Boxes, LinesTable, Signatures} from './sections';
 import {STYLE_SHEET} from './styleSheet';
 
@@ -22,7 +22,7 @@ function formatPageLabel({layout, pageNumber, pageCount}: PageProps): string {
   );
 }
 
-function Opening(props: PageProps): ReactNode {
+function FirstPageHeader(props: PageProps): ReactNode {
   const {layout, logo} = props;
   return (
     <>
@@ -55,7 +55,7 @@ function Page(props: PageProps): ReactNode {
   const {layout, tableParts, pageNumber, pageCount} = props;
   return (
     <section className="page">
-      {pageNumber === 1 ? <Opening {...props} /> : <RunningHeader {...props} />}
+      {pageNumber === 1 ? <FirstPageHeader {...props} /> : <RunningHeader {...props} />}
       {tableParts.map((part, index) => (
         <LinesTable key={index} {...part} />
       ))}
@@ -71,7 +71,7 @@ function Page(props: PageProps): ReactNode {
 
 /** Returns a self-contained page that loads nothing from the network. */
 export function renderHtml(layout: DocumentLayout, logo: ImageFile | undefined): string {
-  const pages = paginate(layout);
+  const pages = paginateTables(layout);
   const markup = renderToStaticMarkup(
     <html lang={LOCALE_TAGS[layout.texts.language]}>
       <head>

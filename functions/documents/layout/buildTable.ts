@@ -39,11 +39,11 @@ export function buildTable<Row>(rows: readonly Row[], definitions: ColumnDefinit
       return {...definition, cells, width: measureColumn(definition, cells)};
     })
     .filter(({cells}) => cells.some(cell => cell !== ''));
-  const spareWidth = PAGE_WIDTH - sumBy(columns, column => column.width);
+  const remainingWidth = PAGE_WIDTH - sumBy(columns, column => column.width);
   const flexibleColumns = columns.filter(
-    ({role}) => role === 'description' || (role === 'text' && spareWidth < 0),
+    ({role}) => role === 'description' || (role === 'text' && remainingWidth < 0),
   );
-  const scale = 1 + spareWidth / sumBy(flexibleColumns, column => column.width);
+  const scale = 1 + remainingWidth / sumBy(flexibleColumns, column => column.width);
   return {
     columns: columns.map(column => ({
       label: column.label,

@@ -2,7 +2,7 @@ import {compact, sumBy, uniq, uniqBy} from 'es-toolkit';
 import {isPositive} from '../../../domain/core/decimal';
 import {UNKNOWN_FIGURE} from '../../../domain/core/numberFormat';
 import {normalizeSearchText} from '../../../domain/core/searchText';
-import {getProductLines, type IssueData} from '../../../domain/documents/missingDetails';
+import {getDetailedLines, type IssueData} from '../../../domain/documents/missingDetails';
 import {
   isPricedLine,
   type PricedLine,
@@ -115,7 +115,7 @@ function formatCartonRange({cartonRange}: PackedLine): string {
 }
 
 export function buildPackingTable(data: IssueData, texts: DocumentTexts): Table {
-  const {lines, totals} = calculatePacking(getProductLines(data));
+  const {lines, totals} = calculatePacking(getDetailedLines(data));
   const defineMeasureColumn = (
     label: string,
     measure: keyof PackingMeasures,

@@ -6,7 +6,12 @@ import {normalizeSearchText} from '../../../domain/core/searchText';
 import type {Unit} from '../../../domain/core/units';
 import type {ImportField} from '../../../domain/importExport/importValues';
 import type {Channel} from '../../../domain/leads/channels';
-import {INCOTERMS, type PaymentTerms} from '../../../domain/orders/terms';
+import {
+  INCOTERMS,
+  PAYMENT_TERMS,
+  PAYMENT_TERMS_TEXTS,
+  type PaymentTerms,
+} from '../../../domain/orders/terms';
 
 const UNIT_NAMES: Record<Unit, string[]> = {
   piece: [
@@ -45,14 +50,9 @@ const CHANNEL_NAMES: Record<Channel, string[]> = {
   other: ['其他'],
 };
 
-const PAYMENT_TERMS_NAMES: Record<PaymentTerms, string[]> = {
-  deposit30: ['30/70', '30% deposit, 70% before shipment', '30% 定金，70% 发货前付清'],
-  deposit50: ['50/50', '50% deposit, 50% before shipment', '50% 定金，50% 发货前付清'],
-  deposit30Net30: ['30% deposit, 70% 30 days after shipment', '30% 定金，70% 发货后 30 天'],
-  prepaid: ['100% in advance', '100% 预付'],
-  onShipment: ['100% on shipment', '发货时付清'],
-  net30: ['30 days after shipment', '发货后 30 天'],
-  net60: ['60 days after shipment', '发货后 60 天'],
+const PAYMENT_TERMS_ABBREVIATIONS: Partial<Record<PaymentTerms, string[]>> = {
+  deposit30: ['30/70'],
+  deposit50: ['50/50'],
 };
 
 const CURRENCY_NAMES: Partial<Record<Currency, string[]>> = {
@@ -60,6 +60,11 @@ const CURRENCY_NAMES: Partial<Record<Currency, string[]>> = {
   USD: ['US dollar', '美元'],
   EUR: ['euro', '欧元'],
 };
+
+function getPaymentTermsNames(terms: PaymentTerms): string[] {
+  const texts = LANGUAGES.map(language => PAYMENT_TERMS_TEXTS[language][terms]);
+  return [...texts, ...(PAYMENT_TERMS_ABBREVIATIONS[terms] ?? [])];
+}
 
 /** Maps each value, and each of its other names, from its normalized text to the value. */
 function indexByName(entries: [value: string, names: readonly string[]][]): Map<string, string> {
@@ -84,7 +89,7 @@ const COUNTRY_INDEX = indexByName(
 export const CHOICE_INDEXES: Partial<Record<ImportField, Map<string, string>>> = {
   unit: indexByName(Object.entries(UNIT_NAMES)),
   channel: indexByName(Object.entries(CHANNEL_NAMES)),
-  paymentTerms: indexByName(Object.entries(PAYMENT_TERMS_NAMES)),
+  paymentTerms: indexByName(PAYMENT_TERMS.map(terms => [terms, getPaymentTermsNames(terms)])),
   incoterm: indexByName(INCOTERMS.map(incoterm => [incoterm, []])),
   currency: indexByName(CURRENCIES.map(currency => [currency, CURRENCY_NAMES[currency] ?? []])),
   country: COUNTRY_INDEX,

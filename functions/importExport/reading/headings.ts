@@ -72,11 +72,11 @@ function matchHeadings(cells: readonly Cell[], aliases: HeadingAliases): Heading
   const matches: HeadingMatch[] = [];
 
   function matchField(field: ImportField, keys: string[], form: 'exact' | 'prefixes'): void {
-    const isFree = (index: number): boolean =>
+    const isUnmatched = (index: number): boolean =>
       !matches.some(match => match.columnIndex === index || match.field === field);
     const columnIndex = keys
       .map(key =>
-        headings.findIndex((heading, index) => heading[form].includes(key) && isFree(index)),
+        headings.findIndex((heading, index) => heading[form].includes(key) && isUnmatched(index)),
       )
       .find(index => index >= 0);
     if (columnIndex !== undefined) {
@@ -100,7 +100,7 @@ export function scoreHeadings(cells: readonly Cell[], aliases: HeadingAliases): 
   return sumBy(matchHeadings(cells, aliases), match => (match.isExact ? 2 : 1));
 }
 
-/** Without any known heading, it takes the first of the fullest rows, which passes over a title. */
+/** Without any known heading, returns the first row with the most filled cells, which skips a title. */
 export function findHeadingRow(
   leadingRows: readonly TableRow[],
   aliases: HeadingAliases,

@@ -6,7 +6,7 @@ const EMAIL_HEADINGS = 'email|email address|contact email|mail|邮箱|电子邮�
 const PHONE_HEADINGS =
   'phone|phone number|contact phone|contact number|telephone|tel|mobile|whatsapp|电话|联系电话|手机|電話|teléfono|telefon|телефон';
 
-/** The headings under which files hold each field, separated by "|", the most telling first. */
+/** The headings under which files hold each field, separated by "|", the most specific first. */
 export const KNOWN_HEADINGS: Record<ImportField, string> = {
   sku: 'sku|part number|part no|item code|item number|item no|product code|stock code|product id|p_id|article number|产品编号|产品编码|物料编码|货号|料号|料號|编码|编号|código|referencia|artikelnummer|art nr|artikul|teilenummer|артикул|номер производителя|код|code|pn|ref|part|item',
   name: 'name|product name|part name|item name|description|item description|part description|名称|产品名称|品名|名稱|nombre|descripción|bezeichnung|désignation|наименование|название|product',

@@ -7,7 +7,7 @@ import type {
   FileColumn,
   ImportPreview,
   PreviewInput,
-  SortedRows,
+  ClassifiedRows,
 } from '../../../domain/importExport/importOperations';
 import type {ImportField} from '../../../domain/importExport/importValues';
 import {FILE_LIMITS} from '../../../domain/importExport/limits';
@@ -33,7 +33,7 @@ export interface ReaderSettings {
   baseCurrency: Currency;
 }
 
-export type FileReading = Omit<ImportPreview, keyof SortedRows | 'stockMapping'> & {
+export type FileReading = Omit<ImportPreview, keyof ClassifiedRows | 'stockMapping'> & {
   rows: CheckedRow[];
 };
 

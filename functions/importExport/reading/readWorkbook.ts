@@ -36,10 +36,10 @@ function toCell(value: unknown): Cell {
 /** Reads the sheet `sheetName`, or else the first one that is not empty. */
 export async function readWorkbook(bytes: Buffer, sheetName: string | undefined): Promise<Table> {
   const sheets = (await readSheets(bytes)).filter(({data}) => data.length > 0);
-  const chosen = sheets.find(({sheet}) => sheet === sheetName) ?? sheets[0];
+  const selectedSheet = sheets.find(({sheet}) => sheet === sheetName) ?? sheets[0];
   const rows: TableRow[] = [];
-  chosen?.data.forEach((values, index) =>
+  selectedSheet?.data.forEach((values, index) =>
     appendRow(rows, {rowNumber: index + 1, cells: values.map(toCell)}),
   );
-  return {sheetNames: sheets.map(({sheet}) => sheet), sheetName: chosen?.sheet ?? '', rows};
+  return {sheetNames: sheets.map(({sheet}) => sheet), sheetName: selectedSheet?.sheet ?? '', rows};
 }

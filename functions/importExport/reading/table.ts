@@ -19,7 +19,7 @@ export interface Table {
   rows: TableRow[];
 }
 
-/** Spreadsheets keep this many digits. Any further ones are binary noise. */
+/** Spreadsheets keep this many digits. Any further ones are floating-point error. */
 export const SPREADSHEET_PRECISION = 15;
 
 const MAX_EXCERPT_LENGTH = 40;

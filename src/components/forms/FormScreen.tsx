@@ -20,7 +20,7 @@ interface SubmitBarProps<Values extends FieldValues> extends Pick<ActionBarProps
   secondaryAction?: ButtonProps | false;
 }
 
-export function SubmitBar<Values extends FieldValues>({
+function SubmitBar<Values extends FieldValues>({
   commandForm,
   submitLabel,
   submitVariant,

@@ -1,4 +1,4 @@
-import type {LineSummary} from '../../../domain/stockDocs/rows';
+import type {LineSummary} from '../../../domain/core/lineSummary';
 import {formatUnits} from '../../locales/format';
 import {translate} from '../../locales/i18n';
 

@@ -1,7 +1,7 @@
 import {pick} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import type {Redacted} from '../../../domain/access/hiddenFields';
-import type {LastPrice} from '../../../domain/suppliers/lastPrices';
+import type {LastPurchasePrice} from '../../../domain/suppliers/lastPrices';
 import type {SupplierDetail, SupplierRow} from '../../../domain/suppliers/operations';
 import {useApiQuery} from '../../api/useApiQuery';
 import {usePagedQuery} from '../../api/usePagedQuery';
@@ -39,7 +39,7 @@ function SupplierDetails({supplier}: {supplier: SupplierRow}): ReactNode {
   );
 }
 
-function LastPriceRow({price}: {price: Redacted<LastPrice>}): ReactNode {
+function LastPriceRow({price}: {price: Redacted<LastPurchasePrice>}): ReactNode {
   const getOpener = useRecordOpener();
   return (
     <ListRow

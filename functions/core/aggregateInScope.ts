@@ -1,9 +1,9 @@
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
-import type {Aggregate} from '../core/CompanyDatabase';
-import type {Context} from '../core/context';
-import {aggregateInParts} from '../core/disjunctions';
-import type {Filter} from '../core/querySpec';
-import {applyScope} from '../core/scopedReads';
+import type {Aggregate} from './CompanyDatabase';
+import type {Context} from './context';
+import {aggregateInParts} from './disjunctions';
+import type {Filter} from './querySpec';
+import {applyScope} from './scopedReads';
 
 /** Covers every match in the caller's scope, where `sumVisibleRecords` stops at a limit. */
 export function aggregateInScope<Name extends CollectionName>(

@@ -1,9 +1,11 @@
-import {range, uniq} from 'es-toolkit';
+import {omit, range, uniq} from 'es-toolkit';
 import Joi from 'joi';
-import {normalizeSearchText} from '../core/searchText';
+import {LIMITS} from './limits';
+import {normalizeSearchText} from './searchText';
 
 const MAX_PREFIX_LENGTH = 12;
 const MAX_INDEXED_WORDS = 12;
+const MAX_CANDIDATES = 1000;
 
 /** Derived from a company name, because Firestore has no text search. */
 export interface NameIndex {
@@ -18,6 +20,21 @@ export function toNamePrefix(searchText: string): string {
   return [...normalizeSearchText(searchText)].slice(0, MAX_PREFIX_LENGTH).join('');
 }
 
+/** Text longer than the indexed prefix is filtered after the query, which must therefore read more than a page. */
+export function getCandidateLimit(searchText: string): number {
+  return toNamePrefix(searchText) === normalizeSearchText(searchText)
+    ? LIMITS.pageSize
+    : MAX_CANDIDATES;
+}
+
+export function filterByName<T extends NameIndex>(
+  candidates: readonly T[],
+  searchText: string,
+): T[] {
+  const searchKey = normalizeSearchText(searchText);
+  return candidates.filter(candidate => candidate.nameKey.includes(searchKey));
+}
+
 export function buildNameIndex(name: string): NameIndex {
   const words = name.split(/[^\p{L}\p{M}\p{N}]+|(?=[\u4e00-\u9fff])/u);
   const namePrefixes = words.slice(0, MAX_INDEXED_WORDS).flatMap((_word, wordIndex) => {
@@ -25,4 +42,8 @@ export function buildNameIndex(name: string): NameIndex {
     return range(characters.length).map(index => characters.slice(0, index + 1).join(''));
   });
   return {nameKey: normalizeSearchText(name), namePrefixes: uniq(namePrefixes)};
+}
+
+export function omitNameIndex<T extends NameIndex>(record: T): Omit<T, keyof NameIndex> {
+  return omit(record, ['nameKey', 'namePrefixes']);
 }

@@ -1,10 +1,9 @@
 import {sortBy, uniqBy} from 'es-toolkit';
 import {getCallerAssignees, getOwnerIdsInScope} from '../../domain/access/scope';
 import {LIMITS} from '../../domain/core/limits';
-import {normalizeSearchText} from '../../domain/core/searchText';
-import {toNamePrefix} from '../../domain/customers/nameSearch';
+import {filterByName, getCandidateLimit, toNamePrefix} from '../../domain/core/nameSearch';
 import type {RecordOf} from '../../domain/registry/records';
-import type {Context} from '../core/context';
+import type {Context} from './context';
 
 /** Returns the visible records with a word in their name that starts with `searchText`. */
 export async function searchByName<Name extends 'customers' | 'leads'>(
@@ -24,7 +23,7 @@ export async function searchByName<Name extends 'customers' | 'leads'>(
         ['namePrefixes', 'array-contains', toNamePrefix(searchText)],
         ['ownerId', 'in', ownerIds ?? undefined],
       ],
-      limit: LIMITS.pageSize,
+      limit: getCandidateLimit(searchText),
     }),
     ownerIds
       ? context.store.query(collection, {
@@ -34,9 +33,6 @@ export async function searchByName<Name extends 'customers' | 'leads'>(
         })
       : [],
   ]);
-  const searchKey = normalizeSearchText(searchText);
-  const matches = uniqBy([...owned, ...shared], record => record.id).filter(record =>
-    record.nameKey.includes(searchKey),
-  );
-  return sortBy(matches, [record => record.nameKey]);
+  const candidates = uniqBy([...owned, ...shared], record => record.id);
+  return sortBy(filterByName(candidates, searchText), [record => record.nameKey]);
 }

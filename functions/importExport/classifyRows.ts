@@ -1,13 +1,11 @@
 import {chunk, partition, pick} from 'es-toolkit';
-import {getImportDefinition} from '../../domain/importExport/importEntities';
-import type {ImportTarget, SortedRows} from '../../domain/importExport/importOperations';
+import type {ImportTarget, ClassifiedRows} from '../../domain/importExport/importOperations';
 import type {Context} from '../core/context';
 import {createReadOnlyStore} from '../core/readOnlyStore';
 import {getImporter} from './importers';
 import {createProblem, isSkipReason, type CheckedRow} from './problems';
+import {splitIntoBatches} from './splitIntoBatches';
 
-/** Keeps a batch of long rows, at up to 3 bytes a character, well within one commit. */
-const MAX_BATCH_JSON_LENGTH = 250_000;
 const CONCURRENT_DRY_RUNS = 4;
 
 function isAccepted(row: CheckedRow): boolean {
@@ -27,37 +25,6 @@ function markRepeatedRows(rows: readonly CheckedRow[], {entity}: ImportTarget): 
   }
 }
 
-function groupRows(rows: readonly CheckedRow[], {entity}: ImportTarget): Iterable<CheckedRow[]> {
-  const groups = new Map<string | number, CheckedRow[]>();
-  for (const row of rows) {
-    const key = getImporter(entity).getGroupKey?.(row.values) ?? row.rowNumber;
-    const group = groups.get(key) ?? [];
-    group.push(row);
-    groups.set(key, group);
-  }
-  return groups.values();
-}
-
-function splitIntoBatches(rows: readonly CheckedRow[], target: ImportTarget): CheckedRow[][] {
-  const {batchSize} = getImportDefinition(target.entity);
-  const batches: {rows: CheckedRow[]; jsonLength: number}[] = [];
-  for (const group of groupRows(rows, target)) {
-    const jsonLength = JSON.stringify(group.map(row => row.values)).length;
-    const batch = batches[batches.length - 1];
-    if (
-      batch &&
-      batch.rows.length + group.length <= batchSize &&
-      batch.jsonLength + jsonLength <= MAX_BATCH_JSON_LENGTH
-    ) {
-      batch.rows.push(...group);
-      batch.jsonLength += jsonLength;
-    } else {
-      batches.push({rows: group, jsonLength});
-    }
-  }
-  return batches.map(batch => batch.rows);
-}
-
 /** Writes `rows` to a store that is then dropped, so the preview applies exactly the rules that saving does. */
 async function markRefusedRows(
   context: Context,
@@ -74,11 +41,11 @@ async function markRefusedRows(
 }
 
 /** Checks `rows` against each other and the company's records, and adds what it finds to their `problems`. */
-export async function sortRows(
+export async function classifyRows(
   context: Context,
   rows: CheckedRow[],
   target: ImportTarget,
-): Promise<SortedRows> {
+): Promise<ClassifiedRows> {
   const importer = getImporter(target.entity);
   markRepeatedRows(rows.filter(isAccepted), target);
   const candidates = rows.filter(isAccepted);

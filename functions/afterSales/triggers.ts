@@ -2,43 +2,17 @@ import {assertRefundable, getCaseStatus, getSignedAmount} from '../../domain/aft
 import type {AfterSale, CaseDocument} from '../../domain/afterSales/records';
 import {assertExchangeable, assertReturnable} from '../../domain/afterSales/returns';
 import {AppError} from '../../domain/core/errors';
-import {mergeProductLines, type ProductLine} from '../../domain/core/productLines';
-import type {DocumentLink} from '../../domain/registry/records';
+import {mergeProductLines} from '../../domain/core/productLines';
 import type {StockDoc} from '../../domain/stockDocs/records';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import type {Trigger} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadOrderMoneyDocs} from '../finance/queries';
 import {withdrawNote} from '../stockDocs/corrections';
-import {createStockDoc} from '../stockDocs/createStockDoc';
 import {createNoteTrigger, SOURCE_HISTORY_EVENTS} from '../stockDocs/noteEvents';
-import {loadOrderCases, loadOrderMoneyDocs} from './limits';
-
-export function toCaseLink({id, number}: AfterSale): DocumentLink {
-  return {collection: 'afterSales', id, number};
-}
-
-export function createCaseNote(
-  context: CompanyContext,
-  afterSale: AfterSale,
-  {
-    kind,
-    warehouseId,
-    lines,
-  }: Pick<StockDoc, 'kind' | 'warehouseId'> & {lines: readonly ProductLine[]},
-): Promise<StockDoc> {
-  const {orderId, ownerId, sharedWith, customerName, reason} = afterSale;
-  return createStockDoc(context, {
-    kind,
-    status: 'pending',
-    warehouseId,
-    source: toCaseLink(afterSale),
-    order: {id: orderId, ownerId, sharedWith},
-    partyName: customerName,
-    reason,
-    lines: mergeProductLines(lines),
-  });
-}
+import {createCaseNote} from './caseNotes';
+import {loadOrderCases} from './limits';
 
 /** Replaces the document `documentId` among the case's documents, or removes it when `replacement` is null. */
 function replaceDocument(
@@ -91,7 +65,7 @@ async function reopenReversedNote(
   await createCaseNote(context, afterSale, note);
 }
 
-export const followCaseNote = createNoteTrigger(
+export const syncCaseWithNote = createNoteTrigger(
   'afterSales',
   async (context, {state, note, sourceId}) => {
     const afterSale = await context.store.get('afterSales', sourceId);
@@ -112,7 +86,7 @@ export const followCaseNote = createNoteTrigger(
   },
 );
 
-export const followCasePayment: Trigger<'moneyDocs'> = async (context, {before, after}) => {
+export const syncCaseWithPayment: Trigger<'moneyDocs'> = async (context, {before, after}) => {
   if (after?.source.collection !== 'afterSales' || before?.status === after.status) {
     return;
   }

@@ -1,8 +1,8 @@
 import {zipWith} from 'es-toolkit';
 import {getRestockLines} from '../../domain/afterSales/returns';
 import {valueReceiptLines} from '../../domain/purchasing/receipts';
-import type {StockDoc, StockDocLine} from '../../domain/stockDocs/records';
 import type {ProductQuantity} from '../../domain/stock/levels';
+import type {StockDoc, StockDocLine} from '../../domain/stockDocs/records';
 import {toMovementSource} from '../../domain/stockDocs/rules';
 import type {CompanyContext} from '../core/context';
 import {issueStock, receiveStock, type PostedLine} from '../stock/ledger';
@@ -31,7 +31,7 @@ async function postMovements(
 }
 
 /** Moves the stock of a pending note. Returns its lines with the values and lots that moved. */
-export async function postStockDoc(
+export async function postPendingNote(
   context: CompanyContext,
   note: StockDoc,
   scrappedLines: readonly ProductQuantity[],

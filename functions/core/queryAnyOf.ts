@@ -1,7 +1,7 @@
 import {chunk, uniqBy} from 'es-toolkit';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
-import type {Filter} from '../core/querySpec';
-import type {UnitOfWork} from '../core/UnitOfWork';
+import type {Filter} from './querySpec';
+import type {UnitOfWork} from './UnitOfWork';
 
 const MAX_FILTER_VALUES = 30;
 
