@@ -24,7 +24,7 @@ import {
   positiveAmountSchema,
   reasonSchema,
 } from '../core/schemas';
-import {searchTextSchema} from '../customers/nameSearch';
+import {searchTextSchema} from '../core/nameSearch';
 import type {MoneyDocRow} from '../finance/moneyDocRow';
 import type {OrderListRow} from '../orders/operations';
 import type {Order} from '../orders/records';

@@ -7,7 +7,7 @@ import type {Context} from '../core/context';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
-import {searchByName} from '../customers/searchByName';
+import {searchByName} from '../core/searchByName';
 import {toOrderRow} from '../orders/listOrders';
 import {LATEST_DATE_FIRST} from '../orders/salesPages';
 

@@ -12,7 +12,7 @@ import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
 import {getSalesFilters, LATEST_DATE_FIRST} from './salesPages';
 
-function toOrderRow(order: Order): OrderListRow {
+export function toOrderRow(order: Order): OrderListRow {
   return {
     ...pick(order, ORDER_ROW_FIELDS),
     ...calculateMargin(order, order.totalCost),
