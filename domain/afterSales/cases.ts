@@ -1,7 +1,7 @@
 import Big from 'big.js';
-import {isPositive, roundAmount, subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {roundAmount, subtractToZero, type Decimal} from '../core/decimal';
 import {AppError} from '../core/errors';
-import type {MoneyDoc} from '../finance/records';
+import {isActivePayable, type MoneyDoc} from '../finance/records';
 import type {Order} from '../orders/records';
 import {isUndecided} from '../stockDocs/rules';
 import type {AfterSale, AfterSaleStatus, AfterSaleType, CaseDocument} from './records';
@@ -54,11 +54,7 @@ export function getRefundableAmount(
   {collected}: Pick<Order, 'collected'>,
   moneyDocs: readonly OrderMoneyDoc[],
 ): Decimal {
-  const payables = moneyDocs.filter(
-    ({kind, status}) => kind === 'payable' && status !== 'withdrawn',
-  );
-  const refundable = subtractAmounts(collected, ...payables.map(payable => payable.amount));
-  return isPositive(refundable) ? refundable : ZERO_AMOUNT;
+  return subtractToZero(collected, ...moneyDocs.filter(isActivePayable).map(({amount}) => amount));
 }
 
 export function assertRefundable(

@@ -56,6 +56,11 @@ export interface MoneyDoc extends OwnedRecord {
   reason: string;
 }
 
+/** True for a payable that is paid or may still be. */
+export function isActivePayable({kind, status}: Pick<MoneyDoc, 'kind' | 'status'>): boolean {
+  return kind === 'payable' && status !== 'withdrawn';
+}
+
 /** Other rejected documents are corrected on their purchase order or after-sales case. */
 export function isRejectedOrderRefund({
   status,

@@ -3,7 +3,7 @@ import {getUnrefundedExcess} from '../../domain/collections/orderBalance';
 import {getSettledAmount} from '../../domain/collections/records';
 import {isPositive, sumAmounts} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
-import type {MoneyDoc} from '../../domain/finance/records';
+import {isActivePayable, type MoneyDoc} from '../../domain/finance/records';
 import {getOutstanding, isEndedEarly} from '../../domain/orders/progress';
 import type {Order} from '../../domain/orders/records';
 import type {CompanyContext} from '../core/context';
@@ -56,7 +56,7 @@ export async function loadOrderPayables(
   orderId: string,
 ): Promise<MoneyDoc[]> {
   const moneyDocs = await loadOrderMoneyDocs(store, orderId);
-  return moneyDocs.filter(({kind, status}) => kind === 'payable' && status !== 'withdrawn');
+  return moneyDocs.filter(isActivePayable);
 }
 
 /** Lowers an unpaid excess refund by what a reversal took back, and throws when that is not enough. */

@@ -35,6 +35,15 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+export function confirmDeletion(name: string, message: string): Promise<boolean> {
+  return confirmAction({
+    title: translate('company.deleteTitle', {name}),
+    message,
+    confirmLabel: translate('core.delete'),
+    isDestructive: true,
+  });
+}
+
 /** Reports a finished step and resolves to true when the user takes the offered next step. */
 export function offerNextStep(
   offer: Pick<Confirmation, 'title' | 'message' | 'confirmLabel'>,

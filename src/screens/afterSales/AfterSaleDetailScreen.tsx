@@ -15,9 +15,9 @@ import {StageBar, type Stage} from '../../components/blocks/StageBar';
 import {ReasonSheet} from '../../components/forms/ReasonSheet';
 import {Screen} from '../../components/frame/Screen';
 import {ScrollBody} from '../../components/frame/ScrollBody';
-import {Strip, StripItem} from '../../components/frame/Strip';
 import {HistoryList} from '../../components/records/HistoryList';
 import {NextSteps} from '../../components/records/NextSteps';
+import {OrderStrip} from '../../components/records/OrderStrip';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useAccess} from '../../hooks/useAccess';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -110,7 +110,6 @@ interface AfterSaleViewProps {
 function AfterSaleView({detail, refetch}: AfterSaleViewProps): ReactNode {
   const t = useTranslate();
   const {canCall} = useAccess();
-  const getOpener = useRecordOpener();
   const withdrawSheet = useDisclosure();
   const [segment, setSegment] = useState<'overview' | 'history'>('overview');
   const {afterSale, notes, moneyDocs} = detail;
@@ -126,18 +125,7 @@ function AfterSaleView({detail, refetch}: AfterSaleViewProps): ReactNode {
             onPress: withdrawSheet.open,
           },
       ]}>
-      <Strip>
-        <StripItem
-          icon="account-outline"
-          label={afterSale.customerName}
-          onPress={getOpener('customers', afterSale.customerId)}
-        />
-        <StripItem
-          icon="cart-outline"
-          label={afterSale.orderNumber}
-          onPress={getOpener('orders', afterSale.orderId)}
-        />
-      </Strip>
+      <OrderStrip order={{...afterSale, id: afterSale.orderId, number: afterSale.orderNumber}} />
       <ScrollBody onRefresh={refetch}>
         {isWithdrawn(afterSale) ? (
           <Notice

@@ -10,12 +10,12 @@ import {isPositive, readTypedNumber, subtractAmounts} from '../../../domain/core
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {DecimalField} from '../../components/forms/fields';
+import {QuantityRow} from '../../components/forms/QuantityRow';
 import {WarehouseField} from '../../components/forms/WarehouseField';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {Checkbox} from '../../components/inputs/toggles';
 import {formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {QuantityRow} from '../stockDocs/QuantityRow';
 
 interface CaseFieldsProps {
   control: Control<OpenAfterSaleInput>;

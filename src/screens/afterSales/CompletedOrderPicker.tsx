@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Picker} from '../../components/overlays/Picker';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import {formatDate, formatMoney, formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {useNameSearch} from '../customers/useNameSearch';
 
 interface CompletedOrderPickerProps {
   /** Runs after `onClose`. */
@@ -14,7 +14,7 @@ interface CompletedOrderPickerProps {
 
 export function CompletedOrderPicker({onPick, onClose}: CompletedOrderPickerProps): ReactNode {
   const t = useTranslate();
-  const {search, searchText} = useNameSearch();
+  const {search, searchText} = useNameSearch('afterSales.searchOrders');
   const orders = usePagedQuery('afterSales.listOrders', {searchText});
 
   function pickOrder(orderId: string): void {
@@ -25,7 +25,7 @@ export function CompletedOrderPicker({onPick, onClose}: CompletedOrderPickerProp
   return (
     <Picker
       title={t('afterSales.chooseOrder')}
-      search={{...search, placeholder: t('afterSales.searchOrders')}}
+      search={search}
       source={orders}
       renderRow={order => (
         <ListRow

@@ -5,6 +5,8 @@ import type {CountedLeadFilters} from '../../../domain/leads/operations';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {BarRow} from '../../components/blocks/bars';
+import {createBarScale} from '../../components/blocks/barScale';
+import {formatCardMoney} from '../../components/blocks/cardMoney';
 import {Paragraph} from '../../components/blocks/containers';
 import {FigureCards} from '../../components/blocks/Figures';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -17,8 +19,6 @@ import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {describeChannel} from '../customers/channelOptions';
-import {createBarScale} from './barScale';
-import {formatCardMoney} from './cardMoney';
 
 interface ChartProps {
   funnel: Reply<'analysis.getFunnel'>;

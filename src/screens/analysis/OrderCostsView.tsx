@@ -9,6 +9,7 @@ import {layout} from '../../components/base/layout';
 import type {PillProps} from '../../components/base/Pill';
 import {Text} from '../../components/base/Text';
 import {ProgressBar} from '../../components/blocks/bars';
+import {createBarScale} from '../../components/blocks/barScale';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
 import {RowList} from '../../components/states/RowList';
@@ -16,7 +17,6 @@ import {formatDate, formatMoney, formatReference} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
-import {createBarScale} from './barScale';
 import {useNoOrdersState} from './useNoOrdersState';
 
 function getVariancePill(

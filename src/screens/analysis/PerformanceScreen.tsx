@@ -1,6 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import type {PerformanceFigures} from '../../../domain/analysis/performance';
 import {useApiQuery} from '../../api/useApiQuery';
+import {createBarScale} from '../../components/blocks/barScale';
+import {formatCardMoney} from '../../components/blocks/cardMoney';
 import {FigureCards} from '../../components/blocks/Figures';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {Segments} from '../../components/blocks/Segments';
@@ -12,8 +14,6 @@ import {RowList} from '../../components/states/RowList';
 import {formatNumber} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
-import {createBarScale} from './barScale';
-import {formatCardMoney} from './cardMoney';
 import {PerformerRow} from './PerformerRow';
 
 function TotalCards({total}: {total: PerformanceFigures}): ReactNode {
@@ -41,10 +41,10 @@ function TotalCards({total}: {total: PerformanceFigures}): ReactNode {
 export function PerformanceScreen(): ReactNode {
   const t = useTranslate();
   const [period, setPeriod] = useState(() => getPresetPeriod('thisMonth'));
-  const [chosenGrouping, setGrouping] = useState<'users' | 'teams'>('users');
+  const [selectedGrouping, setGrouping] = useState<'users' | 'teams'>('users');
   const {data: performance, error, refetch} = useApiQuery('analysis.getPerformance', {period});
   const hasTeams = Boolean(performance?.teams.length);
-  const grouping = hasTeams ? chosenGrouping : 'users';
+  const grouping = hasTeams ? selectedGrouping : 'users';
   const rows = performance?.[grouping];
   const getFraction = createBarScale(rows?.map(row => row.orderAmount) ?? []);
   return (

@@ -7,6 +7,8 @@ import {CHANNELS} from '../../../domain/leads/channels';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {BarRow} from '../../components/blocks/bars';
+import {createBarScale} from '../../components/blocks/barScale';
+import {formatCardMoney} from '../../components/blocks/cardMoney';
 import {Paragraph} from '../../components/blocks/containers';
 import {FigureCards} from '../../components/blocks/Figures';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -20,8 +22,6 @@ import type {ScreenParams} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {describeChannel} from '../customers/channelOptions';
-import {createBarScale} from './barScale';
-import {formatCardMoney} from './cardMoney';
 import {useNoOrdersState} from './useNoOrdersState';
 
 type Sales = Reply<'analysis.getSales'>;

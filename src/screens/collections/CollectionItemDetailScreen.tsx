@@ -15,6 +15,7 @@ import {ScrollBody} from '../../components/frame/ScrollBody';
 import {RecordPhotos} from '../../components/photos/RecordPhotos';
 import {HistoryList} from '../../components/records/HistoryList';
 import {NextSteps} from '../../components/records/NextSteps';
+import {OrderStrip} from '../../components/records/OrderStrip';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {formatDate, formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -23,7 +24,7 @@ import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {CollectionItemActions} from './CollectionItemActions';
 import {describeItem, getItemPill} from './itemText';
-import {OrderBalanceFigures, OrderStrip} from './OrderBalanceParts';
+import {OrderBalanceFigures} from './OrderBalanceParts';
 import {OrderCollections} from './OrderCollections';
 
 function ItemDetails({item, items}: Pick<CollectionItemDetail, 'item' | 'items'>): ReactNode {

@@ -10,20 +10,19 @@ import {Paragraph} from '../../components/blocks/containers';
 import {DetailList} from '../../components/blocks/DetailList';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {showToast} from '../../components/overlays/dialogs';
+import {OrderStrip} from '../../components/records/OrderStrip';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 import {InstallmentFields} from './InstallmentFields';
-import {OrderBalanceFigures, OrderStrip} from './OrderBalanceParts';
+import {OrderBalanceFigures} from './OrderBalanceParts';
 import {useReloadedPlan} from './useReloadedPlan';
 
 function CollectionPlanForm({order, items, shipDate}: Reply<'collections.getPlan'>): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const today = getToday();
   const plannableAmount = getPlannableAmount(getOutstanding(order), items);
   const pendingInstallments = items
@@ -41,10 +40,7 @@ function CollectionPlanForm({order, items, shipDate}: Reply<'collections.getPlan
     installments: pendingInstallments.length > 0 ? pendingInstallments : proposedInstallments,
   };
   const commandForm = useCommandForm('collections.savePlan', values, {
-    onSaved() {
-      showToast(t('collections.planSaved'));
-      navigation.goBack();
-    },
+    onSaved: useGoBackAfterSave('collections.planSaved'),
   });
   useReloadedPlan(commandForm, values);
 

@@ -6,24 +6,8 @@ import {getOutstanding} from '../../../domain/orders/progress';
 import {layout} from '../../components/base/layout';
 import {ProgressBar} from '../../components/blocks/bars';
 import {Figures} from '../../components/blocks/Figures';
-import {Strip, StripItem} from '../../components/frame/Strip';
 import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {useRecordOpener} from '../../navigation/useAppNavigation';
-
-export function OrderStrip({order}: {order: OrderBalance}): ReactNode {
-  const getOpener = useRecordOpener();
-  return (
-    <Strip>
-      <StripItem
-        icon="account-outline"
-        label={order.customerName}
-        onPress={getOpener('customers', order.customerId)}
-      />
-      <StripItem icon="cart-outline" label={order.number} onPress={getOpener('orders', order.id)} />
-    </Strip>
-  );
-}
 
 export function OrderBalanceFigures({order}: {order: OrderBalance}): ReactNode {
   const t = useTranslate();

@@ -25,6 +25,7 @@ import {showToast} from '../../components/overlays/dialogs';
 import {PhotoInput} from '../../components/photos/PhotoGrid';
 import {RecordPhotos} from '../../components/photos/RecordPhotos';
 import {useAttachPhotos} from '../../components/photos/useAttachPhotos';
+import {OrderStrip} from '../../components/records/OrderStrip';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import type {FormValues} from '../../hooks/useSchemaForm';
 import {formatMoney} from '../../locales/format';
@@ -32,7 +33,7 @@ import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 import {describeItem} from './itemText';
-import {OrderBalanceFigures, OrderStrip} from './OrderBalanceParts';
+import {OrderBalanceFigures} from './OrderBalanceParts';
 
 interface PaymentFormProps {
   order: OrderBalance;

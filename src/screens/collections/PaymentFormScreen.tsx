@@ -10,8 +10,8 @@ import {PaymentForm} from './PaymentForm';
 
 /** Chooses the item once, so that a reload never moves what was typed to another item. */
 function ItemPaymentForm({order, items, itemId}: CollectionPlan & {itemId?: string}): ReactNode {
-  const [chosenId] = useState(itemId ?? items.find(isUnpaid)?.id);
-  return <PaymentForm order={order} item={items.find(item => item.id === chosenId)} />;
+  const [selectedId] = useState(itemId ?? items.find(isUnpaid)?.id);
+  return <PaymentForm order={order} item={items.find(item => item.id === selectedId)} />;
 }
 
 export function PaymentFormScreen({route}: ScreenProps<'PaymentForm'>): ReactNode {

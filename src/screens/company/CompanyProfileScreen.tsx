@@ -8,19 +8,17 @@ import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
-import {showToast} from '../../components/overlays/dialogs';
 import {RecordPhotos} from '../../components/photos/RecordPhotos';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 
 const CODE_INPUT_PROPS = {autoCapitalize: 'characters', autoCorrect: false} as const;
 
 function CompanyProfileForm({profile}: {profile: Reply<'company.getProfile'>}): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const {company} = useCaller();
   const commandForm = useCommandForm(
     'company.saveProfile',
@@ -29,10 +27,7 @@ function CompanyProfileForm({profile}: {profile: Reply<'company.getProfile'>}): 
       name: company.name,
     },
     {
-      onSaved() {
-        showToast(t('core.saved'));
-        navigation.goBack();
-      },
+      onSaved: useGoBackAfterSave(),
     },
   );
   const {control} = commandForm;

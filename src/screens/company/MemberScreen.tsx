@@ -12,13 +12,12 @@ import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {Strip, StripItem} from '../../components/frame/Strip';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
-import {showToast} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {formatNumber} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {HandOverSheet, type HandOverPurpose} from './HandOverSheet';
 import {listRoleChoices} from './roleChoices';
@@ -27,7 +26,6 @@ import {RoleAndTeamFields} from './RoleAndTeamFields';
 
 function MemberForm({member}: {member: MemberDetail}): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const caller = useCaller();
   const {user, roles, recordCount, taskCount} = member;
   const [sheetPurpose, setSheetPurpose] = useState<HandOverPurpose>();
@@ -36,10 +34,7 @@ function MemberForm({member}: {member: MemberDetail}): ReactNode {
     'company.saveMember',
     pick(user, ['id', 'version', 'name', 'roleId', 'teamId']),
     {
-      onSaved() {
-        showToast(t('core.saved'));
-        navigation.goBack();
-      },
+      onSaved: useGoBackAfterSave(),
     },
   );
   const {control} = commandForm;

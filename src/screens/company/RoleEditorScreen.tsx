@@ -10,14 +10,13 @@ import {Segments} from '../../components/blocks/Segments';
 import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
-import {showToast} from '../../components/overlays/dialogs';
+import {confirmDeletion, showToast} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {describeRole} from '../../locales/describe';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {confirmDeletion} from './confirmDeletion';
 import {ActionFields, ModuleFields, VisibilityFields} from './PermissionFields';
 import {listRoleChoices, type RoleChoice} from './roleChoices';
 

@@ -6,11 +6,11 @@ import {ListRow} from '../../components/blocks/ListRow';
 import {TextField} from '../../components/forms/fields';
 import {FormSheet} from '../../components/forms/FormScreen';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
+import {confirmDeletion} from '../../components/overlays/dialogs';
 import {RowList} from '../../components/states/RowList';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
-import {confirmDeletion} from './confirmDeletion';
 
 /** Without `team` it creates one. */
 export function TeamSheet({team, onClose}: {team?: NamedEntry; onClose: () => void}): ReactNode {

@@ -6,13 +6,13 @@ import {Screen} from '../../components/frame/Screen';
 import {SearchStrip} from '../../components/frame/SearchStrip';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import {formatCountry} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {describeChannel} from './channelOptions';
-import {useNameSearch} from './useNameSearch';
 
 export function CustomerListScreen({navigation}: ScreenProps<'CustomerList'>): ReactNode {
   const t = useTranslate();

@@ -20,10 +20,10 @@ import {Picker} from '../../components/overlays/Picker';
 import {useAccess} from '../../hooks/useAccess';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import {formatCountry} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {CustomerIdentityFields} from './CustomerIdentityFields';
-import {useNameSearch} from './useNameSearch';
 
 interface CustomerPickerProps {
   /** Runs after `onClose`. */

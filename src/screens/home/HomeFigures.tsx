@@ -2,12 +2,12 @@ import type {ReactNode} from 'react';
 import type {Currency} from '../../../domain/core/currencies';
 import type {Period} from '../../../domain/core/dates';
 import {getFigureNames, type FigureName, type HomeFigure} from '../../../domain/home/figures';
+import {formatCardMoney} from '../../components/blocks/cardMoney';
 import {FigureCards} from '../../components/blocks/Figures';
 import {formatNumber, formatPercent} from '../../locales/format';
 import {translate, useTranslate, type TranslationKey} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
-import {formatCardMoney} from '../analysis/cardMoney';
 import {FIGURE_OPENERS} from './figureOpeners';
 
 interface FigureStyle {

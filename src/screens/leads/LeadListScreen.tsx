@@ -7,15 +7,15 @@ import {useQueuedInputs} from '../../cache/useOutbox';
 import {getQueuedPill} from '../../components/base/commonPills';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Screen} from '../../components/frame/Screen';
-import {Checkbox} from '../../components/inputs/toggles';
+import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import type {EmptyStateProps} from '../../components/states/EmptyState';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import {formatCountry} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {describeChannel} from '../customers/channelOptions';
-import {useNameSearch} from '../customers/useNameSearch';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {BulkAssignBar} from './BulkAssignBar';
 import {LeadFilterStrips} from './LeadFilterStrips';
@@ -53,9 +53,8 @@ export function LeadListScreen({navigation}: ScreenProps<'LeadList'>): ReactNode
         lead={lead}
         onPress={toggleLead}
         leading={
-          <Checkbox
-            isLabelHidden
-            label={t('core.selectNamed', {name: lead.name})}
+          <SelectionCheckbox
+            name={lead.name}
             value={selectedIds.includes(lead.id)}
             onChange={toggleLead}
           />

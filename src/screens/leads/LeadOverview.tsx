@@ -31,8 +31,9 @@ export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
   const {company} = useCaller();
   const getOpener = useRecordOpener();
   const hasInquiry = lead.inquiryLines.length > 0;
-  const [chosenSegment, setSegment] = useState<Segment>();
-  const segment = chosenSegment ?? (hasInquiry && !lead.lastFollowUpDate ? 'inquiry' : 'followUps');
+  const [selectedSegment, setSegment] = useState<Segment>();
+  const segment =
+    selectedSegment ?? (hasInquiry && !lead.lastFollowUpDate ? 'inquiry' : 'followUps');
   return (
     <>
       {lead.status === 'lost' ? (

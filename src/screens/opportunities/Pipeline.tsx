@@ -4,12 +4,12 @@ import {sumAmounts} from '../../../domain/core/decimal';
 import type {StageTotals} from '../../../domain/opportunities/operations';
 import type {OpportunityStage} from '../../../domain/opportunities/records';
 import {BarRow} from '../../components/blocks/bars';
+import {createBarScale} from '../../components/blocks/barScale';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {TotalsBand} from '../../components/frame/TotalsBand';
 import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
-import {createBarScale} from '../analysis/barScale';
 
 interface PipelineProps {
   pipeline: readonly StageTotals[];

@@ -2,7 +2,7 @@ import {useCallback, useState, type ReactNode} from 'react';
 import type {CatalogProduct} from '../../../domain/products/catalog';
 import {useCatalogSearch} from '../../cache/catalog/useCatalogSearch';
 import {ActionBar} from '../../components/frame/ActionBar';
-import {Checkbox} from '../../components/inputs/toggles';
+import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import {Picker} from '../../components/overlays/Picker';
 import {useAccess} from '../../hooks/useAccess';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -82,9 +82,8 @@ export function ProductPicker({
             onPress={() => pickProduct(product)}
             leading={
               onPickMany && (
-                <Checkbox
-                  isLabelHidden
-                  label={t('core.selectNamed', {name: product.sku})}
+                <SelectionCheckbox
+                  name={product.sku}
                   value={isSelected(product)}
                   onChange={() => pickProduct(product)}
                 />

@@ -58,10 +58,10 @@ export function useProductActions(product: ShownProduct, onRevalue: () => void):
       onPress: () => setArchived.run({id, version, isArchived: !isArchived}),
     };
 
-  const likelyItems = compact(
+  const primaryItems = compact(
     hasStock ? [planItem, count, adjustment, revalueItem] : [planItem, opening],
   );
-  const buttonItems = isArchived ? [] : likelyItems.slice(0, MAX_BUTTON_COUNT);
+  const buttonItems = isArchived ? [] : primaryItems.slice(0, MAX_BUTTON_COUNT);
   const allItems = compact([
     count,
     adjustment,

@@ -1,5 +1,6 @@
 import {pick} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
+import {getCompanyRate} from '../../../domain/company/exchangeRates';
 import {DEFAULT_WAREHOUSE_ID} from '../../../domain/company/records';
 import {addDays} from '../../../domain/core/dates';
 import {createId} from '../../../domain/core/ids';
@@ -22,7 +23,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 import {useCaller} from '../../store/MemberContext';
-import {getCompanyRate} from '../quotes/editor/editorValues';
 import type {SupplierOption} from '../suppliers/SupplierPicker';
 import {PurchaseOrderLines, PurchaseOrderTotal} from './PurchaseOrderLines';
 import {SupplierTermsFields} from './SupplierTermsFields';

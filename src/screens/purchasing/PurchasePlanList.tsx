@@ -5,7 +5,7 @@ import type {PurchasePlanRow} from '../../../domain/purchasing/rows';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import type {ButtonProps} from '../../components/base/Button';
 import {ActionBar} from '../../components/frame/ActionBar';
-import {Checkbox} from '../../components/inputs/toggles';
+import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
@@ -18,19 +18,19 @@ interface PurchasePlanListProps {
   createAction: ButtonProps | false;
 }
 
-/** The plans. A buyer ticks several open ones to merge them into one order. */
+/** The plans. A buyer selects several open ones to merge them into one order. */
 export function PurchasePlanList({status, header, createAction}: PurchasePlanListProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {canCall} = useAccess();
   const plans = usePagedQuery('purchasing.listPlans', {status});
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const isOrderable = (plan: PurchasePlanRow): boolean =>
     plan.status === 'open' && canCall('purchasing.saveOrder');
 
-  function orderTickedPlans(): void {
-    navigation.push('PurchaseOrderEditor', {planIds: tickedIds});
-    setTickedIds([]);
+  function orderSelectedPlans(): void {
+    navigation.push('PurchaseOrderEditor', {planIds: selectedIds});
+    setSelectedIds([]);
   }
 
   return (
@@ -43,11 +43,10 @@ export function PurchasePlanList({status, header, createAction}: PurchasePlanLis
             plan={plan}
             leading={
               isOrderable(plan) && (
-                <Checkbox
-                  isLabelHidden
-                  label={t('core.selectNamed', {name: plan.number})}
-                  value={tickedIds.includes(plan.id)}
-                  onChange={() => setTickedIds(xor(tickedIds, [plan.id]))}
+                <SelectionCheckbox
+                  name={plan.number}
+                  value={selectedIds.includes(plan.id)}
+                  onChange={() => setSelectedIds(xor(selectedIds, [plan.id]))}
                 />
               )
             }
@@ -61,9 +60,9 @@ export function PurchasePlanList({status, header, createAction}: PurchasePlanLis
       />
       <ActionBar
         actions={[
-          tickedIds.length > 0 && {
-            label: t('purchasing.orderPlans', {count: tickedIds.length}),
-            onPress: orderTickedPlans,
+          selectedIds.length > 0 && {
+            label: t('purchasing.orderPlans', {count: selectedIds.length}),
+            onPress: orderSelectedPlans,
           },
         ]}
       />

@@ -7,6 +7,7 @@ import {useFreshQuery} from '../../api/useFreshQuery';
 import {Paragraph} from '../../components/blocks/containers';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {QuantityRow} from '../../components/forms/QuantityRow';
 import {Strip, StripItem} from '../../components/frame/Strip';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
@@ -15,7 +16,6 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
-import {QuantityRow} from '../stockDocs/QuantityRow';
 
 function ReceiveGoodsForm({order}: {order: Redacted<PurchaseOrder>}): ReactNode {
   const t = useTranslate();

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useController, useWatch, type UseFormReturn} from 'react-hook-form';
+import {getCompanyRate} from '../../../domain/company/exchangeRates';
 import type {Currency} from '../../../domain/core/currencies';
 import type {SavePurchaseOrderInput} from '../../../domain/purchasing/inputs';
 import {DecimalField} from '../../components/forms/fields';
@@ -7,7 +8,6 @@ import {FieldRow} from '../../components/inputs/FieldGroup';
 import {SelectInput, useCurrencyOptions} from '../../components/inputs/SelectInput';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
-import {getCompanyRate} from '../quotes/editor/editorValues';
 import {SupplierInput} from '../suppliers/SupplierInput';
 import type {SupplierOption} from '../suppliers/SupplierPicker';
 

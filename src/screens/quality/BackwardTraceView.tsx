@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import type {LotOrigin, LotTrace} from '../../../domain/quality/trace';
 import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {TreeIndent} from '../../components/blocks/TreeIndent';
 import {formatReference} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
-import {TreeIndent} from '../routes/TreeIndent';
 import {InspectionListRow} from './InspectionListRow';
 import {LotRow} from './LotRow';
 

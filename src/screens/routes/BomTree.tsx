@@ -4,12 +4,12 @@ import {getEntryName} from '../../../domain/company/directory';
 import {IconButton} from '../../components/base/IconButton';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
+import {TreeIndent} from '../../components/blocks/TreeIndent';
 import {sizes} from '../../constants/theme';
 import {formatPrice, formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
-import {TreeIndent} from './TreeIndent';
 import type {ComponentReply, RouteReply} from './types';
 
 interface BomNodeProps {

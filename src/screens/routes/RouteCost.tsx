@@ -3,6 +3,7 @@ import {sortBy} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {calculatePercent, type Decimal} from '../../../domain/core/decimal';
 import {BarRow} from '../../components/blocks/bars';
+import {createBarScale} from '../../components/blocks/barScale';
 import {FigureCards, type FigureCard} from '../../components/blocks/Figures';
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -32,7 +33,7 @@ export function RouteCost({detail}: {detail: RouteReply}): ReactNode {
     ],
     [part => -Number(part.cost)],
   );
-  const largestCost = Number(parts[0]?.cost) || 1;
+  const getFraction = createBarScale(parts.map(part => part.cost ?? 0));
 
   function buildCard(label: string, cost: Decimal | null | undefined): FigureCard {
     const percent = cost && plannedCost.unitCost && calculatePercent(cost, plannedCost.unitCost);
@@ -60,7 +61,7 @@ export function RouteCost({detail}: {detail: RouteReply}): ReactNode {
           key={id}
           label={label}
           value={formatPrice(cost, baseCurrency)}
-          fraction={Number(cost) / largestCost}
+          fraction={getFraction(cost ?? 0)}
           color={color}
         />
       ))}

@@ -8,11 +8,12 @@ import {useApi} from '../../api/ApiClient';
 import {useApiQuery} from '../../api/useApiQuery';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {ProductStrip} from '../../components/frame/Strip';
-import {confirmAction, showError, showToast} from '../../components/overlays/dialogs';
+import {confirmAction, showError} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useAccess} from '../../hooks/useAccess';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -50,10 +51,7 @@ function RouteForm({detail}: {detail: RouteReply}): ReactNode {
     'routes.save',
     {id: product.productId, version, steps, bom: bom.map(toBomLineInput)},
     {
-      onSaved() {
-        showToast(t('core.saved'));
-        navigation.goBack();
-      },
+      onSaved: useGoBackAfterSave(),
     },
   );
   const {form, control} = commandForm;

@@ -8,11 +8,10 @@ import {Grid} from '../../components/blocks/Grid';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {Checkbox} from '../../components/inputs/toggles';
-import {showToast} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {DefectReasonsSection} from './DefectReasonsSection';
 import {WorkCentersSection} from './WorkCentersSection';
 
@@ -41,12 +40,8 @@ function WorkingDaysSection({control}: {control: Control<VersionedWorkshop>}): R
 
 function WorkshopForm({workshop}: {workshop: VersionedWorkshop}): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const commandForm = useCommandForm('routes.saveWorkshop', workshop, {
-    onSaved() {
-      showToast(t('core.saved'));
-      navigation.goBack();
-    },
+    onSaved: useGoBackAfterSave(),
   });
   return (
     <FormScreen title={t('routes.workshop.title')} commandForm={commandForm}>

@@ -5,7 +5,7 @@ import {useCommand} from '../../api/useCommand';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
 import {ActionBar} from '../../components/frame/ActionBar';
-import {Checkbox} from '../../components/inputs/toggles';
+import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import {showToast} from '../../components/overlays/dialogs';
 import {Sheet} from '../../components/overlays/Sheet';
 import {describeError} from '../../locales/describe';
@@ -23,7 +23,7 @@ export interface ShortLine extends ProductLine {
   hasRoute: boolean;
 }
 
-/** Products that the factory can make start unticked, unless nothing else is on offer. */
+/** Products that the factory can make start unselected, unless nothing else is on offer. */
 function getDefaultSelection(lines: readonly ShortLine[]): string[] {
   const boughtLines = lines.filter(line => !line.hasRoute);
   return (boughtLines.length > 0 ? boughtLines : lines).map(line => line.productId);
@@ -76,9 +76,8 @@ export function ShortfallSheet({planId, method, lines, onClose}: ShortfallSheetP
           facts={[sku, method === 'purchase' && hasRoute && t('shipping.canBeMade')]}
           onPress={() => toggleProduct(productId)}
           leading={
-            <Checkbox
-              isLabelHidden
-              label={t('core.selectNamed', {name: sku})}
+            <SelectionCheckbox
+              name={sku}
               value={productIds.includes(productId)}
               onChange={() => toggleProduct(productId)}
             />

@@ -26,9 +26,9 @@ export function StockListScreen(): ReactNode {
   const stockDocSheet = useDisclosure();
   const [searchText, setSearchText] = useState('');
   const [warehouseId, setWarehouseId] = useState<string>();
-  const [chosenFilterName, setChosenFilterName] = useState<StockFilterName>();
+  const [selectedFilterName, setSelectedFilterName] = useState<StockFilterName>();
   // A search must also be able to answer that a part has no stock.
-  const filterName = chosenFilterName ?? (searchText === '' ? 'stocked' : 'all');
+  const filterName = selectedFilterName ?? (searchText === '' ? 'stocked' : 'all');
   const filter = useCallback(
     (product: CatalogProduct) => matchesStockFilter(product, filterName, warehouseId),
     [filterName, warehouseId],
@@ -63,7 +63,7 @@ export function StockListScreen(): ReactNode {
           title={t('products.show')}
           options={filterNames.map(value => ({value, label: t(`stock.filters.${value}`)}))}
           value={filterName}
-          onChange={setChosenFilterName}
+          onChange={setSelectedFilterName}
         />
         {warehouses.length > 1 && (
           <SelectFilter<string | undefined>
@@ -88,7 +88,7 @@ export function StockListScreen(): ReactNode {
             <Notice
               title={t('stock.unvalued', {count: totals.unvaluedCount})}
               detail={t('stock.unvaluedHelp')}
-              onPress={() => setChosenFilterName('unvalued')}
+              onPress={() => setSelectedFilterName('unvalued')}
             />
           )
         }

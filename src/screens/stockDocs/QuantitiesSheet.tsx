@@ -3,9 +3,9 @@ import type {VersionedInput} from '../../../domain/core/inputs';
 import type {ProductLine} from '../../../domain/core/productLines';
 import {Paragraph} from '../../components/blocks/containers';
 import {FormSheet} from '../../components/forms/FormScreen';
+import {QuantityRow} from '../../components/forms/QuantityRow';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {formatUnits} from '../../locales/format';
-import {QuantityRow} from './QuantityRow';
 
 interface QuantitiesSheetProps {
   operation: 'shipping.releaseLocks' | 'stockDocs.resend';

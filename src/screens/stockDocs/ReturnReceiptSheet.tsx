@@ -4,9 +4,9 @@ import type {Redacted} from '../../../domain/access/hiddenFields';
 import type {StockDoc} from '../../../domain/stockDocs/records';
 import {Paragraph} from '../../components/blocks/containers';
 import {FormSheet} from '../../components/forms/FormScreen';
+import {QuantityRow} from '../../components/forms/QuantityRow';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
-import {QuantityRow} from './QuantityRow';
 
 interface ReturnReceiptSheetProps {
   note: Redacted<StockDoc>;

@@ -10,6 +10,6 @@ export function formatLineSummary({lineCount, quantity, unit}: LineSummary): str
 /** "Oil filter and 2 more". */
 export function describeProducts({productName, lineCount}: LineSummary): string {
   return lineCount > 1
-    ? translate('purchasing.andMore', {name: productName, others: lineCount - 1})
+    ? translate('orders.andMore', {text: productName, count: lineCount - 1})
     : productName;
 }

@@ -20,7 +20,7 @@ interface SupplierInputProps {
 export function SupplierInput({value, onChange, errorMessage}: SupplierInputProps): ReactNode {
   const t = useTranslate();
   const picker = useDisclosure();
-  const {data: suppliers = []} = usePagedQuery('suppliers.list', {searchText: ''});
+  const {data: suppliers = []} = usePagedQuery('suppliers.list', {});
   const fieldProps = {label: t('suppliers.supplier'), errorMessage};
 
   function chooseOption(id: string): void {

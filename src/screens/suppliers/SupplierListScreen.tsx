@@ -1,21 +1,23 @@
 import type {ReactNode} from 'react';
 import {canImport} from '../../../domain/importExport/importEntities';
+import {usePagedQuery} from '../../api/usePagedQuery';
 import {Screen} from '../../components/frame/Screen';
 import {RowList} from '../../components/states/RowList';
 import {useAccess} from '../../hooks/useAccess';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {SupplierListRow} from './SupplierListRow';
-import {useSupplierSearch} from './useSupplierSearch';
 
 export function SupplierListScreen({navigation}: ScreenProps<'SupplierList'>): ReactNode {
   const t = useTranslate();
   const {role} = useCaller();
   const {canCall} = useAccess();
-  const {search, input, suppliers} = useSupplierSearch();
-  const exportItem = useExportMenuItem('suppliers.list', input);
+  const {search, searchText} = useNameSearch('suppliers.name');
+  const suppliers = usePagedQuery('suppliers.list', {searchText});
+  const exportItem = useExportMenuItem('suppliers.list', {searchText});
   const createAction = canCall('suppliers.save') && {
     label: t('suppliers.new'),
     onPress: () => navigation.push('SupplierForm', {}),
@@ -43,7 +45,7 @@ export function SupplierListScreen({navigation}: ScreenProps<'SupplierList'>): R
         )}
         empty={{
           icon: 'handshake-outline',
-          message: t(input.searchText ? 'core.noMatches' : 'suppliers.empty'),
+          message: t(searchText ? 'core.noMatches' : 'suppliers.empty'),
           action: createAction,
         }}
       />

@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
 import type {SupplierRow} from '../../../domain/suppliers/operations';
+import {usePagedQuery} from '../../api/usePagedQuery';
 import {FormSheet} from '../../components/forms/FormScreen';
 import {Picker} from '../../components/overlays/Picker';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useNameSearch} from '../../hooks/useNameSearch';
 import {useTranslate} from '../../locales/i18n';
 import {SupplierFormFields} from './SupplierFormFields';
 import {SupplierListRow} from './SupplierListRow';
 import {useSupplierForm} from './useSupplierForm';
-import {useSupplierSearch} from './useSupplierSearch';
 
 export type SupplierOption = Pick<SupplierRow, 'id' | 'name' | 'currency'>;
 
@@ -38,7 +39,8 @@ function NewSupplierSheet({
 export function SupplierPicker({onPick, onClose}: SupplierPickerProps): ReactNode {
   const t = useTranslate();
   const newSupplierSheet = useDisclosure();
-  const {search, suppliers} = useSupplierSearch();
+  const {search, searchText} = useNameSearch('suppliers.name');
+  const suppliers = usePagedQuery('suppliers.list', {searchText});
 
   function pickSupplier(supplier: SupplierOption): void {
     onClose();

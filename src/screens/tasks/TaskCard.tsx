@@ -9,7 +9,7 @@ import {Text} from '../../components/base/Text';
 import {Touchable} from '../../components/base/Touchable';
 import {Card} from '../../components/blocks/containers';
 import {Facts} from '../../components/blocks/Facts';
-import {Checkbox} from '../../components/inputs/toggles';
+import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import {PhotoViewer} from '../../components/photos/PhotoViewer';
 import {sizes, spacing} from '../../constants/theme';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -78,7 +78,6 @@ function TaskPrompt({task, view}: Pick<TaskCardProps, 'task' | 'view'>): ReactNo
 }
 
 export function TaskCard({task, view, isSelected, onSelect}: TaskCardProps): ReactNode {
-  const t = useTranslate();
   const navigation = useAppNavigation();
   const {source, record, reference} = task;
   const title = getTaskTitle(task);
@@ -110,9 +109,8 @@ export function TaskCard({task, view, isSelected, onSelect}: TaskCardProps): Rea
       </Touchable>
       {decision && (
         <View style={styles.checkbox}>
-          <Checkbox
-            isLabelHidden
-            label={t('core.selectNamed', {name: `${title} ${reference}`})}
+          <SelectionCheckbox
+            name={`${title} ${reference}`}
             value={isSelected}
             onChange={onSelect}
           />

@@ -1,10 +1,10 @@
 import type {Template} from '../../../domain/templates/records';
 import {useCommand} from '../../api/useCommand';
 import type {ScreenFrameProps} from '../../components/frame/Screen';
-import {showToast} from '../../components/overlays/dialogs';
+import {confirmDeletion} from '../../components/overlays/dialogs';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {confirmDeletion} from '../company/confirmDeletion';
 
 interface TemplateFrame extends Pick<ScreenFrameProps, 'title' | 'menu'> {
   onSaved: () => void;
@@ -38,9 +38,6 @@ export function useTemplateFrame({
         onPress: deleteTemplate,
       },
     ],
-    onSaved() {
-      showToast(t('core.saved'));
-      navigation.goBack();
-    },
+    onSaved: useGoBackAfterSave(),
   };
 }

@@ -1,6 +1,7 @@
 import {pick} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
+import {getCompanyRate} from '../../../../domain/company/exchangeRates';
 import {createObjectSchema} from '../../../../domain/core/schemas';
 import {salesTermsKeys, type SalesTerms} from '../../../../domain/orders/salesInput';
 import type {Pricing} from '../../../../domain/quotes/priceList';
@@ -13,7 +14,6 @@ import {Sheet} from '../../../components/overlays/Sheet';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useTranslate} from '../../../locales/i18n';
 import {useCaller} from '../../../store/MemberContext';
-import {getCompanyRate} from './editorValues';
 
 const RATE_FIELDS = ['currency', 'exchangeRate'] as const;
 

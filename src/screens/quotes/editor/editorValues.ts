@@ -1,8 +1,7 @@
 import {pick} from 'es-toolkit';
 import type {Control, UseFormReturn} from 'react-hook-form';
+import {getCompanyRate} from '../../../../domain/company/exchangeRates';
 import type {Company} from '../../../../domain/company/records';
-import type {Currency} from '../../../../domain/core/currencies';
-import type {Decimal} from '../../../../domain/core/decimal';
 import {CUSTOMER_DEFAULTS, type CustomerOption} from '../../../../domain/customers/customerFields';
 import type {SalesDocument} from '../../../../domain/orders/records';
 import {SALES_TERMS_FIELDS, type SalesDocumentInput} from '../../../../domain/orders/salesInput';
@@ -27,10 +26,6 @@ type CustomerValues = Pick<
   | 'incoterm'
   | 'incotermPlace'
 >;
-
-export function getCompanyRate(company: Company, currency: Currency): Decimal | null {
-  return currency === company.baseCurrency ? '1' : (company.exchangeRates[currency] ?? null);
-}
 
 export function getCustomerValues(
   company: Company,

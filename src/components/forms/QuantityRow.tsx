@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import type {ProductSnapshot} from '../../../domain/products/records';
-import {ListRow} from '../../components/blocks/ListRow';
-import {IntegerField} from '../../components/forms/fields';
 import {spacing} from '../../constants/theme';
+import {ListRow} from '../blocks/ListRow';
+import {IntegerField} from './fields';
 
 interface QuantityRowProps<Values extends FieldValues> {
   control: Control<Values>;

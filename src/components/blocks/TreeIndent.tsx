@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/base/Icon';
 import {spacing} from '../../constants/theme';
+import {Icon} from '../base/Icon';
 
 /** Leads a ListRow that is `depth` levels below the top of a tree. */
 export function TreeIndent({depth}: {depth: number}): ReactNode {
