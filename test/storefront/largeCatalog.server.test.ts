@@ -59,7 +59,7 @@ test.each(PAGE_QUERIES)('the page "%s" takes at most 40 reads and 100 KB', async
 });
 
 test('Next leads through every match once', async () => {
-  const shownIds = [];
+  const shownIds: string[] = [];
   for (let query: string | undefined = '?q=p01'; query;) {
     const response = await getPage(query);
     shownIds.push(...listShownProductIds(response));
