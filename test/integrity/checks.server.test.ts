@@ -3,6 +3,7 @@ import {listFindings, runCheck} from '../../dev/scenarios/integrity';
 import type {Subject} from '../../domain/integrity/findings';
 import type {CheckName} from '../../domain/integrity/operations';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
+import {encodeRecord} from '../../functions/core/recordEncoding';
 import {buildSmallCompany} from '../support/smallCompany';
 import {getRecordReference} from '../support/storedDocuments';
 
@@ -18,7 +19,7 @@ afterEach(() => restoreRecord?.());
 async function loadOldestRecord<Name extends CollectionName>(collection: Name) {
   const [record] = await company.readRecords(collection);
   const reference = getRecordReference(company, collection, record.id);
-  restoreRecord = () => reference.set(record);
+  restoreRecord = () => reference.set(encodeRecord(collection, record));
   return {record, reference};
 }
 
@@ -28,7 +29,7 @@ function createUpdateFault<Name extends CollectionName>(
 ) {
   return async () => {
     const {record, reference} = await loadOldestRecord(collection);
-    await reference.set({...record, ...getChanges(record)});
+    await reference.set(encodeRecord(collection, {...record, ...getChanges(record)}));
   };
 }
 

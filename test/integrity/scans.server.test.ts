@@ -8,6 +8,7 @@ import {addDays} from '../../domain/core/dates';
 import {MAX_LISTED_FINDINGS} from '../../domain/integrity/progress';
 import type {CollectionName} from '../../domain/registry/records';
 import {CompanyDatabase} from '../../functions/core/CompanyDatabase';
+import {encodeRecord} from '../../functions/core/recordEncoding';
 import {expectRefusal} from '../support/expectRefusal';
 import {getRecordReference} from '../support/storedDocuments';
 
@@ -23,7 +24,9 @@ afterEach(() => jest.restoreAllMocks());
 
 async function writeRecords(collection: CollectionName, records: {id: string}[]) {
   const batch = company.environment.firestore.batch();
-  records.forEach(record => batch.set(getRecordReference(company, collection, record.id), record));
+  records.forEach(record =>
+    batch.set(getRecordReference(company, collection, record.id), encodeRecord(collection, record)),
+  );
   await batch.commit();
 }
 

@@ -1,6 +1,6 @@
 import {buildInstallments} from '../../../domain/collections/installments';
 import {getPlannableAmount, getPlanVersion} from '../../../domain/collections/plan';
-import {isUnpaid} from '../../../domain/collections/records';
+import {getSettledAmount, isUnpaid, type CollectionItem} from '../../../domain/collections/records';
 import {
   convertFromCents,
   convertToCents,
@@ -25,6 +25,11 @@ function getPlannable(order: Order, model: CompanyModel) {
   return getPlannableAmount(getOutstanding(order), listItems(order, model));
 }
 
+/** An unplanned payment on a fully planned order has a `plannedAmount` of zero. */
+function getDueAmount(item: CollectionItem) {
+  return isPositive(item.plannedAmount) ? item.plannedAmount : getSettledAmount(item);
+}
+
 /** Settles all or part of `amount`, sometimes with a bank fee. */
 function buildPayment(amount: Decimal, {random, company}: CompanyModel) {
   const dueCents = convertToCents(amount);
@@ -46,7 +51,7 @@ export const moneyCommands = [
     filter: isUnpaid,
     buildInput: (item, model) => ({
       ...toVersionedInput(item),
-      ...buildPayment(item.plannedAmount, model),
+      ...buildPayment(getDueAmount(item), model),
     }),
   }),
   defineGenerator('collections.submitUnplannedPayment', {
