@@ -21,6 +21,11 @@ export interface SetupStep {
   isDone: boolean;
 }
 
+/** Inviting colleagues is optional, because a founder may work alone. */
+export function isSetupComplete(steps: readonly SetupStep[]): boolean {
+  return steps.every(({name, isDone}) => isDone || name === 'colleagues');
+}
+
 export function isSettingUp({role, company}: Caller, now: Timestamp): boolean {
   return (
     hasAction(role, 'administer') && dayjs(now).diff(company.createdAt, 'day') < SETUP_DAY_COUNT

@@ -1,4 +1,4 @@
-import {isSettingUp, type SetupStep} from '../../domain/home/setupSteps';
+import {isSettingUp, isSetupComplete, type SetupStep} from '../../domain/home/setupSteps';
 import type {CollectionName} from '../../domain/registry/records';
 import {loadCompanyProfile} from '../company/profile';
 import type {Context} from '../core/context';
@@ -24,5 +24,5 @@ export async function loadSetupSteps(context: Context): Promise<SetupStep[]> {
     {name: 'customer', isDone: hasCustomers},
     {name: 'quote', isDone: hasQuotes},
   ];
-  return steps.every(step => step.isDone) ? [] : steps;
+  return isSetupComplete(steps) ? [] : steps;
 }

@@ -39,6 +39,19 @@ export type CommandEntry = EntryState & QueuedCommand & {kind: 'command'};
 export type PhotoEntry = EntryState & QueuedPhoto & {kind: 'photo'};
 export type OutboxEntry = CommandEntry | PhotoEntry;
 
+/** Returns `input` on top of the version that `queuedSave` created, if that save has left the queue. */
+export function rebaseOnSentSave(
+  input: QueueableInput,
+  queuedSave: CommandEntry | undefined,
+  entries: OutboxEntry[],
+): QueueableInput {
+  const isSent =
+    queuedSave && !queuedSave.refusal && findSavesOfRecord(entries, queuedSave).length === 0;
+  return isSent
+    ? {...input, version: Math.max(input.version ?? 0, (queuedSave.input.version ?? 0) + 1)}
+    : input;
+}
+
 /** Returns the queued saves of the record that `command` saves, oldest first. */
 export function findSavesOfRecord(
   entries: OutboxEntry[],

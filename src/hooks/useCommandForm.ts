@@ -10,7 +10,12 @@ import {
 } from '../../domain/registry/operations';
 import type {Reply} from '../api/callOperation';
 import {useCommand, type Command, type CommandOptions} from '../api/useCommand';
-import {findSavesOfRecord, type QueueableInput} from '../cache/outboxEntries';
+import {
+  findSavesOfRecord,
+  rebaseOnSentSave,
+  type OutboxEntry,
+  type QueueableInput,
+} from '../cache/outboxEntries';
 import {showToast} from '../components/overlays/dialogs';
 import {describeError} from '../locales/describe';
 import {useTranslate} from '../locales/i18n';
@@ -66,8 +71,9 @@ export function useCommandForm<Name extends CommandName>(
   const operation = getOperationDefinition(name);
   const localData = useContext(LocalDataContext);
   const {id, version} = values as unknown as QueueableInput;
+  const getOutboxEntries = (): OutboxEntry[] => localData?.outbox.state.getState().entries ?? [];
   const [queuedSave] = useState(() =>
-    findSavesOfRecord(localData?.outbox.state.getState().entries ?? [], {
+    findSavesOfRecord(getOutboxEntries(), {
       name,
       input: {id, version},
     }).pop(),
@@ -115,7 +121,9 @@ export function useCommandForm<Name extends CommandName>(
 
   async function sendInput(input: InputOf<Name>): Promise<void> {
     submission.current = {valuesJson: JSON.stringify(form.getValues()), isAccepted: false};
-    const outcome = await command.run(input);
+    // A reconnect can send the queued save while this form is open.
+    const rebasedInput = rebaseOnSentSave(input as QueueableInput, queuedSave, getOutboxEntries());
+    const outcome = await command.run(rebasedInput as InputOf<Name>);
     if (outcome.status !== 'done' && outcome.status !== 'queued') {
       return;
     }

@@ -45,7 +45,9 @@ export function useQuoteActions(
     ],
     buttons: [
       canEdit && !canSend && {...editAction, variant: 'secondary'},
+      // While markSent runs, `version` is stale and Revise is about to take this button's position.
       hasOffer &&
+        !markSent.buttonProps.isLoading &&
         status !== 'rejected' &&
         canCall('quotes.convertToOrder') && {
           ...convert.buttonProps,
