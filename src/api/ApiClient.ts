@@ -1,4 +1,4 @@
-import {withTimeout} from 'es-toolkit';
+import {TimeoutError, withTimeout} from 'es-toolkit';
 import {AppError, hasErrorCode} from '../../domain/core/errors';
 import type {InputOf, OperationName} from '../../domain/registry/operations';
 import {createRequiredContext} from '../hooks/createRequiredContext';
@@ -14,6 +14,7 @@ const OFFLINE_PING_INTERVAL_MS = 3000;
 /** Calls operations and derives connectivity from their outcomes. */
 export class ApiClient {
   private connectionCheck: Promise<boolean> | null = null;
+  private replyCount = 0;
   private pingTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly services: Pick<AppServices, 'firebase' | 'crashReporter'>) {}
@@ -35,10 +36,12 @@ export class ApiClient {
       }, SLOW_CALL_MS);
     });
     try {
-      return await Promise.race([
+      const reply = await Promise.race([
         callOperation(this.services.firebase.functions, name, input, {requestId}),
         connectionLoss,
       ]);
+      this.replyCount += 1;
+      return reply;
     } catch (error) {
       if (hasErrorCode(error, 'core.offline')) {
         this.setOnline(false);
@@ -66,6 +69,7 @@ export class ApiClient {
   }
 
   private async sendPing(): Promise<boolean> {
+    const earlierReplyCount = this.replyCount;
     try {
       // The SDK's own timeout starts only after a token refresh, which can hang too.
       await withTimeout(
@@ -74,7 +78,9 @@ export class ApiClient {
       );
       return true;
     } catch (error) {
-      return error instanceof AppError && error.code !== 'core.offline';
+      const wasAnswered = error instanceof AppError && error.code !== 'core.offline';
+      // A ping can wait for a cold server instance while a warm one answers other calls.
+      return wasAnswered || (error instanceof TimeoutError && this.replyCount > earlierReplyCount);
     }
   }
 
