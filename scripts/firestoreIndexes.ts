@@ -1,5 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {readFileSync, writeFileSync} from 'node:fs';
+import {closeSync, openSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {differenceWith, isEqual} from 'es-toolkit';
 import {PROJECT_ID} from '../dev/emulators/address';
@@ -13,14 +13,23 @@ interface IndexFile {
   fieldOverrides: object[];
 }
 
-/** Combines the composite indexes that the running emulator's queries needed with the declared exemptions. */
-function collectRequiredIndexes(emulatorConfigPath: string): IndexFile {
-  const output = execFileSync(
+function readEmulatorReport(emulatorConfigPath: string): IndexFile {
+  const reportPath = path.join(path.dirname(emulatorConfigPath), 'index-report.txt');
+  // fig exits straight after printing, which can truncate a pipe but not a file.
+  const reportFile = openSync(reportPath, 'w');
+  execFileSync(
     'fig',
     ['--projectId', PROJECT_ID, '--config', path.resolve(emulatorConfigPath), '--print'],
-    {encoding: 'utf8'},
+    {stdio: ['ignore', reportFile, 'inherit']},
   );
-  const {indexes} = JSON.parse(output.slice(output.indexOf('{'))) as IndexFile;
+  closeSync(reportFile);
+  const output = readFileSync(reportPath, 'utf8');
+  return JSON.parse(output.slice(output.indexOf('{'))) as IndexFile;
+}
+
+/** Combines the composite indexes that the running emulator's queries needed with the declared exemptions. */
+function collectRequiredIndexes(emulatorConfigPath: string): IndexFile {
+  const {indexes, fieldOverrides} = readEmulatorReport(emulatorConfigPath);
   const exemptions = COLLECTION_NAMES.flatMap(collectionGroup => {
     const {unindexedFields = [], jsonFields = []} = getRecordDefinition(collectionGroup);
     return [...unindexedFields, ...jsonFields].map(fieldPath => ({
@@ -35,7 +44,7 @@ function collectRequiredIndexes(emulatorConfigPath: string): IndexFile {
     ttl: true,
     indexes: [],
   }));
-  return {indexes, fieldOverrides: [...exemptions, ...ttlPolicies]};
+  return {indexes, fieldOverrides: [...fieldOverrides, ...exemptions, ...ttlPolicies]};
 }
 
 function formatOnePerLine(entries: object[]): string {

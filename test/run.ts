@@ -35,7 +35,11 @@ const SUITES = {
   screenshots: {needsWebApp: true, steps: [captureScreenshots]},
   indexes: {
     needsWebApp: true,
-    steps: [runServerTests, runJourneys, () => writeIndexFile(EMULATOR_CONFIG_PATH)],
+    steps: [
+      () => runCommand('jest', [...runnerArgs, '--selectProjects', 'server', 'screens']),
+      runJourneys,
+      () => writeIndexFile(EMULATOR_CONFIG_PATH),
+    ],
   },
 };
 

@@ -8,7 +8,7 @@ import type {DocumentReference} from 'firebase-admin/firestore';
 import {runTransaction} from '../core/transaction';
 import {UnitOfWork} from '../core/UnitOfWork';
 
-/** `accounts/{userId}` is the only document outside a company. It keeps an account in a single company. */
+/** `accounts/{userId}` lies outside every company, and keeps an account in a single one. */
 function getAccountDocument({environment, identity}: AccountContext): DocumentReference {
   return environment.firestore.doc(`accounts/${identity.userId}`);
 }

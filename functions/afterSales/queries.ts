@@ -37,8 +37,8 @@ export const getAfterSale: Handler<'afterSales.get'> = async ({store}, {id}) => 
   const afterSale = await store.get('afterSales', id);
   const hasReturnedGoods = isReceivedReturn(afterSale);
   const [notes, moneyDocs, order, orderCases] = await Promise.all([
-    loadSourceNotes(store, id),
-    loadMoneyDocRows(store, id),
+    loadSourceNotes(store, {collection: 'afterSales', id}),
+    loadMoneyDocRows(store, {collection: 'afterSales', id}),
     hasReturnedGoods ? store.get('orders', afterSale.orderId) : null,
     hasReturnedGoods ? loadOrderCases(store, afterSale.orderId) : [],
   ]);

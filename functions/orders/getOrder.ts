@@ -11,6 +11,7 @@ import type {ShippingPlan} from '../../domain/shipping/records';
 import {isPlanOpen} from '../../domain/shipping/shortfalls';
 import {loadOrderCases} from '../afterSales/limits';
 import {toAfterSaleRow} from '../afterSales/queries';
+import {getLinkFilters} from '../core/linkFilters';
 import type {QuerySpec} from '../core/querySpec';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
@@ -45,7 +46,9 @@ export const getOrder: Handler<'orders.get'> = async (context, {id}) => {
     Promise.all(shippingPlans.map(plan => loadShipment(store, plan))),
     Promise.all(
       shippingPlans.map(plan =>
-        store.query('purchasePlans', {filters: [['demand.id', '==', plan.id]]}),
+        store.query('purchasePlans', {
+          filters: getLinkFilters('demand', {collection: 'shippingPlans', id: plan.id}),
+        }),
       ),
     ),
   ]);

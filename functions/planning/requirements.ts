@@ -35,7 +35,7 @@ async function loadSnapshotWithPlan(
 }
 
 async function loadSupplyLinks(store: UnitOfWork, planId: string): Promise<SupplyLink[]> {
-  const supplies = await loadSupplies(store, planId);
+  const supplies = await loadSupplies(store, {collection: 'productionPlans', id: planId});
   await store.getMany(
     'stock',
     supplies.map(supply => supply.productId),

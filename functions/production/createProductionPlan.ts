@@ -8,6 +8,7 @@ import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
 import {allocateNumber} from '../core/documentNumbers';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {getLinkFilters} from '../core/linkFilters';
 
 export type NewProductionPlan = Pick<
   ProductionPlan,
@@ -63,7 +64,7 @@ async function loadPlansForSameNeed(
   {demand, orderId}: NewProductionPlan,
 ): Promise<ProductionPlan[]> {
   if (demand?.collection === 'productionPlans') {
-    return store.query('productionPlans', {filters: [['demand.id', '==', demand.id]]});
+    return store.query('productionPlans', {filters: getLinkFilters('demand', demand)});
   }
   return orderId ? store.query('productionPlans', {filters: [['orderId', '==', orderId]]}) : [];
 }

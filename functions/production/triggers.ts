@@ -6,6 +6,7 @@ import type {ProductionPlan} from '../../domain/production/records';
 import {sumByProduct} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
+import {getLinkFilters} from '../core/linkFilters';
 import type {Trigger} from '../core/serverModule';
 import type {Change, UnitOfWork} from '../core/UnitOfWork';
 import {changeIncoming} from '../stock/ledger';
@@ -70,7 +71,7 @@ export const handlePlanChange: Trigger<'productionPlans'> = async (context, chan
     (after.status === 'cancelled' || after.isClosedEarly)
   ) {
     const childPlans = await context.store.query('productionPlans', {
-      filters: [['demand.id', '==', after.id]],
+      filters: getLinkFilters('demand', change),
     });
     childPlans.forEach(plan => withdrawDemand(context, plan, after.number));
   }

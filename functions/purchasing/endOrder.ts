@@ -25,7 +25,7 @@ async function withdrawRejectedNotes(
   orderId: string,
   reason?: string,
 ): Promise<void> {
-  const notes = await loadSourceNotes(context.store, orderId);
+  const notes = await loadSourceNotes(context.store, {collection: 'purchaseOrders', id: orderId});
   await Promise.all(notes.filter(isUndecided).map(note => withdrawNote(context, note.id, reason)));
 }
 

@@ -8,6 +8,7 @@ import type {PurchasePlan} from '../../domain/purchasing/records';
 import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
+import {getLinkFilters} from '../core/linkFilters';
 import type {Handler, Trigger} from '../core/serverModule';
 import type {Change, UnitOfWork} from '../core/UnitOfWork';
 import {changeIncoming} from '../stock/ledger';
@@ -76,12 +77,14 @@ function isAbandoned(plan: DemandPlan | undefined): boolean {
 /** Cancels the unfinished purchase plans of a shipping plan or production plan that is cancelled or closed early. */
 export async function cancelPlansOfDemand(
   context: CompanyContext,
-  {id, before, after}: Change<DemandPlan>,
+  {before, after, ...demand}: Change<DemandPlan>,
 ): Promise<void> {
   if (!after || !isAbandoned(after) || isAbandoned(before)) {
     return;
   }
-  const plans = await context.store.query('purchasePlans', {filters: [['demand.id', '==', id]]});
+  const plans = await context.store.query('purchasePlans', {
+    filters: getLinkFilters('demand', demand),
+  });
   for (const plan of plans) {
     if (plan.status !== 'cancelled' && plan.lines.some(line => line.incomingQuantity > 0)) {
       markCancelled(context.store, plan);

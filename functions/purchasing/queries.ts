@@ -5,7 +5,9 @@ import {toMoneyDocRow, type MoneyDocRow} from '../../domain/finance/moneyDocRow'
 import {getPaidAmount} from '../../domain/purchasing/payments';
 import {getUnorderedLines} from '../../domain/purchasing/plans';
 import {toPurchaseOrderRow, toPurchasePlanRow} from '../../domain/purchasing/rows';
+import type {RecordLink} from '../../domain/registry/records';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
+import {getLinkFilters} from '../core/linkFilters';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
@@ -17,9 +19,9 @@ import {assertSameWarehouse, loadVisiblePlans, toPlanLink} from './saveOrder';
 /** Returns the money documents of one purchase order or after-sales case, oldest first. */
 export async function loadMoneyDocRows(
   store: UnitOfWork,
-  sourceId: string,
+  source: RecordLink,
 ): Promise<MoneyDocRow[]> {
-  const moneyDocs = await store.query('moneyDocs', {filters: [['source.id', '==', sourceId]]});
+  const moneyDocs = await store.query('moneyDocs', {filters: getLinkFilters('source', source)});
   return sortBy(moneyDocs, ['createdAt', 'number']).map(toMoneyDocRow);
 }
 
@@ -80,8 +82,8 @@ export const listPurchaseOrders: Handler<'purchasing.listOrders'> = async (
 export const getPurchaseOrder: Handler<'purchasing.getOrder'> = async ({store}, {id}) => {
   const [order, moneyDocs, notes] = await Promise.all([
     store.get('purchaseOrders', id),
-    loadMoneyDocRows(store, id),
-    loadSourceNotes(store, id),
+    loadMoneyDocRows(store, {collection: 'purchaseOrders', id}),
+    loadSourceNotes(store, {collection: 'purchaseOrders', id}),
   ]);
   return {
     order,

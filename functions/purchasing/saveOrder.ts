@@ -157,7 +157,7 @@ async function editOrder(context: Context, input: SavePurchaseOrderInput): Promi
   }
   const [content, notes] = await Promise.all([
     loadOrderContent(context, input, order),
-    loadSourceNotes(context.store, order.id),
+    loadSourceNotes(context.store, {collection: 'purchaseOrders', id: order.id}),
   ]);
   await withdrawOutdatedNotes(context, notes, content);
   addHistory(context, 'purchaseOrders', order.id, 'core.edited');

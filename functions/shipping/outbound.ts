@@ -4,6 +4,7 @@ import {assertFullyLocked, getStockedFields, splitLines} from '../../domain/ship
 import type {StockDoc} from '../../domain/stockDocs/records';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
+import {getLinkFilters} from '../core/linkFilters';
 import type {Handler} from '../core/serverModule';
 import {resubmitNote} from '../stockDocs/corrections';
 import {createStockDoc} from '../stockDocs/createStockDoc';
@@ -38,10 +39,11 @@ async function createBackorder(
 ): Promise<ShippingPlan> {
   const {store} = context;
   const {id, number, warehouseId, shipDate, hasArrivals} = plan;
+  const filters = getLinkFilters('demand', toDemand(plan));
   const [order, purchasePlans, productionPlans] = await Promise.all([
     store.get('orders', plan.orderId),
-    store.query('purchasePlans', {filters: [['demand.id', '==', id]]}),
-    store.query('productionPlans', {filters: [['demand.id', '==', id]]}),
+    store.query('purchasePlans', {filters}),
+    store.query('productionPlans', {filters}),
   ]);
   const backorder = await createShippingPlan(context, order, {
     warehouseId,

@@ -7,6 +7,7 @@ import type {ProductQuantity} from '../../domain/stock/levels';
 import type {IssueLine, LedgerEntry, PostedLine, ReceiptLine} from '../../domain/stock/postings';
 import type {MovementSource} from '../../domain/stock/records';
 import type {CompanyContext} from '../core/context';
+import {getLinkFilters} from '../core/linkFilters';
 import {updateLedger} from './ledgerStorage';
 
 export type {PostedLine};
@@ -89,10 +90,7 @@ export async function reverseMovements(
   {source, original}: {source: MovementSource; original: RecordLink},
 ): Promise<LedgerEntry[]> {
   const movements = await context.store.query('movements', {
-    filters: [
-      ['source.id', '==', original.id],
-      ['source.collection', '==', original.collection],
-    ],
+    filters: getLinkFilters('source', original),
   });
   const quantityMovements = movements.filter(movement => movement.quantity !== 0);
   if (quantityMovements.length === 0 && movements.length > 0) {

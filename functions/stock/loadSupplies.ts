@@ -1,11 +1,13 @@
+import type {RecordLink} from '../../domain/registry/records';
 import type {Supply} from '../../domain/stock/supplies';
 import type {UnitOfWork} from '../core/UnitOfWork';
+import {getLinkFilters} from '../core/linkFilters';
 
-/** Returns what is still on its way for the shipping plan or production plan `demandId`. */
-export async function loadSupplies(store: UnitOfWork, demandId: string): Promise<Supply[]> {
+/** Returns what is still on its way for the shipping plan or production plan `demand`. */
+export async function loadSupplies(store: UnitOfWork, demand: RecordLink): Promise<Supply[]> {
   const [purchasePlans, productionPlans] = await Promise.all([
-    store.query('purchasePlans', {filters: [['demand.id', '==', demandId]]}),
-    store.query('productionPlans', {filters: [['demand.id', '==', demandId]]}),
+    store.query('purchasePlans', {filters: getLinkFilters('demand', demand)}),
+    store.query('productionPlans', {filters: getLinkFilters('demand', demand)}),
   ]);
   const purchases = purchasePlans.flatMap(({id, number, dueDate, lines}) =>
     lines.map(({productId, incomingQuantity}): Supply => ({

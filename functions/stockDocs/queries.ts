@@ -2,11 +2,13 @@ import {sortBy} from 'es-toolkit';
 import {hasAction} from '../../domain/access/permissions';
 import {isPositive} from '../../domain/core/decimal';
 import {getOutstanding} from '../../domain/orders/progress';
+import type {RecordLink} from '../../domain/registry/records';
 import type {CustomerDebt} from '../../domain/stockDocs/operations';
 import type {StockDoc} from '../../domain/stockDocs/records';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
 import {loadCustomerBalance} from '../collections/customerBalance';
 import type {Context} from '../core/context';
+import {getLinkFilters} from '../core/linkFilters';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
@@ -14,8 +16,8 @@ import type {UnitOfWork} from '../core/UnitOfWork';
 import {summarizeGoods} from './summarizeGoods';
 
 /** Returns the notes of one purchase order or after-sales case, oldest first. */
-export async function loadSourceNotes(store: UnitOfWork, sourceId: string): Promise<StockDoc[]> {
-  const notes = await store.query('stockDocs', {filters: [['source.id', '==', sourceId]]});
+export async function loadSourceNotes(store: UnitOfWork, source: RecordLink): Promise<StockDoc[]> {
+  const notes = await store.query('stockDocs', {filters: getLinkFilters('source', source)});
   return sortBy(notes, ['createdAt']);
 }
 

@@ -1,13 +1,16 @@
+import {uniqBy} from 'es-toolkit';
 import type Joi from 'joi';
+import {getEmulatorEnvironment} from '../../dev/server/environment';
 import {SCOPES} from '../../domain/access/permissions';
 import {LIMITS} from '../../domain/core/limits';
 import {getOperationDefinition} from '../../domain/registry/operations';
+import {createReadOnlyStore} from '../../functions/core/readOnlyStore';
 import {QUERY_EXAMPLES} from './examples';
 import type {Example} from './examples/example';
 import {dryRun, isInternalError} from './support/dryRun';
 import {createFixture, FIXTURE_TIMEOUT_MS, type Fixture} from './support/fixture';
+import {DEFECT_REASON} from './support/fixtureRecords';
 import {buildScopedRole, buildTeamOverrides} from './support/scopes';
-import {uniqBy} from 'es-toolkit';
 
 // The emulator records the index that each of these queries needs, for scripts/firestoreIndexes.ts.
 
@@ -27,6 +30,7 @@ function getSampleValue(key: string) {
   const samples = {
     period: fixture.period,
     searchText: 'Gulf',
+    defectReason: DEFECT_REASON,
     number: 'MP-0001',
     type: 'tasks.free',
     actions: ['confirmPayments'],
@@ -87,5 +91,36 @@ describe.each(SCOPES)('in a full team with %s scope', scope => {
         expect(outcomes.filter(isInternalError)).toEqual([]);
       }
     },
+  );
+});
+
+test.each(QUERY_EXAMPLES)(
+  '$title runs for the owner of the records in a full team',
+  async ({name, buildInput}) => {
+    const {salesperson} = fixture.members;
+    const overrides = {
+      ...buildTeamOverrides(fixture, salesperson, LIMITS.teamMembers),
+      'roles/salesperson': buildScopedRole('admin', 'team'),
+    };
+    expect(isInternalError(await dryRun(salesperson, name, buildInput(fixture), overrides))).toBe(
+      false,
+    );
+  },
+);
+
+test('an account without a company looks for its invitations in every company', async () => {
+  const email = fixture.members.admin.email.replace('admin', 'invitee');
+  const {reply} = await dryRun(
+    {userId: 'invitee', email, isEmailVerified: true},
+    'account.getStatus',
+    {},
+  );
+  expect(reply).toMatchObject({invitations: [{invitationId: fixture.invitation.id}]});
+});
+
+test('a server test fails when it queries an exempted field', async () => {
+  const store = createReadOnlyStore(getEmulatorEnvironment(), fixture.companyId);
+  await expect(store.query('orders', {filters: [['note', '==', '']]})).rejects.toThrow(
+    'exempt from indexing',
   );
 });

@@ -130,12 +130,15 @@ describe('server-owned data', () => {
     ).toEqual([]);
   });
 
-  test('nobody reaches documents outside a company', async () => {
-    expect(await listAllowedCallers(client => client.doc('accounts/owner').get())).toEqual([]);
-    expect(
-      await listAllowedCallers(client => client.doc('accounts/owner').set({companyId: 'rival'})),
-    ).toEqual([]);
-  });
+  test.each(['accounts/owner', 'storefrontSlugs/acme'])(
+    'nobody reaches %s, which is outside a company',
+    async path => {
+      expect(await listAllowedCallers(client => client.doc(path).get())).toEqual([]);
+      expect(
+        await listAllowedCallers(client => client.doc(path).set({companyId: 'rival'})),
+      ).toEqual([]);
+    },
+  );
 });
 
 describe('membership', () => {

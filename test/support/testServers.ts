@@ -8,7 +8,9 @@ import {prepareFunctionsBuild} from '../../scripts/functionsBuild';
 const TEST_PORT_OFFSET = 10_000;
 const WORKING_DIRECTORY = 'build/test';
 
-export const EMULATOR_CONFIG_PATH = `${WORKING_DIRECTORY}/firebase.json`;
+export const EMULATOR_CONFIG_PATH = process.env.AXLEPORT_USE_DEV_SERVERS
+  ? 'build/dev/firebase.json'
+  : `${WORKING_DIRECTORY}/firebase.json`;
 
 interface TestServerOptions {
   needsWebApp: boolean;

@@ -208,6 +208,9 @@ const FINANCE_EXAMPLES = [
 
 const AFTER_SALES_EXAMPLES = [
   defineExample('afterSales.list', SHIPMENT_VIEWERS, () => ({})),
+  defineExample('afterSales.listOrders', SELLERS, () => ({})),
+  defineExample('afterSales.listOrders', SELLERS, () => ({searchText: 'Gulf'}), 'by customer'),
+  defineExample('afterSales.listOrders', SELLERS, () => ({searchText: 'SO-0006'}), 'by number'),
   defineExample('afterSales.get', SHIPMENT_VIEWERS, ({refundCase}) => ({id: refundCase.id})),
   defineExample('afterSales.getLimits', SELLERS, ({completedOrder}) => ({id: completedOrder.id})),
   defineExample(
