@@ -4,8 +4,8 @@ import type {Language} from '../../domain/core/languages';
 import {getToday} from '../store/companyClock';
 
 const DATE_PATTERNS = {
-  en: {day: 'D MMM', full: 'D MMM YYYY', month: 'MMM YYYY'},
-  zh: {day: 'M月D日', full: 'YYYY年M月D日', month: 'YYYY年M月'},
+  en: {day: 'D MMM', full: 'D MMM YYYY', compact: 'D MMM YYYY', month: 'MMM YYYY'},
+  zh: {day: 'M月D日', full: 'YYYY年M月D日', compact: 'YYYY/M/D', month: 'YYYY年M月'},
 } as const;
 
 export type DateStyle = keyof (typeof DATE_PATTERNS)[Language];

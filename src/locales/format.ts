@@ -31,7 +31,7 @@ export function formatDateTime(instant: Timestamp): string {
 export function formatPeriod({from, to}: Period): string {
   return from === to
     ? formatDate(from, 'full')
-    : `${formatDate(from, 'full')} – ${formatDate(to, 'full')}`;
+    : `${formatDate(from, 'compact')} – ${formatDate(to, 'compact')}`;
 }
 
 /** "1,200 sets". */

@@ -19,7 +19,9 @@ test.beforeAll(async () => {
 });
 
 async function findAccessibilityViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page})
+  // Injecting axe takes longer than running it, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const {violations} = await new AxeBuilder({page, axeSource})
     .setLegacyMode()
     .options({resultTypes: ['violations'], iframes: false})
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
@@ -45,6 +47,7 @@ const ENTRIES_BY_ACCOUNT = groupBy(
 
 for (const [account, entries] of Object.entries(ENTRIES_BY_ACCOUNT)) {
   test(`every screen opens without faults for the ${account}`, async ({page}) => {
+    test.slow();
     const targets = await loadScreenTargets();
     const pageErrors = collectPageErrors(page);
     const driver = new ScreenDriver(page);
@@ -72,4 +75,15 @@ test('the signed-out screens open without faults', async ({app, page}) => {
   await app.tapButton('Back to sign in');
   await app.tapButton('Forgot your password?');
   expect(await findScreenFaults(page)).toEqual([]);
+});
+
+test('the checks report text that is too wide and too pale', async ({app, page}) => {
+  await app.openApp();
+  await app
+    .getText('Axleport')
+    .evaluate(title => void Object.assign(title.style, {minWidth: '340px', color: '#eee'}));
+  expect(await findScreenFaults(page)).toEqual([
+    'sideways overflow: Axleport',
+    expect.stringMatching(/^color-contrast/),
+  ]);
 });

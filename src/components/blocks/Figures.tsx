@@ -16,6 +16,9 @@ export interface Figure {
 
 /** A row of labelled numbers. */
 export function Figures({figures}: {figures: OptionalItems<Figure>}): ReactNode {
+  if (compact(figures).length === 0) {
+    return null;
+  }
   return (
     <View style={[layout.block, styles.figures]}>
       {compact(figures).map(({label, value, color}) => (
@@ -37,13 +40,15 @@ export interface FigureCard {
   onPress?: () => void;
 }
 
-const MAX_LARGE_VALUE_LENGTH = 10;
+const MAX_LARGE_VALUE_LENGTH = 9;
 
 /** Navy and ink cards, two to a row unless text is large. */
 export function FigureCards({cards}: {cards: OptionalItems<FigureCard>}): ReactNode {
   const columnCount = useIsLargeText() ? 1 : 2;
-  return chunk(compact(cards), columnCount).map((pair, rowIndex) => (
-    <View key={rowIndex} style={[layout.block, styles.cards]}>
+  return chunk(compact(cards), columnCount).map((pair, rowIndex, rows) => (
+    <View
+      key={rowIndex}
+      style={[layout.block, styles.cards, pair === rows.at(-1) && styles.lastCards]}>
       {pair.map(({label, value, caption, onPress}, columnIndex) => (
         <Touchable
           key={label}
@@ -79,6 +84,7 @@ const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs},
   figure: {flexGrow: 1, minWidth: 60, gap: 2},
   cards: {flexDirection: 'row', gap: spacing.md},
+  lastCards: {marginBottom: spacing.xs},
   card: {flex: 1, padding: spacing.md, borderRadius: radius.card},
   cardContent: {gap: 3},
   cardLabel: {textTransform: 'uppercase'},

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {ModuleName} from '../../../domain/access/permissions';
 import {getOwnerIdsInScope} from '../../../domain/access/scope';
+import type {Member} from '../../../domain/company/records';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
 import {SelectFilter} from './SelectFilter';
@@ -12,12 +13,16 @@ interface OwnerFilterProps {
   onChange: (ownerId: string | undefined) => void;
 }
 
+export function useOwnersInScope(module: ModuleName): Member[] {
+  const caller = useCaller();
+  const ownerIds = getOwnerIdsInScope(caller, caller.role.modules[module] ?? 'own');
+  return caller.company.members.filter(member => ownerIds?.includes(member.id) ?? true);
+}
+
 /** Renders nothing when the scope of `module` covers only the caller. */
 export function OwnerFilter({module, value, onChange}: OwnerFilterProps): ReactNode {
   const t = useTranslate();
-  const caller = useCaller();
-  const ownerIds = getOwnerIdsInScope(caller, caller.role.modules[module] ?? 'own');
-  const members = caller.company.members.filter(member => ownerIds?.includes(member.id) ?? true);
+  const members = useOwnersInScope(module);
   if (members.length < 2) {
     return null;
   }

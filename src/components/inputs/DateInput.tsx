@@ -26,7 +26,7 @@ export function DateInput({
       <PressableInput
         {...fieldProps}
         icon="calendar"
-        text={value && formatDate(value, 'full')}
+        text={value && formatDate(value, 'compact')}
         onPress={calendar.open}
         onClear={isClearable ? () => onChange(null) : undefined}
       />

@@ -43,7 +43,7 @@ export const en = {
   refunded: 'Refunded, net',
   omittedRows: 'These are the largest. {{count, number}} more are included in the total.',
   noOrders: 'No orders were closed in this period. Choose another period, or close a deal.',
-  openOrders: 'Open orders',
+  openOrders: 'Go to Orders',
   quotedCost: 'Cost as quoted',
   shippedCost: 'Cost as shipped',
   notShipped: 'Not shipped',

@@ -56,7 +56,7 @@ export const en = {
   totalOfFirst: 'Total of the first {{count, number}}',
   details: 'Details',
   agreedTerms: 'Agreed terms',
-  openOrders: 'Go to orders',
+  openOrders: 'Go to Orders',
   segments: {queue: 'Queue {{taskCount}}', items: 'Collections', moneyDocs: 'Pay and receive'},
   filters: {unpaid: 'To collect', overdue: 'Overdue'},
   kinds: {

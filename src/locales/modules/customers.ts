@@ -101,7 +101,7 @@ export const zh: ChineseMessages<typeof en> = {
   incoterm: '贸易术语',
   incotermPlace: '指定地点',
   fromLead: '转化来源',
-  outstanding: '未收款',
+  outstanding: '未回款',
   overdue: '已逾期',
   statement: '对账单',
   createQuote: '创建报价',

@@ -14,7 +14,7 @@ export const en = {
   showCollections: 'See what is to collect',
   empty:
     'Payables and receivables come from purchase orders, after-sales cases and cancelled orders.',
-  openPurchasing: 'Go to purchasing',
+  openPurchasing: 'Go to Purchasing',
   parties: {payable: 'Pay to', receivable: 'Receive from'},
   kinds: {payable: 'Payable', receivable: 'Receivable'},
   approved: {payable: 'Paid', receivable: 'Received'},

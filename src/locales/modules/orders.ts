@@ -20,7 +20,7 @@ export const en = {
     deposit: 'Deposit',
     stocking: 'Stocking',
     shipped: 'Shipped',
-    paid: 'Paid',
+    paid: 'Balance',
   },
   segments: {
     lines: 'Lines',
@@ -211,8 +211,8 @@ export const zh: ChineseMessages<typeof en> = {
     closed: '成交',
     deposit: '定金',
     stocking: '备货',
-    shipped: '已发货',
-    paid: '已收齐',
+    shipped: '发货',
+    paid: '尾款',
   },
   segments: {
     lines: '明细',
@@ -225,7 +225,7 @@ export const zh: ChineseMessages<typeof en> = {
   closedShort: '已短装结案',
   notShipped: '未发货',
   collected: '已回款',
-  outstanding: '待回款',
+  outstanding: '未回款',
   margin: '毛利率',
   grossMargin: '毛利',
   cost: '成本',

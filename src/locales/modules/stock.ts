@@ -19,7 +19,7 @@ export const en = {
   noCost: 'No cost',
   allWarehouses: 'All warehouses',
   filters: {
-    stocked: 'In stock',
+    stocked: 'In stock or due',
     locked: 'With locks',
     incoming: 'Incoming',
     outOfStock: 'Out of stock',
@@ -143,7 +143,7 @@ export const zh: ChineseMessages<typeof en> = {
   noCost: '缺成本',
   allWarehouses: '全部仓库',
   filters: {
-    stocked: '有库存',
+    stocked: '有库存或在途',
     locked: '有锁定',
     incoming: '有在途',
     outOfStock: '无库存',
@@ -165,9 +165,9 @@ export const zh: ChineseMessages<typeof en> = {
   renameWarehouse: '重命名仓库',
   warehousesHelp: '点按仓库可重命名，通过调拨在仓库之间转移库存。',
   productCount_other: '{{count, number}} 个产品',
-  lots: '批次',
-  lot: '批次 {{number}}',
-  oldestLots: '仅显示最早的 {{limit, number}} 个批次。',
+  lots: '批号',
+  lot: '批号 {{number}}',
+  oldestLots: '仅显示最早的 {{limit, number}} 个批号。',
   noMovements: '此配件还没有库存流水。',
   movementKinds: {
     outbound: '销售出库',
@@ -230,7 +230,7 @@ export const zh: ChineseMessages<typeof en> = {
       '{{warehouse}}中有 {{locked, number}} 个 {{sku}} 已被订单锁定，实盘数量不能低于此数，请先解除锁定。',
     duplicateWarehouse: '已有名为“{{name}}”的仓库。',
     lotAlreadyIssued:
-      '{{warehouse}}中 {{sku}} 的批次 {{lot}} 仅剩 {{remaining, number}}，请先冲销后续单据，或改用库存调整。',
+      '{{warehouse}}中 {{sku}} 的批号 {{lot}} 仅剩 {{remaining, number}}，请先冲销后续单据，或改用库存调整。',
     movedDuringCount:
       '盘点期间 {{sku}} 的库存有变动，{{warehouse}}现有 {{onHand, number}}。请核对后重新过账。',
     notAvailable:

@@ -9,7 +9,7 @@ export const en = {
     done: 'Steps that you finish are listed here.',
   },
   orders: {oldestFirst: 'Oldest first', newestFirst: 'Newest first'},
-  order: 'Order',
+  order: 'Sort by',
   type: 'Type',
   allTypes: 'All types',
   open: 'Open',
@@ -31,7 +31,7 @@ export const en = {
   dueReminders: 'Due reminders',
   allReminders: 'All reminders',
   noReminders: 'No reminders. You get one at 09:00 on the day a collection or follow-up is due.',
-  openTasks: 'Open Tasks',
+  openTasks: 'Go to Tasks',
   steps: {free: {label: 'Task', title: 'A task from a colleague'}},
   errors: {alreadyDone: 'This task has already been done.'},
 };

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import type {Contact} from '../../../domain/customers/records';
 import {TextField} from '../../components/forms/fields';
-import {FieldRow} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {useTranslate} from '../../locales/i18n';
 
@@ -18,20 +17,18 @@ export function ContactFields<Values extends FieldValues>({
   const t = useTranslate();
   return (
     <>
-      <FieldRow>
-        <TextField
-          control={control}
-          name={getPath('name')}
-          label={t('customers.contactName')}
-          autoCapitalize="words"
-        />
-        <TextField
-          control={control}
-          name={getPath('phone')}
-          label={t('customers.phone')}
-          inputMode="tel"
-        />
-      </FieldRow>
+      <TextField
+        control={control}
+        name={getPath('name')}
+        label={t('customers.contactName')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name={getPath('phone')}
+        label={t('customers.phone')}
+        inputMode="tel"
+      />
       <TextField
         control={control}
         name={getPath('email')}

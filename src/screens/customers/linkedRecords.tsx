@@ -12,7 +12,7 @@ export function LinkedOpportunities(input: InputOf<'opportunities.list'>): React
   return (
     <PagedSection
       source={usePagedQuery('opportunities.list', input)}
-      renderRow={opportunity => <OpportunityRow opportunity={opportunity} />}
+      renderRow={opportunity => <OpportunityRow opportunity={opportunity} omitsCustomer />}
       emptyMessage={t('customers.noOpportunities')}
     />
   );
@@ -23,7 +23,7 @@ export function LinkedQuotes(input: InputOf<'quotes.list'>): ReactNode {
   return (
     <PagedSection
       source={usePagedQuery('quotes.list', input)}
-      renderRow={quote => <QuoteRow quote={quote} />}
+      renderRow={quote => <QuoteRow quote={quote} omitsCustomer />}
       emptyMessage={t('customers.noQuotes')}
     />
   );
@@ -34,7 +34,7 @@ export function LinkedOrders(input: InputOf<'orders.list'>): ReactNode {
   return (
     <PagedSection
       source={usePagedQuery('orders.list', input)}
-      renderRow={order => <OrderRow order={order} />}
+      renderRow={order => <OrderRow order={order} omitsCustomer />}
       emptyMessage={t('customers.noOrders')}
     />
   );

@@ -30,7 +30,7 @@ export function ImportExportScreen({navigation}: ScreenProps<'ImportExport'>): R
           onChange={setSegment}
         />
       )}
-      <ScrollBody>
+      <ScrollBody key={segment}>
         <Paragraph>{t(`importExport.${segment}Help`)}</Paragraph>
         {segment === 'import'
           ? importEntities.map(entity => (

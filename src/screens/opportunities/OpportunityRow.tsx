@@ -13,17 +13,23 @@ const STATUS_TONES: Record<OpportunityStatus, Tone> = {
   lost: 'danger',
 };
 
-export function OpportunityRow({opportunity}: {opportunity: Opportunity}): ReactNode {
+interface OpportunityRowProps {
+  opportunity: Opportunity;
+  /** On a customer's own screen, where the name would repeat on every row. */
+  omitsCustomer?: boolean;
+}
+
+export function OpportunityRow({opportunity, omitsCustomer}: OpportunityRowProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {company} = useCaller();
   const {id, status, stage, expectedDate} = opportunity;
   return (
     <ListRow
-      title={opportunity.customerName}
+      title={omitsCustomer ? opportunity.title : opportunity.customerName}
       amount={formatMoney(opportunity.expectedAmount, company.baseCurrency)}
       facts={[
-        opportunity.title,
+        !omitsCustomer && opportunity.title,
         status === 'open' && expectedDate && t('opportunities.expectedOn', {date: expectedDate}),
       ]}
       pill={{

@@ -15,16 +15,18 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
 
 interface OrderRowProps {
   order: Pick<Order, 'id' | 'number' | 'date' | 'status' | 'customerName' | 'total' | 'currency'>;
+  /** On a customer's own screen, where the name would repeat on every row. */
+  omitsCustomer?: boolean;
 }
 
-export function OrderRow({order}: OrderRowProps): ReactNode {
+export function OrderRow({order, omitsCustomer}: OrderRowProps): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
   return (
     <ListRow
-      title={order.customerName}
+      title={omitsCustomer ? order.number : order.customerName}
       amount={formatMoney(order.total, order.currency)}
-      facts={[formatDate(order.date), formatReference(order.number)]}
+      facts={[formatDate(order.date), !omitsCustomer && formatReference(order.number)]}
       pill={{label: t(`orders.statuses.${order.status}`), tone: STATUS_TONES[order.status]}}
       onPress={getOpener('orders', order.id)}
     />

@@ -7,7 +7,7 @@ import {calculateTypedTotal} from '../../../domain/quotes/lineInputs';
 import {useQueuedInputs} from '../../cache/useOutbox';
 import {getQueuedPill} from '../../components/base/commonPills';
 import {ListRow} from '../../components/blocks/ListRow';
-import {OwnerFilter} from '../../components/frame/OwnerFilter';
+import {OwnerFilter, useOwnersInScope} from '../../components/frame/OwnerFilter';
 import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {Strip} from '../../components/frame/Strip';
 import {TotalsBand} from '../../components/frame/TotalsBand';
@@ -35,6 +35,22 @@ export function SalesFilterStrips({
   statusFilter,
   children,
 }: SalesFilterStripsProps): ReactNode {
+  const hasOwnerFilter = useOwnersInScope(module).length > 1;
+  const periodFilter = (
+    <PeriodFilter
+      value={filters.period}
+      onChange={period => onChange({period})}
+      onClear={() => onChange({period: undefined})}
+    />
+  );
+  if (!hasOwnerFilter && !children) {
+    return (
+      <Strip>
+        {statusFilter}
+        {periodFilter}
+      </Strip>
+    );
+  }
   return (
     <>
       <Strip>
@@ -46,11 +62,7 @@ export function SalesFilterStrips({
         />
       </Strip>
       <Strip>
-        <PeriodFilter
-          value={filters.period}
-          onChange={period => onChange({period})}
-          onClear={() => onChange({period: undefined})}
-        />
+        {periodFilter}
         {children}
       </Strip>
     </>

@@ -26,7 +26,7 @@ function getDrawPill(coveredQuantity: number, neededQuantity: number): PillProps
   }
   return coveredQuantity > 0
     ? {label: translate('production.material.partlyDrawn'), tone: 'warning'}
-    : {label: translate('production.material.toDraw'), tone: 'info'};
+    : {label: translate('production.material.toDraw'), tone: 'warning'};
 }
 
 export function MaterialListRow({

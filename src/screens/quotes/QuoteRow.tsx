@@ -16,16 +16,22 @@ const STATUS_TONES: Record<QuoteStatus, Tone> = {
   rejected: 'danger',
 };
 
-export function QuoteRow({quote}: {quote: QuoteListRow}): ReactNode {
+interface QuoteRowProps {
+  quote: QuoteListRow;
+  /** On a customer's own screen, where the name would repeat on every row. */
+  omitsCustomer?: boolean;
+}
+
+export function QuoteRow({quote, omitsCustomer}: QuoteRowProps): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
   return (
     <ListRow
-      title={quote.customerName}
+      title={omitsCustomer ? quote.number : quote.customerName}
       amount={formatMoney(quote.total, quote.currency)}
       facts={[
         formatDate(quote.date),
-        formatReference(quote.number),
+        !omitsCustomer && formatReference(quote.number),
         quote.revision > 1 && t('quotes.revisionNumber', {revision: quote.revision}),
       ]}
       pill={

@@ -46,7 +46,7 @@ export function TemplateListScreen({navigation}: ScreenProps<'TemplateList'>): R
       />
       <QueryView query={{...query, data: query.data?.filter(template => template.kind === kind)}}>
         {templates => (
-          <ScrollBody onRefresh={query.refetch}>
+          <ScrollBody key={kind} onRefresh={query.refetch}>
             <SectionHeading
               icon="file-table-outline"
               title={t('templates.own')}
