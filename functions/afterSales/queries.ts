@@ -10,7 +10,7 @@ import {toStockDocRow} from '../../domain/stockDocs/rows';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
-import {loadMoneyDocRows} from '../purchasing/queries';
+import {loadMoneyDocRows} from '../finance/queries';
 import {loadSourceNotes} from '../stockDocs/queries';
 import {loadOrderCases} from './limits';
 

@@ -1,5 +1,8 @@
-import {toMoneyDocRow} from '../../domain/finance/moneyDocRow';
+import {sortBy} from 'es-toolkit';
+import {toMoneyDocRow, type MoneyDocRow} from '../../domain/finance/moneyDocRow';
 import type {MoneyDoc} from '../../domain/finance/records';
+import type {RecordLink} from '../../domain/registry/records';
+import {getLinkFilters} from '../core/linkFilters';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
@@ -30,4 +33,13 @@ export const summarizeMoneyDoc: Summarizer<'moneyDocs'> = (_context, moneyDoc) =
 
 export function loadOrderMoneyDocs(store: UnitOfWork, orderId: string): Promise<MoneyDoc[]> {
   return store.query('moneyDocs', {filters: [['orderId', '==', orderId]]});
+}
+
+/** Returns the money documents of one purchase order or after-sales case, oldest first. */
+export async function loadMoneyDocRows(
+  store: UnitOfWork,
+  source: RecordLink,
+): Promise<MoneyDocRow[]> {
+  const moneyDocs = await store.query('moneyDocs', {filters: getLinkFilters('source', source)});
+  return sortBy(moneyDocs, ['createdAt', 'number']).map(toMoneyDocRow);
 }

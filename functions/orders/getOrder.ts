@@ -32,13 +32,13 @@ async function loadShipment(store: UnitOfWork, plan: ShippingPlan): Promise<Orde
 
 export const getOrder: Handler<'orders.get'> = async (context, {id}) => {
   const {store} = context;
-  const ofOrder: QuerySpec<{orderId: string}> = {filters: [['orderId', '==', id]]};
+  const childQuery: QuerySpec<{orderId: string}> = {filters: [['orderId', '==', id]]};
   const [order, collectionItems, shippingPlans, productionPlans, afterSales, containerSizes] =
     await Promise.all([
       store.get('orders', id),
-      store.query('collectionItems', ofOrder),
+      store.query('collectionItems', childQuery),
       loadOrderPlans(store, id).then(selectLivePlans),
-      store.query('productionPlans', ofOrder).then(selectLivePlans),
+      store.query('productionPlans', childQuery).then(selectLivePlans),
       loadOrderCases(store, id),
       loadContainerSizes(store),
     ]);

@@ -1,9 +1,10 @@
-import {compact, isEqual} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
+import {diffQuantities} from '../../domain/core/productLines';
 import {isEndedEarly} from '../../domain/orders/progress';
 import {applyCancellation, canCancelPlan} from '../../domain/production/lifecycle';
 import {getWorkOrderState} from '../../domain/production/progress';
 import type {ProductionPlan} from '../../domain/production/records';
-import {sumByProduct} from '../../domain/stock/levels';
+import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {getLinkFilters} from '../core/linkFilters';
@@ -11,20 +12,15 @@ import type {Trigger} from '../core/serverModule';
 import type {Change, UnitOfWork} from '../core/UnitOfWork';
 import {changeIncoming} from '../stock/ledger';
 
+function getIncomingLines(plan: ProductionPlan | undefined): ProductQuantity[] {
+  return plan ? [{productId: plan.productId, quantity: plan.incomingQuantity}] : [];
+}
+
 function syncIncoming(
   context: CompanyContext,
   {before, after}: Change<ProductionPlan>,
 ): Promise<void> {
-  const lines = sumByProduct(
-    compact([
-      before && {productId: before.productId, quantity: -before.incomingQuantity},
-      after && {productId: after.productId, quantity: after.incomingQuantity},
-    ]),
-  );
-  return changeIncoming(
-    context,
-    lines.filter(line => line.quantity !== 0),
-  );
+  return changeIncoming(context, diffQuantities(getIncomingLines(before), getIncomingLines(after)));
 }
 
 async function syncWorkOrders(

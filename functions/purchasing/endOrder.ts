@@ -29,7 +29,7 @@ async function withdrawRejectedNotes(
   await Promise.all(notes.filter(isUndecided).map(note => withdrawNote(context, note.id, reason)));
 }
 
-async function settleEndedOrder(
+async function settleEndedPurchaseOrder(
   context: Context,
   order: PurchaseOrder,
   reason: string,
@@ -63,7 +63,7 @@ export const closePurchaseOrderShort: Handler<'purchasing.closeOrderShort'> = as
     ...closeLinesShort(order.lines),
     status: 'closed',
   });
-  return settleEndedOrder(context, closedOrder, reason);
+  return settleEndedPurchaseOrder(context, closedOrder, reason);
 };
 
 export const cancelPurchaseOrder: Handler<'purchasing.cancelOrder'> = async (
@@ -74,7 +74,7 @@ export const cancelPurchaseOrder: Handler<'purchasing.cancelOrder'> = async (
     throw new AppError('purchasing.alreadyReceived');
   }
   addHistory(context, 'purchaseOrders', id, 'core.cancelled', {reason});
-  return settleEndedOrder(
+  return settleEndedPurchaseOrder(
     context,
     context.store.update('purchaseOrders', id, {status: 'cancelled'}),
     reason,

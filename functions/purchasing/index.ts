@@ -3,13 +3,8 @@ import type {ServerModule} from '../core/serverModule';
 import {cancelPurchaseOrder, closePurchaseOrder, closePurchaseOrderShort} from './endOrder';
 import {syncOrderQuantities} from './orderTrigger';
 import {mirrorPayment, resendPayments} from './payments';
-import {
-  acknowledgeArrival,
-  cancelPlansOfDemand,
-  cancelPurchasePlan,
-  savePurchasePlan,
-  syncPlanIncoming,
-} from './plans';
+import {acknowledgeArrival, cancelPurchasePlan, savePurchasePlan} from './plans';
+import {cancelPlansOfDemand, syncPlanIncoming} from './planTriggers';
 import {
   getPurchaseOrder,
   getPurchasePlan,
@@ -19,7 +14,7 @@ import {
   summarizePurchaseOrder,
   summarizePurchasePlan,
 } from './queries';
-import {followInboundNote, receiveDelivery} from './receiving';
+import {syncOrderWithInboundNote, receiveDelivery} from './receiving';
 import {savePurchaseOrder} from './saveOrder';
 
 export const purchasingServer: ServerModule<typeof purchasingOperations> = {
@@ -42,7 +37,7 @@ export const purchasingServer: ServerModule<typeof purchasingOperations> = {
   triggers: {
     purchasePlans: syncPlanIncoming,
     purchaseOrders: syncOrderQuantities,
-    stockDocs: followInboundNote,
+    stockDocs: syncOrderWithInboundNote,
     moneyDocs: mirrorPayment,
     shippingPlans: cancelPlansOfDemand,
     productionPlans: cancelPlansOfDemand,

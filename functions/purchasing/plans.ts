@@ -1,17 +1,13 @@
 import {getWarehouse} from '../../domain/company/directory';
 import {AppError} from '../../domain/core/errors';
-import {diffQuantities} from '../../domain/core/productLines';
 import {toSavedRecord} from '../../domain/core/records';
 import {toProductSnapshot, type ProductSnapshot} from '../../domain/products/records';
 import {createPlanLines, derivePlanProgress, isPlanEditable} from '../../domain/purchasing/plans';
 import type {PurchasePlan} from '../../domain/purchasing/records';
 import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
-import type {CompanyContext} from '../core/context';
-import {getLinkFilters} from '../core/linkFilters';
-import type {Handler, Trigger} from '../core/serverModule';
-import type {Change, UnitOfWork} from '../core/UnitOfWork';
-import {changeIncoming} from '../stock/ledger';
+import type {Handler} from '../core/serverModule';
+import type {UnitOfWork} from '../core/UnitOfWork';
 import {createPurchasePlan} from './createPurchasePlan';
 
 export function addProductSnapshots<Line extends ProductQuantity>(
@@ -45,7 +41,7 @@ export const savePurchasePlan: Handler<'purchasing.savePlan'> = async (
   );
 };
 
-function markCancelled(store: UnitOfWork, {id, lines}: PurchasePlan): PurchasePlan {
+export function markCancelled(store: UnitOfWork, {id, lines}: PurchasePlan): PurchasePlan {
   return store.update('purchasePlans', id, derivePlanProgress({status: 'cancelled', lines}));
 }
 
@@ -63,43 +59,3 @@ export const cancelPurchasePlan: Handler<'purchasing.cancelPlan'> = async (
 
 export const acknowledgeArrival: Handler<'purchasing.acknowledgeArrival'> = ({store}, {id}) =>
   toSavedRecord(store.update('purchasePlans', id, {hasArrivals: false}));
-
-interface DemandPlan {
-  number: string;
-  status: string;
-  isClosedEarly?: boolean;
-}
-
-function isAbandoned(plan: DemandPlan | undefined): boolean {
-  return plan?.status === 'cancelled' || plan?.isClosedEarly === true;
-}
-
-/** Cancels the unfinished purchase plans of a shipping plan or production plan that is cancelled or closed early. */
-export async function cancelPlansOfDemand(
-  context: CompanyContext,
-  {before, after, ...demand}: Change<DemandPlan>,
-): Promise<void> {
-  if (!after || !isAbandoned(after) || isAbandoned(before)) {
-    return;
-  }
-  const plans = await context.store.query('purchasePlans', {
-    filters: getLinkFilters('demand', demand),
-  });
-  for (const plan of plans) {
-    if (plan.status !== 'cancelled' && plan.lines.some(line => line.incomingQuantity > 0)) {
-      markCancelled(context.store, plan);
-      addHistory(context, 'purchasePlans', plan.id, 'purchasing.demandCancelled', {
-        number: after.number,
-      });
-    }
-  }
-}
-
-function getIncomingLines(plan: PurchasePlan | undefined): ProductQuantity[] {
-  return (
-    plan?.lines.map(line => ({productId: line.productId, quantity: line.incomingQuantity})) ?? []
-  );
-}
-
-export const syncPlanIncoming: Trigger<'purchasePlans'> = (context, {before, after}) =>
-  changeIncoming(context, diffQuantities(getIncomingLines(before), getIncomingLines(after)));

@@ -1,29 +1,17 @@
 import {compact, sortBy} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import {mergeProductLines} from '../../domain/core/productLines';
-import {toMoneyDocRow, type MoneyDocRow} from '../../domain/finance/moneyDocRow';
 import {getPaidAmount} from '../../domain/purchasing/payments';
 import {getUnorderedLines} from '../../domain/purchasing/plans';
 import {toPurchaseOrderRow, toPurchasePlanRow} from '../../domain/purchasing/rows';
-import type {RecordLink} from '../../domain/registry/records';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
-import {getLinkFilters} from '../core/linkFilters';
 import {mapPage} from '../core/pages';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
-import type {UnitOfWork} from '../core/UnitOfWork';
+import {loadMoneyDocRows} from '../finance/queries';
 import {loadSourceNotes} from '../stockDocs/queries';
 import {summarizeGoods} from '../stockDocs/summarizeGoods';
-import {assertSameWarehouse, loadVisiblePlans, toPlanLink} from './saveOrder';
-
-/** Returns the money documents of one purchase order or after-sales case, oldest first. */
-export async function loadMoneyDocRows(
-  store: UnitOfWork,
-  source: RecordLink,
-): Promise<MoneyDocRow[]> {
-  const moneyDocs = await store.query('moneyDocs', {filters: getLinkFilters('source', source)});
-  return sortBy(moneyDocs, ['createdAt', 'number']).map(toMoneyDocRow);
-}
+import {assertSameWarehouse, loadVisiblePlans, toPlanLink} from './orderPlans';
 
 export const listPurchasePlans: Handler<'purchasing.listPlans'> = async (
   context,

@@ -17,7 +17,7 @@ export async function getOpenOrder(store: UnitOfWork, id: string): Promise<Purch
   return order;
 }
 
-/** `followInboundNote` checks the quantities against the order, as it does for a corrected note. */
+/** `syncOrderWithInboundNote` checks the quantities against the order, as it does for a corrected note. */
 export const receiveDelivery: Handler<'purchasing.receive'> = async (context, {id, lines}) => {
   const order = await getOpenOrder(context.store, id);
   return toSavedRecord(
@@ -32,7 +32,7 @@ export const receiveDelivery: Handler<'purchasing.receive'> = async (context, {i
   );
 };
 
-export const followInboundNote = createNoteTrigger(
+export const syncOrderWithInboundNote = createNoteTrigger(
   'purchaseOrders',
   async ({store}, {state, note, previous, sourceId}) => {
     const order = await store.get('purchaseOrders', sourceId);

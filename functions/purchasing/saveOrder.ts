@@ -1,6 +1,6 @@
 import {uniq} from 'es-toolkit';
 import {canSeeField} from '../../domain/access/hiddenFields';
-import {getEntryName, getWarehouse} from '../../domain/company/directory';
+import {getWarehouse} from '../../domain/company/directory';
 import type {Decimal} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
@@ -8,8 +8,7 @@ import {createAllocator} from '../../domain/purchasing/allocations';
 import type {SavePurchaseOrderInput} from '../../domain/purchasing/inputs';
 import {priceOrderLines} from '../../domain/purchasing/orderLines';
 import {isOrderEditable} from '../../domain/purchasing/progress';
-import type {PurchaseOrder, PurchasePlan} from '../../domain/purchasing/records';
-import type {DocumentLink} from '../../domain/registry/records';
+import type {PurchaseOrder} from '../../domain/purchasing/records';
 import type {StockDoc} from '../../domain/stockDocs/records';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
@@ -18,6 +17,7 @@ import {getVisibleRecord} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
 import {withdrawNote} from '../stockDocs/corrections';
 import {loadSourceNotes} from '../stockDocs/queries';
+import {assertSameWarehouse, loadVisiblePlans, toPlanLink} from './orderPlans';
 import {requestDuePayments} from './payments';
 import {addProductSnapshots} from './plans';
 
@@ -33,32 +33,6 @@ type OrderContent = Pick<
   | 'purchaseAmount'
 >;
 
-export function toPlanLink({id, number}: PurchasePlan): DocumentLink {
-  return {collection: 'purchasePlans', id, number};
-}
-
-export function loadVisiblePlans(
-  context: Context,
-  planIds: readonly string[],
-): Promise<PurchasePlan[]> {
-  return Promise.all(planIds.map(planId => getVisibleRecord(context, 'purchasePlans', planId)));
-}
-
-/** Goods delivered to another warehouse could not be locked by whoever waits for them. */
-export function assertSameWarehouse(
-  {company}: Context,
-  plans: readonly PurchasePlan[],
-  warehouseId: string,
-): void {
-  const plan = plans.find(candidate => candidate.warehouseId !== warehouseId);
-  if (plan) {
-    throw new AppError('purchasing.otherWarehouse', {
-      number: plan.number,
-      warehouse: getEntryName(company.warehouses, plan.warehouseId),
-    });
-  }
-}
-
 async function loadOrderContent(
   context: Context,
   {expectedDate, warehouseId, depositPercent, note, ...input}: SavePurchaseOrderInput,
@@ -69,11 +43,11 @@ async function loadOrderContent(
     addProductSnapshots(context.store, input.lines),
   ]);
   assertSameWarehouse(context, plans, getWarehouse(context.company, warehouseId).id);
-  const takenPlan = plans.find(
+  const unavailablePlan = plans.find(
     plan => plan.status !== 'open' && !storedOrder?.planIds.includes(plan.id),
   );
-  if (takenPlan) {
-    throw new AppError('purchasing.planNotOpen', {number: takenPlan.number});
+  if (unavailablePlan) {
+    throw new AppError('purchasing.planNotOpen', {number: unavailablePlan.number});
   }
   const allocateLine = createAllocator(plans, storedOrder);
   const lines = productLines.map(line => ({

@@ -1,12 +1,13 @@
 import {isEqual, sumBy} from 'es-toolkit';
-import type {ProductionPlan} from '../../domain/production/records';
-import type {PurchasePlan} from '../../domain/purchasing/records';
-import type {Supply} from '../../domain/stock/supplies';
+import {
+  getSupplies,
+  getSupplyLines,
+  type Supply,
+  type SupplyPlan,
+} from '../../domain/stock/supplies';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import type {Change} from '../core/UnitOfWork';
-
-type SupplyPlan = PurchasePlan | ProductionPlan;
 
 interface SupplyState {
   demandId: string | undefined;
@@ -15,24 +16,10 @@ interface SupplyState {
 }
 
 function getSupplyState(plan: SupplyPlan): SupplyState {
-  const {id, number, dueDate, demand} = plan;
-  const isPurchase = 'lines' in plan;
-  const collection = isPurchase ? 'purchasePlans' : 'productionPlans';
-  const lines: Pick<ProductionPlan, 'productId' | 'incomingQuantity' | 'receivedQuantity'>[] =
-    isPurchase ? plan.lines : [plan];
   return {
-    demandId: demand?.id,
-    receivedQuantity: sumBy(lines, line => line.receivedQuantity),
-    supplies: lines
-      .filter(line => line.incomingQuantity > 0)
-      .map(({productId, incomingQuantity}) => ({
-        collection,
-        id,
-        number,
-        dueDate,
-        productId,
-        incomingQuantity,
-      })),
+    demandId: plan.demand?.id,
+    receivedQuantity: sumBy(getSupplyLines(plan), line => line.receivedQuantity),
+    supplies: getSupplies(plan),
   };
 }
 

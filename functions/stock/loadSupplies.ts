@@ -1,5 +1,5 @@
 import type {RecordLink} from '../../domain/registry/records';
-import type {Supply} from '../../domain/stock/supplies';
+import {getSupplies, type Supply} from '../../domain/stock/supplies';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {getLinkFilters} from '../core/linkFilters';
 
@@ -9,25 +9,5 @@ export async function loadSupplies(store: UnitOfWork, demand: RecordLink): Promi
     store.query('purchasePlans', {filters: getLinkFilters('demand', demand)}),
     store.query('productionPlans', {filters: getLinkFilters('demand', demand)}),
   ]);
-  const purchases = purchasePlans.flatMap(({id, number, dueDate, lines}) =>
-    lines.map(({productId, incomingQuantity}): Supply => ({
-      collection: 'purchasePlans',
-      id,
-      number,
-      dueDate,
-      productId,
-      incomingQuantity,
-    })),
-  );
-  const productions = productionPlans.map(
-    ({id, number, dueDate, productId, incomingQuantity}): Supply => ({
-      collection: 'productionPlans',
-      id,
-      number,
-      dueDate,
-      productId,
-      incomingQuantity,
-    }),
-  );
-  return [...purchases, ...productions].filter(supply => supply.incomingQuantity > 0);
+  return [...purchasePlans, ...productionPlans].flatMap(getSupplies);
 }
