@@ -37,7 +37,7 @@ async function openCase(app: AppDriver, type: string, fields: Record<string, str
   await app.tapButton('Back');
 }
 
-test('a short order is bought from two suppliers, shipped in two parts, exchanged and refunded', async ({
+test('supply-chain: a short order is bought from two suppliers, shipped in two parts, exchanged and refunded', async ({
   app,
   company,
 }) => {

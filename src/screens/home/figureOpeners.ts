@@ -7,7 +7,7 @@ type FigureOpener = (navigation: AppNavigation, period: Period) => void;
 /** Each opens the list of the records that its figure counts. */
 export const FIGURE_OPENERS: Record<FigureName, FigureOpener> = {
   ordersClosed: (navigation, period) => navigation.push('OrderList', {status: 'booked', period}),
-  toCollect: navigation => navigation.push('CollectionList', {status: 'unpaid'}),
+  toCollect: navigation => navigation.push('AgedReceivables'),
   collected: navigation => navigation.push('CollectionList', {status: 'confirmed'}),
   pipeline: navigation => navigation.push('OpportunityList'),
   toShip: navigation => navigation.push('ShippingList'),

@@ -34,10 +34,13 @@ export function TaskListScreen({navigation, route}: ScreenProps<'TaskList'>): Re
   const exportItem = useExportMenuItem('tasks.list', {view, order, type});
 
   const types = uniq(compact([...openTasks, ...(tasks.data ?? []), {type}].map(task => task.type)));
+  const countShown = (inboxTasks: typeof openTasks): number =>
+    inboxTasks.filter(task => !type || task.type === type).length;
   const counts = {
-    todo: todoTasks.length,
-    later: openTasks.length - todoTasks.length,
-    waiting: tasks.firstPage?.waitingCount,
+    todo: countShown(todoTasks),
+    later: countShown(openTasks) - countShown(todoTasks),
+    // waitingCount covers every type.
+    waiting: type ? undefined : tasks.firstPage?.waitingCount,
     done: undefined,
   };
 
