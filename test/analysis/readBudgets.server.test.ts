@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
+import {copyOrder} from '../../dev/scenarios/copyOrder';
 import {createClosedOrder} from '../../dev/scenarios/orders';
 import {createProduct} from '../../dev/scenarios/products';
 import {SHARD_COUNT} from '../../domain/analysis/contributions';
@@ -49,9 +50,7 @@ beforeAll(async () => {
   });
   order = await company.readRecord('orders', orderId);
   readCountsWithOneOrder = await measureReportReads();
-  await runInTransaction(({store}) =>
-    range(ORDER_COUNT - 1).forEach(() => store.create('orders', {...order, id: createId()})),
-  );
+  await copyOrder(company, order, ORDER_COUNT - 1);
 });
 
 test('the totals count every order', async () => {

@@ -97,6 +97,17 @@ describe('findByNumber', () => {
     expect(index.findByNumber(partNumber)).toEqual([]);
   });
 
+  test('returns a product once when its SKU is also its OEM number', () => {
+    const repeatingIndex = new PartIndex([createPart('04465-02220', {oemNumbers: ['0446502220']})]);
+    expect(getSkus(repeatingIndex.findByNumber('04465 02220'))).toEqual(['04465-02220']);
+  });
+
+  test('does not match a number that an update removed', () => {
+    const updatedIndex = new PartIndex([createPart('BP-1', {oemNumbers: ['04465-02220']})]);
+    updatedIndex.upsertParts([createPart('BP-1', {oemNumbers: ['04466-02220']})]);
+    expect(updatedIndex.findByNumber('04465-02220')).toEqual([]);
+  });
+
   test('matches a Mercedes number with or without its A', () => {
     expect(
       getSkus(['000 420 17 20', 'A 204 421 08 12'].flatMap(text => index.findByNumber(text))),

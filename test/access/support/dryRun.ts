@@ -1,5 +1,5 @@
 import {memoize} from 'es-toolkit';
-import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
+import type {DocumentReference, Firestore, Query} from 'firebase-admin/firestore';
 import {getEmulatorEnvironment} from '../../../dev/server/environment';
 import {AppError} from '../../../domain/core/errors';
 import type {Identity} from '../../../functions/core/environment';
@@ -37,7 +37,7 @@ function createDryRunFirestore(overrides: Overrides, writtenPaths: string[]): Fi
     Promise.all(references.map(readWithOverrides));
   const transaction = {
     getAll,
-    get: source => source.get(),
+    get: (source: Query) => source.get(),
     set: recordWrite,
     create: recordWrite,
     delete: recordWrite,
@@ -46,7 +46,7 @@ function createDryRunFirestore(overrides: Overrides, writtenPaths: string[]): Fi
     getAll,
     doc: (path: string) => firestore.doc(path),
     collection: (path: string) => firestore.collection(path),
-    runTransaction: work => work(transaction),
+    runTransaction: (work: (transaction: object) => unknown) => work(transaction),
   });
 }
 

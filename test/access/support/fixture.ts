@@ -133,7 +133,7 @@ export async function createFixture(emptyCompany?: SimulatedCompany) {
     activeUser: getVersionedInput(members.salesperson.userId),
     deactivatedUser: getVersionedInput(members.deactivated.userId),
     unusedRoute: await company.readVersion('routes', ids.unplannedAssembly),
-    materialId: (await company.readRecord('productionPlans', ids.runningPlan)).materials[0].id,
+    materialId: (await company.readRecord('productionPlans', ids.runningPlan)).materials[0]!.id,
     secondWarehouseId,
     today,
     period: {from: addDays(today, -30), to: addDays(today, 30)},

@@ -96,13 +96,13 @@ export async function createOrderRecords(
   const sale = buildSale(customer, [part]);
   const ready = await createClosedOrder(company, sale);
   await stockPlan(company, ready.shippingPlanId);
-  await submitPayment(company, ready.collectionItemIds[0]);
+  await submitPayment(company, ready.collectionItemIds[0]!);
 
   const partShipped = await createClosedOrder(
     company,
     buildSale(customer, [part, unplannedAssembly]),
   );
-  await collectItem(company, partShipped.collectionItemIds[0]);
+  await collectItem(company, partShipped.collectionItemIds[0]!);
 
   const unplannedOrder = await createDraftOrder(company, sale);
   await closeDeal(company, unplannedOrder, {shipment: null});
@@ -111,10 +111,10 @@ export async function createOrderRecords(
   return {
     order: ready.orderId,
     readyShipment: ready.shippingPlanId,
-    submittedItem: ready.collectionItemIds[0],
-    pendingItem: ready.collectionItemIds[1],
+    submittedItem: ready.collectionItemIds[0]!,
+    pendingItem: ready.collectionItemIds[1]!,
     partShippedOrder: partShipped.orderId,
-    confirmedItem: partShipped.collectionItemIds[0],
+    confirmedItem: partShipped.collectionItemIds[0]!,
     shortShipment: await shipReadyPart(company, partShipped.shippingPlanId),
     unplannedOrder,
     writeOff: (await writeOffBalance(company, unplannedOrder, {amount: '500.00'})).id,
@@ -149,7 +149,7 @@ export async function createPurchasingRecords(
   const line = {productId: boughtPart, quantity: 10};
   const terms = {supplierId: supplier, lines: [{...line, purchasePrice: PLANTED.purchasePrice}]};
   const readPaymentId = async (orderId: string) =>
-    (await company.readRecord('purchaseOrders', orderId)).payments[0].id;
+    (await company.readRecord('purchaseOrders', orderId)).payments[0]!.id;
 
   const purchaseOrder = await savePurchaseOrder(company, terms);
   const receivedPurchase = await savePurchaseOrder(company, terms);
@@ -171,7 +171,7 @@ async function releaseToWorker(company: SimulatedCompany, planId: string) {
   const [workOrderId] = await releasePlan(company, planId);
   const assigneeId = await company.getUserId('worker');
   await company.call('planner', 'production.assign', {id: planId, stepIndex: null, assigneeId});
-  return workOrderId;
+  return workOrderId!;
 }
 
 /** Cancels an order whose deposit is paid and whose production has started. */
@@ -183,19 +183,19 @@ export async function createCancelledOrderRecords(
     company,
     buildSale(customer, [assembly]),
   );
-  await collectItem(company, collectionItemIds[0]);
+  await collectItem(company, collectionItemIds[0]!);
   await stockPlan(company, shippingPlanId);
   const {plans} = await company.call('warehouseClerk', 'shipping.generateProductionPlans', {
     id: shippingPlanId,
   });
-  await drawMaterials(company, await releaseToWorker(company, plans[0].id));
+  await drawMaterials(company, await releaseToWorker(company, plans[0]!.id));
   await company.call('salesperson', 'orders.cancel', {
     ...(await company.readVersion('orders', orderId)),
     reason: 'The buyer withdrew',
   });
   const [refund] = await company.readRecords('moneyDocs', {orderId});
-  await rejectMoneyDoc(company, refund.id);
-  return {unneededPlan: plans[0].id, rejectedOrderRefund: refund.id};
+  await rejectMoneyDoc(company, refund!.id);
+  return {unneededPlan: plans[0]!.id, rejectedOrderRefund: refund!.id};
 }
 
 export async function createProductionRecords(company: SimulatedCompany, {assembly}: MasterData) {
@@ -213,7 +213,7 @@ export async function createProductionRecords(company: SimulatedCompany, {assemb
     runningPlan,
     workOrder,
     planWithScrap,
-    producedLot: producedLot.id,
+    producedLot: producedLot!.id,
     pendingBatch: await reportOutput(company, workOrder, {quantity: 2}),
     draftPlan: await createPlan(company, {productId: assembly}),
   };

@@ -10,10 +10,15 @@ export function listNodes(value: unknown, path: string[] = []): JsonNode[] {
 }
 
 /** Returns a copy of `root` with `replacement` at `path`. */
-export function replaceNode(root, [key, ...restOfPath]: string[], replacement: unknown) {
+export function replaceNode(
+  root: unknown,
+  [key, ...restOfPath]: string[],
+  replacement: unknown,
+): unknown {
   if (key === undefined) {
     return replacement;
   }
-  const child = replaceNode(root[key], restOfPath, replacement);
-  return Array.isArray(root) ? root.with(Number(key), child) : {...root, [key]: child};
+  const parent = root as Record<string, unknown>;
+  const child = replaceNode(parent[key], restOfPath, replacement);
+  return Array.isArray(root) ? root.with(Number(key), child) : {...parent, [key]: child};
 }
