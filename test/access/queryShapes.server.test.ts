@@ -5,6 +5,7 @@ import {SCOPES} from '../../domain/access/permissions';
 import {LIMITS} from '../../domain/core/limits';
 import {getOperationDefinition} from '../../domain/registry/operations';
 import {createReadOnlyStore} from '../../functions/core/readOnlyStore';
+import {queryCatalog} from '../../functions/storefront/site/catalogQuery';
 import {QUERY_EXAMPLES} from './examples';
 import type {Example} from './examples/example';
 import {dryRun, isInternalError} from './support/dryRun';
@@ -107,6 +108,14 @@ test.each(QUERY_EXAMPLES)(
     );
   },
 );
+
+test.each([
+  {after: 'PART', before: ''},
+  {after: '', before: 'PART'},
+])('a storefront search runs for the page %j', async page => {
+  const store = createReadOnlyStore(getEmulatorEnvironment(), fixture.companyId);
+  expect(await queryCatalog(store, {searchText: 'brake', ...page})).toMatchObject({listings: []});
+});
 
 test('an account without a company looks for its invitations in every company', async () => {
   const email = fixture.members.admin.email.replace('admin', 'invitee');

@@ -77,7 +77,7 @@ describe('each record that an input names', () => {
 describe('a member who owns nothing', () => {
   /** Queries of data that belongs to the company or is addressed to an action. */
   const UNSCOPED_QUERIES =
-    /^(company|importExport|products|routes|stock|suppliers|templates)\.|^(planning\.listDemand|quality\.traceLot|tasks\.list)$/;
+    /^(company|importExport|integrity|products|routes|stock|suppliers|templates)\.|^(planning\.listDemand|quality\.traceLot|tasks\.list)$/;
   const scopedExamples = QUERY_EXAMPLES.filter(({name}) => !UNSCOPED_QUERIES.test(name));
 
   const UNSCOPED_FIGURES = ['capacityMinutes', 'uncoveredNeedCount'];
