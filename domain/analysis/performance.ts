@@ -18,7 +18,7 @@ export type PerformanceRow = NamedEntry & PerformanceFigures;
 
 export interface Performance {
   total: PerformanceFigures;
-  users: PerformanceRow[];
+  users: (PerformanceRow & Pick<Member, 'teamId'>)[];
   teams: PerformanceRow[];
 }
 
@@ -27,7 +27,7 @@ export interface Performer extends Member {
   overdueTaskCount: number;
 }
 
-function sortByOrderAmount(rows: PerformanceRow[]): PerformanceRow[] {
+function sortByOrderAmount<Row extends PerformanceRow>(rows: Row[]): Row[] {
   return orderBy(rows, [row => Number(row.orderAmount), 'name'], ['desc', 'asc']);
 }
 
@@ -63,7 +63,12 @@ export function buildPerformance(
   return {
     total: sumFigures(listedPerformers),
     users: sortByOrderAmount(
-      listedPerformers.map(member => ({id: member.id, name: member.name, ...sumFigures([member])})),
+      listedPerformers.map(member => ({
+        id: member.id,
+        name: member.name,
+        teamId: member.teamId,
+        ...sumFigures([member]),
+      })),
     ),
     teams: sortByOrderAmount(teamRows),
   };

@@ -11,10 +11,34 @@ export type CountryCode = string;
 
 export const COUNTRY_CODES: CountryCode[] = Object.keys(countries.getAlpha2Codes());
 
-/** The library's first English name for these is the formal one, such as "People's Republic of China". */
-const CODES_SHOWN_BY_ALIAS = ['CN', 'RU', 'TZ', 'US'];
+/**
+ * Replaces the library's formal English names, such as "People's Republic of China". Its aliases cannot:
+ * some are abbreviations ("UAE") or ambiguous ("Congo"), and Laos, Moldova and Syria have none.
+ */
+const SHORT_ENGLISH_NAMES: Partial<Record<CountryCode, string>> = {
+  BN: 'Brunei',
+  CN: 'China',
+  FK: 'Falkland Islands',
+  FM: 'Micronesia',
+  GM: 'Gambia',
+  IR: 'Iran',
+  LA: 'Laos',
+  MD: 'Moldova',
+  MF: 'Saint Martin',
+  MK: 'North Macedonia',
+  PS: 'Palestine',
+  RU: 'Russia',
+  SX: 'Sint Maarten',
+  SY: 'Syria',
+  TW: 'Taiwan',
+  TZ: 'Tanzania',
+  US: 'United States',
+  VA: 'Vatican City',
+  VG: 'British Virgin Islands',
+  VI: 'US Virgin Islands',
+};
 
 export function getCountryName(code: CountryCode, language: Language): string {
-  const select = CODES_SHOWN_BY_ALIAS.includes(code) ? 'alias' : 'official';
-  return countries.getName(code, language, {select}) ?? code;
+  const shortName = language === 'en' ? SHORT_ENGLISH_NAMES[code] : undefined;
+  return shortName ?? countries.getName(code, language) ?? code;
 }

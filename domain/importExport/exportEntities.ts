@@ -7,7 +7,9 @@ export const EXPORT_ENTITIES = [
   'quotes',
   'orders',
   'orderCosts',
+  'performance',
   'collectionItems',
+  'agedReceivables',
   'moneyDocs',
   'shippingPlans',
   'stockDocs',
@@ -17,11 +19,14 @@ export const EXPORT_ENTITIES = [
   'suppliers',
   'afterSales',
   'routes',
+  'orderDemand',
   'productionPlans',
   'workOrders',
   'batches',
   'inspections',
   'tasks',
+  'users',
+  'templates',
 ] as const;
 
 export type ExportEntity = (typeof EXPORT_ENTITIES)[number];

@@ -21,7 +21,7 @@ export interface ListRequest {
 }
 
 export interface ReadListInput extends ListRequest, PageInput {
-  /** Whole pages are read until there are this many rows, or the list ends. */
+  /** Whole pages are read until there are this many rows, or the list ends. An unpaged list is read whole. */
   minRowCount: number;
 }
 

@@ -1,12 +1,10 @@
 import Joi from 'joi';
 import type {NamedEntry} from '../company/records';
 import {
-  emptyInputSchema,
   idInputSchema,
   type IdInput,
   versionedInputSchema,
   versionedKeys,
-  type EmptyInput,
   type VersionedInput,
 } from '../core/inputs';
 import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
@@ -22,7 +20,13 @@ import {EXPORT_ENTITIES} from '../importExport/exportEntities';
 import {IMPORT_ENTITIES} from '../importExport/importEntities';
 import {FILE_LIMITS} from '../importExport/limits';
 import {EMAIL_ENTITIES, type EmailEntity} from './emailTemplates';
-import type {ColumnTemplate, EmailTemplate, Template, TemplateColumn} from './records';
+import {
+  TEMPLATE_KINDS,
+  type ColumnTemplate,
+  type EmailTemplate,
+  type Template,
+  type TemplateColumn,
+} from './records';
 
 export type SaveEmailInput = VersionedInput &
   Pick<EmailTemplate, 'name' | 'entity' | 'subject' | 'body'>;
@@ -54,8 +58,8 @@ const SAVE_ACCESS: AccessRule = {
 };
 
 export const templatesOperations = {
-  'templates.list': defineQuery<EmptyInput, Template[]>({
-    input: emptyInputSchema,
+  'templates.list': defineQuery<{kind?: Template['kind']}, Template[]>({
+    input: createObjectSchema({kind: createEnumSchema(TEMPLATE_KINDS).optional()}),
     access: {modules: ['templates']},
   }),
   'templates.get': defineQuery<IdInput, Template>({input: idInputSchema, access: TEMPLATE_ACCESS}),

@@ -6,6 +6,8 @@ import type {EmailEntity, EmailText} from './emailTemplates';
 
 export const MAX_TEMPLATES = 200;
 
+export const TEMPLATE_KINDS = ['import', 'export', 'email'] as const;
+
 export interface EmailTemplate extends StoredRecord, EmailText {
   kind: 'email';
   name: string;

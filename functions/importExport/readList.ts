@@ -21,6 +21,7 @@ export const readList: Handler<'importExport.readList'> = async (
   if (!entity) {
     throw new AppError('core.unknownOperation');
   }
+  const list = EXPORT_LISTS[entity];
   const fields = getVisibleExportFields(role, entity);
   const identity: Identity = {
     userId: user.id,
@@ -29,19 +30,20 @@ export const readList: Handler<'importExport.readList'> = async (
     companyId: company.id,
     roleId: role.id,
   };
+  const callList = async (input: object): Promise<unknown> =>
+    (await handleRequest(environment, identity, {name: listName, input, requestId: createId()}))
+      .result;
+
+  if (list.getRows) {
+    const rows = list.getRows(await callList(filters));
+    return {records: rows.map(row => pick(row, fields)), cursor: null};
+  }
   const records: ExportValues[] = [];
   let pageCursor = cursor;
   do {
-    const {result} = await handleRequest(environment, identity, {
-      name: listName,
-      input: {...filters, cursor: pageCursor},
-      requestId: createId(),
-    });
-    // Every operation in EXPORT_LISTS returns a page.
-    const page = result as Page<ExportValues>;
-    records.push(
-      ...page.rows.map(row => pick({...row, ...EXPORT_LISTS[entity].deriveValues?.(row)}, fields)),
-    );
+    // A list without `getRows` names only paged queries.
+    const page = (await callList({...filters, cursor: pageCursor})) as Page<ExportValues>;
+    records.push(...page.rows.map(row => pick({...row, ...list.deriveValues?.(row)}, fields)));
     pageCursor = page.nextCursor ?? undefined;
   } while (pageCursor && records.length < minRowCount);
   return {records, cursor: pageCursor ?? null};

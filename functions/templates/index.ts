@@ -5,7 +5,8 @@ import {listEmailOptions, loadTemplates} from './queries';
 
 export const templatesServer: ServerModule<typeof templatesOperations> = {
   handlers: {
-    'templates.list': ({store}) => loadTemplates(store),
+    'templates.list': async ({store}, {kind}) =>
+      (await loadTemplates(store)).filter(template => !kind || template.kind === kind),
     'templates.get': ({store}, {id}) => store.get('templates', id),
     'templates.listEmailOptions': listEmailOptions,
     'templates.listColumnOptions': ({store}, {kind, entity}) => loadTemplates(store, kind, entity),

@@ -1,17 +1,15 @@
 import {omit, range, sortBy} from 'es-toolkit';
 import {readSheet} from 'read-excel-file/node';
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
-import type {StaffKey} from '../../dev/company/staff';
 import {addMemberWithRole} from '../../dev/scenarios/company';
 import {importFile} from '../../dev/scenarios/importExport';
 import {createLead} from '../../dev/scenarios/leads';
 import {createProduct} from '../../dev/scenarios/products';
 import type {ExportEntity} from '../../domain/importExport/exportEntities';
-import {EXPORT_LISTS} from '../../domain/importExport/exportLists';
 import {FILE_FORMATS, type FileFormat} from '../../domain/importExport/exportOperations';
 import type {Identity} from '../../functions/core/environment';
-import {buildDefaultColumns, buildExportSheet} from '../../src/screens/importExport/sheetContent';
 import {expectRefusal} from '../support/expectRefusal';
+import {buildSheet, readList} from './exportList';
 
 let company: SimulatedCompany;
 let exporter: Identity;
@@ -51,26 +49,9 @@ beforeAll(async () => {
   });
 });
 
-function readList(caller: StaffKey | Identity, entity: ExportEntity, filters = {}) {
-  return company.call(caller, 'importExport.readList', {
-    listName: EXPORT_LISTS[entity].listNames[0],
-    filters,
-    minRowCount: 1000,
-  });
-}
-
 async function exportFile(entity: ExportEntity, format: FileFormat) {
-  const caller = {
-    role: await company.readRecord('roles', 'admin'),
-    company: await company.readRecord('company', company.id),
-  };
-  const {records} = await readList('admin', entity);
-  const sheet = buildExportSheet(
-    caller,
-    entity,
-    buildDefaultColumns(EXPORT_LISTS[entity].fields),
-    records,
-  );
+  const {records} = await readList(company, 'admin', entity);
+  const sheet = await buildSheet(company, entity, records);
   return company.call('admin', 'importExport.writeFile', {baseName: entity, format, ...sheet});
 }
 
@@ -104,22 +85,22 @@ test('a lead named =1+1 stays text in a workbook', async () => {
 });
 
 test('the filters of the list apply', async () => {
-  expect((await readList('admin', 'leads', {channel: 'referral'})).records).toMatchObject([
+  expect((await readList(company, 'admin', 'leads', {channel: 'referral'})).records).toMatchObject([
     {companyName: '=1+1'},
   ]);
 });
 
 test('the scope of the list applies', async () => {
-  expect((await readList(exporter, 'leads')).records).toEqual([]);
+  expect((await readList(company, exporter, 'leads')).records).toEqual([]);
 });
 
 test('a hidden field is left out', async () => {
-  const {records} = await readList(exporter, 'products');
+  const {records} = await readList(company, exporter, 'products');
   expect(records.map(record => 'unitCost' in record)).toEqual([false, false]);
 });
 
 test('a list that the role may not open is refused', () =>
-  expectRefusal(readList(exporter, 'purchaseOrders'), 'core.forbidden'));
+  expectRefusal(readList(company, exporter, 'purchaseOrders'), 'core.forbidden'));
 
 test('only list operations can be called', () =>
   expectRefusal(
@@ -139,6 +120,6 @@ test('one call reads several pages', async () => {
       .map(index => `\nMill ${index}`)
       .join('')}`,
   );
-  const {records, cursor} = await readList('admin', 'suppliers');
+  const {records, cursor} = await readList(company, 'admin', 'suppliers');
   expect([records.length, cursor]).toEqual([60, null]);
 });

@@ -1,5 +1,5 @@
 import countries from 'i18n-iso-countries';
-import {COUNTRY_CODES} from '../../../domain/core/countries';
+import {COUNTRY_CODES, getCountryName} from '../../../domain/core/countries';
 import {CURRENCIES, type Currency} from '../../../domain/core/currencies';
 import {LANGUAGES} from '../../../domain/core/languages';
 import {normalizeSearchText} from '../../../domain/core/searchText';
@@ -80,6 +80,7 @@ const COUNTRY_INDEX = indexByName(
     code,
     [
       countries.alpha2ToAlpha3(code) ?? code,
+      ...LANGUAGES.map(language => getCountryName(code, language)),
       ...LANGUAGES.flatMap(language => countries.getName(code, language, {select: 'all'}) ?? []),
     ],
   ]),

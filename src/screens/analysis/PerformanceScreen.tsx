@@ -14,6 +14,7 @@ import {RowList} from '../../components/states/RowList';
 import {formatNumber} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {PerformerRow} from './PerformerRow';
 
 function TotalCards({total}: {total: PerformanceFigures}): ReactNode {
@@ -43,12 +44,13 @@ export function PerformanceScreen(): ReactNode {
   const [period, setPeriod] = useState(() => getPresetPeriod('thisMonth'));
   const [selectedGrouping, setGrouping] = useState<'users' | 'teams'>('users');
   const {data: performance, error, refetch} = useApiQuery('analysis.getPerformance', {period});
+  const exportItem = useExportMenuItem('analysis.getPerformance', {period});
   const hasTeams = Boolean(performance?.teams.length);
   const grouping = hasTeams ? selectedGrouping : 'users';
   const rows = performance?.[grouping];
   const getFraction = createBarScale(rows?.map(row => row.orderAmount) ?? []);
   return (
-    <Screen title={t('access.modules.performance')}>
+    <Screen title={t('access.modules.performance')} menu={[exportItem]}>
       <Strip>
         <PeriodFilter value={period} onChange={setPeriod} />
       </Strip>

@@ -18,6 +18,7 @@ import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {useOrdersLink} from './useOrdersLink';
 
 const BUCKET_COLORS: Record<AgeBucket, ColorName> = {
@@ -105,8 +106,9 @@ export function AgedReceivablesScreen(): ReactNode {
   const ordersLink = useOrdersLink();
   const {baseCurrency} = useCaller().company;
   const {data: report, error, refetch} = useApiQuery('collections.getAgedReceivables', {});
+  const exportItem = useExportMenuItem('collections.getAgedReceivables', {});
   return (
-    <Screen title={t('collections.aging.title')}>
+    <Screen title={t('collections.aging.title')} menu={[exportItem]}>
       <Strip>
         <StripItem icon="calendar" label={formatDate(getToday(), 'full')} />
         <StripItem

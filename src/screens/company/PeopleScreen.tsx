@@ -10,6 +10,7 @@ import {QueryView} from '../../components/states/QueryView';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {InviteSheet} from './InviteSheet';
 import {MemberList} from './MemberList';
 import {RoleList} from './RoleList';
@@ -20,12 +21,13 @@ const SEGMENTS = ['users', 'roles', 'teams'] as const;
 export function PeopleScreen({navigation}: ScreenProps<'People'>): ReactNode {
   const t = useTranslate();
   const query = useApiQuery('company.getPeople', {});
+  const exportItem = useExportMenuItem('company.getPeople', {});
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('users');
   const createSheet = useDisclosure();
   const openSheet = createSheet.isOpen && segment;
 
   return (
-    <Screen title={t('access.modules.people')}>
+    <Screen title={t('access.modules.people')} menu={[segment === 'users' && exportItem]}>
       <Segments
         options={SEGMENTS.map(value => ({value, label: t(`company.segments.${value}`)}))}
         value={segment}

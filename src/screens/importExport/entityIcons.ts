@@ -5,6 +5,7 @@ import {MODULE_DESTINATIONS as MODULES} from '../../navigation/destinations';
 
 export const ENTITY_ICONS: Record<ImportEntity | ExportEntity, IconName> = {
   afterSales: MODULES.afterSales.icon,
+  agedReceivables: 'clock-alert-outline',
   batches: 'clipboard-check-outline',
   bomLines: 'file-tree-outline',
   collectionItems: MODULES.collections.icon,
@@ -16,7 +17,9 @@ export const ENTITY_ICONS: Record<ImportEntity | ExportEntity, IconName> = {
   openingStock: MODULES.stock.icon,
   opportunities: MODULES.opportunities.icon,
   orderCosts: MODULES.analysis.icon,
+  orderDemand: 'cart-check',
   orders: MODULES.orders.icon,
+  performance: MODULES.performance.icon,
   productionPlans: MODULES.production.icon,
   products: MODULES.products.icon,
   purchaseOrders: MODULES.purchasing.icon,
@@ -28,5 +31,7 @@ export const ENTITY_ICONS: Record<ImportEntity | ExportEntity, IconName> = {
   stockDocs: 'swap-horizontal',
   suppliers: MODULES.suppliers.icon,
   tasks: MODULES.tasks.icon,
+  templates: MODULES.templates.icon,
+  users: MODULES.people.icon,
   workOrders: 'hammer-wrench',
 };

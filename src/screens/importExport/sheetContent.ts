@@ -35,6 +35,8 @@ function formatCell(
       return formatCountry(text);
     case 'member':
       return describeAssignee(company, text);
+    case 'team':
+      return getEntryName(company.teams, text);
     case 'warehouse':
       return getEntryName(company.warehouses, text);
     default:

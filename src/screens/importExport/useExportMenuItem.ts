@@ -1,12 +1,12 @@
 import {findExportEntity} from '../../../domain/importExport/exportLists';
-import type {InputOf, PagedQueryName} from '../../../domain/registry/operations';
+import type {InputOf, QueryName} from '../../../domain/registry/operations';
 import type {MenuItem} from '../../components/overlays/MenuSheet';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 /** The menu item that exports the list `name` with the filters in `input`, or false when it cannot be exported. */
-export function useExportMenuItem<Name extends PagedQueryName>(
+export function useExportMenuItem<Name extends QueryName>(
   name: Name,
   input: InputOf<Name>,
 ): MenuItem | false {

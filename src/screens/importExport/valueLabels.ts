@@ -1,8 +1,10 @@
+import {isPresetName} from '../../../domain/access/presets';
 import type {StepType} from '../../../domain/core/records';
 import type {ExportEntity} from '../../../domain/importExport/exportEntities';
+import {EMAIL_ENTITIES} from '../../../domain/templates/emailTemplates';
 import type {TemplateColumn} from '../../../domain/templates/records';
 import {describeStep} from '../../locales/describe';
-import {translateUnchecked, type TranslationKey} from '../../locales/i18n';
+import {translate, translateUnchecked, type TranslationKey} from '../../locales/i18n';
 
 type Field = TemplateColumn['field'];
 
@@ -32,12 +34,20 @@ const ENTITY_GROUPS: Partial<Record<ExportEntity, LabelGroups>> = {
   quotes: {status: 'quotes.statuses'},
   shippingPlans: {status: 'shipping.statuses'},
   stockDocs: {status: 'stockDocs.statuses', kind: 'stockDocs.kinds'},
+  templates: {kind: 'templates.kinds', entity: 'importExport.entities'},
+  users: {status: 'importExport.userStatuses'},
 };
 
 /** Translates a stored code, such as a status. Any other value is returned as it is. */
 export function describeValue(entity: ExportEntity | null, field: Field, value: string): string {
   if (entity === 'tasks' && field === 'type') {
     return describeStep(value as StepType, 'label');
+  }
+  if (field === 'role' && isPresetName(value)) {
+    return translate(`access.presets.${value}`);
+  }
+  if (field === 'entity' && EMAIL_ENTITIES.some(emailEntity => emailEntity === value)) {
+    return translateUnchecked(`templates.emailEntities.${value}`);
   }
   const group = (entity && ENTITY_GROUPS[entity]?.[field]) ?? SHARED_GROUPS[field];
   return group ? translateUnchecked(`${group}.${value}`) : value;

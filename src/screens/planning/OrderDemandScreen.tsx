@@ -11,6 +11,7 @@ import {formatReference, formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 
 function NeedRow({need}: {need: UncoveredNeed}): ReactNode {
   const t = useTranslate();
@@ -59,12 +60,13 @@ function NeedRow({need}: {need: UncoveredNeed}): ReactNode {
 export function OrderDemandScreen({navigation}: ScreenProps<'OrderDemand'>): ReactNode {
   const t = useTranslate();
   const {data, error, refetch} = useApiQuery('planning.listDemand', {});
+  const exportItem = useExportMenuItem('planning.listDemand', {});
   const rows = data?.map(need => ({
     ...need,
     id: `${need.shipment?.id ?? need.orderId}/${need.productId}`,
   }));
   return (
-    <Screen title={t('planning.demand.title')}>
+    <Screen title={t('planning.demand.title')} menu={[exportItem]}>
       <RowList
         source={{data: rows, error, refetch}}
         renderRow={need => <NeedRow need={need} />}

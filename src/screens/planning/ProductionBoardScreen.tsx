@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {hasAction, type Permissions} from '../../../domain/access/permissions';
+import type {WorkQueue} from '../../../domain/production/workOrderOperations';
 import {Segments} from '../../components/blocks/Segments';
 import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {getPresetPeriod} from '../../components/frame/periodPresets';
@@ -49,6 +50,7 @@ export function ProductionBoardScreen({
   const {role, user} = useCaller();
   const [segment, setSegment] = useState(params?.segment ?? getInitialSegment(role));
   const [filter, setFilter] = useState<PlanFilter>({status: params?.status ?? 'open'});
+  const [queue, setQueue] = useState<WorkQueue>('ready');
   const [searchText, setSearchText] = useState('');
   const [period, setPeriod] = useState(params?.period ?? getPresetPeriod('last30Days'));
   const showsEndedPlans = selectsEndedPlans(filter);
@@ -58,7 +60,7 @@ export function ProductionBoardScreen({
   };
   const exportItems = {
     plans: useExportMenuItem('planning.listPlans', listInput),
-    myWork: useExportMenuItem('production.listWorkOrders', {queue: 'ready'}),
+    myWork: useExportMenuItem('production.listWorkOrders', {queue}),
     inspect: useExportMenuItem('production.listPendingBatches', {}),
     quality: useExportMenuItem('quality.listInspections', {period}),
   };
@@ -103,7 +105,7 @@ export function ProductionBoardScreen({
       {segment === 'plans' && !showsEndedPlans && (
         <OpenPlansView filter={filter} searchText={searchText} onFilterChange={setFilter} />
       )}
-      {segment === 'myWork' && <MyWorkView />}
+      {segment === 'myWork' && <MyWorkView queue={queue} onQueueChange={setQueue} />}
       {segment === 'inspect' && <InspectionQueueView />}
       {segment === 'quality' && <QualityView period={period} />}
     </Screen>

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
 import type {WorkOrderRow} from '../../../domain/production/replies';
 import type {WorkQueue} from '../../../domain/production/workOrderOperations';
@@ -58,12 +58,16 @@ function WorkOrderListRow({workOrder}: {workOrder: WorkOrderRow}): ReactNode {
   );
 }
 
+interface MyWorkViewProps {
+  queue: WorkQueue;
+  onQueueChange: (queue: WorkQueue) => void;
+}
+
 /** The work orders in the caller's scope that have units waiting, soonest due first. */
-export function MyWorkView(): ReactNode {
+export function MyWorkView({queue, onQueueChange}: MyWorkViewProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const hasOutput = useAccess().canCall('production.listMyOutput');
-  const [queue, setQueue] = useState<WorkQueue>('ready');
   const workOrders = usePagedQuery('production.listWorkOrders', {queue});
   useRefreshOnTaskChange('production.listWorkOrders');
   const otherQueue = queue === 'ready' ? 'upcoming' : 'ready';
@@ -86,7 +90,7 @@ export function MyWorkView(): ReactNode {
             count={workOrders.hasNextPage ? undefined : workOrders.data?.length}
             action={{
               label: t(`production.myWork.queues.${otherQueue}`),
-              onPress: () => setQueue(otherQueue),
+              onPress: () => onQueueChange(otherQueue),
             }}
           />
         </>
@@ -97,7 +101,7 @@ export function MyWorkView(): ReactNode {
         message: t(`production.myWork.empty.${queue}`),
         action: {
           label: t(`production.myWork.show.${otherQueue}`),
-          onPress: () => setQueue(otherQueue),
+          onPress: () => onQueueChange(otherQueue),
         },
       }}
     />

@@ -3,7 +3,7 @@ import {EXPORT_ENTITIES} from '../../../domain/importExport/exportEntities';
 import {IMPORT_ENTITIES} from '../../../domain/importExport/importEntities';
 import {getTemplateFields} from '../../../domain/templates/columnTemplates';
 import {EMAIL_ENTITIES} from '../../../domain/templates/emailTemplates';
-import type {Template} from '../../../domain/templates/records';
+import {TEMPLATE_KINDS, type Template} from '../../../domain/templates/records';
 import {useApiQuery} from '../../api/useApiQuery';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
@@ -15,9 +15,8 @@ import {ScrollBody} from '../../components/frame/ScrollBody';
 import {QueryView} from '../../components/states/QueryView';
 import {translate, useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import type {TemplateType} from '.';
-
-const KINDS = ['import', 'export', 'email'] as const;
 
 const BUILT_IN_TYPES: TemplateType[] = [
   ...IMPORT_ENTITIES.map(entity => ({kind: 'import' as const, entity})),
@@ -35,12 +34,13 @@ export function TemplateListScreen({navigation}: ScreenProps<'TemplateList'>): R
   const t = useTranslate();
   const query = useApiQuery('templates.list', {});
   const [kind, setKind] = useState<Template['kind']>('import');
+  const exportItem = useExportMenuItem('templates.list', {kind});
   const newType: TemplateType =
     kind === 'email' ? {kind, entity: 'quote'} : {kind, entity: 'products'};
   return (
-    <Screen title={t('access.modules.templates')}>
+    <Screen title={t('access.modules.templates')} menu={[exportItem]}>
       <Segments
-        options={KINDS.map(value => ({value, label: t(`templates.kinds.${value}`)}))}
+        options={TEMPLATE_KINDS.map(value => ({value, label: t(`templates.kinds.${value}`)}))}
         value={kind}
         onChange={setKind}
       />
