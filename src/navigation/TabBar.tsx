@@ -64,6 +64,14 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
-  tab: {flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 1},
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
   badge: {position: 'absolute', top: 3, left: '56%'},
 });

@@ -87,7 +87,7 @@ test('core-job: an order is quoted, made, shipped and paid', async ({app, compan
     await app.signIn(company, 'warehouseClerk');
     await app.tapTab(TASKS_TAB);
     await app.tapRow('SP-0001');
-    await app.tapButton('Lock available stock');
+    await app.tapButton('Lock stock');
     await app.tapButton('Generate outbound note');
     await approveVisibleNote(app);
   });

@@ -104,7 +104,7 @@ test('supply-chain: a short order is bought from two suppliers, shipped in two p
     await receiveGoods(app, 'PO-0002', {[`Received, ${FILTER.sku}`]: 15});
     await app.tapTab('Shipping');
     await app.tapRow('Goods arrived');
-    await app.tapButton('Lock available stock');
+    await app.tapButton('Lock stock');
     await expect(app.getFigure('Locked')).toContainText('25');
     await app.tapButton('Ship what is ready');
     await app.tapButton('Split and ship');
@@ -119,7 +119,7 @@ test('supply-chain: a short order is bought from two suppliers, shipped in two p
     await receiveGoods(app, 'PO-0002');
     await app.tapTab('Shipping');
     await app.tapRow('SP-0002');
-    await app.tapButton('Lock available stock');
+    await app.tapButton('Lock stock');
     await app.tapButton('Generate outbound note');
     await approveVisibleNote(app);
   });

@@ -1,5 +1,7 @@
 import {readFile} from 'node:fs/promises';
+import {setTimeout} from 'node:timers';
 import {format} from 'node:util';
+import {timeoutManager} from '@tanstack/react-query';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native/pure';
 import {delay} from 'es-toolkit';
 import {deleteApp} from 'firebase/app';
@@ -41,6 +43,14 @@ const services: AppServices = {
   },
 };
 let targets: Record<string, ScreenTarget>;
+
+// The query cache's garbage collection timers would keep the process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 beforeAll(async () => {
   await runCommand('tsx', ['test/screens/writeScreenTargets.ts', TARGETS_PATH]);

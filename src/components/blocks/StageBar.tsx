@@ -37,7 +37,8 @@ export function StageBar({stages}: {stages: readonly Stage[]}): ReactNode {
 
 const styles = StyleSheet.create({
   stages: {flexDirection: 'row', gap: spacing.xs},
-  stage: {flex: 1, gap: spacing.xs},
+  // Equal widths would break a long label in the middle of a word.
+  stage: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
   bar: {height: 6, borderRadius: radius.control, backgroundColor: colors.strip},
   done: {backgroundColor: colors.navy},
   current: {backgroundColor: colors.accent},

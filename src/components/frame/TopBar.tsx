@@ -32,7 +32,7 @@ export function TopBar({
           role="heading"
           variant="heading"
           color="white"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}>
           {title}

@@ -19,7 +19,7 @@ export const en = {
   short: 'Short',
   available: '{{quantity, number}} available',
   stockOrder: 'Stock order',
-  lockAvailable: 'Lock available stock',
+  lockAvailable: 'Lock stock',
   releaseLocks: 'Release locks',
   release: 'Release',
   releaseHelp: 'Released stock becomes available to other orders.',
