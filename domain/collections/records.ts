@@ -1,6 +1,6 @@
 import type {Currency} from '../core/currencies';
 import type {CalendarDate} from '../core/dates';
-import {subtractAmounts, sumAmounts, type Decimal} from '../core/decimal';
+import {isPositive, subtractAmounts, sumAmounts, type Decimal} from '../core/decimal';
 import type {OwnedRecord, PendingStep, Photo, RecordDefinitions} from '../core/records';
 import type {OrderChildFields} from '../orders/orderChild';
 import type {Message} from '../tasks/summary';
@@ -77,15 +77,14 @@ export function getShortAmount(
   return subtractAmounts(item.plannedAmount, getSettledAmount(item));
 }
 
-/** Returns the amount received while the payment stands, and the planned amount otherwise. */
+/** Returns the amount received while the payment stands or nothing was planned, and the planned amount otherwise. */
 export function getListedAmount({
   status,
   paidAmount,
   plannedAmount,
 }: Pick<CollectionItem, 'status' | 'paidAmount' | 'plannedAmount'>): Decimal {
-  return paidAmount && (status === 'submitted' || status === 'confirmed')
-    ? paidAmount
-    : plannedAmount;
+  const isPaid = status === 'submitted' || status === 'confirmed';
+  return paidAmount && (isPaid || !isPositive(plannedAmount)) ? paidAmount : plannedAmount;
 }
 
 /** Names an item, such as "Deposit 30%". */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {assertInstallmentsWithin, buildInstallments} from '../../domain/collections/installments';
 import {getUnplannedAmount, trimUnpaidItems, type PlanItem} from '../../domain/collections/plan';
+import {getListedAmount} from '../../domain/collections/records';
 import {convertFromCents, sumAmounts} from '../../domain/core/decimal';
 import {PAYMENT_TERMS} from '../../domain/orders/terms';
 import {expectAppError} from '../support/expectRefusal';
@@ -99,4 +100,10 @@ test('getUnplannedAmount counts only unpaid and submitted items', () => {
   ] as const;
   const items = statuses.map((status, index) => buildItem(index + 1, '10.00', status));
   expect(getUnplannedAmount('100.00', items)).toBe('70.00');
+});
+
+test('a rejected payment that was never planned is listed with the amount submitted', () => {
+  expect(getListedAmount({status: 'rejected', plannedAmount: '0.00', paidAmount: '40.00'})).toBe(
+    '40.00',
+  );
 });

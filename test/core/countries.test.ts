@@ -1,5 +1,6 @@
 import {COUNTRY_CODES, getCountryName} from '../../domain/core/countries';
 import {LANGUAGES} from '../../domain/core/languages';
+import {CHOICE_INDEXES} from '../../functions/importExport/reading/choices';
 import {readCell} from '../../functions/importExport/reading/readCell';
 
 test.each([
@@ -26,4 +27,8 @@ test.each([
   ['UAE', 'AE'],
 ])('import reads %s as %s', (text, expectedCode) => {
   expect(readCell(text, {field: 'country', columnIndex: 0})).toBe(expectedCode);
+});
+
+test('import does not guess between the two Congos', () => {
+  expect(CHOICE_INDEXES.country?.has('congo')).toBe(false);
 });

@@ -20,6 +20,7 @@ const PRODUCT: CatalogProduct = {
   sku: 'BP-1210',
   name: 'Brake pad',
   listPrice: '5.00',
+  searchText: '',
   hasRoute: false,
   isArchived: false,
   isPublished: false,

@@ -1,3 +1,4 @@
+import {countBy, uniq} from 'es-toolkit';
 import countries from 'i18n-iso-countries';
 import {COUNTRY_CODES, getCountryName} from '../../../domain/core/countries';
 import {CURRENCIES, type Currency} from '../../../domain/core/currencies';
@@ -66,13 +67,13 @@ function getPaymentTermsNames(terms: PaymentTerms): string[] {
   return [...texts, ...(PAYMENT_TERMS_ABBREVIATIONS[terms] ?? [])];
 }
 
-/** Maps each value, and each of its other names, from its normalized text to the value. */
+/** Maps each normalized name to its value. A name that fits several values, such as "Congo", is left out. */
 function indexByName(entries: [value: string, names: readonly string[]][]): Map<string, string> {
-  return new Map(
-    entries.flatMap(([value, names]) =>
-      [value, ...names].map(name => [normalizeSearchText(name), value] as const),
-    ),
+  const pairs = entries.flatMap(([value, names]) =>
+    uniq([value, ...names].map(normalizeSearchText)).map(name => [name, value] as const),
   );
+  const valueCounts = countBy(pairs, ([name]) => name);
+  return new Map(pairs.filter(([name]) => valueCounts[name] === 1));
 }
 
 const COUNTRY_INDEX = indexByName(
