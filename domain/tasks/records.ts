@@ -9,7 +9,7 @@ export interface Task extends StoredRecord {
   type: StepType;
   /** A user id, or an Action to address everyone whose role holds it. */
   assignee: string;
-  /** The member whose command opened the task, unless that is the assignee. */
+  /** The member whose command opened the task, unless the task is also theirs to do. */
   requesterId: string | null;
   /** Null for a free task. */
   source: RecordLink | null;

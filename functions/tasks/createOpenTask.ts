@@ -1,3 +1,4 @@
+import {getCallerAssignees} from '../../domain/access/scope';
 import type {Task} from '../../domain/tasks/records';
 import type {CompanyContext} from '../core/context';
 
@@ -6,9 +7,18 @@ type NewTask = Pick<
   'type' | 'assignee' | 'source' | 'reference' | 'dueDate' | 'availableAt'
 > & {id?: string};
 
-export function createOpenTask({store, actorId}: CompanyContext, task: NewTask): Task {
-  const requesterId = actorId === task.assignee ? null : actorId;
-  return store.create('tasks', {
+/** The pipeline has already loaded the acting member and their role. */
+function isAssignedToActor({store, actorId}: CompanyContext, assignee: string): boolean {
+  const user = actorId === null ? undefined : store.peek('users', actorId);
+  const role = user && store.peek('roles', user.roleId);
+  return (
+    user !== undefined && role !== undefined && getCallerAssignees({user, role}).includes(assignee)
+  );
+}
+
+export function createOpenTask(context: CompanyContext, task: NewTask): Task {
+  const requesterId = isAssignedToActor(context, task.assignee) ? null : context.actorId;
+  return context.store.create('tasks', {
     ...task,
     requesterId,
     status: 'open',

@@ -1,7 +1,7 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import {createClosedOrder} from '../../dev/scenarios/orders';
 import {createProduct} from '../../dev/scenarios/products';
-import {shipPlan} from '../../dev/scenarios/shipping';
+import {raiseOutbound, shipPlan} from '../../dev/scenarios/shipping';
 import {expectRefusal} from '../support/expectRefusal';
 
 let company: SimulatedCompany;
@@ -44,6 +44,11 @@ test('one holder acting closes the task for all', async () => {
 test('the member who caused a step sees it as waiting', async () => {
   const {shippingPlanId} = await createOrder();
   expect(await listTasks('salesperson', 'waiting')).toMatchObject([{source: {id: shippingPlanId}}]);
+});
+
+test('a step that its causer must do is not listed as waiting', async () => {
+  await raiseOutbound(company, (await createOrder()).shippingPlanId);
+  expect(await listTasks('warehouseClerk', 'waiting')).toEqual([]);
 });
 
 test('a step with a reminder moves from later to to-do on its date', async () => {
