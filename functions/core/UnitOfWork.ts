@@ -56,6 +56,7 @@ export class UnitOfWork {
   private readonly entries = new Map<string, Entry>();
   private readonly merges = new Map<string, Merge>();
   private readonly deletions = new Map<string, RecordLink>();
+  private isAbandoned = false;
 
   constructor(
     private readonly database: CompanyDatabase,
@@ -68,7 +69,8 @@ export class UnitOfWork {
   ): Promise<RecordOf<Name> | undefined> {
     const link = {collection, id};
     const entry =
-      this.entries.get(getRecordPath(link)) ?? this.track(link, await this.database.read(link));
+      this.entries.get(getRecordPath(link)) ??
+      this.track(link, await this.awaitRead(this.database.read(link)));
     return entry.current as RecordOf<Name> | undefined;
   }
 
@@ -98,7 +100,7 @@ export class UnitOfWork {
     collection: Name,
     spec: QuerySpec<RecordOf<Name>>,
   ): Promise<RecordOf<Name>[]> {
-    const records = await this.database.query(collection, spec);
+    const records = await this.awaitRead(this.database.query(collection, spec));
     return records.flatMap(
       record => this.track({collection, id: record.id}, record).current ?? [],
     ) as RecordOf<Name>[];
@@ -110,7 +112,7 @@ export class UnitOfWork {
     spec: QuerySpec<RecordOf<Name>>,
     sumField?: keyof RecordOf<Name> & string,
   ): Promise<Aggregate> {
-    return this.database.aggregate(collection, spec, sumField);
+    return this.awaitRead(this.database.aggregate(collection, spec, sumField));
   }
 
   /** Overwrites any record with the same `id`, so an id from the input must be the operation's target. */
@@ -208,6 +210,15 @@ export class UnitOfWork {
     for (const link of this.deletions.values()) {
       this.database.delete(link);
     }
+  }
+
+  /** Reads in flight never settle. A handler that threw may not await them, and an unhandled rejection ends the process. */
+  abandonReads(): void {
+    this.isAbandoned = true;
+  }
+
+  private awaitRead<Result>(read: Promise<Result>): Promise<Result> {
+    return read.finally(() => this.isAbandoned && new Promise(() => {}));
   }
 
   private track(link: RecordLink, stored: StoredRecord | undefined): Entry {

@@ -71,6 +71,7 @@ async function runHandler(
     await runTriggers(context);
     return result;
   } catch (error) {
+    context.store.abandonReads();
     throw error instanceof AppError
       ? new AppError(error.code, omitHiddenFields(context.role, error.values))
       : error;

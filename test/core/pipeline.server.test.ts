@@ -1,4 +1,5 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
+import {AppError} from '../../domain/core/errors';
 import {createId} from '../../domain/core/ids';
 import {handleRequest} from '../../functions/core/pipeline';
 import {expectRefusal} from '../support/expectRefusal';
@@ -83,4 +84,28 @@ test('a refused command discards its earlier writes', async () => {
     'core.notFound',
   );
   expect((await company.readRecords('roles')).map(role => role.id)).toEqual(['admin']);
+});
+
+test('a read that a refused handler left behind never rejects', async () => {
+  const onRejection = jest.fn();
+  const {environment} = company;
+  const handlers = {
+    ...environment.registry.handlers,
+    'company.listMembers': context => {
+      context.store.get('orders', 'missing').catch(onRejection);
+      throw new AppError('core.forbidden');
+    },
+  };
+  const request = {name: 'company.listMembers', input: {}, requestId: createId()};
+  const identity = await company.getIdentity('admin');
+  await expectRefusal(
+    handleRequest(
+      {...environment, registry: {...environment.registry, handlers}},
+      identity,
+      request,
+    ),
+    'core.forbidden',
+  );
+  await company.call('admin', 'company.saveTeam', {id: 'team', name: 'Outlasts the read'});
+  expect(onRejection).not.toHaveBeenCalled();
 });
