@@ -34,14 +34,16 @@ async function buildBundle(platform: 'android' | 'ios'): Promise<void> {
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   assertOnlyShippedSources(sourceMapPath);
-  await runCommand(HERMESC_PATH, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-out',
-    `${OUTPUT_DIRECTORY}/${platform}.hbc`,
-    bundlePath,
-  ]);
+  if (!process.argv.includes('--skip-hermes')) {
+    await runCommand(HERMESC_PATH, [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-out',
+      `${OUTPUT_DIRECTORY}/${platform}.hbc`,
+      bundlePath,
+    ]);
+  }
 
   const megabytes = statSync(bundlePath).size / BYTES_PER_MEGABYTE;
   console.log(
