@@ -1,4 +1,4 @@
-import {context as createBuildContext} from 'esbuild';
+import {context as createBuildContext, stop as stopEsbuild} from 'esbuild';
 import {createServer} from 'vite';
 import {prepareFunctionsBuild} from '../scripts/functionsBuild';
 import {ensureDemoCompany} from './demo/ensureDemoCompany';
@@ -18,6 +18,8 @@ async function startDevServers(): Promise<void> {
   await functionsBuild.rebuild();
   await startEmulators({workingDirectory: WORKING_DIRECTORY, dataDirectory: DATA_DIRECTORY});
   await functionsBuild.watch();
+  // A watching esbuild process outlives its parent.
+  process.on('exit', () => void stopEsbuild());
 
   if (!process.argv.includes('--no-demo')) {
     await ensureDemoCompany();
