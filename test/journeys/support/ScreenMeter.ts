@@ -90,7 +90,13 @@ export class ScreenMeter {
       let spinners: Element[];
       do {
         await new Promise(requestAnimationFrame);
-        spinners = Array.from(document.querySelectorAll('[aria-label=Loading]'));
+        if (performance.now() - startTime > 60_000) {
+          throw new Error('The screen still shows a spinner 60 s after the tap');
+        }
+        // A list with more pages keeps a spinner below its rows, outside the viewport.
+        spinners = Array.from(document.querySelectorAll('[aria-label=Loading]')).filter(
+          spinner => spinner.getBoundingClientRect().top < window.innerHeight,
+        );
       } while (spinners.some(spinner => !spinner.closest('[aria-hidden=true]')));
       return performance.now() - startTime;
     });
