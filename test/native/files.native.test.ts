@@ -34,15 +34,13 @@ describe('pickSpreadsheet', () => {
     (pick as jest.Mock).mockResolvedValue([
       {uri: 'content://drive/1', name: CSV_FILE.name, type: 'text/csv', size: null},
     ]);
-    jest
-      .mocked(keepLocalCopy)
-      .mockResolvedValue([
-        {
-          status: 'success',
-          sourceUri: 'content://drive/1',
-          localUri: 'file:///cache/my%20files/import',
-        },
-      ]);
+    jest.mocked(keepLocalCopy).mockResolvedValue([
+      {
+        status: 'success',
+        sourceUri: 'content://drive/1',
+        localUri: 'file:///cache/my%20files/import',
+      },
+    ]);
   });
 
   test('reads a content URI through a temporary copy', async () => {
@@ -96,8 +94,8 @@ describe('sharer', () => {
 });
 
 test('renderPdf returns the generated file under the document name', async () => {
-  files.set('/tmp/1.pdf', 'JVBERg==');
-  jest.mocked(generatePDF).mockResolvedValue({filePath: '/tmp/1.pdf'});
+  files.set('/cache/1.pdf', 'JVBERg==');
+  jest.mocked(generatePDF).mockResolvedValue({filePath: '/cache/1.pdf'});
   expect(await renderPdf('<p>Quote</p>', 'QT-0001')).toEqual({
     name: 'QT-0001.pdf',
     contentType: 'application/pdf',
