@@ -38,7 +38,7 @@ export const en = {
   grossMargin: 'Gross margin',
   cost: 'Cost',
   unitCost: 'Unit cost',
-  unknownCost: 'The margin is unknown until {{skus}} gets a cost.',
+  unknownCost: 'The margin is unknown until a cost is given for {{skus}}.',
   grandTotal: 'Grand total',
   inBaseCurrency: 'In {{baseCurrency}} at {{rate}}',
   currencyAtRate: '{{currency}} at {{rate}}',
