@@ -5,9 +5,12 @@ import {
   createWriteStream,
   existsSync,
   mkdirSync,
+  mkdtempSync,
   readFileSync,
+  rmSync,
   writeFileSync,
 } from 'node:fs';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {mapValues, once as runOnce, range} from 'es-toolkit';
 import {getFunctionUrl, PROJECT_ID, type Ports} from './address';
@@ -70,6 +73,8 @@ export async function startEmulators({
       ...(existsSync(dataDirectory) ? ['--import', path.resolve(dataDirectory)] : []),
     );
   }
+  // The CLI finds the emulators to export through a file in the temporary directory, which another instance would replace.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'axleport-'));
   const cli = spawn('firebase', args, {
     cwd: workingDirectory,
     // In its own process group the CLI gets exactly one SIGINT; a second one would skip the export.
@@ -81,6 +86,7 @@ export async function startEmulators({
       ...process.env,
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
+      TMPDIR: temporaryDirectory,
       XDG_CONFIG_HOME: path.resolve(workingDirectory),
     },
   });
@@ -88,6 +94,7 @@ export async function startEmulators({
   const stop = runOnce(async () => {
     cli.kill('SIGINT');
     await exit;
+    rmSync(temporaryDirectory, {recursive: true, force: true});
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => void stop().then(() => process.exit(130)));
