@@ -54,6 +54,19 @@ function openUrl(url: string): Promise<void> {
   return Promise.resolve();
 }
 
+/** Counts unfinished writes, because leaving a page aborts its IndexedDB transactions. */
+function createObservedStorage(): AppServices['storage'] {
+  const storage = createAsyncStorage('axleport');
+  const setItem = storage.setItem.bind(storage);
+  const changeCount = (step: number): void =>
+    setDevice(({pendingWriteCount}) => ({pendingWriteCount: pendingWriteCount + step}));
+  storage.setItem = (key, value) => {
+    changeCount(1);
+    return setItem(key, value).finally(() => changeCount(-1));
+  };
+  return storage;
+}
+
 function installOfflineSwitch(firestore: Firestore): void {
   const networkFetch = window.fetch.bind(window);
   window.fetch = (input, init) =>
@@ -74,7 +87,7 @@ export function createBrowserServices(): AppServices {
   return {
     firebase,
     storefrontUrl: getFunctionUrl(EMULATOR_PORTS, 'storefront'),
-    storage: createAsyncStorage('axleport'),
+    storage: createObservedStorage(),
     mediaStore: {
       ...mediaStore,
       put: file =>

@@ -13,6 +13,7 @@ interface DeviceState extends DeviceSwitches {
   /** What the app handed to the share sheet or the mail app. */
   shares: (ShareRequest & {recipient?: string})[];
   openedUrls: string[];
+  pendingWriteCount: number;
   reminders: ScheduledReminder[];
   tapReminder?: (source: RecordLink) => void;
 }
@@ -25,6 +26,7 @@ export const useDeviceStore = create<DeviceState>(() => ({
   doUploadsFail: false,
   shares: [],
   openedUrls: [],
+  pendingWriteCount: 0,
   reminders: [],
 }));
 

@@ -82,7 +82,7 @@ test('a follow-up on a lead that is still queued is sent after it', async ({
 
   await context.setOffline(false);
   await expect(app.getButton('Convert')).toBeVisible();
-  expect(await company.readRecords('leads')).toMatchObject([
-    {name: 'Lagos Truck Spares', status: 'following'},
-  ]);
+  await expect
+    .poll(() => company.readRecords('leads'))
+    .toMatchObject([{name: 'Lagos Truck Spares', status: 'following'}]);
 });

@@ -14,6 +14,7 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   async openApp() {
+    await this.waitForStorageWrites();
     // Going straight to the same URL would be a reload, which bypasses the HTTP cache.
     await this.page.goto('about:blank');
     await this.page.goto('/?panel=off');
@@ -145,6 +146,15 @@ export class AppDriver {
     return this.page.evaluate(() => {
       const {shares, openedUrls, reminders} = window.deviceStore.getState();
       return {shares, openedUrls, reminders};
+    });
+  }
+
+  private waitForStorageWrites() {
+    return this.page.evaluate(async () => {
+      // A reply is painted first and stored a moment later.
+      do {
+        await new Promise(resolve => setTimeout(resolve, 100));
+      } while (window.deviceStore?.getState().pendingWriteCount);
     });
   }
 
