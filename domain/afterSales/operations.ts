@@ -14,7 +14,7 @@ import {
 } from '../core/inputs';
 import type {LineSummary} from '../core/lineSummary';
 import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
-import {createProductQuantitiesSchema} from '../core/productLines';
+import {createProductQuantitiesSchema, type ProductQuantity} from '../core/productLines';
 import type {SavedRecord} from '../core/records';
 import {
   countSchema,
@@ -28,7 +28,6 @@ import {searchTextSchema} from '../core/nameSearch';
 import type {MoneyDocRow} from '../finance/moneyDocRow';
 import type {OrderListRow} from '../orders/operations';
 import type {Order} from '../orders/records';
-import type {ProductQuantity} from '../stock/levels';
 import type {StockDocRow} from '../stockDocs/rows';
 import {GOODS_TYPES} from './cases';
 import {

@@ -1,10 +1,14 @@
 import {sumBy} from 'es-toolkit';
+import {sumCosts} from '../core/costArithmetic';
 import {prorateAmount, sumAmounts, type Decimal} from '../core/decimal';
 import {AppError} from '../core/errors';
-import {createQuantityLookup, mergeProductLines, type ProductLine} from '../core/productLines';
+import {
+  createQuantityLookup,
+  mergeProductLines,
+  type ProductLine,
+  type ProductQuantity,
+} from '../core/productLines';
 import type {Order} from '../orders/records';
-import {sumCosts} from '../production/costArithmetic';
-import type {ProductQuantity} from '../stock/levels';
 import type {ReceiptLine} from '../stock/postings';
 import {getProductLine} from '../stockDocs/rules';
 import {isWithdrawn} from './cases';

@@ -1,9 +1,22 @@
 import {uniqBy} from 'es-toolkit';
 import type Joi from 'joi';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
-import {sumByProduct, type ProductQuantity} from '../stock/levels';
 import {LIMITS} from './limits';
 import {createArraySchema, createObjectSchema, idSchema} from './schemas';
+
+export interface ProductQuantity {
+  productId: string;
+  quantity: number;
+}
+
+/** Returns one line per product, in order of first appearance. */
+export function sumByProduct(lines: readonly ProductQuantity[]): ProductQuantity[] {
+  const totals = new Map<string, number>();
+  for (const {productId, quantity} of lines) {
+    totals.set(productId, (totals.get(productId) ?? 0) + quantity);
+  }
+  return Array.from(totals, ([productId, quantity]) => ({productId, quantity}));
+}
 
 export interface ProductLine extends ProductSnapshot {
   quantity: number;

@@ -1,9 +1,8 @@
 import Big from 'big.js';
 import {uniq} from 'es-toolkit';
 import type {Decimal} from '../core/decimal';
-import {createQuantityLookup} from '../core/productLines';
+import {createQuantityLookup, type ProductQuantity} from '../core/productLines';
 import type {RecordLink} from '../registry/records';
-import type {ProductQuantity} from '../stock/levels';
 
 /** What a finding is about. A name with a hidden-field marker, such as "cost", hides the finding's values. */
 export type Subject =

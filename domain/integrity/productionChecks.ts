@@ -1,7 +1,7 @@
 import {omit, sumBy} from 'es-toolkit';
 import {isMatch} from 'es-toolkit/compat';
+import {subtractCost, sumCosts} from '../core/costArithmetic';
 import {convertFromCents, ZERO_AMOUNT} from '../core/decimal';
-import {subtractCost, sumCosts} from '../production/costArithmetic';
 import {getMaterialCost} from '../production/planCost';
 import {getWorkOrderState} from '../production/progress';
 import type {Batch, PlanStep, ProductionPlan, WorkOrder} from '../production/records';

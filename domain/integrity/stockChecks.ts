@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import {sumBy, uniq} from 'es-toolkit';
 import {sumAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import type {ProductQuantity} from '../core/productLines';
 import type {ProductionPlan} from '../production/records';
 import {getUnorderedLines} from '../purchasing/plans';
 import type {PurchaseOrder, PurchasePlan} from '../purchasing/records';
 import type {ShippingPlan} from '../shipping/records';
-import {getLevel, type ProductQuantity} from '../stock/levels';
+import {getLevel} from '../stock/levels';
 import type {Movement, Stock} from '../stock/records';
 import type {StockDoc} from '../stockDocs/records';
 import {

@@ -1,6 +1,6 @@
 import type {Redacted} from '../access/hiddenFields';
+import {subtractCost, sumCosts} from '../core/costArithmetic';
 import {sumAmounts, type Decimal} from '../core/decimal';
-import {subtractCost, sumCosts} from '../production/costArithmetic';
 import {calculateLineTotal, calculateMargin, calculateTotalCost, type Margin} from './pricing';
 import type {Order} from './records';
 

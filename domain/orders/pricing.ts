@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {uniq} from 'es-toolkit';
+import {sumCosts} from '../core/costArithmetic';
 import {
   calculatePercent,
   multiplyAmount,
@@ -8,7 +9,6 @@ import {
   type Decimal,
   type DecimalSource,
 } from '../core/decimal';
-import {sumCosts} from '../production/costArithmetic';
 
 interface PricedQuantity {
   quantity: DecimalSource;

@@ -1,5 +1,6 @@
 import {groupBy, sumBy} from 'es-toolkit';
-import {getAvailable, type ProductQuantity} from '../stock/levels';
+import type {ProductQuantity} from '../core/productLines';
+import {getAvailable} from '../stock/levels';
 import type {Stock} from '../stock/records';
 import type {Supply} from '../stock/supplies';
 

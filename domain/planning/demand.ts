@@ -1,11 +1,11 @@
 import {sortBy} from 'es-toolkit';
 import type {CalendarDate} from '../core/dates';
-import {mergeProductLines, type ProductLine} from '../core/productLines';
+import {mergeProductLines, type ProductLine, type ProductQuantity} from '../core/productLines';
 import type {Order} from '../orders/records';
 import type {ProductionPlan} from '../production/records';
 import type {ShippingPlan} from '../shipping/records';
 import {getShortfalls} from '../shipping/shortfalls';
-import {getAvailable, type ProductQuantity} from '../stock/levels';
+import {getAvailable} from '../stock/levels';
 import type {Stock} from '../stock/records';
 
 /** What one order still lacks of one product, before free stock is counted. */

@@ -1,6 +1,6 @@
 import {uniq} from 'es-toolkit';
+import {divideCost, sumCosts, type Cost} from '../core/costArithmetic';
 import {sumAmounts, type Decimal} from '../core/decimal';
-import {divideCost, sumCosts, type Cost} from './costArithmetic';
 import {calculateVariance, type CostVariance} from './costVariance';
 import {
   getActualCost,

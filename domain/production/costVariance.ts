@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {multiplyCost, sumCosts, type Cost} from '../core/costArithmetic';
 import {
   multiplyAmount,
   roundAmount,
@@ -6,7 +7,6 @@ import {
   sumAmounts,
   type Decimal,
 } from '../core/decimal';
-import {multiplyCost, sumCosts, type Cost} from './costArithmetic';
 import {getActualCost, getCumulativePlannedCost} from './planCost';
 import {getStep} from './progress';
 import type {ProductionPlan} from './records';

@@ -1,5 +1,5 @@
+import {sumCosts, type Cost} from '../core/costArithmetic';
 import type {CalendarDate} from '../core/dates';
-import {sumCosts, type Cost} from './costArithmetic';
 import {sumDefects, type Findings} from './inspectionFindings';
 import {settleLeftovers, type MaterialOutcome, type Settlement} from './materials';
 import {calculateReceiptCost} from './planCost';

@@ -1,10 +1,10 @@
 import Big from 'big.js';
 import {sumBy, uniqBy} from 'es-toolkit';
+import {splitCost, sumCosts, type Cost} from '../core/costArithmetic';
 import {roundPrice} from '../core/decimal';
 import {AppError} from '../core/errors';
 import {takeLots} from '../stock/lots';
 import type {LotQuantity} from '../stock/records';
-import {splitCost, sumCosts, type Cost} from './costArithmetic';
 import {
   assertPlanRunning,
   calculateNeed,

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {divideCost, multiplyCost, subtractCost, sumCosts, type Cost} from '../core/costArithmetic';
 import {
   getSmallerAmount,
   multiplyAmount,
@@ -7,7 +8,6 @@ import {
   ZERO_AMOUNT,
   type Decimal,
 } from '../core/decimal';
-import {divideCost, multiplyCost, subtractCost, sumCosts, type Cost} from './costArithmetic';
 import {getNeededQuantity, getRemainingQuantity} from './progress';
 import type {PlanMaterial, ProductionPlan} from './records';
 

@@ -1,7 +1,7 @@
 import type {Decimal} from '../core/decimal';
 import {idKeys, versionedKeys, type IdInput, type VersionedInput} from '../core/inputs';
 import {LIMITS} from '../core/limits';
-import {createProductQuantitiesSchema} from '../core/productLines';
+import {createProductQuantitiesSchema, type ProductQuantity} from '../core/productLines';
 import {
   countSchema,
   createArraySchema,
@@ -15,7 +15,6 @@ import {
   priceSchema,
   quantitySchema,
 } from '../core/schemas';
-import type {ProductQuantity} from '../stock/levels';
 import type {PurchaseOrder, PurchasePlan} from './records';
 
 const MAX_PLANS_PER_ORDER = 50;

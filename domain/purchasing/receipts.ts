@@ -1,8 +1,12 @@
 import Big from 'big.js';
 import {prorateAmount, subtractAmounts} from '../core/decimal';
 import {AppError} from '../core/errors';
-import {createQuantityLookup, diffQuantities, type QuantityLookup} from '../core/productLines';
-import type {ProductQuantity} from '../stock/levels';
+import {
+  createQuantityLookup,
+  diffQuantities,
+  type ProductQuantity,
+  type QuantityLookup,
+} from '../core/productLines';
 import type {ReceiptLine} from '../stock/postings';
 import type {StockDoc} from '../stockDocs/records';
 import {getProductLine, isPosted} from '../stockDocs/rules';

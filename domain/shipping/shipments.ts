@@ -1,6 +1,6 @@
+import {sumCosts} from '../core/costArithmetic';
 import {prorateAmount, subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
 import type {OrderLine} from '../orders/records';
-import {sumCosts} from '../production/costArithmetic';
 import type {StockDocLine} from '../stockDocs/records';
 
 type ShippedFields = Pick<OrderLine, 'shippedQuantity' | 'shippedCost'>;

@@ -1,6 +1,5 @@
 import {AppError} from '../core/errors';
-import {createQuantityLookup} from '../core/productLines';
-import type {ProductQuantity} from '../stock/levels';
+import {createQuantityLookup, type ProductQuantity} from '../core/productLines';
 import {selectProductLines} from '../stockDocs/rules';
 import type {ShippingLine, ShippingPlan} from './records';
 import {isPlanOpen} from './shortfalls';

@@ -1,13 +1,12 @@
 import type {NamedEntry} from '../company/records';
 import type {Timestamp} from '../core/dates';
 import {subtractAmounts, ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {sumByProduct, type ProductQuantity} from '../core/productLines';
 import {
   assertAvailable,
   assertLocked,
   changeLevel,
   getAvailable,
-  sumByProduct,
-  type ProductQuantity,
   type StockRequest,
 } from './levels';
 import {assertLotsOnHand, changeLots, getReceiptLots, proposeLots} from './lots';

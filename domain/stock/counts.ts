@@ -1,6 +1,7 @@
 import type {NamedEntry} from '../company/records';
 import {AppError} from '../core/errors';
-import {getLevel, type ProductQuantity} from './levels';
+import type {ProductQuantity} from '../core/productLines';
+import {getLevel} from './levels';
 import type {CountLine} from './operations';
 import type {Stock} from './records';
 

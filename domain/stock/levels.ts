@@ -4,11 +4,6 @@ import {AppError} from '../core/errors';
 import {formatNumber} from '../core/numberFormat';
 import type {Stock, StockLevel} from './records';
 
-export interface ProductQuantity {
-  productId: string;
-  quantity: number;
-}
-
 type StockLevels = Pick<Stock, 'levels'>;
 
 /** Returns the quantities in `warehouseId`, or in all warehouses when it is undefined. */
@@ -47,15 +42,6 @@ export function changeLevel(
       {warehouseId, onHand: level.onHand + onHand, locked: level.locked + locked},
     ],
   };
-}
-
-/** Returns one line per product, in order of first appearance. */
-export function sumByProduct(lines: readonly ProductQuantity[]): ProductQuantity[] {
-  const totals = new Map<string, number>();
-  for (const {productId, quantity} of lines) {
-    totals.set(productId, (totals.get(productId) ?? 0) + quantity);
-  }
-  return Array.from(totals, ([productId, quantity]) => ({productId, quantity}));
 }
 
 /** The total that one document takes of one product. */

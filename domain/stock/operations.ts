@@ -4,6 +4,7 @@ import type {Decimal} from '../core/decimal';
 import {idKeys, pageKeys, type IdInput, type Page, type PageInput} from '../core/inputs';
 import {LIMITS} from '../core/limits';
 import {defineCommand, defineQuery} from '../core/operation';
+import type {ProductQuantity} from '../core/productLines';
 import type {SavedRecord} from '../core/records';
 import {
   countSchema,
@@ -18,7 +19,6 @@ import {
   type SchemaKeys,
 } from '../core/schemas';
 import type {ProductSnapshot} from '../products/records';
-import type {ProductQuantity} from './levels';
 import type {Movement, Stock} from './records';
 import type {StockFigures} from './stockFigures';
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import {roundAmount, subtractAmounts, type Decimal} from '../core/decimal';
+import type {ProductQuantity} from '../core/productLines';
 import type {StoredRecord} from '../core/records';
-import type {ProductQuantity} from './levels';
 import type {LotQuantity, Movement} from './records';
 
 export interface ReceiptLine extends ProductQuantity {

@@ -12,10 +12,9 @@ import {
   type VersionedInput,
 } from '../core/inputs';
 import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
-import {createProductQuantitiesSchema} from '../core/productLines';
+import {createProductQuantitiesSchema, type ProductQuantity} from '../core/productLines';
 import type {SavedRecord} from '../core/records';
 import {countSchema, createEnumSchema, createObjectSchema} from '../core/schemas';
-import type {ProductQuantity} from '../stock/levels';
 import {
   STOCK_DOC_KINDS,
   STOCK_DOC_STATUSES,

@@ -1,7 +1,6 @@
 import {AppError} from '../core/errors';
-import type {ProductLine} from '../core/productLines';
+import type {ProductLine, ProductQuantity} from '../core/productLines';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
-import type {ProductQuantity} from '../stock/levels';
 import type {LedgerEntry} from '../stock/postings';
 import type {MovementSource} from '../stock/records';
 import type {StockDoc, StockDocKind, StockDocLine, StockDocStatus} from './records';

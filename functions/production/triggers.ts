@@ -1,10 +1,9 @@
 import {isEqual} from 'es-toolkit';
-import {diffQuantities} from '../../domain/core/productLines';
+import {diffQuantities, type ProductQuantity} from '../../domain/core/productLines';
 import {isEndedEarly} from '../../domain/orders/progress';
 import {applyCancellation, canCancelPlan} from '../../domain/production/lifecycle';
 import {getWorkOrderState} from '../../domain/production/progress';
 import type {ProductionPlan} from '../../domain/production/records';
-import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {getLinkFilters} from '../core/linkFilters';

@@ -1,10 +1,9 @@
 import {sumBy, union} from 'es-toolkit';
-import {diffQuantities} from '../../domain/core/productLines';
+import {diffQuantities, type ProductQuantity} from '../../domain/core/productLines';
 import {getPlanShare} from '../../domain/purchasing/allocations';
 import {replacePlanShare} from '../../domain/purchasing/plans';
 import {isOrderOpen} from '../../domain/purchasing/progress';
 import type {PurchaseOrder} from '../../domain/purchasing/records';
-import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import type {Trigger} from '../core/serverModule';

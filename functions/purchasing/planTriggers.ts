@@ -1,6 +1,5 @@
-import {diffQuantities} from '../../domain/core/productLines';
+import {diffQuantities, type ProductQuantity} from '../../domain/core/productLines';
 import type {PurchasePlan} from '../../domain/purchasing/records';
-import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {getLinkFilters} from '../core/linkFilters';

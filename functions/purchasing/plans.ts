@@ -1,10 +1,10 @@
 import {getWarehouse} from '../../domain/company/directory';
 import {AppError} from '../../domain/core/errors';
+import type {ProductQuantity} from '../../domain/core/productLines';
 import {toSavedRecord} from '../../domain/core/records';
 import {toProductSnapshot, type ProductSnapshot} from '../../domain/products/records';
 import {createPlanLines, derivePlanProgress, isPlanEditable} from '../../domain/purchasing/plans';
 import type {PurchasePlan} from '../../domain/purchasing/records';
-import type {ProductQuantity} from '../../domain/stock/levels';
 import {addHistory} from '../activity/history';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';

@@ -1,7 +1,7 @@
 import {zipWith} from 'es-toolkit';
 import {getRestockLines} from '../../domain/afterSales/returns';
+import type {ProductQuantity} from '../../domain/core/productLines';
 import {valueReceiptLines} from '../../domain/purchasing/receipts';
-import type {ProductQuantity} from '../../domain/stock/levels';
 import type {StockDoc, StockDocLine} from '../../domain/stockDocs/records';
 import {toMovementSource} from '../../domain/stockDocs/rules';
 import type {CompanyContext} from '../core/context';

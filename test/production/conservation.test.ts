@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit';
 import fc from 'fast-check';
+import {sumCosts} from '../../domain/core/costArithmetic';
 import {multiplyAmount, sumAmounts} from '../../domain/core/decimal';
-import {sumCosts} from '../../domain/production/costArithmetic';
 import {calculateVariance} from '../../domain/production/costVariance';
 import {getActualCost, getUnreceivedCost} from '../../domain/production/planCost';
 import {calculateNeed, getStep, getWaitingQuantity} from '../../domain/production/progress';

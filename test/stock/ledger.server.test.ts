@@ -5,7 +5,7 @@ import {createProduct} from '../../dev/scenarios/products';
 import {raiseOutbound, stockPlan} from '../../dev/scenarios/shipping';
 import {approveNote} from '../../dev/scenarios/stockDocs';
 import {DEFAULT_WAREHOUSE_ID as warehouseId} from '../../domain/company/records';
-import type {ProductQuantity} from '../../domain/stock/levels';
+import type {ProductQuantity} from '../../domain/core/productLines';
 import {LOTS_PER_PAGE} from '../../domain/stock/records';
 import type {CompanyContext} from '../../functions/core/context';
 import {runCompanyTransaction} from '../../functions/core/transaction';

@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
-import {sumCosts} from '../../../domain/production/costArithmetic';
+import {sumCosts} from '../../../domain/core/costArithmetic';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {Paragraph} from '../../components/blocks/containers';

@@ -1,7 +1,8 @@
 import type {ComponentType, ReactNode} from 'react';
 import {FormProvider, useFieldArray, useFormContext, useFormState, useWatch} from 'react-hook-form';
+import type {ProductQuantity} from '../../../domain/core/productLines';
 import type {CatalogProduct} from '../../../domain/products/catalog';
-import {getLevel, type ProductQuantity} from '../../../domain/stock/levels';
+import {getLevel} from '../../../domain/stock/levels';
 import type {StockDocInput} from '../../../domain/stock/operations';
 import {useCatalog} from '../../cache/catalog/useCatalog';
 import {Button} from '../../components/base/Button';

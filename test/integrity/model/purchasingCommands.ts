@@ -1,4 +1,5 @@
 import {pick} from 'es-toolkit';
+import {sumByProduct, type ProductQuantity} from '../../../domain/core/productLines';
 import {getUnorderedLines, isPlanEditable} from '../../../domain/purchasing/plans';
 import {
   getReceivableQuantity,
@@ -8,7 +9,6 @@ import {
   isOrderEditable,
   isOrderOpen,
 } from '../../../domain/purchasing/progress';
-import {sumByProduct, type ProductQuantity} from '../../../domain/stock/levels';
 import {buildNewInput, defineGenerator, toReasonInput, toVersionedInput} from './commandGenerator';
 import type {CompanyModel} from './CompanyModel';
 

@@ -1,5 +1,6 @@
 import {DEFAULT_WAREHOUSE_ID} from '../../../domain/company/records';
-import {getAvailable, getLevel, sumByProduct} from '../../../domain/stock/levels';
+import {sumByProduct} from '../../../domain/core/productLines';
+import {getAvailable, getLevel} from '../../../domain/stock/levels';
 import type {StockDoc} from '../../../domain/stockDocs/records';
 import {isReversible, isUndecided} from '../../../domain/stockDocs/rules';
 import {defineGenerator, REASON, toReasonInput, toVersionedInput} from './commandGenerator';

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type {ReactNode} from 'react';
 import type {Redacted} from '../../../../domain/access/hiddenFields';
+import {divideCost, sumCosts} from '../../../../domain/core/costArithmetic';
 import {calculatePercent, isPositive} from '../../../../domain/core/decimal';
-import {divideCost, sumCosts} from '../../../../domain/production/costArithmetic';
 import type {PlanCostReport} from '../../../../domain/production/costReport';
 import type {PlanDetail} from '../../../../domain/production/replies';
 import {Paragraph} from '../../../components/blocks/containers';

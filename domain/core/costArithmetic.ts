@@ -8,7 +8,7 @@ import {
   ZERO_AMOUNT,
   type Decimal,
   type DecimalSource,
-} from '../core/decimal';
+} from './decimal';
 
 /** An amount in the base currency, or null while it is unknown. An unknown operand makes the result unknown. */
 export type Cost = Decimal | null;
