@@ -52,6 +52,8 @@ export type CollectionFilter = (typeof COLLECTION_FILTERS)[number];
 
 export interface ListCollectionsInput extends PageInput {
   status?: CollectionFilter;
+  /** Bounds the payment date. Applies only with the status 'confirmed'. */
+  period?: Period;
 }
 
 export interface CollectionPlan {
@@ -125,6 +127,7 @@ export const collectionsOperations = {
     input: createObjectSchema({
       ...pageKeys,
       status: createEnumSchema(COLLECTION_FILTERS).optional(),
+      period: periodSchema.optional(),
     }),
     access: {modules: ['collections']},
   }),

@@ -1,4 +1,4 @@
-import type {CalendarDate} from '../core/dates';
+import type {CalendarDate, Period} from '../core/dates';
 import type {Decimal} from '../core/decimal';
 import {
   emptyInputSchema,
@@ -11,7 +11,7 @@ import {
 } from '../core/inputs';
 import {defineCommand, defineQuery} from '../core/operation';
 import type {SavedRecord} from '../core/records';
-import {createEnumSchema, createObjectSchema, idSchema} from '../core/schemas';
+import {createEnumSchema, createObjectSchema, idSchema, periodSchema} from '../core/schemas';
 import {PLAN_STATUSES, type ProductionPlan} from '../production/records';
 import type {DocumentLink} from '../registry/records';
 import type {Supply} from '../stock/supplies';
@@ -43,6 +43,8 @@ export interface Board {
 export interface ListPlansInput extends PageInput {
   status?: ProductionPlan['status'];
   productId?: string;
+  /** Bounds the day on which the plan ended. */
+  period?: Period;
   /** An exact plan number. Overrides the other filters. */
   number?: string;
 }
@@ -71,12 +73,13 @@ export const planningOperations = {
     access: {modules: ['production']},
   }),
   'planning.listPlans': defineQuery<ListPlansInput, Page<PlanRow>>({
-    input: createObjectSchema({
+    input: createObjectSchema<ListPlansInput>({
       ...pageKeys,
       status: createEnumSchema(PLAN_STATUSES).optional(),
       productId: idSchema.optional(),
+      period: periodSchema.optional(),
       number: idSchema.optional(),
-    }),
+    }).with('period', 'status'),
     access: {modules: ['production']},
   }),
   'planning.listDemand': defineQuery<EmptyInput, UncoveredNeed[]>({

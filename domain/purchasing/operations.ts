@@ -1,4 +1,4 @@
-import type {CalendarDate} from '../core/dates';
+import type {CalendarDate, Period} from '../core/dates';
 import type {Decimal} from '../core/decimal';
 import {
   idInputSchema,
@@ -14,7 +14,7 @@ import {
 import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
 import type {ProductLine} from '../core/productLines';
 import type {SavedRecord} from '../core/records';
-import {createEnumSchema, createObjectSchema, idSchema} from '../core/schemas';
+import {createEnumSchema, createObjectSchema, idSchema, periodSchema} from '../core/schemas';
 import type {MoneyDocRow} from '../finance/moneyDocRow';
 import type {DocumentLink} from '../registry/records';
 import type {StockDocRow} from '../stockDocs/rows';
@@ -31,7 +31,6 @@ import {
   PURCHASE_ORDER_STATUSES,
   PURCHASE_PLAN_STATUSES,
   type PurchaseOrder,
-  type PurchaseOrderStatus,
   type PurchasePlan,
   type PurchasePlanStatus,
 } from './records';
@@ -52,8 +51,12 @@ export interface MergedPlans {
   dueDate: CalendarDate | null;
 }
 
+export const PURCHASE_ORDER_FILTERS = ['undelivered', ...PURCHASE_ORDER_STATUSES] as const;
+
 export interface ListPurchaseOrdersInput extends PageInput {
-  status?: PurchaseOrderStatus;
+  status?: (typeof PURCHASE_ORDER_FILTERS)[number];
+  /** Bounds the day on which the order was placed. */
+  period?: Period;
   supplierId?: string;
 }
 
@@ -113,9 +116,10 @@ const orderOperations = {
   'purchasing.listOrders': defineQuery<ListPurchaseOrdersInput, Page<PurchaseOrderRow>>({
     input: createObjectSchema<ListPurchaseOrdersInput>({
       ...pageKeys,
-      status: createEnumSchema(PURCHASE_ORDER_STATUSES).optional(),
+      status: createEnumSchema(PURCHASE_ORDER_FILTERS).optional(),
+      period: periodSchema.optional(),
       supplierId: idSchema.optional(),
-    }).oxor('status', 'supplierId'),
+    }).without('supplierId', ['status', 'period']),
     access: {modules: ['purchasing']},
   }),
   'purchasing.getOrder': defineQuery<IdInput, PurchaseOrderDetail>({

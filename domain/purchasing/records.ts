@@ -67,6 +67,9 @@ export const PURCHASE_ORDER_STATUSES = [
 
 export type PurchaseOrderStatus = (typeof PURCHASE_ORDER_STATUSES)[number];
 
+/** The statuses of an order that awaits its first delivery. */
+export const UNDELIVERED_STATUSES: PurchaseOrderStatus[] = ['placed', 'paid'];
+
 /** Amounts are in `currency`. */
 export interface PurchaseOrder extends OwnedRecord {
   number: string;

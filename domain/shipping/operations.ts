@@ -1,3 +1,4 @@
+import type {Period} from '../core/dates';
 import {
   idInputSchema,
   idKeys,
@@ -19,6 +20,7 @@ import {
   createObjectSchema,
   dateSchema,
   idSchema,
+  periodSchema,
 } from '../core/schemas';
 import type {LotQuantity} from '../stock/records';
 import {quantitiesInputSchema, type QuantitiesInput} from '../stockDocs/operations';
@@ -33,6 +35,8 @@ export type ShippingFilter = (typeof SHIPPING_FILTERS)[number];
 
 export interface ListShippingPlansInput extends PageInput {
   status?: ShippingFilter;
+  /** Bounds the day of shipment. Applies only with the status 'shipped'. */
+  period?: Period;
 }
 
 /** One product of a plan, with its lines added up. */
@@ -72,7 +76,11 @@ const CLERK_ACCESS: AccessRule = {actions: ['stockOrders'], target: PLAN_TARGET}
 
 export const shippingOperations = {
   'shipping.list': defineQuery<ListShippingPlansInput, Page<ShippingPlanRow>>({
-    input: createObjectSchema({...pageKeys, status: createEnumSchema(SHIPPING_FILTERS).optional()}),
+    input: createObjectSchema({
+      ...pageKeys,
+      status: createEnumSchema(SHIPPING_FILTERS).optional(),
+      period: periodSchema.optional(),
+    }),
     access: {modules: ['shipping']},
   }),
   'shipping.get': defineQuery<IdInput, ShippingPlanDetail>({

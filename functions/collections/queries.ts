@@ -1,5 +1,5 @@
 import {compact} from 'es-toolkit';
-import type {CollectionFilter} from '../../domain/collections/operations';
+import type {ListCollectionsInput} from '../../domain/collections/operations';
 import {toOrderBalance} from '../../domain/collections/orderBalance';
 import {sortByDueDate} from '../../domain/collections/plan';
 import {
@@ -11,6 +11,7 @@ import {
 import type {CalendarDate} from '../../domain/core/dates';
 import {isPositive} from '../../domain/core/decimal';
 import type {Message} from '../../domain/tasks/summary';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
@@ -18,18 +19,28 @@ import {loadOrderPlans} from '../shipping/planning';
 import {getUnpaidFilters} from './filters';
 import {loadOrderWithItems} from './items';
 
-function getListSpec(status: CollectionFilter, today: CalendarDate): QuerySpec<CollectionItem> {
+function getListSpec(
+  {status, period}: ListCollectionsInput,
+  today: CalendarDate,
+): QuerySpec<CollectionItem> {
   if (status === 'unpaid' || status === 'overdue') {
     return {
       filters: getUnpaidFilters(status === 'overdue' ? today : undefined),
       orderBy: ['dueDate', 'asc'],
     };
   }
-  return {filters: [['status', '==', status]], orderBy: ['updatedAt', 'desc']};
+  if (status === 'confirmed' && period) {
+    return {
+      filters: [['status', '==', status], ...getPeriodFilters('paidDate', period)],
+      orderBy: ['paidDate', 'desc'],
+    };
+  }
+  return status ? {filters: [['status', '==', status]], orderBy: ['updatedAt', 'desc']} : {};
 }
 
-export const listItems: Handler<'collections.list'> = async (context, {status, cursor}) => {
-  const spec = status ? getListSpec(status, context.today) : {};
+export const listItems: Handler<'collections.list'> = async (context, input) => {
+  const {status, cursor} = input;
+  const spec = getListSpec(input, context.today);
   const centsField =
     status === 'submitted' || status === 'confirmed' ? 'paidBaseCents' : 'plannedBaseCents';
   const [page, totals] = await Promise.all([

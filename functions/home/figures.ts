@@ -1,6 +1,7 @@
 import type {Period} from '../../domain/core/dates';
 import {calculatePercent, convertFromCents} from '../../domain/core/decimal';
 import {getPrecedingPeriod, type FigureName, type FigureValues} from '../../domain/home/figures';
+import {UNDELIVERED_STATUSES} from '../../domain/purchasing/records';
 import type {CollectionName, RecordOf} from '../../domain/registry/records';
 import {sumDailyCounter} from '../analysis/totalsQueries';
 import {getReceivablesScopeFilter, getUnpaidFilters} from '../collections/filters';
@@ -90,7 +91,7 @@ export const FIGURE_LOADERS: Record<FigureName, FigureLoader> = {
   toShip: createBacklogLoader('shippingPlans', ['planned', 'stocking', 'ready'], 'shipDate'),
   inProduction: createBacklogLoader('productionPlans', ['released'], 'dueDate'),
   toOrder: createBacklogLoader('purchasePlans', ['open'], 'dueDate'),
-  openPurchases: createBacklogLoader('purchaseOrders', ['placed', 'paid'], 'expectedDate'),
+  openPurchases: createBacklogLoader('purchaseOrders', UNDELIVERED_STATUSES, 'expectedDate'),
   async shipped(context, period) {
     const {count} = await aggregateInScope(
       context,

@@ -2,10 +2,14 @@ import {compact, uniq} from 'es-toolkit';
 import {hasAction} from '../../domain/access/permissions';
 import {canViewRecord} from '../../domain/access/scope';
 import {getRemainingWork, MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
+import type {ListPlansInput} from '../../domain/planning/operations';
 import {toPlanRow} from '../../domain/planning/planRows';
 import {getMaterialStatuses} from '../../domain/planning/requirements';
 import {calculateWeekLoads, forecastFinishDates} from '../../domain/planning/schedule';
+import type {ProductionPlan} from '../../domain/production/records';
 import {mapPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
+import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
 import {loadRecentYield} from '../quality/periodReports';
@@ -50,17 +54,28 @@ export const getBoard: Handler<'planning.getBoard'> = async context => {
   };
 };
 
-export const listPlans: Handler<'planning.listPlans'> = async (
-  context,
-  {status, productId, number, cursor},
-) => {
+function getListSpec({
+  status,
+  productId,
+  period,
+  number,
+}: ListPlansInput): QuerySpec<ProductionPlan> {
+  if (number) {
+    return {filters: [['number', '==', number]]};
+  }
+  return {
+    filters: [
+      ['status', '==', status],
+      ['productId', '==', productId],
+      ...(period ? getPeriodFilters('endedDate', period) : []),
+    ],
+    orderBy: period && ['endedDate', 'desc'],
+  };
+}
+
+export const listPlans: Handler<'planning.listPlans'> = async (context, {cursor, ...filters}) => {
   const page = await listVisibleRecords(context, 'productionPlans', {
-    filters: number
-      ? [['number', '==', number]]
-      : [
-          ['status', '==', status],
-          ['productId', '==', productId],
-        ],
+    ...getListSpec(filters),
     cursor,
   });
   return mapPage(page, toPlanRow);

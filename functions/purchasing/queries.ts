@@ -3,9 +3,11 @@ import {canViewRecord} from '../../domain/access/scope';
 import {mergeProductLines} from '../../domain/core/productLines';
 import {getPaidAmount} from '../../domain/purchasing/payments';
 import {getUnorderedLines} from '../../domain/purchasing/plans';
+import {UNDELIVERED_STATUSES} from '../../domain/purchasing/records';
 import {toPurchaseOrderRow, toPurchasePlanRow} from '../../domain/purchasing/rows';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
 import {mapPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
 import {loadMoneyDocRows} from '../finance/queries';
@@ -54,14 +56,18 @@ export const mergePurchasePlans: Handler<'purchasing.mergePlans'> = async (conte
 
 export const listPurchaseOrders: Handler<'purchasing.listOrders'> = async (
   context,
-  {status, supplierId, cursor},
+  {status, period, supplierId, cursor},
 ) =>
   mapPage(
     await listVisibleRecords(context, 'purchaseOrders', {
       filters: [
-        ['status', '==', status],
+        status === 'undelivered'
+          ? ['status', 'in', UNDELIVERED_STATUSES]
+          : ['status', '==', status],
         ['supplierId', '==', supplierId],
+        ...(period ? getPeriodFilters('date', period) : []),
       ],
+      orderBy: period && ['date', 'desc'],
       cursor,
     }),
     toPurchaseOrderRow,

@@ -1,5 +1,5 @@
 import {createQuantityLookup, mergeProductLines} from '../../domain/core/productLines';
-import type {StockingLine} from '../../domain/shipping/operations';
+import type {ListShippingPlansInput, StockingLine} from '../../domain/shipping/operations';
 import {SHIPPING_STATUSES, type ShippingPlan} from '../../domain/shipping/records';
 import {toShippingPlanRow} from '../../domain/shipping/rows';
 import {isPlanOpen} from '../../domain/shipping/shortfalls';
@@ -7,6 +7,7 @@ import {getAvailable} from '../../domain/stock/levels';
 import {proposeLots} from '../../domain/stock/lots';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
 import {mapPage} from '../core/pages';
+import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler, Summarizer} from '../core/serverModule';
@@ -20,14 +21,18 @@ const OPEN_PLANS_QUERY: QuerySpec<ShippingPlan> = {
   orderBy: ['shipDate', 'asc'],
 };
 
-export const listShippingPlans: Handler<'shipping.list'> = async (context, {status, cursor}) => {
-  const spec: QuerySpec<ShippingPlan> =
-    status === 'open' ? OPEN_PLANS_QUERY : {filters: [['status', '==', status]]};
-  return mapPage(
-    await listVisibleRecords(context, 'shippingPlans', {...spec, cursor}),
+function getListSpec({status, period}: ListShippingPlansInput): QuerySpec<ShippingPlan> {
+  if (status === 'shipped' && period) {
+    return {filters: getPeriodFilters('shippedDate', period), orderBy: ['shippedDate', 'desc']};
+  }
+  return status === 'open' ? OPEN_PLANS_QUERY : {filters: [['status', '==', status]]};
+}
+
+export const listShippingPlans: Handler<'shipping.list'> = async (context, {cursor, ...filters}) =>
+  mapPage(
+    await listVisibleRecords(context, 'shippingPlans', {...getListSpec(filters), cursor}),
     toShippingPlanRow,
   );
-};
 
 function loadStockingLines(
   store: UnitOfWork,

@@ -73,6 +73,24 @@ describe.each(PRESET_NAMES)('the Home of %s', preset => {
   });
 });
 
+describe.each([
+  ['collections.list', {status: 'confirmed'}],
+  ['shipping.list', {status: 'shipped'}],
+  ['purchasing.listOrders', {status: 'undelivered'}],
+  ['planning.listPlans', {status: 'done'}],
+] as const)('%s, opened from a card,', (name, filters) => {
+  test('lists the record that the card counts', async () => {
+    expect((await company.call('admin', name, {...filters, period})).rows).toHaveLength(1);
+  });
+
+  test('leaves out a record of another period', async () => {
+    const earlierPeriod = {from: '2027-05-01', to: '2027-05-31'};
+    expect((await company.call('admin', name, {...filters, period: earlierPeriod})).rows).toEqual(
+      [],
+    );
+  });
+});
+
 test('orders closed are compared with the preceding days', async () => {
   const {figures} = await company.call('admin', 'home.getSummary', {
     period: {from: '2027-06-02', to: '2027-06-05'},

@@ -68,6 +68,7 @@ export const en = {
     cancelled: 'Cancelled',
   },
   orderStatuses: {
+    undelivered: 'Awaiting delivery',
     placed: 'Placed',
     paid: 'Paid',
     received: 'Received',
@@ -193,6 +194,7 @@ export const zh: ChineseMessages<typeof en> = {
     cancelled: '已取消',
   },
   orderStatuses: {
+    undelivered: '待到货',
     placed: '已下单',
     paid: '已付款',
     received: '已收货',

@@ -1,7 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {COLLECTION_FILTERS, type CollectionFilter} from '../../../domain/collections/operations';
+import type {Period} from '../../../domain/core/dates';
 import {usePagedQuery} from '../../api/usePagedQuery';
+import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {StatusFilter} from '../../components/frame/StatusFilter';
+import {Strip} from '../../components/frame/Strip';
 import {TotalsBand} from '../../components/frame/TotalsBand';
 import {RowList} from '../../components/states/RowList';
 import {formatMoney} from '../../locales/format';
@@ -15,18 +18,21 @@ import {useOrdersLink} from './useOrdersLink';
 interface CollectionItemListViewProps {
   header: ReactNode;
   initialStatus: CollectionFilter;
+  initialPeriod: Period | undefined;
 }
 
 export function CollectionItemListView({
   header,
   initialStatus,
+  initialPeriod,
 }: CollectionItemListViewProps): ReactNode {
   const t = useTranslate();
   const {company} = useCaller();
   const ordersLink = useOrdersLink();
   const [status, setStatus] = useState<CollectionFilter | undefined>(initialStatus);
-  const items = usePagedQuery('collections.list', {status});
-  const exportItem = useExportMenuItem('collections.list', {status});
+  const [period, setPeriod] = useState(initialPeriod);
+  const items = usePagedQuery('collections.list', {status, period});
+  const exportItem = useExportMenuItem('collections.list', {status, period});
   const totals = items.firstPage?.totals;
 
   function getFilterLabel(filter: CollectionFilter): string {
@@ -46,6 +52,11 @@ export function CollectionItemListView({
           onChange={setStatus}
         />
       }>
+      {status === 'confirmed' && (
+        <Strip>
+          <PeriodFilter value={period} onChange={setPeriod} onClear={() => setPeriod(undefined)} />
+        </Strip>
+      )}
       <RowList
         source={items}
         header={header}

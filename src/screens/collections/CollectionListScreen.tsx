@@ -39,5 +39,11 @@ export function CollectionListScreen({route}: ScreenProps<'CollectionList'>): Re
   if (view === 'moneyDocs') {
     return <MoneyDocListView header={segments} />;
   }
-  return <CollectionItemListView header={segments} initialStatus={initialStatus ?? 'unpaid'} />;
+  return (
+    <CollectionItemListView
+      header={segments}
+      initialStatus={initialStatus ?? 'unpaid'}
+      initialPeriod={route.params?.period}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import type {CollectionFilter} from '../../../domain/collections/operations';
+import type {ListCollectionsInput} from '../../../domain/collections/operations';
 import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
 import {AgedReceivablesScreen} from './AgedReceivablesScreen';
 import {CollectionItemDetailScreen} from './CollectionItemDetailScreen';
@@ -8,7 +8,7 @@ import {CustomerStatementScreen} from './CustomerStatementScreen';
 import {PaymentFormScreen} from './PaymentFormScreen';
 
 export type CollectionsScreenParams = {
-  CollectionList: {status?: CollectionFilter} | undefined;
+  CollectionList: Omit<ListCollectionsInput, 'cursor'> | undefined;
   CollectionItemDetail: RecordParams;
   CollectionPlanForm: {orderId: string};
   /** Without `itemId`, the payment goes to the unpaid item that is due first. */

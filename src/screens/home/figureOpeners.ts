@@ -8,15 +8,19 @@ type FigureOpener = (navigation: AppNavigation, period: Period) => void;
 export const FIGURE_OPENERS: Record<FigureName, FigureOpener> = {
   ordersClosed: (navigation, period) => navigation.push('OrderList', {status: 'booked', period}),
   toCollect: navigation => navigation.push('AgedReceivables'),
-  collected: navigation => navigation.push('CollectionList', {status: 'confirmed'}),
+  collected: (navigation, period) =>
+    navigation.push('CollectionList', {status: 'confirmed', period}),
   pipeline: navigation => navigation.push('OpportunityList'),
   toShip: navigation => navigation.push('ShippingList'),
-  shipped: navigation => navigation.push('ShippingList', {status: 'shipped'}),
+  shipped: (navigation, period) => navigation.push('ShippingList', {status: 'shipped', period}),
   toOrder: navigation => navigation.push('PurchasingList', {segment: 'plans'}),
-  openPurchases: navigation => navigation.push('PurchasingList', {segment: 'orders'}),
-  purchasesPlaced: navigation => navigation.push('PurchasingList', {segment: 'orders'}),
+  openPurchases: navigation =>
+    navigation.push('PurchasingList', {segment: 'orders', status: 'undelivered'}),
+  purchasesPlaced: (navigation, period) =>
+    navigation.push('PurchasingList', {segment: 'orders', period}),
   inProduction: navigation => navigation.push('ProductionBoard', {status: 'released'}),
-  plansFinished: navigation => navigation.push('ProductionBoard', {status: 'done'}),
+  plansFinished: (navigation, period) =>
+    navigation.push('ProductionBoard', {status: 'done', period}),
   reported: (navigation, period) => navigation.push('MyOutput', {period}),
   earned: (navigation, period) => navigation.push('MyOutput', {period}),
   toInspect: navigation => navigation.push('ProductionBoard', {segment: 'inspect'}),

@@ -20,7 +20,7 @@ export function EndedPlansView({
 }): ReactNode {
   const t = useTranslate();
   const number = parsePlanNumber(useDebouncedValue(searchText));
-  const isFiltered = Boolean(number ?? input.productId);
+  const isFiltered = Boolean(number ?? input.productId ?? input.period);
   return (
     <RowList
       source={usePagedQuery('planning.listPlans', {...input, number})}

@@ -50,13 +50,14 @@ export function ProductionBoardScreen({
   const {role, user} = useCaller();
   const [segment, setSegment] = useState(params?.segment ?? getInitialSegment(role));
   const [filter, setFilter] = useState<PlanFilter>({status: params?.status ?? 'open'});
+  const [endedPeriod, setEndedPeriod] = useState(params?.status && params.period);
   const [queue, setQueue] = useState<WorkQueue>('ready');
   const [searchText, setSearchText] = useState('');
   const [period, setPeriod] = useState(params?.period ?? getPresetPeriod('last30Days'));
   const showsEndedPlans = selectsEndedPlans(filter);
   const listInput = {
     status: filter.status === 'open' ? undefined : filter.status,
-    productId: showsEndedPlans ? filter.productId : undefined,
+    ...(showsEndedPlans && {productId: filter.productId, period: endedPeriod}),
   };
   const exportItems = {
     plans: useExportMenuItem('planning.listPlans', listInput),
@@ -91,6 +92,15 @@ export function ProductionBoardScreen({
           </>
         )}
       </Strip>
+      {segment === 'plans' && showsEndedPlans && (
+        <Strip>
+          <PeriodFilter
+            value={endedPeriod}
+            onChange={setEndedPeriod}
+            onClear={() => setEndedPeriod(undefined)}
+          />
+        </Strip>
+      )}
       <Segments
         value={segment}
         onChange={setSegment}

@@ -1,12 +1,9 @@
 import {useState, type ReactNode} from 'react';
-import {
-  PURCHASE_ORDER_STATUSES,
-  PURCHASE_PLAN_STATUSES,
-  type PurchaseOrderStatus,
-  type PurchasePlanStatus,
-} from '../../../domain/purchasing/records';
+import {PURCHASE_ORDER_FILTERS} from '../../../domain/purchasing/operations';
+import {PURCHASE_PLAN_STATUSES, type PurchasePlanStatus} from '../../../domain/purchasing/records';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {Segments} from '../../components/blocks/Segments';
+import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {Screen} from '../../components/frame/Screen';
 import {StatusFilter} from '../../components/frame/StatusFilter';
 import {Strip} from '../../components/frame/Strip';
@@ -28,11 +25,13 @@ export function PurchasingListScreen({
     route.params?.segment ?? (canCall('purchasing.saveOrder') ? 'plans' : 'orders'),
   );
   const [planStatus, setPlanStatus] = useState<PurchasePlanStatus | undefined>('open');
-  const [orderStatus, setOrderStatus] = useState<PurchaseOrderStatus>();
+  const [orderStatus, setOrderStatus] = useState(route.params?.status);
+  const [period, setPeriod] = useState(route.params?.period);
+  const orderFilters = {status: orderStatus, period};
   const showsPlans = segment === 'plans';
-  const orders = usePagedQuery('purchasing.listOrders', showsPlans ? null : {status: orderStatus});
+  const orders = usePagedQuery('purchasing.listOrders', showsPlans ? null : orderFilters);
   const exportPlansItem = useExportMenuItem('purchasing.listPlans', {status: planStatus});
-  const exportOrdersItem = useExportMenuItem('purchasing.listOrders', {status: orderStatus});
+  const exportOrdersItem = useExportMenuItem('purchasing.listOrders', orderFilters);
 
   const newPlanAction = canCall('purchasing.savePlan') && {
     label: t('purchasing.newPlan'),
@@ -68,12 +67,19 @@ export function PurchasingListScreen({
             onChange={setPlanStatus}
           />
         ) : (
-          <StatusFilter
-            statuses={PURCHASE_ORDER_STATUSES}
-            getLabel={status => t(`purchasing.orderStatuses.${status}`)}
-            value={orderStatus}
-            onChange={setOrderStatus}
-          />
+          <>
+            <StatusFilter
+              statuses={PURCHASE_ORDER_FILTERS}
+              getLabel={status => t(`purchasing.orderStatuses.${status}`)}
+              value={orderStatus}
+              onChange={setOrderStatus}
+            />
+            <PeriodFilter
+              value={period}
+              onChange={setPeriod}
+              onClear={() => setPeriod(undefined)}
+            />
+          </>
         )}
       </Strip>
       {showsPlans ? (

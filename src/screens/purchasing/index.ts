@@ -1,3 +1,4 @@
+import type {ListPurchaseOrdersInput} from '../../../domain/purchasing/operations';
 import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
 import type {SupplierOption} from '../suppliers/SupplierPicker';
 import {PurchaseOrderDetailScreen} from './PurchaseOrderDetailScreen';
@@ -8,7 +9,10 @@ import {PurchasingListScreen} from './PurchasingListScreen';
 import {ReceiveGoodsScreen} from './ReceiveGoodsScreen';
 
 export type PurchasingScreenParams = {
-  PurchasingList: {segment: 'plans' | 'orders'} | undefined;
+  /** `status` and `period` filter the orders. */
+  PurchasingList:
+    | ({segment: 'plans' | 'orders'} & Pick<ListPurchaseOrdersInput, 'status' | 'period'>)
+    | undefined;
   PurchasePlanDetail: RecordParams;
   PurchasePlanForm: Partial<RecordParams>;
   PurchaseOrderDetail: RecordParams;

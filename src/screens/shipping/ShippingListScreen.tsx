@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {SHIPPING_FILTERS, type ShippingFilter} from '../../../domain/shipping/operations';
 import {usePagedQuery} from '../../api/usePagedQuery';
+import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {Screen} from '../../components/frame/Screen';
 import {StatusFilter} from '../../components/frame/StatusFilter';
 import {Strip} from '../../components/frame/Strip';
@@ -15,8 +16,9 @@ export function ShippingListScreen({navigation, route}: ScreenProps<'ShippingLis
   const t = useTranslate();
   const {hasModule} = useAccess();
   const [status, setStatus] = useState<ShippingFilter | undefined>(route.params?.status ?? 'open');
-  const plans = usePagedQuery('shipping.list', {status});
-  const exportItem = useExportMenuItem('shipping.list', {status});
+  const [period, setPeriod] = useState(route.params?.period);
+  const plans = usePagedQuery('shipping.list', {status, period});
+  const exportItem = useExportMenuItem('shipping.list', {status, period});
   const notesLink = {label: t('stockDocs.title'), onPress: () => navigation.push('StockDocList')};
   const ordersLink = {label: t('shipping.openOrders'), onPress: () => navigation.push('OrderList')};
   return (
@@ -30,6 +32,9 @@ export function ShippingListScreen({navigation, route}: ScreenProps<'ShippingLis
           value={status}
           onChange={setStatus}
         />
+        {status === 'shipped' && (
+          <PeriodFilter value={period} onChange={setPeriod} onClear={() => setPeriod(undefined)} />
+        )}
       </Strip>
       <RowList
         source={plans}

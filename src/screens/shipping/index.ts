@@ -1,10 +1,10 @@
-import type {ShippingFilter} from '../../../domain/shipping/operations';
+import type {ListShippingPlansInput} from '../../../domain/shipping/operations';
 import type {RecordParams, ScreenTable} from '../../navigation/screenTable';
 import {ShippingListScreen} from './ShippingListScreen';
 import {ShippingPlanDetailScreen} from './ShippingPlanDetailScreen';
 
 export type ShippingScreenParams = {
-  ShippingList: {status: ShippingFilter} | undefined;
+  ShippingList: Omit<ListShippingPlansInput, 'cursor'> | undefined;
   ShippingPlanDetail: RecordParams;
 };
 
