@@ -47,7 +47,7 @@ export const sizes = {
   topBar: 52,
   stripIcon: 18,
   barIcon: 24,
-  formMaxWidth: 640,
+  contentMaxWidth: 640,
 } as const;
 
 // No font family is set: the system font is Roboto on Android and San Francisco on iOS.

@@ -47,3 +47,7 @@ export function formatCountry(code: CountryCode | null | undefined): string {
 export function formatReference(number: string): string {
   return `#\u00a0${number}`;
 }
+
+export function formatList(items: readonly string[]): string {
+  return items.join(translate('core.listSeparator'));
+}

@@ -24,5 +24,5 @@ export function getTabNames(permissions: Permissions): TabName[] {
     0,
     MAX_MODULE_TABS,
   );
-  return ['home', ...modules, 'tasks'];
+  return hasModule(permissions, 'tasks') ? ['home', ...modules, 'tasks'] : ['home', ...modules];
 }

@@ -10,5 +10,15 @@ export const layout = StyleSheet.create({
   gutter: {marginHorizontal: spacing.gutter},
   /** The outer margins of a block on a page. */
   block: {marginHorizontal: spacing.gutter, marginTop: spacing.md},
-  formWidth: {width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center'},
+  /** The row inside a colored band that spans the screen. */
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  /** The centered column that a tablet's content keeps to. */
+  contentWidth: {width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center'},
 });

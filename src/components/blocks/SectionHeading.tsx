@@ -34,7 +34,8 @@ export function SectionHeading({icon, title, count, action}: SectionHeadingProps
 }
 
 const styles = StyleSheet.create({
-  heading: {minHeight: sizes.touchTarget, marginTop: spacing.sm},
+  // Closer to its own section than to the one above.
+  heading: {minHeight: sizes.touchTarget, marginTop: spacing.md, marginBottom: -spacing.xs},
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -21,21 +21,23 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   return (
-    <View role="tablist" style={[layout.block, styles.track]}>
-      {compact(options).map(option => (
-        <Touchable
-          key={option.value}
-          role="tab"
-          aria-selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={styles.target}>
-          <View style={[styles.segment, option.value === value && styles.selected]}>
-            <Text variant="label" color={option.value === value ? 'white' : 'ink'} align="center">
-              {option.label}
-            </Text>
-          </View>
-        </Touchable>
-      ))}
+    <View style={layout.contentWidth}>
+      <View role="tablist" style={[layout.block, styles.track]}>
+        {compact(options).map(option => (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View style={[styles.segment, option.value === value && styles.selected]}>
+              <Text variant="label" color={option.value === value ? 'white' : 'ink'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }

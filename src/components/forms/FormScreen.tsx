@@ -1,10 +1,8 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {View} from 'react-native';
 import type {CommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import type {ButtonProps} from '../base/Button';
-import {layout} from '../base/layout';
 import {ActionBar, type ActionBarProps} from '../frame/ActionBar';
 import {Screen, type ScreenFrameProps} from '../frame/Screen';
 import {ScrollBody} from '../frame/ScrollBody';
@@ -66,10 +64,8 @@ export function FormScreen<Values extends FieldValues>({
     <Screen title={title} menu={menu}>
       {header}
       <ScrollBody>
-        <View style={layout.formWidth}>
-          <UnsavedWorkGuard commandForm={barProps.commandForm} />
-          {children}
-        </View>
+        <UnsavedWorkGuard commandForm={barProps.commandForm} />
+        {children}
       </ScrollBody>
       {footer}
       <SubmitBar {...barProps} />

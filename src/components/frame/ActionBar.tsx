@@ -50,7 +50,7 @@ export function ActionBar(props: ActionBarProps): ReactNode {
   }
   return (
     <View style={styles.bar}>
-      <View style={[layout.formWidth, styles.content]}>
+      <View style={[layout.contentWidth, styles.content]}>
         <ButtonRow {...props} />
       </View>
     </View>

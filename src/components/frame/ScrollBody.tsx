@@ -7,16 +7,18 @@ import {useRefreshControl} from '../states/useRefreshControl';
 interface ScrollBodyProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** For a screen that gains columns on a tablet. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
-export function ScrollBody({onRefresh, children}: ScrollBodyProps): ReactNode {
+export function ScrollBody({onRefresh, isFullWidth, children}: ScrollBodyProps): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
       tabIndex={0}
       style={layout.fill}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, !isFullWidth && layout.contentWidth]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}>
       {children}

@@ -8,7 +8,11 @@ import {Touchable} from '../base/Touchable';
 
 /** A pale blue row under the top bar, holding one or two StripItems or filters. */
 export function Strip({children}: {children: ReactNode}): ReactNode {
-  return <View style={styles.strip}>{children}</View>;
+  return (
+    <View style={styles.strip}>
+      <View style={[layout.contentWidth, styles.items]}>{children}</View>
+    </View>
+  );
 }
 
 export interface StripItemProps {
@@ -47,27 +51,23 @@ export function ProductStrip({
   onPress?: () => void;
 }): ReactNode {
   return (
-    <Touchable onPress={onPress} style={[layout.row, styles.product]}>
-      <Icon name="cube-outline" />
-      <Text variant="title" numberOfLines={2} style={layout.fill}>{`${sku} ${name}`}</Text>
-      {onPress && <Icon name="chevron-right" />}
+    <Touchable onPress={onPress} style={styles.product}>
+      <View style={[layout.band, layout.contentWidth]}>
+        <Icon name="cube-outline" />
+        <Text variant="title" numberOfLines={2} style={layout.fill}>{`${sku} ${name}`}</Text>
+        {onPress && <Icon name="chevron-right" />}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
-    gap: spacing.gutter,
-    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.strip,
     borderBottomWidth: 1,
     borderBottomColor: colors.stripRule,
   },
+  items: {flexDirection: 'row', gap: spacing.gutter, paddingHorizontal: spacing.gutter},
   item: {flex: 1, minHeight: sizes.touchTarget},
-  product: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.accentSoft,
-  },
+  product: {backgroundColor: colors.accentSoft},
 });

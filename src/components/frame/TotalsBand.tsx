@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, sizes, spacing} from '../../constants/theme';
+import {colors, spacing} from '../../constants/theme';
 import {Icon} from '../base/Icon';
 import {layout} from '../base/layout';
 import type {OptionalItems} from '../base/optionalItems';
@@ -19,11 +19,11 @@ export function TotalsBand({label, value, breakdown = []}: TotalsBandProps): Rea
   const [isExpanded, setIsExpanded] = useState(false);
   const hasBreakdown = compact(breakdown).length > 0;
   return (
-    <View>
+    <View style={styles.band}>
       <Touchable
         aria-expanded={isExpanded}
         onPress={hasBreakdown ? () => setIsExpanded(!isExpanded) : undefined}
-        style={[layout.row, styles.band]}>
+        style={[layout.band, layout.contentWidth, styles.total]}>
         <Text variant="label" color="white" style={styles.label}>
           {label}
         </Text>
@@ -36,7 +36,9 @@ export function TotalsBand({label, value, breakdown = []}: TotalsBandProps): Rea
       </Touchable>
       {isExpanded && (
         <View style={styles.breakdown}>
-          <DetailList details={breakdown} />
+          <View style={layout.contentWidth}>
+            <DetailList details={breakdown} />
+          </View>
         </View>
       )}
     </View>
@@ -44,15 +46,8 @@ export function TotalsBand({label, value, breakdown = []}: TotalsBandProps): Rea
 }
 
 const styles = StyleSheet.create({
-  band: {
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    rowGap: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
-    backgroundColor: colors.navy,
-  },
+  band: {backgroundColor: colors.navy},
+  total: {flexWrap: 'wrap', alignContent: 'center', rowGap: 0},
   label: {flexGrow: 1, flexBasis: '30%', fontWeight: '600', textTransform: 'uppercase'},
   breakdown: {paddingVertical: spacing.xs, backgroundColor: colors.strip},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, sizes, spacing} from '../../constants/theme';
+import {colors} from '../../constants/theme';
 import {useTranslate} from '../../locales/i18n';
 import {Icon} from '../base/Icon';
 import {layout} from '../base/layout';
@@ -48,9 +48,11 @@ export function Picker<Row extends {id: string}>({
         />
         <SearchStrip {...search} autoFocus />
         {createAction && (
-          <Touchable onPress={createAction.onPress} style={[layout.row, styles.createRow]}>
-            <Icon name="plus" />
-            <Text variant="title">{createAction.label}</Text>
+          <Touchable onPress={createAction.onPress} style={styles.createRow}>
+            <View style={[layout.band, layout.contentWidth]}>
+              <Icon name="plus" />
+              <Text variant="title">{createAction.label}</Text>
+            </View>
           </Touchable>
         )}
         <RowList source={source} renderRow={renderRow} empty={{icon: 'magnify', message}} />
@@ -63,8 +65,6 @@ export function Picker<Row extends {id: string}>({
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.white},
   createRow: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.accentSoft,
     borderBottomWidth: 1,
     borderBottomColor: colors.accent,

@@ -23,7 +23,7 @@ export function Sheet({title, onClose, footer, children}: SheetProps): ReactNode
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.spacer, {minHeight: insets.top + spacing.lg}]} />
-      <View style={[layout.formWidth, styles.sheet, {paddingBottom: insets.bottom}]}>
+      <View style={[layout.contentWidth, styles.sheet, {paddingBottom: insets.bottom}]}>
         <View style={[layout.row, styles.header]}>
           <Text role="heading" variant="heading" color="navy" style={layout.fill}>
             {title}

@@ -37,7 +37,7 @@ export function confirmDiscard(): Promise<boolean> {
 
 export function confirmDeletion(name: string, message: string): Promise<boolean> {
   return confirmAction({
-    title: translate('company.deleteTitle', {name}),
+    title: translate('core.deleteTitle', {name}),
     message,
     confirmLabel: translate('core.delete'),
     isDestructive: true,

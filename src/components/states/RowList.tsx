@@ -50,7 +50,7 @@ export function RowList<Row extends {id: string}>({
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={layout.fill}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, layout.contentWidth]}
     />
   );
 }

@@ -5,12 +5,13 @@ import {hasModule, MODULES, SCOPES, type ModuleName} from '../../../domain/acces
 import {isScopedModule} from '../../../domain/company/roleRules';
 import {DetailList} from '../../components/blocks/DetailList';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {formatList} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import type {RoleChoice} from './roleChoices';
 
 function describeModules(modules: readonly ModuleName[]): string {
-  return modules.map(module => translate(`access.modules.${module}`)).join(', ');
+  return formatList(modules.map(module => translate(`access.modules.${module}`)));
 }
 
 /** Shows what a role gives, while it is being chosen for a member. */
@@ -41,7 +42,7 @@ export function RoleSummary({role}: {role: RoleChoice}): ReactNode {
           {label: t('company.alsoOpens'), value: describeModules(otherModules)},
           {
             label: t('company.hiddenFields'),
-            value: hiddenFields.map(field => t(`company.fields.${field}`)).join(', '),
+            value: formatList(hiddenFields.map(field => t(`company.fields.${field}`))),
           },
         ]}
       />

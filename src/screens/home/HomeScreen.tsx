@@ -53,7 +53,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
         <StripItem icon="domain" label={company.name} />
         <PeriodFilter value={period} onChange={setPeriod} />
       </Strip>
-      <ScrollBody onRefresh={refetch}>
+      <ScrollBody isFullWidth onRefresh={refetch}>
         <View
           onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}
           style={hasTwoColumns && styles.columns}>
