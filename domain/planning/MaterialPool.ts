@@ -6,7 +6,8 @@ import type {Supply} from '../stock/supplies';
 
 /** Incoming goods that only the plan `demandId` and its child plans may count on. */
 export interface PeggedSupply extends Pick<Supply, 'productId' | 'incomingQuantity'> {
-  demandId: string;
+  /** Null for goods that were raised for a shipment, which no plan may count on. */
+  demandId: string | null;
 }
 
 export interface MaterialSources {

@@ -55,13 +55,27 @@ export function getRemainingWork(plan: ProductionPlan, routes: RouteGraph): Step
   });
 }
 
+/** Returns the id of the production plan for which a child plan or a purchase was raised. */
+export function getParentPlanId({demand}: Pick<ProductionPlan, 'demand'>): string | undefined {
+  return demand?.collection === 'productionPlans' ? demand.id : undefined;
+}
+
 /** Returns `plan`, then the open plan that it supplies, then that plan's parent, and so on. */
 export function getLineage(
   plan: ProductionPlan,
   openPlans: readonly ProductionPlan[],
 ): ProductionPlan[] {
-  const parent = plan.demand && openPlans.find(candidate => candidate.id === plan.demand?.id);
+  const parentId = getParentPlanId(plan);
+  const parent = parentId && openPlans.find(({id}) => id === parentId);
   return parent ? [plan, ...getLineage(parent, openPlans)] : [plan];
+}
+
+/** Returns the open `plan` and its open child plans at any depth. */
+export function getPlanTree(
+  plan: ProductionPlan,
+  openPlans: readonly ProductionPlan[],
+): ProductionPlan[] {
+  return openPlans.filter(other => getLineage(other, openPlans).some(({id}) => id === plan.id));
 }
 
 /** Released plans come before drafts, then the soonest due. A child plan ranks right after its root. */

@@ -4,8 +4,8 @@ import {LIMITS} from '../core/limits';
 import type {ProductLine} from '../core/productLines';
 import type {ProductionPlan} from '../production/records';
 import {toProductSnapshot} from '../products/records';
-import {getRemainingWork, getStepWork, getUndrawnNeeds} from './openPlans';
-import {calculateRequirements, getPlanTree, type PlanningSnapshot} from './requirements';
+import {getPlanTree, getRemainingWork, getStepWork, getUndrawnNeeds} from './openPlans';
+import {calculateRequirements, type PlanningSnapshot} from './requirements';
 import {getMaterialDueDate, type WorkCalendar} from './schedule';
 
 const MAX_CHILD_PLANS = 200;

@@ -7,6 +7,7 @@ import {MaterialPool, type Consumer, type Coverage, type MaterialSources} from '
 import {
   getBomNeeds,
   getLineage,
+  getPlanTree,
   getUndrawnNeeds,
   sortByMaterialPriority,
   type RouteGraph,
@@ -95,14 +96,6 @@ function explodeNeeds(
   return requirements;
 }
 
-/** Returns the open `plan` and its open child plans at any depth. */
-export function getPlanTree(
-  plan: ProductionPlan,
-  openPlans: readonly ProductionPlan[],
-): ProductionPlan[] {
-  return openPlans.filter(other => getLineage(other, openPlans).some(({id}) => id === plan.id));
-}
-
 /** Returns what the open `plan` and its child plans need at every BOM level, shallowest first. */
 export function calculateRequirements(
   plan: ProductionPlan,
@@ -110,20 +103,23 @@ export function calculateRequirements(
 ): Requirement[] {
   const {openPlans, routes} = snapshot;
   const planTree = getPlanTree(plan, openPlans);
+  const directNeeds = planTree.flatMap(member => getUndrawnNeeds(member, routes));
+  const componentLevels = new Map(getLowLevelCodes(routes, directNeeds));
+
   const pool = new MaterialPool(snapshot);
   const higherPriorityPlans = takeWhile(
     sortByMaterialPriority(openPlans),
     other => !planTree.includes(other),
   );
-  higherPriorityPlans.forEach(other => allocatePlan(pool, other, snapshot));
+  for (const other of higherPriorityPlans) {
+    getUndrawnNeeds(other, routes)
+      .filter(need => componentLevels.has(need.productId))
+      .forEach(need => pool.allocateNeed(getConsumer(other, openPlans), need));
+  }
 
   const consumer = {
     warehouseId: plan.warehouseId,
     demandIds: uniq([...planTree, ...getLineage(plan, openPlans)].map(({id}) => id)),
   };
-  return explodeNeeds(
-    planTree.flatMap(member => getUndrawnNeeds(member, routes)),
-    routes,
-    need => pool.getCoverage(consumer, need),
-  );
+  return explodeNeeds(directNeeds, routes, need => pool.getCoverage(consumer, need));
 }

@@ -5,6 +5,7 @@ import type {ProductionPlan} from '../production/records';
 import type {WorkshopSettings} from '../routes/records';
 import {
   getLineage,
+  getParentPlanId,
   getRemainingWork,
   getUndrawnNeeds,
   type RouteGraph,
@@ -54,11 +55,12 @@ function findSupplyingPlans(
   openPlans: readonly ProductionPlan[],
   routes: RouteGraph,
 ): ProductionPlan[] {
-  const demandIds = getLineage(plan, openPlans).map(({id}) => id);
+  const lineage = getLineage(plan, openPlans);
   const componentIds = getUndrawnNeeds(plan, routes).map(need => need.productId);
   return openPlans.filter(
-    ({demand, productId}) =>
-      demand && demandIds.includes(demand.id) && componentIds.includes(productId),
+    other =>
+      componentIds.includes(other.productId) &&
+      lineage.some(({id}) => id === getParentPlanId(other)),
   );
 }
 

@@ -24,12 +24,12 @@ function assertSubmittedPaymentsFit({order, items}: OrderWithItems): void {
 
 /** Trims the plan of a cancelled or short-closed order and requests the refund of any excess. */
 export const settleEndedOrder: Trigger<'orders'> = async (context, change) => {
-  if (!isEndedEarly(change)) {
+  if (!change.after || !isEndedEarly(change)) {
     return;
   }
   const [plan, payables] = await Promise.all([
     loadOrderWithItems(context, change.id),
-    loadOrderPayables(context, change.id),
+    isPositive(change.after.collected) ? loadOrderPayables(context, change.id) : [],
   ]);
   assertSubmittedPaymentsFit(plan);
   trimPlan(context, plan);

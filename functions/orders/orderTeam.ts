@@ -41,7 +41,7 @@ export const setOrderTeam: Handler<'orders.setTeam'> = async (context, {id, memb
 
 /** Copies a changed owner or team to the order's plans, payments, notes and cases. */
 export const propagateAudience: Trigger<'orders'> = async ({store}, {id, before, after}) => {
-  if (!before || !after) {
+  if (!before || !after || after.status === 'draft') {
     return;
   }
   const {ownerId, sharedWith} = after;

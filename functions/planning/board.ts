@@ -15,7 +15,8 @@ import type {Handler} from '../core/serverModule';
 import {loadRecentYield} from '../quality/periodReports';
 import {loadWorkshop} from '../routes/workshop';
 import {loadUncoveredNeeds} from './demand';
-import {loadOpenDocuments, loadPlanningSnapshot} from './loadSnapshot';
+import {loadBoardSnapshot} from './loadSnapshot';
+import {loadOpenDocuments} from './openDocuments';
 
 export const getBoard: Handler<'planning.getBoard'> = async context => {
   const {store, role, today} = context;
@@ -25,7 +26,7 @@ export const getBoard: Handler<'planning.getBoard'> = async context => {
     loadRecentYield(context),
   ]);
   const [snapshot, uncoveredNeeds] = await Promise.all([
-    loadPlanningSnapshot(store, documents),
+    loadBoardSnapshot(store, documents),
     hasAction(role, 'planProduction') ? loadUncoveredNeeds(store, documents) : [],
   ]);
 

@@ -13,12 +13,17 @@ import {queryAnyOf} from '../core/queryAnyOf';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {createProductionPlan} from '../production/createProductionPlan';
-import {loadOpenDocuments, type OpenDocuments} from './loadSnapshot';
+import {
+  loadOpenDocuments,
+  loadOpenPlans,
+  loadWaitingShipments,
+  type OpenDocuments,
+} from './openDocuments';
 
 /** Returns what closed orders still need of products with a route. */
 export async function loadUncoveredNeeds(
   store: UnitOfWork,
-  {openPlans, shippingPlans}: OpenDocuments,
+  {openPlans, waitingShipments}: OpenDocuments,
 ): Promise<UncoveredNeed[]> {
   const unplannedOrders = await store.query('orders', {
     filters: [
@@ -28,7 +33,7 @@ export async function loadUncoveredNeeds(
     limit: MAX_OPEN_PLANS,
   });
   const needs = [
-    ...shippingPlans.flatMap(getShipmentNeeds),
+    ...waitingShipments.flatMap(getShipmentNeeds),
     ...unplannedOrders.flatMap(getUnplannedOrderNeeds),
   ];
   const productIds = uniq(needs.map(need => need.productId));
@@ -49,12 +54,21 @@ export const planDemand: Handler<'planning.planDemand'> = async (
   context,
   {shippingPlanId, productId},
 ) => {
-  const [shippingPlan, needs] = await Promise.all([
-    context.store.get('shippingPlans', shippingPlanId),
-    listDemand(context, {}),
+  const {store} = context;
+  const [shippingPlan, stock, openPlans] = await Promise.all([
+    store.get('shippingPlans', shippingPlanId),
+    store.get('stock', productId),
+    loadOpenPlans(store, productId),
   ]);
+  const freeStock = getFreeStock([stock], openPlans);
+  // Other shipments affect the result only by taking free stock first.
+  const shipments = freeStock.some(({quantity}) => quantity > 0)
+    ? await loadWaitingShipments(store)
+    : [shippingPlan];
   const {id, number, orderId, orderNumber, warehouseId, shipDate} = shippingPlan;
-  const need = needs.find(other => other.shipment?.id === id && other.productId === productId);
+  const need = findUncoveredNeeds(shipments.flatMap(getShipmentNeeds), freeStock).find(
+    other => other.shipment?.id === id && other.productId === productId,
+  );
   if (!need) {
     throw new AppError('planning.demandCovered', {orderNumber});
   }

@@ -1,77 +1,104 @@
-import {partition} from 'es-toolkit';
+import {compact} from 'es-toolkit';
+import {AppError} from '../../domain/core/errors';
 import type {PeggedSupply} from '../../domain/planning/MaterialPool';
-import {getUndrawnNeeds, MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
+import {
+  getParentPlanId,
+  getPlanTree,
+  getUndrawnNeeds,
+  MAX_OPEN_PLANS,
+} from '../../domain/planning/openPlans';
 import type {PlanningSnapshot} from '../../domain/planning/requirements';
 import type {ProductionPlan} from '../../domain/production/records';
-import type {PurchasePlan} from '../../domain/purchasing/records';
+import {getLowLevelCodes} from '../../domain/routes/bomGraph';
+import type {Route} from '../../domain/routes/records';
 import type {ShippingPlan} from '../../domain/shipping/records';
 import {queryAnyOf} from '../core/queryAnyOf';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {getLoadedStock, loadBomGraph} from '../routes/loadBomGraph';
+import {loadOpenPlans, loadWaitingShipments, type OpenDocuments} from './openDocuments';
 
-export interface OpenDocuments {
-  /** Drafts and released plans, soonest due first. */
-  openPlans: ProductionPlan[];
-  /** Those that are not fully locked. */
-  shippingPlans: ShippingPlan[];
-}
-
-export async function loadOpenDocuments(store: UnitOfWork): Promise<OpenDocuments> {
-  const [openPlans, shippingPlans] = await Promise.all([
-    store.query('productionPlans', {
-      filters: [['status', 'in', ['draft', 'released']]],
-      orderBy: ['dueDate', 'asc'],
-      limit: MAX_OPEN_PLANS,
-    }),
-    store.query('shippingPlans', {
-      filters: [['status', 'in', ['planned', 'stocking']]],
-      orderBy: ['shipDate', 'asc'],
-      limit: MAX_OPEN_PLANS,
-    }),
-  ]);
-  return {openPlans, shippingPlans};
-}
-
-/** A supply whose demand has ended or is fully locked is left out, which makes it free for any plan. */
-function getPeggedSupplies(
+async function loadDraftRoutes(
+  store: UnitOfWork,
   openPlans: readonly ProductionPlan[],
-  purchasePlans: readonly PurchasePlan[],
-  shippingPlans: readonly ShippingPlan[],
-): PeggedSupply[] {
-  const openPlanIds = new Set(openPlans.map(({id}) => id));
+): Promise<Map<string, Route>> {
+  const drafts = openPlans.filter(plan => plan.status === 'draft');
+  const routes = await Promise.all(drafts.map(({productId}) => store.find('routes', productId)));
+  return new Map(compact(routes).map(route => [route.id, route]));
+}
+
+/** A supply whose plan has ended is left out, which makes it free for any plan. */
+async function loadPlanSupplies(
+  store: UnitOfWork,
+  openPlans: readonly ProductionPlan[],
+): Promise<PeggedSupply[]> {
+  const openPlanIds = openPlans.map(({id}) => id);
+  const purchasePlans = await queryAnyOf(store, 'purchasePlans', ['demand.id', 'in', openPlanIds]);
   const purchaseLines = purchasePlans.flatMap(({demand, lines}) =>
     lines.map(line => ({...line, demand})),
   );
-  const productionSupplies = [...openPlans, ...purchaseLines].flatMap(
-    ({demand, productId, incomingQuantity}) =>
-      demand && openPlanIds.has(demand.id)
-        ? {demandId: demand.id, productId, incomingQuantity}
-        : [],
-  );
-  const shippingSupplies = shippingPlans.flatMap(({id, supplies}) =>
-    supplies.map(supply => ({...supply, demandId: id})),
-  );
-  return [...productionSupplies, ...shippingSupplies];
+  return [...openPlans, ...purchaseLines].flatMap(({demand, productId, incomingQuantity}) => {
+    const demandId = getParentPlanId({demand});
+    return demandId && openPlanIds.includes(demandId)
+      ? {demandId, productId, incomingQuantity}
+      : [];
+  });
 }
 
-/** Loads the routes, stock and supplies over which `openPlans` compete. */
-export async function loadPlanningSnapshot(
+function getShipmentSupplies(waitingShipments: readonly ShippingPlan[]): PeggedSupply[] {
+  return waitingShipments.flatMap(({supplies}) =>
+    supplies.map(supply => ({...supply, demandId: null})),
+  );
+}
+
+/** Covers the direct components of every open plan. */
+export async function loadBoardSnapshot(
   store: UnitOfWork,
-  {openPlans, shippingPlans}: OpenDocuments,
+  {openPlans, waitingShipments}: OpenDocuments,
 ): Promise<PlanningSnapshot> {
-  const [drafts, releasedPlans] = partition(openPlans, plan => plan.status === 'draft');
-  const releasedNeeds = releasedPlans.flatMap(plan => getUndrawnNeeds(plan, new Map()));
-  const [routes, purchasePlans] = await Promise.all([
-    loadBomGraph(
-      store,
-      [...drafts, ...releasedNeeds].map(({productId}) => productId),
+  const routes = await loadDraftRoutes(store, openPlans);
+  const needs = openPlans.flatMap(plan => getUndrawnNeeds(plan, routes));
+  const [planSupplies] = await Promise.all([
+    loadPlanSupplies(store, openPlans),
+    store.getMany(
+      'stock',
+      needs.map(need => need.productId),
     ),
-    queryAnyOf(store, 'purchasePlans', ['demand.id', 'in', openPlans.map(({id}) => id)]),
   ]);
   return {
     openPlans,
     routes,
-    supplies: getPeggedSupplies(openPlans, purchasePlans, shippingPlans),
+    supplies: [...planSupplies, ...getShipmentSupplies(waitingShipments)],
+    getStock: productId => getLoadedStock(store, productId),
+  };
+}
+
+/** Covers the components of the open `plan` and of its child plans, at every BOM level. */
+export async function loadPlanSnapshot(
+  store: UnitOfWork,
+  plan: ProductionPlan,
+): Promise<PlanningSnapshot> {
+  const openPlans = await loadOpenPlans(store);
+  if (!openPlans.some(({id}) => id === plan.id)) {
+    throw new AppError('planning.tooManyOpenPlans', {limit: MAX_OPEN_PLANS});
+  }
+  const draftRoutes = await loadDraftRoutes(store, openPlans);
+  const needs = getPlanTree(plan, openPlans).flatMap(member =>
+    getUndrawnNeeds(member, draftRoutes),
+  );
+  const componentRoutes = await loadBomGraph(
+    store,
+    needs.map(need => need.productId),
+  );
+  const hasIncomingComponents = getLowLevelCodes(componentRoutes, needs).some(
+    ([productId]) => getLoadedStock(store, productId).incoming > 0,
+  );
+  const [planSupplies, waitingShipments] = hasIncomingComponents
+    ? await Promise.all([loadPlanSupplies(store, openPlans), loadWaitingShipments(store)])
+    : [[], []];
+  return {
+    openPlans,
+    routes: new Map([...draftRoutes, ...componentRoutes]),
+    supplies: [...planSupplies, ...getShipmentSupplies(waitingShipments)],
     getStock: productId => getLoadedStock(store, productId),
   };
 }

@@ -2,10 +2,9 @@ import {sortBy, uniqBy} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
 import {createQuantityLookup} from '../../domain/core/productLines';
 import {calculateBuildable} from '../../domain/planning/buildable';
-import {MAX_OPEN_PLANS} from '../../domain/planning/openPlans';
 import type {SupplyLink} from '../../domain/planning/operations';
 import {planReplenishment} from '../../domain/planning/replenishment';
-import {calculateRequirements, type PlanningSnapshot} from '../../domain/planning/requirements';
+import {calculateRequirements} from '../../domain/planning/requirements';
 import type {ProductionPlan} from '../../domain/production/records';
 import type {DocumentLink} from '../../domain/registry/records';
 import type {Demand} from '../../domain/stock/supplies';
@@ -17,21 +16,10 @@ import {createPurchasePlan} from '../purchasing/createPurchasePlan';
 import {getLoadedStock} from '../routes/loadBomGraph';
 import {loadWorkshop} from '../routes/workshop';
 import {loadSupplies} from '../stock/loadSupplies';
-import {loadOpenDocuments, loadPlanningSnapshot} from './loadSnapshot';
+import {loadPlanSnapshot} from './loadSnapshot';
 
 function hasEnded({status}: ProductionPlan): boolean {
   return status === 'done' || status === 'cancelled';
-}
-
-async function loadSnapshotWithPlan(
-  store: UnitOfWork,
-  plan: ProductionPlan,
-): Promise<PlanningSnapshot> {
-  const documents = await loadOpenDocuments(store);
-  if (!documents.openPlans.some(({id}) => id === plan.id)) {
-    throw new AppError('planning.tooManyOpenPlans', {limit: MAX_OPEN_PLANS});
-  }
-  return loadPlanningSnapshot(store, documents);
 }
 
 async function loadSupplyLinks(store: UnitOfWork, planId: string): Promise<SupplyLink[]> {
@@ -61,7 +49,7 @@ export const getRequirements: Handler<'planning.getRequirements'> = async ({stor
     return {lines: [], buildable: null, supplies: []};
   }
   const [snapshot, supplies] = await Promise.all([
-    loadSnapshotWithPlan(store, plan),
+    loadPlanSnapshot(store, plan),
     loadSupplyLinks(store, id),
   ]);
   const lines = calculateRequirements(plan, snapshot);
@@ -81,7 +69,7 @@ export const coverShortages: Handler<'planning.coverShortages'> = async (context
     throw new AppError('planning.planEnded', {number: plan.number});
   }
   const [snapshot, workshop] = await Promise.all([
-    loadSnapshotWithPlan(store, plan),
+    loadPlanSnapshot(store, plan),
     loadWorkshop(context),
   ]);
   const {toMake, toBuy} = planReplenishment(plan, snapshot, {...workshop, today});

@@ -33,7 +33,7 @@ async function cancelShippingPlan(
 /** Cancels the unshipped plans of an order that is cancelled or closed short. */
 export const cancelPlansOfEndedOrder: Trigger<'orders'> = async (context, change) => {
   const order = change.after;
-  if (order && isEndedEarly(change)) {
+  if (order && isEndedEarly(change) && order.plannedQuantity > 0) {
     const plans = await loadOrderPlans(context.store, order.id);
     await Promise.all(
       plans.filter(isPlanOpen).map(plan => cancelShippingPlan(context, plan, order.endReason)),

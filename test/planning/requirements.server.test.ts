@@ -44,6 +44,14 @@ describe('requirements', () => {
     expect((await getRequirements(planId)).buildable).toEqual({quantity: 2, limitingSku: sku});
   });
 
+  test('another draft adds two reads, its plan and its route, whatever its components', async () => {
+    const {planId} = await createPadPlan();
+    const before = await company.measureUsage(() => getRequirements(planId));
+    await createPadPlan();
+    const after = await company.measureUsage(() => getRequirements(planId));
+    expect(after.readCount - before.readCount).toBe(2);
+  });
+
   test('goods bought for stock count as incoming', async () => {
     const {planId, rivetId} = await createPadPlan();
     await createPurchasePlan(company, {lines: [{productId: rivetId, quantity: 10}]});

@@ -28,6 +28,14 @@ describe('netting', () => {
     ]);
   });
 
+  test('a plan for a shipment is no child of a plan with the same id as that shipment', () => {
+    const planForShipment = buildPlan('MP-2', 'A', 100, {
+      demand: {collection: 'shippingPlans', id: plan.id, number: 'SP-1'},
+    });
+    const snapshot = buildPlanningSnapshot([plan, planForShipment], routes);
+    expect(calculateRequirements(plan, snapshot)[0]).toMatchObject({sku: 'B', needed: 6});
+  });
+
   test('a sub-assembly in stock needs no components', () => {
     const snapshot = buildPlanningSnapshot([plan], routes, {onHand: {B: 6}});
     expect(calculateRequirements(plan, snapshot)).toMatchObject([{sku: 'B', short: 0}]);
