@@ -72,6 +72,7 @@ export function checkBatches({steps}: ProductionPlan, batches: readonly Batch[])
   );
 }
 
+/** `notes` are the plan's receipts and their reversals, whose lines are negative. */
 export function checkFinishedGoods(plan: ProductionPlan, notes: readonly StockDoc[]): Mismatch[] {
   const lines = notes.flatMap(note => note.lines);
   const remainingQuantity = plan.quantity - plan.receivedQuantity - plan.scrappedQuantity;

@@ -4,15 +4,17 @@ import {
   idInputSchema,
   pageInputSchema,
   pageKeys,
+  reasonInputSchema,
   versionedInputSchema,
   versionedKeys,
   type IdInput,
   type Page,
   type PageInput,
+  type ReasonInput,
   type VersionedInput,
 } from '../core/inputs';
 import {LIMITS} from '../core/limits';
-import {defineCommand, defineQuery} from '../core/operation';
+import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
   countSchema,
@@ -56,6 +58,11 @@ const checkResultSchema = createObjectSchema<CheckResult>({
   isConforming: Joi.boolean().allow(null),
 });
 
+const INSPECTOR_ACCESS: AccessRule = {
+  actions: ['inspect'],
+  target: {collection: 'batches', relation: 'viewer'},
+};
+
 export const batchOperations = {
   'production.getBatch': defineQuery<IdInput, BatchDetail>({
     input: idInputSchema,
@@ -73,6 +80,11 @@ export const batchOperations = {
     input: versionedInputSchema,
     access: {actions: ['produce'], target: {collection: 'batches', relation: 'owner'}},
   }),
+  /** Undoes another member's report. */
+  'production.rejectReport': defineCommand<ReasonInput, null>({
+    input: reasonInputSchema,
+    access: {...INSPECTOR_ACCESS, actions: ['inspect', 'planProduction']},
+  }),
   'production.inspectBatch': defineCommand<InspectInput, SavedRecord>({
     input: createObjectSchema({
       ...versionedKeys,
@@ -84,6 +96,10 @@ export const batchOperations = {
       isFullyChecked: Joi.boolean().optional(),
       leftovers: createEnumSchema(SETTLEMENTS).optional(),
     }),
-    access: {actions: ['inspect'], target: {collection: 'batches', relation: 'viewer'}},
+    access: INSPECTOR_ACCESS,
+  }),
+  'production.reverseInspection': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: INSPECTOR_ACCESS,
   }),
 };

@@ -12,6 +12,7 @@ import {
 } from './planCost';
 import {getStep, getStepMaterials, getWorkOrderState} from './progress';
 import type {PlanStep, ProductionPlan} from './records';
+import {getUnvaluedMaterials} from './unknownCosts';
 
 export interface StepCostReport extends Pick<
   PlanStep,
@@ -71,9 +72,6 @@ export function buildStepCostReport(plan: ProductionPlan, stepIndex: number): St
 }
 
 export function buildPlanCostReport(plan: ProductionPlan): PlanCostReport {
-  const unvaluedMaterials = plan.materials.filter(
-    material => material.plannedUnitCost === null || getMaterialCost([material]) === null,
-  );
   return {
     materialCost: getMaterialCost(plan.materials),
     laborCost: sumAmounts(plan.steps.map(step => step.laborCost)),
@@ -84,7 +82,7 @@ export function buildPlanCostReport(plan: ProductionPlan): PlanCostReport {
     plannedUnitCost: getPlannedUnitCost(plan),
     receivedCost: plan.receivedCost,
     unreceivedCost: getUnreceivedCost(plan),
-    unvaluedSkus: uniq(unvaluedMaterials.map(material => material.sku)),
+    unvaluedSkus: uniq(getUnvaluedMaterials(plan).map(material => material.sku)),
     steps: plan.steps.map((_step, stepIndex) => buildStepCostReport(plan, stepIndex)),
     variance: calculateVariance(plan),
   };

@@ -1,15 +1,21 @@
-import {sumCosts, type Cost} from '../core/costArithmetic';
+import {multiplyCost, sumCosts, type Cost} from '../core/costArithmetic';
 import type {CalendarDate} from '../core/dates';
+import {ZERO_AMOUNT, type Decimal} from '../core/decimal';
+import {AppError} from '../core/errors';
 import {sumDefects, type Findings} from './inspectionFindings';
 import {settleLeftovers, type MaterialOutcome, type Settlement} from './materials';
 import {calculateReceiptCost} from './planCost';
-import {getStep, updateStep} from './progress';
-import type {ProductionPlan} from './records';
+import {getStep, getWaitingQuantity, updateStep} from './progress';
+import type {Batch, ProductionPlan} from './records';
 
-interface Inspection extends Pick<Findings, 'passedQuantity' | 'defects'> {
+type Counts = Pick<Findings, 'passedQuantity' | 'defects'>;
+
+interface Inspection extends Counts {
   /** Applies only when the inspection finishes the plan. */
   leftovers: Settlement;
   date: CalendarDate;
+  /** The product's average cost, at which units enter stock while the plan's cost is unknown. */
+  stockUnitCost: Decimal | null;
 }
 
 export interface Receipt {
@@ -22,18 +28,22 @@ export interface InspectionOutcome extends MaterialOutcome {
   receipt: Receipt | null;
 }
 
-function countInspectedUnits(
+/** Moves a batch's units from awaiting inspection to their results, or with `sign` -1 back again. */
+function addInspectedUnits(
   plan: ProductionPlan,
   stepIndex: number,
-  {passedQuantity, defects}: Inspection,
+  findings: Counts,
+  sign: 1 | -1,
 ): ProductionPlan {
   const step = getStep(plan, stepIndex);
-  const scrappedQuantity = sumDefects(defects, 'scrap');
+  const passedQuantity = sign * findings.passedQuantity;
+  const reworkQuantity = sign * sumDefects(findings.defects, 'rework');
+  const scrappedQuantity = sign * sumDefects(findings.defects, 'scrap');
   return {
     ...updateStep(plan, stepIndex, {
       awaitingInspectionQuantity:
-        step.awaitingInspectionQuantity - passedQuantity - sumDefects(defects),
-      awaitingReworkQuantity: step.awaitingReworkQuantity + sumDefects(defects, 'rework'),
+        step.awaitingInspectionQuantity - passedQuantity - reworkQuantity - scrappedQuantity,
+      awaitingReworkQuantity: step.awaitingReworkQuantity + reworkQuantity,
       passedQuantity: step.passedQuantity + passedQuantity,
       scrappedQuantity: step.scrappedQuantity + scrappedQuantity,
     }),
@@ -43,12 +53,15 @@ function countInspectedUnits(
   };
 }
 
-function addReceipt(plan: ProductionPlan, {quantity, totalCost}: Receipt): ProductionPlan {
+/** A reversal has a negative `quantity` and `totalCost`. */
+export function addReceipt(plan: ProductionPlan, {quantity, totalCost}: Receipt): ProductionPlan {
+  const receivedQuantity = plan.receivedQuantity + quantity;
+  const receivedCost = sumCosts([plan.receivedCost, totalCost]);
   return {
     ...plan,
-    receivedQuantity: plan.receivedQuantity + quantity,
+    receivedQuantity,
     incomingQuantity: plan.incomingQuantity - quantity,
-    receivedCost: sumCosts([plan.receivedCost, totalCost]),
+    receivedCost: receivedCost === null && receivedQuantity === 0 ? ZERO_AMOUNT : receivedCost,
   };
 }
 
@@ -57,7 +70,7 @@ export function applyInspection(
   stepIndex: number,
   inspection: Inspection,
 ): InspectionOutcome {
-  const countedPlan = countInspectedUnits(plan, stepIndex, inspection);
+  const countedPlan = addInspectedUnits(plan, stepIndex, inspection, 1);
   const quantity = stepIndex === plan.steps.length - 1 ? inspection.passedQuantity : 0;
   const isFinished = quantity === countedPlan.incomingQuantity;
   // Leftovers are settled before the receipt is valued, so that the last batch carries what was spoiled.
@@ -70,6 +83,47 @@ export function applyInspection(
   if (quantity === 0) {
     return {plan: settledPlan, returns, receipt: null};
   }
-  const receipt = {quantity, totalCost: calculateReceiptCost(settledPlan, quantity)};
+  const totalCost =
+    calculateReceiptCost(settledPlan, quantity) ?? multiplyCost(inspection.stockUnitCost, quantity);
+  const receipt = {quantity, totalCost};
   return {plan: addReceipt(settledPlan, receipt), returns, receipt};
+}
+
+export type InspectedBatch = Pick<Batch, 'stepIndex' | 'status'> & Counts;
+
+export type ReversalRefusal =
+  'notInspected' | 'closedEarly' | 'reworkReported' | 'nextStepReported';
+
+/** Returns why the inspection cannot be reversed, or null. The ledger checks that a received lot is still in stock. */
+export function findReversalRefusal(
+  plan: ProductionPlan,
+  {status, stepIndex, passedQuantity, defects}: InspectedBatch,
+): ReversalRefusal | null {
+  if (status !== 'inspected') {
+    return 'notInspected';
+  }
+  if (plan.isClosedEarly) {
+    return 'closedEarly';
+  }
+  if (getStep(plan, stepIndex).awaitingReworkQuantity < sumDefects(defects, 'rework')) {
+    return 'reworkReported';
+  }
+  const hasNextStep = stepIndex < plan.steps.length - 1;
+  return hasNextStep && getWaitingQuantity(plan, stepIndex + 1) < passedQuantity
+    ? 'nextStepReported'
+    : null;
+}
+
+/** Makes the batch's units await inspection again and reopens a finished plan. The caller reverses any receipt. */
+export function applyReversal(plan: ProductionPlan, batch: InspectedBatch): ProductionPlan {
+  const refusal = findReversalRefusal(plan, batch);
+  if (refusal) {
+    throw new AppError(`production.${refusal}`);
+  }
+  return addInspectedUnits(
+    {...plan, status: 'released', endedDate: null},
+    batch.stepIndex,
+    batch,
+    -1,
+  );
 }

@@ -22,18 +22,39 @@ export type Findings = Pick<
   'passedQuantity' | 'failedQuantity' | 'defects' | 'checkResults' | 'sample'
 >;
 
-type InspectedBatch = Pick<Batch, 'reportedQuantity' | 'aql' | 'checks'>;
+export const UNINSPECTED_FIELDS = {
+  status: 'pending',
+  inspectedDate: null,
+  inspectorId: null,
+  passedQuantity: 0,
+  failedQuantity: 0,
+  defects: [],
+  failureReasons: [],
+  sample: null,
+  receipt: null,
+} satisfies Partial<Batch>;
+
+type BatchToInspect = Pick<Batch, 'reportedQuantity' | 'aql' | 'checks'>;
+
+/** Readings replace the verdict of a measured check. A missing result has neither. */
+export function getCheckResult(check: QualityCheck, results: readonly CheckResult[]): CheckResult {
+  const {readings = [], isConforming = null} =
+    results.find(({checkId}) => checkId === check.id) ?? {};
+  return check.kind === 'measure' && readings.length > 0
+    ? {checkId: check.id, readings, isConforming: null}
+    : {checkId: check.id, readings: [], isConforming};
+}
 
 export function isWithinLimits({min, max}: QualityCheck, reading: string): boolean {
   return (min === null || Big(reading).gte(min)) && (max === null || Big(reading).lte(max));
 }
 
-/** Returns the readings outside the limits, or 1 for a yes/no check answered with no. */
+/** Returns the readings outside the limits or, for a check without readings, 1 when it was judged to fail. */
 export function countCheckFailures(check: QualityCheck, results: readonly CheckResult[]): number {
-  const result = results.find(({checkId}) => checkId === check.id);
-  return check.kind === 'measure'
-    ? (result?.readings ?? []).filter(reading => !isWithinLimits(check, reading)).length
-    : Number(result?.isConforming === false);
+  const {readings, isConforming} = getCheckResult(check, results);
+  return readings.length > 0
+    ? readings.filter(reading => !isWithinLimits(check, reading)).length
+    : Number(isConforming === false);
 }
 
 /** One unit can fail several checks, so this is the least number of units that are defective. */
@@ -54,7 +75,7 @@ export function sumDefects(
 }
 
 export function getSampleResult(
-  {aql, checks, reportedQuantity}: InspectedBatch,
+  {aql, checks, reportedQuantity}: BatchToInspect,
   {failedQuantity = 0, checkResults = [], sampleDefectiveCount}: InspectionEntry,
 ): SampleResult | null {
   if (aql === null) {
@@ -73,19 +94,16 @@ export function needsFullCheck(sample: SampleResult, batchSize: number): boolean
 }
 
 function getCompleteResult(check: QualityCheck, results: readonly CheckResult[]): CheckResult {
-  const {readings = [], isConforming = null} =
-    results.find(({checkId}) => checkId === check.id) ?? {};
-  if (check.kind === 'measure' ? readings.length === 0 : isConforming === null) {
+  const result = getCheckResult(check, results);
+  if (result.readings.length === 0 && result.isConforming === null) {
     throw new AppError('production.checkMissing', {name: check.name});
   }
-  return check.kind === 'measure'
-    ? {checkId: check.id, readings, isConforming: null}
-    : {checkId: check.id, readings: [], isConforming};
+  return result;
 }
 
 /** Failed units without a reason are scrapped. Only a step without checks may have any. */
 function getCompleteDefects(
-  batch: InspectedBatch,
+  batch: BatchToInspect,
   failedQuantity: number,
   defects: Defect[],
 ): Defect[] {
@@ -100,7 +118,7 @@ function getCompleteDefects(
 }
 
 /** Completes `entry` with its defaults, or throws when its numbers contradict each other or the batch. */
-export function resolveFindings(batch: InspectedBatch, entry: InspectionEntry): Findings {
+export function resolveFindings(batch: BatchToInspect, entry: InspectionEntry): Findings {
   const reported = batch.reportedQuantity;
   const {failedQuantity = 0, passedQuantity = reported - failedQuantity} = entry;
   if (passedQuantity < 0 || passedQuantity + failedQuantity !== reported) {

@@ -31,6 +31,7 @@ export function buildDraftPlan(fields: DraftFields): Omit<ProductionPlan, keyof 
     steps: [],
     materials: [],
     receivedCost: ZERO_AMOUNT,
+    unknownCostProductIds: [],
   };
 }
 

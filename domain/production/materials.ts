@@ -1,7 +1,5 @@
-import Big from 'big.js';
 import {sumBy, uniqBy} from 'es-toolkit';
 import {splitCost, sumCosts, type Cost} from '../core/costArithmetic';
-import {roundPrice} from '../core/decimal';
 import {AppError} from '../core/errors';
 import {takeLots} from '../stock/lots';
 import type {LotQuantity} from '../stock/records';
@@ -108,9 +106,6 @@ function addDrawnMaterial(
 ): PlanMaterial {
   return {
     ...material,
-    // A component that had no cost at release is planned at the cost of its first valued draw.
-    plannedUnitCost:
-      material.plannedUnitCost ?? (totalCost && roundPrice(Big(totalCost).div(quantity))),
     drawnQuantity: material.drawnQuantity + quantity,
     heldQuantity: material.heldQuantity + quantity,
     heldCost: sumCosts([material.heldCost, totalCost]),

@@ -70,13 +70,15 @@ export interface ProductionPlan extends OwnedRecord, ProductSnapshot {
   scrappedQuantity: number;
   /** Units neither received nor scrapped. Zero once the plan has ended. */
   incomingQuantity: number;
-  /** Scrapped units that no other plan replaces yet. */
+  /** Scrapped units that no other plan replaces yet. Negative after a reversal brings replaced units back. */
   topUpQuantity: number;
   /** Empty until release. */
   steps: PlanStep[];
   materials: PlanMaterial[];
-  /** The value that has entered stock. Null when a receipt's value was unknown. */
+  /** The value that has entered stock, net of reversals. Null while the product has no cost. */
   receivedCost: Decimal | null;
+  /** The components, and the product itself, whose first cost will fill in a figure of the plan. */
+  unknownCostProductIds: string[];
 }
 
 export type WorkOrderStatus = 'open' | 'inProgress' | 'reported' | 'inspected' | 'cancelled';
@@ -121,6 +123,8 @@ export interface WorkOrder
   number: string;
   /** The products that the step draws. */
   componentIds: string[];
+  /** Why the latest report was sent back. Empty once output is reported again. */
+  rejectionReason: string;
 }
 
 export const DISPOSITIONS = ['scrap', 'rework'] as const;
@@ -132,7 +136,7 @@ export interface Defect {
   disposition: (typeof DISPOSITIONS)[number];
 }
 
-/** A measured check has `readings` and a yes/no check has `isConforming`. */
+/** Has either the inspector's verdict, `isConforming`, or the `readings` of a measured check. */
 export interface CheckResult {
   checkId: string;
   readings: Decimal[];
@@ -145,7 +149,7 @@ export interface SampleResult {
   defectiveCount: number;
 }
 
-/** One report of output with its inspection. Undoing the report deletes it. */
+/** One report of output with its inspection. Undoing or rejecting the report deletes it. */
 export interface Batch extends OwnedRecord, StepReference, Pick<RouteStep, 'aql' | 'checks'> {
   /** The work order's number and a running index, such as "WO-0097/2". */
   number: string;
@@ -172,6 +176,8 @@ export interface Batch extends OwnedRecord, StepReference, Pick<RouteStep, 'aql'
   photos: Photo[];
   /** The `productionIn` note, which is also the lot, of a last step's passed units. */
   receipt: {id: string; number: string; totalCost: Decimal | null} | null;
+  /** Why the previous inspection was reversed. Empty when none was. */
+  reversalReason: string;
 }
 
 export interface ProductionRecords {

@@ -2,6 +2,7 @@ import type {Decimal} from '../core/decimal';
 import type {Page} from '../core/inputs';
 import type {LotQuantity} from '../stock/records';
 import type {PlanCostReport, StepCostReport} from './costReport';
+import type {ReversalRefusal} from './inspection';
 import type {
   Batch,
   PlanMaterial,
@@ -66,6 +67,7 @@ export interface BatchDetail extends Batch {
   canOpenPlan: boolean;
   canOpenWorkOrder: boolean;
   canUndo: boolean;
+  reversalRefusal: ReversalRefusal | null;
   isPlanRunning: boolean;
   /** The plan's unit cost: expected while it runs. */
   unitCost: Decimal | null;

@@ -41,11 +41,15 @@ function getReportIncrement(batch: Batch, sign: 1 | -1): DayIncrement {
   };
 }
 
-function getInspectionIncrements(batch: Batch, date: CalendarDate): DayIncrement[] {
+function getInspectionIncrements(batch: Batch, sign: 1 | -1): DayIncrement[] {
+  const date = batch.inspectedDate;
+  if (date === null) {
+    return [];
+  }
   const defectIncrements = batch.defects.map(({reason, quantity, disposition}) => {
     const counts = {
-      scrappedQuantity: disposition === 'scrap' ? quantity : 0,
-      reworkQuantity: disposition === 'rework' ? quantity : 0,
+      scrappedQuantity: disposition === 'scrap' ? sign * quantity : 0,
+      reworkQuantity: disposition === 'rework' ? sign * quantity : 0,
     };
     return {date, totals: {...ZERO_TOTALS, defects: {[JSON.stringify(reason)]: counts}}};
   });
@@ -53,12 +57,15 @@ function getInspectionIncrements(batch: Batch, date: CalendarDate): DayIncrement
     return defectIncrements;
   }
   const stepKey: StepKey = pick(batch, ['productId', 'stepIndex', 'stepName']);
-  const counts = {inspectedQuantity: batch.reportedQuantity, passedQuantity: batch.passedQuantity};
+  const counts = {
+    inspectedQuantity: sign * batch.reportedQuantity,
+    passedQuantity: sign * batch.passedQuantity,
+  };
   const totals = {...ZERO_TOTALS, ...counts, steps: {[JSON.stringify(stepKey)]: counts}};
   return [{date, totals}, ...defectIncrements];
 }
 
-/** A report counts on its own date until it is undone, and an inspection on the inspection's date. */
+/** A report counts on its own date until it is undone, and an inspection on its date until it is reversed. */
 export function getDayIncrements(
   before: Batch | undefined,
   after: Batch | undefined,
@@ -66,9 +73,10 @@ export function getDayIncrements(
   if (!after) {
     return before ? [getReportIncrement(before, -1)] : [];
   }
-  const reportIncrements = before ? [] : [getReportIncrement(after, 1)];
-  const isNewlyInspected = after.status === 'inspected' && before?.status !== 'inspected';
-  return isNewlyInspected && after.inspectedDate
-    ? [...reportIncrements, ...getInspectionIncrements(after, after.inspectedDate)]
-    : reportIncrements;
+  if (!before) {
+    return [getReportIncrement(after, 1), ...getInspectionIncrements(after, 1)];
+  }
+  return before.status === after.status
+    ? []
+    : [...getInspectionIncrements(before, -1), ...getInspectionIncrements(after, 1)];
 }

@@ -12,7 +12,7 @@ export type OutputTotals = YieldCounts & {
   earningsCents: number;
 };
 
-/** The maps are absent until they have an entry. See dayTotals.ts for their keys. */
+/** The maps are absent until they have an entry, which a reversal can return to zero. See dayTotals.ts for their keys. */
 export type DayTotals = OutputTotals & {
   steps?: Record<string, YieldCounts>;
   defects?: Record<string, DefectCounts>;

@@ -55,10 +55,9 @@ function calculateRolledYield(steps: readonly YieldCounts[]): Decimal | null {
 
 /** Returns the lowest yield first, each product with its steps in route order. */
 export function summarizeProductYields(days: readonly DayTotals[]): ProductYield[] {
-  const stepYields = groupValuesByKey(days.map(day => day.steps ?? {})).map(([key, counts]) => ({
-    ...parseStepKey(key),
-    ...sumYield(counts),
-  }));
+  const stepYields = groupValuesByKey(days.map(day => day.steps ?? {}))
+    .map(([key, counts]) => ({...parseStepKey(key), ...sumYield(counts)}))
+    .filter(step => step.inspectedQuantity > 0);
   const productYields = Object.entries(groupBy(stepYields, step => step.productId)).map(
     ([productId, steps]) => ({
       productId,
@@ -77,7 +76,10 @@ export function rankDefects(days: readonly DayTotals[]): DefectTotal[] {
     const quantity = scrappedQuantity + reworkQuantity;
     return {reason: parseDefectKey(key), quantity, scrappedQuantity, reworkQuantity};
   });
-  return sortBy(defects, [defect => -defect.quantity, 'reason']);
+  return sortBy(
+    defects.filter(defect => defect.quantity > 0),
+    [defect => -defect.quantity, 'reason'],
+  );
 }
 
 /** Returns the highest output first. Sorting by earnings would reveal them to a role that cannot see them. */

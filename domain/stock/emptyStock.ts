@@ -14,6 +14,7 @@ export function buildEmptyStock(
     incoming: 0,
     levels: [],
     isAwaitingValuation: false,
+    isAwaitedByPlan: false,
     lots: [],
     lotPageCount: 0,
     movementCount: 0,

@@ -26,10 +26,15 @@ export const productionScan = createRecordScan('productionPlans', {
       loadChildren(store, plans, 'stockDocs', 'source.id'),
       loadChildren(store, plans, 'workOrders', 'planId'),
     ]);
+    const reversedNotes = plans.flatMap(getNotes).filter(note => note.reversal !== null);
+    const getReversals = await loadChildren(store, reversedNotes, 'stockDocs', 'source.id');
     return plan => [
       ...checkMaterials(plan, getMovements(plan)),
       ...checkBatches(plan, getBatches(plan)),
-      ...checkFinishedGoods(plan, getNotes(plan)),
+      ...checkFinishedGoods(
+        plan,
+        getNotes(plan).flatMap(note => [note, ...getReversals(note)]),
+      ),
       ...checkWorkOrders(plan, getWorkOrders(plan)),
     ];
   },

@@ -34,7 +34,7 @@ export const closePlanEarly: Handler<'production.closeEarly'> = async (
 
 async function getPlanNeedingTopUp(store: UnitOfWork, id: string): Promise<ProductionPlan> {
   const plan = await store.get('productionPlans', id);
-  if (plan.topUpQuantity === 0) {
+  if (plan.topUpQuantity <= 0) {
     throw new AppError('production.nothingToTopUp');
   }
   return plan;

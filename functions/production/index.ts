@@ -8,9 +8,12 @@ import {getBatch, listMyOutput, listPendingBatches} from './readBatches';
 import {getPlan} from './readPlan';
 import {getWorkOrder, listWorkOrders} from './readWorkOrders';
 import {releasePlan} from './releasePlan';
-import {reportOutput, undoReport} from './reportOutput';
+import {reportOutput} from './reportOutput';
+import {reverseInspection} from './reverseInspection';
 import {summarizeBatch, summarizePlan, summarizeWorkOrder} from './summarizers';
 import {handleOrderChange, handlePlanChange} from './triggers';
+import {rejectReport, undoReport} from './undoReport';
+import {applyFirstCostToPlans} from './valuation';
 
 export const productionServer: ServerModule<typeof productionOperations> = {
   handlers: {
@@ -35,9 +38,15 @@ export const productionServer: ServerModule<typeof productionOperations> = {
     'production.listPendingBatches': listPendingBatches,
     'production.listMyOutput': listMyOutput,
     'production.undoReport': undoReport,
+    'production.rejectReport': rejectReport,
     'production.inspectBatch': inspectBatch,
+    'production.reverseInspection': reverseInspection,
   },
-  triggers: {productionPlans: handlePlanChange, orders: handleOrderChange},
+  triggers: {
+    productionPlans: handlePlanChange,
+    orders: handleOrderChange,
+    stock: applyFirstCostToPlans,
+  },
   summarizers: {
     productionPlans: summarizePlan,
     workOrders: summarizeWorkOrder,

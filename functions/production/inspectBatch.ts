@@ -39,7 +39,12 @@ export const inspectBatch: Handler<'production.inspectBatch'> = async (
     isLastStep(batch) && store.find('counters', STOCK_DOC_PREFIXES.productionIn),
   ]);
 
-  const outcome = applyInspection(plan, batch.stepIndex, {...findings, leftovers, date: today});
+  const outcome = applyInspection(plan, batch.stepIndex, {
+    ...findings,
+    leftovers,
+    date: today,
+    stockUnitCost: store.peek('stock', batch.productId)?.unitCost ?? null,
+  });
   await saveMaterialOutcome(context, outcome);
   const receipt = outcome.receipt && (await receiveFinishedGoods(context, plan, outcome.receipt));
   addHistory(context, 'workOrders', batch.workOrderId, 'production.inspected', {

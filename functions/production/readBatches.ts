@@ -1,6 +1,7 @@
 import {omit, orderBy} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import {convertFromCents} from '../../domain/core/decimal';
+import {findReversalRefusal} from '../../domain/production/inspection';
 import {getUnitCost} from '../../domain/production/planCost';
 import type {Batch} from '../../domain/production/records';
 import type {BatchRow, OutputPage} from '../../domain/production/replies';
@@ -49,6 +50,7 @@ export const getBatch: Handler<'production.getBatch'> = async (context, {id}) =>
     canOpenPlan: canViewRecord(context, 'productionPlans', plan),
     canOpenWorkOrder: canViewRecord(context, 'workOrders', workOrder),
     canUndo: canUndoReport(plan, batch),
+    reversalRefusal: findReversalRefusal(plan, batch),
     isPlanRunning: plan.status === 'released',
     unitCost: getUnitCost(plan),
   };

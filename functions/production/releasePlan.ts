@@ -37,6 +37,7 @@ function createWorkOrder(
     aql: step.aql,
     checks: step.checks,
     componentIds: uniq(getStepMaterials(plan, stepIndex).map(material => material.productId)),
+    rejectionReason: '',
   });
 }
 

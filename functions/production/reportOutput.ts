@@ -1,11 +1,11 @@
 import {compact} from 'es-toolkit';
 import {convertToCents} from '../../domain/core/decimal';
 import {toSavedRecord} from '../../domain/core/records';
+import {UNINSPECTED_FIELDS} from '../../domain/production/inspectionFindings';
 import {getStep} from '../../domain/production/progress';
 import type {Batch, ProductionPlan, WorkOrder} from '../../domain/production/records';
 import {
   applyReport,
-  applyUndo,
   calculateEarnings,
   getDefaultReport,
   type Report,
@@ -14,7 +14,6 @@ import {getStepReference} from '../../domain/production/stepReference';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
-import {deleteMedia} from '../media/blobs';
 import {loadPlanOfStep} from './loadPlanOfStep';
 
 function createBatch(
@@ -30,7 +29,6 @@ function createBatch(
     workOrderId: workOrder.id,
     ownerId: user.id,
     sharedWith: compact([plan.ownerId, 'inspect']),
-    status: step.needsInspection ? 'pending' : 'waived',
     date: today,
     workerId: user.id,
     isRework,
@@ -39,16 +37,11 @@ function createBatch(
     earningsCents: convertToCents(calculateEarnings(step, quantity)),
     aql: workOrder.aql,
     checks: workOrder.checks,
-    inspectedDate: null,
-    inspectorId: null,
-    passedQuantity: step.needsInspection ? 0 : quantity,
-    failedQuantity: 0,
-    defects: [],
-    failureReasons: [],
     checkResults: [],
-    sample: null,
     photos: [],
-    receipt: null,
+    reversalReason: '',
+    ...UNINSPECTED_FIELDS,
+    ...(!step.needsInspection && {status: 'waived', passedQuantity: quantity}),
   });
 }
 
@@ -66,6 +59,9 @@ export const reportOutput: Handler<'production.reportOutput'> = async (
     plan.id,
     applyReport(plan, workOrder.stepIndex, report),
   );
+  if (workOrder.rejectionReason) {
+    store.update('workOrders', id, {rejectionReason: ''});
+  }
   addHistory(
     context,
     'workOrders',
@@ -74,17 +70,4 @@ export const reportOutput: Handler<'production.reportOutput'> = async (
     {quantity: report.quantity},
   );
   return toSavedRecord(createBatch(context, reportedPlan, workOrder, report));
-};
-
-export const undoReport: Handler<'production.undoReport'> = async (context, {id}) => {
-  const {store} = context;
-  const batch = await store.get('batches', id);
-  const plan = await loadPlanOfStep(store, batch, batch.workOrderId);
-  store.update('productionPlans', plan.id, applyUndo(plan, batch));
-  store.delete('batches', id);
-  batch.photos.forEach(photo => deleteMedia(context, photo.key));
-  addHistory(context, 'workOrders', batch.workOrderId, 'production.reportUndone', {
-    quantity: batch.reportedQuantity,
-  });
-  return null;
 };

@@ -21,7 +21,7 @@ function getStepFact({stepIndex, stepCount, stepName}: StepReference): Message {
 }
 
 export const summarizePlan: Summarizer<'productionPlans'> = (_context, plan) =>
-  summarizeUnits(plan, plan.topUpQuantity || plan.incomingQuantity, [
+  summarizeUnits(plan, plan.topUpQuantity > 0 ? plan.topUpQuantity : plan.incomingQuantity, [
     plan.demand && {key: 'production.neededFor', values: {number: plan.demand.number}},
   ]);
 

@@ -10,6 +10,7 @@ import {getLinkFilters} from '../core/linkFilters';
 import type {Trigger} from '../core/serverModule';
 import type {Change, UnitOfWork} from '../core/UnitOfWork';
 import {changeIncoming} from '../stock/ledger';
+import {trackUnknownCosts} from './valuation';
 
 function getIncomingLines(plan: ProductionPlan | undefined): ProductQuantity[] {
   return plan ? [{productId: plan.productId, quantity: plan.incomingQuantity}] : [];
@@ -59,6 +60,7 @@ export const handlePlanChange: Trigger<'productionPlans'> = async (context, chan
   await Promise.all([
     syncIncoming(context, change),
     before && after && syncWorkOrders(context.store, before, after),
+    after && trackUnknownCosts(context.store, after.id),
   ]);
   if (
     after &&

@@ -1,9 +1,10 @@
+import {orderBy} from 'es-toolkit';
 import {getOwnerIdsInScope} from '../../domain/access/scope';
 import type {Page} from '../../domain/core/inputs';
 import type {Batch} from '../../domain/production/records';
 import {toInspectionRow} from '../../domain/quality/inspectionRows';
 import type {Context} from '../core/context';
-import {mapPage, queryPage} from '../core/pages';
+import {queryPage} from '../core/pages';
 import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords} from '../core/scopedReads';
@@ -43,5 +44,7 @@ export const listInspections: Handler<'quality.listInspections'> = async (
     defectReason === undefined
       ? await listVisibleRecords(context, 'batches', spec)
       : await listBatchesWithDefect(context, defectReason, spec);
-  return mapPage(page, toInspectionRow);
+  // The query sorts the inspections of one day by id.
+  const batches = orderBy(page.rows, ['inspectedDate', 'updatedAt'], ['desc']);
+  return {...page, rows: batches.map(toInspectionRow)};
 };

@@ -3,6 +3,7 @@ import {canViewRecord} from '../../domain/access/scope';
 import type {ProductionPlan} from '../../domain/production/records';
 import {toProductSnapshot} from '../../domain/products/records';
 import {getDrawnLots, type ProductLot, type TracedDocument} from '../../domain/quality/trace';
+import {isPosted} from '../../domain/stockDocs/rules';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
@@ -22,7 +23,7 @@ export async function loadOutputLots(store: UnitOfWork, planId: string): Promise
       ['kind', '==', 'productionIn'],
     ],
   });
-  return sortBy(receipts, ['createdAt']).flatMap(({id, number, lines}) =>
+  return sortBy(receipts.filter(isPosted), ['createdAt']).flatMap(({id, number, lines}) =>
     lines.map(line => ({
       ...toProductSnapshot(line),
       lotId: id,

@@ -1,13 +1,12 @@
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
 import type {StockDoc} from '../../domain/stockDocs/records';
-import {buildReversalLines, isReversible, toMovementSource} from '../../domain/stockDocs/rules';
+import {isReversible} from '../../domain/stockDocs/rules';
 import {addHistory} from '../activity/history';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
-import {reverseMovements} from '../stock/ledger';
-import {createStockDoc} from './createStockDoc';
 import {postPendingNote} from './postPendingNote';
+import {reverseNote} from './reverseNote';
 
 // Shipping, purchasing and after-sales update a note's source in their triggers on `stockDocs`.
 
@@ -44,33 +43,9 @@ export const rejectStockDoc: Handler<'stockDocs.reject'> = async (context, {id, 
 };
 
 export const reverseStockDoc: Handler<'stockDocs.reverse'> = async (context, {id, reason}) => {
-  const {store} = context;
-  const original = await store.get('stockDocs', id);
+  const original = await context.store.get('stockDocs', id);
   if (!isReversible(original)) {
     throw new AppError('stockDocs.notReversible', {number: original.number});
   }
-  const {number, warehouseId, toWarehouseId, orderId, partyName} = original;
-  const source = {collection: 'stockDocs', id, number} as const;
-  const reversal = await createStockDoc(context, {
-    kind: 'reversal',
-    status: 'approved',
-    // A transfer is reversed in the opposite direction.
-    ...(toWarehouseId ? {warehouseId: toWarehouseId, toWarehouseId: warehouseId} : {warehouseId}),
-    source,
-    order: orderId ? await store.get('orders', orderId) : undefined,
-    partyName,
-    reason,
-    lines: [],
-  });
-  const entries = await reverseMovements(context, {
-    source: toMovementSource(reversal),
-    original: source,
-  });
-  store.update('stockDocs', id, {
-    reversal: {collection: 'stockDocs', id: reversal.id, number: reversal.number},
-  });
-  addHistory(context, 'stockDocs', id, 'stockDocs.reversed', {number: reversal.number, reason});
-  return toSavedRecord(
-    store.update('stockDocs', reversal.id, {lines: buildReversalLines(original, entries)}),
-  );
+  return toSavedRecord(await reverseNote(context, original, reason));
 };

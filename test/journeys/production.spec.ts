@@ -160,12 +160,17 @@ test('production: a two-level product goes through a shortage, scrap, rework and
     await expect(app.getRow('9 sets')).toBeHidden();
   });
 
-  await test.step('the last inspection needs its check, and puts 9 into stock', async () => {
+  await test.step('the whole last batch passes with its check', async () => {
     await app.signIn(company, 'inspector');
-    await app.tapTab('Production');
-    await app.tapRow('Grinding');
-    await app.tapButton('Record inspection');
-    await expect(app.getText('Record the check “Thickness” first.')).toBeVisible();
+    await finishWithinTapBudget(app, 'Grinding', 'Record inspection', '9 sets went into stock');
+  });
+
+  await test.step('the inspector reverses that inspection and repeats it with readings', async () => {
+    await app.tapButton('More actions');
+    await app.tapRow('Reverse inspection');
+    await app.fillFields({Reason: 'The customer asks for readings'});
+    await app.tapButton('Reverse inspection');
+    await expect(app.getField('Passed')).toHaveValue('9');
     await app.tapRow('Thickness');
     await app.fillFields({'Reading 1': '17,3', 'Reading 2': '17.6'});
     await app.tapButton('Done');

@@ -1,5 +1,12 @@
+import {subtractCost} from '../../domain/core/costArithmetic';
 import {multiplyAmount} from '../../domain/core/decimal';
-import {applyInspection, type Receipt} from '../../domain/production/inspection';
+import {
+  addReceipt,
+  applyInspection,
+  applyReversal,
+  type InspectedBatch,
+  type Receipt,
+} from '../../domain/production/inspection';
 import {
   applyCancellation,
   applyEarlyClose,
@@ -18,9 +25,12 @@ import {
 import {getStep, getWorkOrderState} from '../../domain/production/progress';
 import type {Defect, ProductionPlan} from '../../domain/production/records';
 import {applyReport, applyUndo, type ReportedBatch} from '../../domain/production/reporting';
+import {fillPlanCosts} from '../../domain/production/unknownCosts';
 import {buildRouteStep} from '../../dev/scenarios/routes';
 
 const DATE = '2027-01-08';
+
+type SimulatedBatch = ReportedBatch & InspectedBatch & {receipt: Receipt | null};
 
 export interface PlanSetup {
   quantity: number;
@@ -31,11 +41,12 @@ export interface PlanSetup {
 /** Runs the production rules in memory, with unlimited stock. Component `index` has the id and SKU `C<index>`. */
 export class SimulatedPlan {
   plan: ProductionPlan;
-  batches: ReportedBatch[] = [];
+  batches: SimulatedBatch[] = [];
   readonly draws: MaterialMovement[] = [];
   readonly returns: MaterialMovement[] = [];
+  /** A reversal is a negative receipt. */
   readonly receipts: Receipt[] = [];
-  /** The cost at which each component is drawn from now on. */
+  /** The average cost of each product, at which it is drawn from now on. */
   readonly unitCosts: Map<string, string | null>;
 
   constructor({quantity, steps = [{}], bom = []}: PlanSetup) {
@@ -99,7 +110,15 @@ export class SimulatedPlan {
   reportOutput(stepIndex: number, quantity: number, {isRework = false} = {}) {
     this.plan = applyReport(this.plan, stepIndex, {quantity, isRework});
     const status = getStep(this.plan, stepIndex).needsInspection ? 'pending' : 'waived';
-    const batch: ReportedBatch = {stepIndex, reportedQuantity: quantity, isRework, status};
+    const batch: SimulatedBatch = {
+      stepIndex,
+      reportedQuantity: quantity,
+      isRework,
+      status,
+      passedQuantity: 0,
+      defects: [],
+      receipt: null,
+    };
     this.batches.push(batch);
     return batch;
   }
@@ -110,7 +129,7 @@ export class SimulatedPlan {
   }
 
   inspectBatch(
-    batch: ReportedBatch,
+    batch: SimulatedBatch,
     {scrap = 0, rework = 0, leftovers = 'return' as Settlement} = {},
   ) {
     const defects: Defect[] = [
@@ -123,12 +142,29 @@ export class SimulatedPlan {
       defects,
       leftovers,
       date: DATE,
+      stockUnitCost: this.unitCosts.get(this.plan.productId) ?? null,
     });
-    batch.status = 'inspected';
+    Object.assign(batch, {status: 'inspected', passedQuantity, defects, receipt: outcome.receipt});
     this.saveOutcome(outcome);
     if (outcome.receipt) {
       this.receipts.push(outcome.receipt);
     }
+  }
+
+  reverseInspection(batch: SimulatedBatch) {
+    this.plan = applyReversal(this.plan, batch);
+    batch.status = 'pending';
+    if (batch.receipt) {
+      const {quantity, totalCost} = batch.receipt;
+      const reversal = {quantity: -quantity, totalCost: subtractCost('0', totalCost)};
+      this.plan = addReceipt(this.plan, reversal);
+      this.receipts.push(reversal);
+    }
+  }
+
+  setFirstCost(productId: string, unitCost: string) {
+    this.unitCosts.set(productId, unitCost);
+    this.plan = fillPlanCosts(this.plan, productId, unitCost);
   }
 
   /** Draws what the step lacks, reports a batch, and scraps the units that do not pass. */

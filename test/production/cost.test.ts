@@ -180,10 +180,30 @@ describe('a component without a cost', () => {
     });
   });
 
-  test('is planned at its first draw when it has a cost by then', () => {
+  test('is planned at its first cost', () => {
     const simulation = new SimulatedPlan(setup);
-    simulation.unitCosts.set('C0', '4.00');
+    simulation.setFirstCost('C0', '4.00');
     simulation.produceBatch(0, 4);
     expect(getReceiptCosts(simulation)).toEqual(['20.00']);
+  });
+
+  test('is valued at its first cost, whether held, used or spoiled', () => {
+    const simulation = new SimulatedPlan(setup);
+    simulation.drawMaterials(0);
+    simulation.reportOutput(0, 6);
+    simulation.settleMaterial('spoil', 'C0', 1);
+    simulation.setFirstCost('C0', '4.00');
+    expect(simulation.plan.materials).toMatchObject([
+      {heldCost: '12.00', usedCost: '24.00', spoiledCost: '4.00'},
+    ]);
+  });
+
+  test('lets goods enter at the product’s cost, and the last batch takes the rest once it is known', () => {
+    const simulation = new SimulatedPlan(setup);
+    simulation.setFirstCost('product', '3.00');
+    simulation.produceBatch(0, 4);
+    simulation.setFirstCost('C0', '4.00');
+    simulation.produceBatch(0, 6);
+    expect(getReceiptCosts(simulation)).toEqual(['12.00', '38.00']);
   });
 });

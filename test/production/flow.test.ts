@@ -110,6 +110,49 @@ describe('undoing a report', () => {
   });
 });
 
+describe('reversing an inspection', () => {
+  function inspectFirstOfTwoSteps() {
+    const simulation = new SimulatedPlan({quantity: 10, steps: [{}, {}]});
+    const batch = simulation.reportOutput(0, 10);
+    const reportedPlan = simulation.plan;
+    simulation.inspectBatch(batch, {scrap: 1, rework: 2});
+    return {simulation, batch, reportedPlan};
+  }
+
+  test('restores the plan as it was reported', () => {
+    const {simulation, batch, reportedPlan} = inspectFirstOfTwoSteps();
+    simulation.reverseInspection(batch);
+    expect(simulation.plan).toEqual(reportedPlan);
+  });
+
+  test('reopens a plan that the inspection finished', () => {
+    const simulation = new SimulatedPlan({quantity: 10});
+    const batch = simulation.reportOutput(0, 10);
+    const reportedPlan = simulation.plan;
+    simulation.inspectBatch(batch, {scrap: 8});
+    simulation.reverseInspection(batch);
+    expect(simulation.plan).toEqual(reportedPlan);
+  });
+
+  test('is refused once the next step has reported its units', () => {
+    const {simulation, batch} = inspectFirstOfTwoSteps();
+    simulation.reportOutput(1, 1);
+    expectAppError(() => simulation.reverseInspection(batch), 'production.nextStepReported');
+  });
+
+  test('is refused once its rework is reported', () => {
+    const {simulation, batch} = inspectFirstOfTwoSteps();
+    simulation.reportOutput(0, 1, {isRework: true});
+    expectAppError(() => simulation.reverseInspection(batch), 'production.reworkReported');
+  });
+
+  test('is refused after an early close', () => {
+    const {simulation, batch} = inspectFirstOfTwoSteps();
+    simulation.closeEarly();
+    expectAppError(() => simulation.reverseInspection(batch), 'production.closedEarly');
+  });
+});
+
 describe('ending a plan', () => {
   test('a plan of 120 is done when 118 pass and 2 are scrapped', () => {
     const simulation = new SimulatedPlan({quantity: 120});

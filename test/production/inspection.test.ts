@@ -105,10 +105,23 @@ describe('a step with checks', () => {
     );
   });
 
-  test('must fail a unit when a yes/no check is answered with no', () => {
-    const checkResults = [{checkId: MARKING.id, readings: [], isConforming: false}];
+  test('takes a verdict in place of readings', () => {
+    const checkResults = [{checkId: THICKNESS.id, readings: [], isConforming: true}];
+    expect(resolveFindings(batch, {checkResults})).toMatchObject({
+      passedQuantity: 20,
+      checkResults,
+    });
+  });
+
+  test('lets a reading outside the limits override a passing verdict', () => {
+    const checkResults = [{checkId: THICKNESS.id, readings: ['18'], isConforming: true}];
+    expectAppError(() => resolveFindings(batch, {checkResults}), 'production.failedTooFew');
+  });
+
+  test.each([THICKNESS, MARKING])('must fail a unit when $name is judged to fail', check => {
+    const checkResults = [{checkId: check.id, readings: [], isConforming: false}];
     expectAppError(
-      () => resolveFindings({...batch, checks: [MARKING]}, {checkResults}),
+      () => resolveFindings({...batch, checks: [check]}, {checkResults}),
       'production.failedTooFew',
       {min: 1},
     );

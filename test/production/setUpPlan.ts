@@ -1,5 +1,5 @@
 import type {SimulatedCompany} from '../../dev/company/SimulatedCompany';
-import {createPlan, releasePlan} from '../../dev/scenarios/production';
+import {createPlan, drawMaterials, releasePlan, reportOutput} from '../../dev/scenarios/production';
 import {createProduct, type ProductOptions} from '../../dev/scenarios/products';
 import {saveRoute, type RouteOptions} from '../../dev/scenarios/routes';
 
@@ -31,6 +31,13 @@ export async function setUpPlan(company: SimulatedCompany, options: PlanFixtureO
   const planId = await createPlan(company, {productId, quantity: options.quantity ?? 10});
   const workOrderIds = await releasePlan(company, planId);
   return {productId, componentId, planId, workOrderIds, workOrderId: workOrderIds[0]!};
+}
+
+/** Also draws and reports all units of the first step, as the pending batch `batchId`. */
+export async function setUpBatch(company: SimulatedCompany, options?: PlanFixtureOptions) {
+  const fixture = await setUpPlan(company, options);
+  await drawMaterials(company, fixture.workOrderId);
+  return {...fixture, batchId: await reportOutput(company, fixture.workOrderId)};
 }
 
 /** Returns the open tasks of the record `id`. */

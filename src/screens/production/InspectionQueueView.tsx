@@ -4,6 +4,7 @@ import {getSamplingPlan} from '../../../domain/production/sampling';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {getPresetPeriod} from '../../components/frame/periodPresets';
 import {RowList} from '../../components/states/RowList';
 import {useRefreshOnTaskChange} from '../../components/states/useRefreshOnTaskChange';
 import {formatDateTime, formatReference, formatUnits} from '../../locales/format';
@@ -26,6 +27,11 @@ export function InspectionQueueView(): ReactNode {
           icon="clipboard-search-outline"
           title={t('production.inspection.queue')}
           count={batches.hasNextPage ? undefined : batches.data?.length}
+          action={{
+            label: t('production.batchStatuses.inspected'),
+            onPress: () =>
+              navigation.push('InspectionList', {period: getPresetPeriod('last30Days')}),
+          }}
         />
       }
       renderRow={batch => (

@@ -4,7 +4,7 @@ import type {Unit} from '../../../domain/core/units';
 import type {MaterialRow} from '../../../domain/production/replies';
 import type {PillProps} from '../../components/base/Pill';
 import {ListRow} from '../../components/blocks/ListRow';
-import {formatNumber} from '../../locales/format';
+import {formatNumber, formatUnits} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {formatPerUnit} from './productionText';
@@ -45,7 +45,7 @@ export function MaterialListRow({
       amount={`${formatNumber(coveredQuantity)} / ${formatNumber(neededQuantity)}`}
       facts={[
         material.sku,
-        formatPerUnit(formatNumber(material.quantityPerUnit), productUnit),
+        formatPerUnit(formatUnits(Number(material.quantityPerUnit), material.unit), productUnit),
         lots.length > 0 &&
           t('production.material.lots', {
             count: lots.length,

@@ -55,7 +55,7 @@ export function describeStepCounts(step: Redacted<StepRow>): string[] {
     .map(([name, quantity]) => translate(`production.counts.${name}`, {quantity}));
 }
 
-/** "4 per set" or "¥0.50 per set". */
+/** "4 pieces per set" or "¥0.50 per set". */
 export function formatPerUnit(value: string, unit: Unit): string {
   return translate(`production.perUnit.${unit}`, {value});
 }
@@ -65,12 +65,9 @@ export function toCountFigure(label: string, count: number, color?: ColorName): 
   return {label, value: formatNumber(count), color: count > 0 ? color : undefined};
 }
 
-/** "Limit 17.2 – 17.8" or "At most 0.15". */
-export function describeLimits({min, max}: QualityCheck): string {
-  if (min !== null && max !== null) {
-    return translate('production.checks.between', {min, max});
-  }
-  return translate(min === null ? 'production.checks.atMost' : 'production.checks.atLeast', {
-    limit: min ?? max,
-  });
+/** "Limit 17.2 – 17.8 mm" or "At most 0.15 mm". */
+export function describeLimits({min, max, unitLabel}: QualityCheck): string {
+  const oneSidedKey = min === null ? 'atMost' : 'atLeast';
+  const key = min !== null && max !== null ? 'between' : oneSidedKey;
+  return `${translate(`production.checks.${key}`, {min, max})} ${unitLabel}`.trim();
 }

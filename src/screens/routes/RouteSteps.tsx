@@ -8,9 +8,7 @@ import {StepRow} from './StepRow';
 import type {RouteReply} from './types';
 
 function describeCheck(check: QualityCheck): string {
-  return check.kind === 'yesNo'
-    ? translate('routes.checks.yesNo')
-    : `${describeLimits(check)} ${check.unitLabel}`;
+  return check.kind === 'yesNo' ? translate('routes.checks.yesNo') : describeLimits(check);
 }
 
 export function RouteSteps({detail}: {detail: RouteReply}): ReactNode {

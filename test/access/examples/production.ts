@@ -125,6 +125,14 @@ const WORK_EXAMPLES = [
     checkResults: [],
     isFullyChecked: true,
   })),
+  defineExample('production.rejectReport', ['admin', 'planner', 'inspector'], ({pendingBatch}) => ({
+    ...pendingBatch,
+    ...WITH_REASON,
+  })),
+  defineExample('production.reverseInspection', ['admin', 'inspector'], ({receivedBatch}) => ({
+    ...receivedBatch,
+    ...WITH_REASON,
+  })),
 ];
 
 const QUALITY_EXAMPLES = [

@@ -209,11 +209,13 @@ export async function createProductionRecords(company: SimulatedCompany, {assemb
     {defects: [{reason: DEFECT_REASON, quantity: 2, disposition: 'scrap'}]},
   ]);
   const [producedLot] = await company.readRecords('stockDocs', {kind: 'productionIn'});
+  const batches = await company.readRecords('batches', {planId: planWithScrap});
   return {
     runningPlan,
     workOrder,
     planWithScrap,
     producedLot: producedLot!.id,
+    receivedBatch: batches.find(batch => batch.receipt)!.id,
     pendingBatch: await reportOutput(company, workOrder, {quantity: 2}),
     draftPlan: await createPlan(company, {productId: assembly}),
   };

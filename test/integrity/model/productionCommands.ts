@@ -1,9 +1,10 @@
 import {pick} from 'es-toolkit';
 import {DEFAULT_WAREHOUSE_ID} from '../../../domain/company/records';
+import {findReversalRefusal} from '../../../domain/production/inspection';
 import {canCancelPlan} from '../../../domain/production/lifecycle';
 import {SETTLEMENTS} from '../../../domain/production/materials';
 import {getStepMaterials, isPlanStarted} from '../../../domain/production/progress';
-import {DISPOSITIONS, type WorkOrder} from '../../../domain/production/records';
+import {DISPOSITIONS, type Batch, type WorkOrder} from '../../../domain/production/records';
 import {canUndoReport, getDefaultReport} from '../../../domain/production/reporting';
 import {getAvailable} from '../../../domain/stock/levels';
 import {
@@ -27,6 +28,10 @@ function listHeldMaterials(workOrder: WorkOrder, model: CompanyModel) {
 function hasComponentsInStock({planId, componentIds}: WorkOrder, model: CompanyModel) {
   const {warehouseId} = model.getRecord('productionPlans', planId);
   return componentIds.every(id => getAvailable(model.getRecord('stock', id), warehouseId) > 0);
+}
+
+function isUndoable(batch: Batch, model: CompanyModel) {
+  return canUndoReport(model.getRecord('productionPlans', batch.planId), batch);
 }
 
 const PLANNER = {caller: 'planner', from: 'productionPlans'} as const;
@@ -171,9 +176,23 @@ const shopFloorCommands = [
     weight: 3,
     caller: 'worker',
     from: 'batches',
-    filter: (batch, model) =>
-      canUndoReport(model.getRecord('productionPlans', batch.planId), batch),
+    filter: isUndoable,
     buildInput: toVersionedInput,
+  }),
+  defineGenerator('production.rejectReport', {
+    weight: 2,
+    caller: 'inspector',
+    from: 'batches',
+    filter: isUndoable,
+    buildInput: toReasonInput,
+  }),
+  defineGenerator('production.reverseInspection', {
+    weight: 3,
+    caller: 'inspector',
+    from: 'batches',
+    filter: (batch, model) =>
+      !findReversalRefusal(model.getRecord('productionPlans', batch.planId), batch),
+    buildInput: toReasonInput,
   }),
   defineGenerator('production.inspectBatch', {
     weight: 30,

@@ -1,82 +1,26 @@
 import type {ReactNode} from 'react';
 import type {Redacted} from '../../../../domain/access/hiddenFields';
 import {getEntryName} from '../../../../domain/company/directory';
-import {convertFromCents} from '../../../../domain/core/decimal';
 import type {BatchDetail} from '../../../../domain/production/replies';
-import {isSampleRejected} from '../../../../domain/production/sampling';
-import {DetailList} from '../../../components/blocks/DetailList';
 import {FigureCards, Figures} from '../../../components/blocks/Figures';
 import {Notice} from '../../../components/blocks/Notice';
-import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {ActionBar} from '../../../components/frame/ActionBar';
 import {Screen} from '../../../components/frame/Screen';
 import {ScrollBody} from '../../../components/frame/ScrollBody';
 import {NextSteps} from '../../../components/records/NextSteps';
 import {useAccess} from '../../../hooks/useAccess';
-import {
-  formatDate,
-  formatDateTime,
-  formatMoney,
-  formatPrice,
-  formatUnits,
-} from '../../../locales/format';
+import {formatMoney, formatPrice, formatUnits} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import {useAppNavigation, useRecordOpener} from '../../../navigation/useAppNavigation';
 import {useCaller} from '../../../store/MemberContext';
-import {formatStepPosition, toCountFigure} from '../productionText';
+import {toCountFigure} from '../productionText';
 import {useUndoReport} from '../useUndoReport';
+import {BatchDetails} from './BatchDetails';
 import {BatchPhotos} from './BatchPhotos';
 import {BatchStrips} from './BatchStrips';
 import {CheckList} from './CheckList';
 import {DefectList} from './DefectList';
-
-function BatchDetails({batch}: {batch: Redacted<BatchDetail>}): ReactNode {
-  const t = useTranslate();
-  const {members, baseCurrency} = useCaller().company;
-  const getOpener = useRecordOpener();
-  const {sample, inspectedDate, earningsCents} = batch;
-  return (
-    <>
-      <SectionHeading icon="information-outline" title={t('production.details')} />
-      <DetailList
-        details={[
-          {
-            label: t('production.batch.reportedBy'),
-            value: `${getEntryName(members, batch.workerId)} · ${formatDateTime(batch.createdAt)}`,
-          },
-          inspectedDate && {
-            label: t('production.batch.inspectedBy'),
-            value: `${getEntryName(members, batch.inspectorId)} · ${formatDate(inspectedDate)}`,
-          },
-          sample && {
-            label: t(
-              isSampleRejected(sample)
-                ? 'production.batch.sampleRejected'
-                : 'production.batch.sampleAccepted',
-            ),
-            value: t('production.batch.sampleResult', sample),
-          },
-          earningsCents !== undefined && {
-            label: t('production.output.earned'),
-            value: formatMoney(convertFromCents(earningsCents), baseCurrency),
-          },
-          {
-            label: t('production.workOrder.name'),
-            value: formatStepPosition(batch),
-            onPress: batch.canOpenWorkOrder
-              ? getOpener('workOrders', batch.workOrderId)
-              : undefined,
-          },
-          {
-            label: t('production.plan.name'),
-            value: batch.planNumber,
-            onPress: batch.canOpenPlan ? getOpener('productionPlans', batch.planId) : undefined,
-          },
-        ]}
-      />
-    </>
-  );
-}
+import {useBatchCorrections} from './useBatchCorrections';
 
 function BatchReceipt({batch}: {batch: Redacted<BatchDetail>}): ReactNode {
   const t = useTranslate();
@@ -103,7 +47,7 @@ function BatchReceipt({batch}: {batch: Redacted<BatchDetail>}): ReactNode {
               label: t(`production.cost.unitCost.${batch.isPlanRunning ? 'expected' : 'actual'}`),
               value: formatPrice(unitCost, baseCurrency),
             },
-            {
+            receipt.totalCost && {
               label: t('production.cost.received'),
               value: formatMoney(receipt.totalCost, baseCurrency),
             },
@@ -124,6 +68,7 @@ export function BatchRecord({batch, onRefresh}: BatchRecordProps): ReactNode {
   const navigation = useAppNavigation();
   const canUndo = useAccess().canCall('production.undoReport', batch) && batch.canUndo;
   const undoReport = useUndoReport();
+  const {menu, sheet} = useBatchCorrections(batch);
 
   async function undoAndLeave(): Promise<void> {
     if (await undoReport(batch)) {
@@ -132,7 +77,7 @@ export function BatchRecord({batch, onRefresh}: BatchRecordProps): ReactNode {
   }
 
   return (
-    <Screen title={t('production.batch.title', {number: batch.number})}>
+    <Screen title={t('production.batch.title', {number: batch.number})} menu={menu}>
       <BatchStrips batch={batch} />
       <ScrollBody onRefresh={onRefresh}>
         <Figures
@@ -162,6 +107,7 @@ export function BatchRecord({batch, onRefresh}: BatchRecordProps): ReactNode {
           canUndo && {label: t('production.undo.action'), variant: 'danger', onPress: undoAndLeave},
         ]}
       />
+      {sheet}
     </Screen>
   );
 }

@@ -3,10 +3,11 @@ import {uniq} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Decimal} from '../../../../domain/core/decimal';
-import {countCheckFailures} from '../../../../domain/production/inspectionFindings';
+import {countCheckFailures, getCheckResult} from '../../../../domain/production/inspectionFindings';
 import type {CheckResult} from '../../../../domain/production/records';
 import type {QualityCheck} from '../../../../domain/routes/records';
 import type {PillProps} from '../../../components/base/Pill';
+import {Text} from '../../../components/base/Text';
 import {ListRow} from '../../../components/blocks/ListRow';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {Checkbox} from '../../../components/inputs/toggles';
@@ -37,66 +38,72 @@ function formatReadingRange(readings: readonly Decimal[], unitLabel: string): st
   return `${range} ${unitLabel}`.trim();
 }
 
-function MeasuredCheckRow({check, result, onChange}: CheckRowProps): ReactNode {
+function VerdictRadios({
+  result,
+  onChange,
+}: {
+  result: CheckResult;
+  onChange: ResultHandler;
+}): ReactNode {
+  const t = useTranslate();
+  return [true, false].map(isConforming => (
+    <View key={String(isConforming)} style={isConforming ? styles.passRadio : styles.failRadio}>
+      <Checkbox
+        role="radio"
+        label={t(isConforming ? 'production.checks.pass' : 'production.checks.fail')}
+        value={result.isConforming === isConforming}
+        onChange={() => onChange({...result, isConforming})}
+      />
+    </View>
+  ));
+}
+
+function CheckRow({check, result, onChange}: CheckRowProps): ReactNode {
   const t = useTranslate();
   const sheet = useDisclosure();
   const {readings} = result;
+  const isMeasured = check.kind === 'measure';
   const hasReadings = readings.length > 0;
+  const takesVerdict = onChange !== undefined && !hasReadings;
   const failureCount = countCheckFailures(check, [result]);
   return (
     <>
       <ListRow
         title={check.name}
-        amount={
-          hasReadings
-            ? formatReadingRange(readings, check.unitLabel)
-            : t('production.checks.enterReadings')
-        }
-        amountColor={hasReadings ? undefined : 'navy'}
+        amount={hasReadings ? formatReadingRange(readings, check.unitLabel) : undefined}
         facts={[
-          describeLimits(check),
+          isMeasured && describeLimits(check),
           hasReadings && t('production.checks.readingCount', {count: readings.length}),
-          failureCount > 0 && t('production.checks.outside', {quantity: failureCount}),
+          hasReadings &&
+            failureCount > 0 &&
+            t('production.checks.outside', {quantity: failureCount}),
         ]}
-        pill={hasReadings && getVerdictPill(failureCount)}
-        onPress={sheet.open}
-      />
+        pill={!takesVerdict && getVerdictPill(failureCount)}
+        onPress={isMeasured && (hasReadings || onChange) ? sheet.open : undefined}
+        trailing={takesVerdict && <VerdictRadios result={result} onChange={onChange} />}>
+        {isMeasured && takesVerdict && (
+          <Text variant="label" color="navy">
+            {t('production.checks.enterReadings')}
+          </Text>
+        )}
+      </ListRow>
       {sheet.isOpen && (
         <ReadingsSheet
           check={check}
           readings={readings}
-          onChange={onChange && (newReadings => onChange({...result, readings: newReadings}))}
+          onChange={
+            onChange &&
+            (newReadings =>
+              onChange({
+                ...result,
+                readings: newReadings,
+                isConforming: result.isConforming ?? true,
+              }))
+          }
           onClose={sheet.close}
         />
       )}
     </>
-  );
-}
-
-function YesNoCheckRow({check, result, onChange}: CheckRowProps): ReactNode {
-  const t = useTranslate();
-  const formatAnswer = (isConforming: boolean | null): string =>
-    t(isConforming ? 'core.yes' : 'core.no');
-  return (
-    <ListRow
-      title={check.name}
-      amount={onChange ? undefined : formatAnswer(result.isConforming)}
-      facts={[t('production.checks.yesNo')]}
-      pill={!onChange && getVerdictPill(countCheckFailures(check, [result]))}
-      trailing={
-        onChange &&
-        [true, false].map(isConforming => (
-          <View key={String(isConforming)} style={styles.answer}>
-            <Checkbox
-              role="radio"
-              label={formatAnswer(isConforming)}
-              value={result.isConforming === isConforming}
-              onChange={() => onChange({...result, isConforming})}
-            />
-          </View>
-        ))
-      }
-    />
   );
 }
 
@@ -118,19 +125,19 @@ export function CheckList({checks, results, onChange}: CheckListProps): ReactNod
   return (
     <>
       <SectionHeading icon="ruler" title={t('production.checks.title')} count={checks.length} />
-      {checks.map(check => {
-        const CheckRow = check.kind === 'measure' ? MeasuredCheckRow : YesNoCheckRow;
-        const result = results.find(({checkId}) => checkId === check.id) ?? {
-          checkId: check.id,
-          readings: [],
-          isConforming: null,
-        };
-        return <CheckRow key={check.id} check={check} result={result} onChange={replaceResult} />;
-      })}
+      {checks.map(check => (
+        <CheckRow
+          key={check.id}
+          check={check}
+          result={getCheckResult(check, results)}
+          onChange={replaceResult}
+        />
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  answer: {minWidth: 60},
+  passRadio: {minWidth: 66},
+  failRadio: {minWidth: 76},
 });

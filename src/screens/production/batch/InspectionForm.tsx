@@ -17,11 +17,13 @@ import {formatNumber, formatUnits} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import {useCaller} from '../../../store/MemberContext';
 import {LeftoverChoice} from '../LeftoverChoice';
+import {BatchDetails} from './BatchDetails';
 import {BatchPhotos} from './BatchPhotos';
 import {BatchStrips} from './BatchStrips';
 import {CheckList} from './CheckList';
 import {DefectList} from './DefectList';
 import {SampleFields} from './SampleFields';
+import {useBatchCorrections} from './useBatchCorrections';
 import {useInspectionForm} from './useInspectionForm';
 
 export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNode {
@@ -31,6 +33,7 @@ export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNo
   const {commandForm, values, changeCount, changeValues} = inspection;
   const attachPhotos = useAttachPhotos();
   const photoSheet = useDisclosure();
+  const {menu, sheet} = useBatchCorrections(batch);
   const {control} = commandForm;
   const failedQuantity = values.failedQuantity || 0;
   const passedQuantity = values.passedQuantity || 0;
@@ -41,6 +44,7 @@ export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNo
   return (
     <FormScreen
       title={t('production.inspection.title', {number: batch.number})}
+      menu={menu}
       commandForm={commandForm}
       submitLabel={t('production.inspection.record')}
       disc={
@@ -113,6 +117,8 @@ export function InspectionForm({batch}: {batch: Redacted<BatchDetail>}): ReactNo
         />
       )}
       <BatchPhotos batch={batch} />
+      <BatchDetails batch={batch} />
+      {sheet}
       {photoSheet.isOpen && (
         <PhotoSourceSheet
           onPick={file => attachPhotos({collection: 'batches', id: batch.id}, [file])}

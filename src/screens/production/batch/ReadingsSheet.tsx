@@ -64,7 +64,7 @@ export function ReadingsSheet({check, readings, onChange, onClose}: ReadingsShee
           ]}
         />
       }>
-      <Paragraph>{`${describeLimits(check)} ${check.unitLabel}`}</Paragraph>
+      <Paragraph>{describeLimits(check)}</Paragraph>
       <Grid minCellWidth={110}>
         {fieldTexts.map((text, index) => {
           const fieldProps = {

@@ -16,21 +16,32 @@ export interface InspectionFormState {
   changeValues: (changes: Partial<InspectionValues>) => void;
 }
 
-/** Starts with the whole batch passing, and keeps passed and failed adding up to what was reported. */
-export function useInspectionForm(batch: Redacted<BatchDetail>): InspectionFormState {
-  const t = useTranslate();
+/** Starts with every check passing, or with the check results of a reversed inspection. */
+function buildInitialValues(batch: Redacted<BatchDetail>): InspectionValues {
   const {id, version, reportedQuantity, checks} = batch;
-  const initialValues: InspectionValues = {
+  const checkResults =
+    batch.checkResults.length > 0
+      ? batch.checkResults
+      : checks.map(check => ({checkId: check.id, readings: [], isConforming: true}));
+  const failedQuantity = Math.min(reportedQuantity, countProvenDefective(checks, checkResults));
+  return {
     id,
     version,
-    passedQuantity: reportedQuantity,
-    failedQuantity: 0,
+    passedQuantity: reportedQuantity - failedQuantity,
+    failedQuantity,
     defects: [],
-    checkResults: [],
+    checkResults,
     sampleDefectiveCount: null,
     isFullyChecked: false,
     leftovers: 'return',
   };
+}
+
+/** Keeps passed and failed adding up to what was reported. */
+export function useInspectionForm(batch: Redacted<BatchDetail>): InspectionFormState {
+  const t = useTranslate();
+  const {reportedQuantity, checks} = batch;
+  const initialValues = buildInitialValues(batch);
   const commandForm = useCommandForm('production.inspectBatch', initialValues, {
     onSaved: () => showToast(t('production.inspection.recorded')),
   });

@@ -82,6 +82,13 @@ function WorkOrderPage({workOrder, onRefresh}: WorkOrderPageProps): ReactNode {
           ]}
         />
         <WaitingNotice workOrder={workOrder} />
+        {workOrder.queue !== null && workOrder.rejectionReason !== '' && (
+          <Notice
+            tone="danger"
+            title={t('production.rejection.notice')}
+            detail={workOrder.rejectionReason}
+          />
+        )}
         {entry && <WorkPanel workOrder={workOrder} entry={entry} />}
         <WorkOrderMaterials
           workOrder={workOrder}
