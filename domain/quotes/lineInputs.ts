@@ -70,14 +70,17 @@ export function hasListedPrice(
   );
 }
 
-/** A listed price is looked up again. A typed price is converted when the currency changes, and otherwise kept. */
+/**
+ * A listed price is looked up again. A typed price is converted when the currency changes, and otherwise kept.
+ * `product` is undefined while the phone's catalogue lacks it, and the price then counts as typed.
+ */
 export function repriceLine(
   line: QuoteLineInput,
-  product: PricedProduct,
+  product: PricedProduct | undefined,
   previous: Pricing,
   next: Pricing,
 ): QuoteLineInput {
-  if (hasListedPrice(line, product, previous)) {
+  if (product && hasListedPrice(line, product, previous)) {
     return {...line, unitPrice: getListedPrice(product, line.quantity ?? 0, next)};
   }
   if (previous.currency === next.currency || !previous.exchangeRate || !next.exchangeRate) {

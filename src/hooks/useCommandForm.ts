@@ -1,4 +1,4 @@
-import {isEqual, pickBy} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
 import type Joi from 'joi';
 import {useCallback, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
@@ -29,6 +29,8 @@ interface CommandFormOptions<Name extends CommandName> extends Pick<
   onSaved: (result: Reply<Name>, input: InputOf<Name>) => unknown;
   /** Runs when a queueable command is stored to be sent later. */
   onQueued?: (input: InputOf<Name>) => unknown;
+  /** Groups of fields that are only valid together, such as prices and their currency. A conflict keeps or reloads a group whole. */
+  linkedFields?: readonly (readonly (keyof InputOf<Name> & string)[])[];
 }
 
 export interface CommandForm<Values extends FieldValues> {
@@ -48,12 +50,14 @@ export interface CommandForm<Values extends FieldValues> {
 function resetKeepingEdits<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   reloadedValues: Values,
+  linkedFields: readonly (readonly string[])[],
 ): void {
   const loadedValues: FieldValues = form.formState.defaultValues ?? {};
-  const editedValues = pickBy<FieldValues>(
-    form.getValues(),
-    (value, field) => field !== 'version' && !isEqual(value, loadedValues[field]),
-  );
+  const currentValues: FieldValues = form.getValues();
+  const editedFields = Object.keys(currentValues)
+    .filter(field => field !== 'version' && !isEqual(currentValues[field], loadedValues[field]))
+    .flatMap(field => linkedFields.find(group => group.includes(field)) ?? field);
+  const editedValues = pick(currentValues, editedFields);
   form.reset(reloadedValues);
   form.reset({...reloadedValues, ...editedValues}, {keepDefaultValues: true});
 }
@@ -65,7 +69,7 @@ function resetKeepingEdits<Values extends FieldValues>(
 export function useCommandForm<Name extends CommandName>(
   name: Name,
   values: FormValues<InputOf<Name>>,
-  {onSaved, onQueued, getQueueLabel}: CommandFormOptions<Name>,
+  {onSaved, onQueued, getQueueLabel, linkedFields = []}: CommandFormOptions<Name>,
 ): CommandForm<InputOf<Name>> {
   const t = useTranslate();
   const operation = getOperationDefinition(name);
@@ -106,6 +110,7 @@ export function useCommandForm<Name extends CommandName>(
       resetKeepingEdits(
         form,
         (queuedSave ? {...form.getValues(), version} : values) as InputOf<Name>,
+        linkedFields,
       );
       // A save reloads its own record, which must not count as a new edit.
       if (wasSubmitted) {

@@ -143,7 +143,10 @@ test('revising a sent quote keeps the earlier revision', async ({app, company}) 
   await expect(app.getRow('BP-1210')).toContainText('¥48.00');
 });
 
-test('a conflict keeps the edited lines and takes the other change', async ({app, company}) => {
+test('a conflict keeps the edited lines with their currency, and takes the other change', async ({
+  app,
+  company,
+}) => {
   const customerId = await createCustomer(company);
   const lines = [
     ...(await buildLines(company)),
@@ -155,7 +158,15 @@ test('a conflict keeps the edited lines and takes the other change', async ({app
   await expect(app.getButton('Save draft')).toBeVisible();
   await app.tapRow('BP-1210');
   await app.tapButton('Remove line');
-  await createQuote(company, {id, version: 1, customerId, lines, note: 'From another phone'});
+  await createQuote(company, {
+    id,
+    version: 1,
+    customerId,
+    lines,
+    currency: 'EUR',
+    exchangeRate: '8',
+    note: 'From another phone',
+  });
   await app.tapButton('Save draft');
   await expect(app.getText('Changed by someone else')).toBeVisible();
   await app.tapButton('Save draft');
@@ -163,8 +174,29 @@ test('a conflict keeps the edited lines and takes the other change', async ({app
   await expect(app.getButton('Convert to order')).toBeVisible();
   expect(await company.readRecord('quotes', id)).toMatchObject({
     note: 'From another phone',
+    currency: 'CNY',
     lines: [{sku: 'OF-0915'}],
   });
+});
+
+test('a quote duplicated for another customer drops the first one’s marks', async ({
+  app,
+  company,
+}) => {
+  await createQuote(company, {lines: await buildLines(company), shippingMarks: 'GULF LINE'});
+  await createCustomer(company, {name: 'Andes Repuestos', currency: 'CNY'});
+  await openFirstRecord(app, company, 'Quotes');
+  await app.tapButton('More actions');
+  await app.tapButton('Duplicate');
+  await expect(app.getButton('Save draft')).toBeVisible();
+  await app.tapButton(CUSTOMER_NAME);
+  await app.tapRow('Andes Repuestos');
+  await app.tapButton('Save draft');
+
+  await expect(app.getText('Quote QT-0002')).toBeVisible();
+  expect(await company.readRecords('quotes')).toContainEqual(
+    expect.objectContaining({customerName: 'Andes Repuestos', total: '50.00', shippingMarks: ''}),
+  );
 });
 
 test('Close deal can leave both plans for later', async ({app, company}) => {

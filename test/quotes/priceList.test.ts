@@ -66,6 +66,10 @@ describe('a line', () => {
     expect(repriceLine({...line, unitPrice: '40'}, PRODUCT, CNY, EUR).unitPrice).toBe('5.00');
   });
 
+  test('whose product is not in the catalogue is converted into another currency', () => {
+    expect(repriceLine(line, undefined, CNY, EUR).unitPrice).toBe('4.50');
+  });
+
   test('with a typed price keeps it when only the rate changes', () => {
     expect(
       repriceLine({...line, unitPrice: '6'}, PRODUCT, USD, {...USD, exchangeRate: '7'}).unitPrice,

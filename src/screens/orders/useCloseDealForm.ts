@@ -1,5 +1,5 @@
 import {isEqual} from 'es-toolkit';
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {buildInstallments} from '../../../domain/collections/installments';
 import {DEFAULT_WAREHOUSE_ID} from '../../../domain/company/records';
@@ -22,7 +22,7 @@ interface CloseDealForm {
 }
 
 export function useCloseDealForm(
-  {id, version, total, exchangeRate, paymentTerms}: SalesDocument,
+  {id, version, total, currency, exchangeRate, paymentTerms}: SalesDocument,
   onSaved: () => void,
 ): CloseDealForm {
   const defaultShipment = {
@@ -58,6 +58,12 @@ export function useCloseDealForm(
     lastProposal.current = proposeInstallments(form.getValues());
     applyChanges({installments: isOn ? lastProposal.current : null});
   }
+
+  // A rate or a plan that was typed before a conflict does not fit another currency or total.
+  const reloadRate = useEffectEvent(() => form.setValue('exchangeRate', exchangeRate));
+  const reloadInstallments = useEffectEvent(() => toggleInstallments(installments !== null));
+  useEffect(() => reloadRate(), [currency]);
+  useEffect(() => reloadInstallments(), [total]);
 
   return {
     commandForm,

@@ -41,6 +41,7 @@ function PurchaseOrderForm({title, values, supplier, plans}: PurchaseOrderFormPr
   const navigation = useAppNavigation();
   const isNew = values.version === 0;
   const commandForm = useCommandForm('purchasing.saveOrder', values, {
+    linkedFields: [['currency', 'exchangeRate', 'lines']],
     onSaved: ({id}) =>
       isNew ? navigation.replace('PurchaseOrderDetail', {id}) : navigation.goBack(),
   });

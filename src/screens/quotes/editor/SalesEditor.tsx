@@ -11,7 +11,7 @@ import {confirmOpenLines, removeUnmatchedLines} from './confirmLines';
 import {EditorLineList} from './EditorLineList';
 import {EditorOverlays} from './EditorOverlays';
 import {EditorStrips} from './EditorStrips';
-import type {EditorValues, SaveCommandName} from './editorValues';
+import {LINKED_FIELDS, type EditorValues, type SaveCommandName} from './editorValues';
 import {FastToggle} from './FastToggle';
 import {LiveFigures, LiveTotalsBand} from './liveTotals';
 import {useEditorStart} from './useEditorStart';
@@ -44,6 +44,7 @@ export function SalesEditor({
   const offlineReason = useOfflineReason();
   const isProceeding = useRef(false);
   const commandForm = useCommandForm(command, values, {
+    linkedFields: LINKED_FIELDS,
     getQueueLabel: (): string => `${title} · ${editor.customerName ?? ''}`,
     onSaved: ({id}) => onSaved(id, isProceeding.current),
     onQueued: () => navigation.goBack(),

@@ -27,6 +27,14 @@ type CustomerValues = Pick<
   | 'incotermPlace'
 >;
 
+/** These name the customer, so they must not reach another customer's document. */
+export const BLANK_CONSIGNEE_VALUES = {dischargePort: '', buyerReference: '', shippingMarks: ''};
+
+export const LINKED_FIELDS = [
+  ['currency', 'exchangeRate', 'lines'],
+  ['customerId', 'opportunityId', 'dischargePort', 'buyerReference', 'shippingMarks'],
+] as const;
+
 export function getCustomerValues(
   company: Company,
   customer: CustomerOption | undefined,
@@ -46,16 +54,24 @@ export function getNewHeaderValues(
 ): HeaderValues {
   return {
     ...getCustomerValues(company, customer),
+    ...BLANK_CONSIGNEE_VALUES,
     loadingPort: '',
-    dischargePort: '',
-    buyerReference: '',
-    shippingMarks: '',
     note: '',
   };
 }
 
 export function getStoredHeaderValues(stored: SalesDocument): HeaderValues {
   return pick(stored, [...SALES_TERMS_FIELDS, 'customerId', 'opportunityId']);
+}
+
+/** A copy is a new deal: it takes today's exchange rate, and has no opportunity or buyer's reference. */
+export function getCopiedHeaderValues(company: Company, source: SalesDocument): HeaderValues {
+  return {
+    ...getStoredHeaderValues(source),
+    exchangeRate: getCompanyRate(company, source.currency) ?? source.exchangeRate,
+    opportunityId: null,
+    buyerReference: '',
+  };
 }
 
 /** Changes several fields in one render, and leaves the form marked as edited. */

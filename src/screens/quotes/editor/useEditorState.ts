@@ -7,7 +7,13 @@ import {repriceLine} from '../../../../domain/quotes/lineInputs';
 import type {Pricing} from '../../../../domain/quotes/priceList';
 import {useCatalog, type Catalog} from '../../../cache/catalog/useCatalog';
 import {useCaller} from '../../../store/MemberContext';
-import {applyChanges, getCustomerValues, type EditorChanges, type EditorForm} from './editorValues';
+import {
+  applyChanges,
+  BLANK_CONSIGNEE_VALUES,
+  getCustomerValues,
+  type EditorChanges,
+  type EditorForm,
+} from './editorValues';
 import {useCustomerInsight} from './useCustomerInsight';
 import {useEditorLines, type EditorLines, type LineEntry} from './useEditorLines';
 
@@ -72,8 +78,8 @@ export function useEditorState(form: EditorForm, storedCustomerName?: string): E
 
   function changeRate(changes: RateChanges): void {
     const repricedLines = form.getValues('lines').map(line => {
-      const product = line.productId && catalog.getProduct(line.productId);
-      return product ? repriceLine(line, product, pricing, {...changes, baseCurrency}) : line;
+      const product = line.productId ? catalog.getProduct(line.productId) : undefined;
+      return repriceLine(line, product, pricing, {...changes, baseCurrency});
     });
     applyChanges(form, {...changes, lines: repricedLines});
     promptForMissingInput();
@@ -83,7 +89,10 @@ export function useEditorState(form: EditorForm, storedCustomerName?: string): E
     if (customer.id === customerId) {
       return;
     }
-    const values = getCustomerValues(company, customer);
+    const values = {
+      ...getCustomerValues(company, customer),
+      ...(customerId && BLANK_CONSIGNEE_VALUES),
+    };
     // Existing prices cannot be converted into a currency that has no rate yet.
     const keepsCurrency =
       customer.currency === currency || (values.exchangeRate === null && lines.entries.length > 0);

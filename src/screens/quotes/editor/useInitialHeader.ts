@@ -5,7 +5,12 @@ import type {SalesDocument} from '../../../../domain/orders/records';
 import type {QueryState} from '../../../components/states/QueryView';
 import type {EditorParams} from '../../../navigation/screenTable';
 import {useCaller} from '../../../store/MemberContext';
-import {getNewHeaderValues, getStoredHeaderValues, type HeaderValues} from './editorValues';
+import {
+  getCopiedHeaderValues,
+  getNewHeaderValues,
+  getStoredHeaderValues,
+  type HeaderValues,
+} from './editorValues';
 import {useCustomerInsight} from './useCustomerInsight';
 
 export interface SalesEditorParams extends EditorParams {
@@ -29,11 +34,10 @@ export function useInitialHeader(
   const [id] = useState(() => params.id ?? createId());
   const {customer, error} = useCustomerInsight(params.customerId);
   if (source.data) {
-    const header = {...getStoredHeaderValues(source.data), id, version: source.data.version};
     return {
       data: params.copyOfId
-        ? {...header, version: 0, opportunityId: null, buyerReference: ''}
-        : header,
+        ? {...getCopiedHeaderValues(company, source.data), id, version: 0}
+        : {...getStoredHeaderValues(source.data), id, version: source.data.version},
     };
   }
   if (getSourceInput(params)) {
