@@ -3,6 +3,9 @@ import {createEnvironment} from '../../functions/core/createEnvironment';
 import {PROJECT_ID} from '../emulators/address';
 import {retryClosedTransactions} from './retryClosedTransactions';
 
+/** The emulator drops a gRPC message above 4 MiB, which the SDK then retries for minutes. */
+const EMULATOR_MAX_COMMIT_BYTES = 3_700_000;
+
 export const getEmulatorEnvironment = once(() => {
   // Without them the Admin SDK would look for real credentials.
   if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
@@ -17,5 +20,5 @@ export const getEmulatorEnvironment = once(() => {
     getAccessToken: () => Promise.resolve('owner'),
   });
   retryClosedTransactions(environment.firestore);
-  return environment;
+  return {...environment, maxCommitBytes: EMULATOR_MAX_COMMIT_BYTES};
 });

@@ -77,19 +77,17 @@ export function splitByShipment(order: Order): {
   };
 }
 
-/** Gives the first known `unitCost` of `productId` to its lines that were frozen without one. */
+/** Gives each line that was frozen without a unit cost its product's entry in `unitCosts`, if there is one. */
 export function fillUnknownCosts(
   lines: readonly OrderLine[],
-  productId: string,
-  unitCost: Decimal,
+  unitCosts: ReadonlyMap<string, Decimal>,
 ): OrderLine[] {
-  return lines.map(line =>
-    line.productId === productId && line.unitCost === null
-      ? {
-          ...line,
-          unitCost,
-          shippedCost: line.shippedCost ?? multiplyAmount(unitCost, line.shippedQuantity),
-        }
-      : line,
-  );
+  return lines.map(line => {
+    const unitCost = unitCosts.get(line.productId);
+    if (line.unitCost !== null || unitCost === undefined) {
+      return line;
+    }
+    const shippedCost = line.shippedCost ?? multiplyAmount(unitCost, line.shippedQuantity);
+    return {...line, unitCost, shippedCost};
+  });
 }

@@ -5,6 +5,7 @@ import {sumByProduct, type ProductQuantity} from '../core/productLines';
 import {
   assertAvailable,
   assertLocked,
+  assertReceiptUnlocked,
   changeLevel,
   getAvailable,
   type StockRequest,
@@ -145,8 +146,8 @@ export class Ledger {
     const stock = this.getStock(productId);
     const wasReceipt = original.quantity > 0;
     if (wasReceipt) {
-      assertAvailable(warehouse, [{stock, quantity}]);
       assertLotsOnHand(stock, warehouse, lots);
+      assertReceiptUnlocked(warehouse, {stock, quantity});
     }
     const calculateValuation = wasReceipt ? valueAfterIssue : valueAfterReceipt;
     this.addEntry(

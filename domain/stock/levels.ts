@@ -83,3 +83,14 @@ export function assertLocked(warehouse: NamedEntry, requests: readonly StockRequ
     }
   }
 }
+
+/** Throws when reversing a receipt of `quantity` would leave less on hand than is locked. */
+export function assertReceiptUnlocked(
+  warehouse: NamedEntry,
+  {stock, quantity}: StockRequest,
+): void {
+  const locked = quantity - getAvailable(stock, warehouse.id);
+  if (locked > 0) {
+    throw new AppError('stock.receiptLocked', {sku: stock.sku, warehouse: warehouse.name, locked});
+  }
+}

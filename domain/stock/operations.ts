@@ -119,6 +119,7 @@ export const stockOperations = {
     input: createObjectSchema({
       ...createStockDocKeys<ProductQuantity>(lineKeys),
       toWarehouseId: idSchema,
+      reason: noteSchema,
     }),
     access: COUNT_ACCESS,
   }),

@@ -33,8 +33,11 @@ export interface StockDocLine extends ProductSnapshot {
   quantity: number;
   /** The value moved. Null until approval, and while the cost is unknown. */
   totalCost: Decimal | null;
-  /** The lots moved. Empty until approval. */
+  /** The first of the lots moved, up to this line's share of MAX_LOTS_PER_NOTE. Empty until approval. */
   lots: LotQuantity[];
+  lotCount: number;
+  /** Only on a revaluation. `from` is null when the product had no cost. */
+  unitCostChange?: {from: Decimal | null; to: Decimal};
   /** Only on an approved return: the part of `quantity` that did not enter stock. */
   scrappedQuantity?: number;
 }

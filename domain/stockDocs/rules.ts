@@ -3,6 +3,7 @@ import type {ProductLine, ProductQuantity} from '../core/productLines';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
 import type {LedgerEntry} from '../stock/postings';
 import type {MovementSource} from '../stock/records';
+import {toStockDocLines} from './lines';
 import type {StockDoc, StockDocKind, StockDocLine, StockDocStatus} from './records';
 
 /** A production receipt belongs to its inspection, and a revaluation is corrected by another. */
@@ -18,8 +19,15 @@ export function isPosted({status, reversal}: Pick<StockDoc, 'status' | 'reversal
   return status === 'approved' && reversal === null;
 }
 
-export function isReversible(note: Pick<StockDoc, 'kind' | 'status' | 'reversal'>): boolean {
-  return isPosted(note) && !IRREVERSIBLE_KINDS.includes(note.kind);
+/** A count that found no difference has nothing to reverse. */
+export function isReversible(
+  note: Pick<StockDoc, 'kind' | 'status' | 'reversal'> & {lines: readonly ProductQuantity[]},
+): boolean {
+  return (
+    isPosted(note) &&
+    !IRREVERSIBLE_KINDS.includes(note.kind) &&
+    note.lines.some(line => line.quantity !== 0)
+  );
 }
 
 export function toMovementSource({id, number, kind}: StockDoc): MovementSource {
@@ -61,11 +69,13 @@ export function buildReversalLines(
   entries: readonly LedgerEntry[],
 ): StockDocLine[] {
   const snapshots = new Map(original.lines.map(line => [line.productId, toProductSnapshot(line)]));
-  return entries
-    .filter(entry => entry.quantity !== 0 && entry.warehouseId === original.warehouseId)
-    .reverse()
-    .flatMap(({productId, quantity, totalCost, lots}) => {
-      const snapshot = snapshots.get(productId);
-      return snapshot ? [{...snapshot, quantity, totalCost, lots}] : [];
-    });
+  return toStockDocLines(
+    entries
+      .filter(entry => entry.quantity !== 0 && entry.warehouseId === original.warehouseId)
+      .reverse()
+      .flatMap(({productId, quantity, totalCost, lots}) => {
+        const snapshot = snapshots.get(productId);
+        return snapshot ? [{...snapshot, quantity, totalCost, lots}] : [];
+      }),
+  );
 }

@@ -5,11 +5,13 @@ import {
   type DocumentReference,
   type Transaction,
 } from 'firebase-admin/firestore';
+import {AppError} from '../../domain/core/errors';
 import type {StoredRecord} from '../../domain/core/records';
 import type {CollectionName, RecordLink} from '../../domain/registry/records';
 import type {ServerEnvironment} from './environment';
 import {buildQuery, type QuerySpec} from './querySpec';
 import {decodeRecord, encodeRecord} from './recordEncoding';
+import {estimateDocumentBytes, MAX_DOCUMENT_BYTES} from './writeLimits';
 
 export interface Aggregate {
   count: number;
@@ -20,6 +22,7 @@ const INDEX_ENTRIES_PER_READ = 1000;
 
 /** Firestore access confined to one company. Without a transaction it is read-only. */
 export class CompanyDatabase {
+  private writtenByteCount = 0;
   // Reads started in the same tick share one round trip.
   private readonly loader = new DataLoader(
     (links: readonly RecordLink[]) => this.readBatch(links),
@@ -60,8 +63,15 @@ export class CompanyDatabase {
     return {count, sum};
   }
 
+  /** Throws `core.tooLarge` for a write that Firestore would reject for its size. */
   write(link: RecordLink, record: StoredRecord): void {
-    this.beginWrite().set(this.getDocument(link), encodeRecord(link.collection, record));
+    const data = encodeRecord(link.collection, record);
+    const byteCount = estimateDocumentBytes(data);
+    this.writtenByteCount += byteCount;
+    if (byteCount > MAX_DOCUMENT_BYTES || this.writtenByteCount > this.environment.maxCommitBytes) {
+      throw new AppError('core.tooLarge');
+    }
+    this.beginWrite().set(this.getDocument(link), data);
   }
 
   merge(link: RecordLink, fields: object): void {

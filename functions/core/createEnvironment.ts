@@ -4,6 +4,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {createAuthMailer, type AuthEndpoint} from '../company/authMailer';
 import {registry} from '../registry/modules';
 import type {ServerEnvironment} from './environment';
+import {MAX_COMMIT_BYTES} from './writeLimits';
 
 /** Call it once, and not at import time: function discovery runs without credentials. */
 export function createEnvironment(authEndpoint: AuthEndpoint): ServerEnvironment {
@@ -12,6 +13,7 @@ export function createEnvironment(authEndpoint: AuthEndpoint): ServerEnvironment
   firestore.settings({ignoreUndefinedProperties: true});
   return {
     firestore,
+    maxCommitBytes: MAX_COMMIT_BYTES,
     auth: getAuth(app),
     registry,
     getNow: Date.now,

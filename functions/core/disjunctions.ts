@@ -4,7 +4,7 @@ import type {Aggregate} from './CompanyDatabase';
 import type {Filter, QuerySpec} from './querySpec';
 import type {UnitOfWork} from './UnitOfWork';
 
-const MAX_DISJUNCTIONS = 30;
+export const MAX_DISJUNCTIONS = 30;
 
 function getFilterValues<T>(filters: Filter<T>[], operator: Filter<T>[1]): unknown[] {
   const values = filters.find(filter => filter[1] === operator)?.[2];

@@ -13,6 +13,7 @@ export interface Usage {
 /** Everything that the pipeline depends on. The entry point supplies it. */
 export interface ServerEnvironment {
   firestore: Firestore;
+  maxCommitBytes: number;
   auth: Auth;
   registry: Registry;
   getNow: () => Timestamp;

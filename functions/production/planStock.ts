@@ -4,10 +4,11 @@ import {applyDraw, type DrawLine, type MaterialOutcome} from '../../domain/produ
 import type {Batch, ProductionPlan} from '../../domain/production/records';
 import {toProductSnapshot} from '../../domain/products/records';
 import type {DocumentLink} from '../../domain/registry/records';
+import {toStockDocLines} from '../../domain/stockDocs/lines';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {issueStock, receiveStock} from '../stock/ledger';
-import {createStockDoc, toStockDocLine} from '../stockDocs/createStockDoc';
+import {createStockDoc} from '../stockDocs/createStockDoc';
 
 function getPlanLink({id, number}: ProductionPlan): DocumentLink {
   return {collection: 'productionPlans', id, number};
@@ -62,7 +63,7 @@ export async function receiveFinishedGoods(
     warehouseId,
     lines: [line],
   });
-  context.store.update('stockDocs', id, {lines: [toStockDocLine({...line, ...postedLine})]});
+  context.store.update('stockDocs', id, {lines: toStockDocLines([{...line, ...postedLine}])});
   addHistory(context, 'productionPlans', plan.id, 'production.received', {quantity, number});
   return {id, number, totalCost};
 }

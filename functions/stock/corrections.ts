@@ -53,7 +53,8 @@ export const postRevaluation: Handler<'stock.postRevaluation'> = async (
     {kind: 'revaluation', warehouseId, reason, lines: [{productId}]},
     async source => {
       const totalCost = await revalueStock(context, {source, productId, unitCost});
-      return [{productId, quantity: stock.onHand, totalCost, lots: []}];
+      const unitCostChange = {from: stock.unitCost, to: unitCost};
+      return [{productId, quantity: stock.onHand, totalCost, lots: [], unitCostChange}];
     },
   );
   return toSavedRecord(stockDoc);

@@ -1,7 +1,6 @@
 import {orderBy} from 'es-toolkit';
 import {getWarehouse} from '../../domain/company/directory';
 import type {Decimal} from '../../domain/core/decimal';
-import {AppError} from '../../domain/core/errors';
 import type {ProductQuantity} from '../../domain/core/productLines';
 import type {RecordLink} from '../../domain/registry/records';
 import type {IssueLine, LedgerEntry, PostedLine, ReceiptLine} from '../../domain/stock/postings';
@@ -93,9 +92,6 @@ export async function reverseMovements(
     filters: getLinkFilters('source', original),
   });
   const quantityMovements = movements.filter(movement => movement.quantity !== 0);
-  if (quantityMovements.length === 0 && movements.length > 0) {
-    throw new AppError('stock.revaluationNotReversible');
-  }
   return updateLedger(context, quantityMovements, ledger => {
     for (const movement of orderBy(quantityMovements, ['sequence'], ['desc'])) {
       ledger.reverseEntry(source, getWarehouse(context.company, movement.warehouseId), movement);

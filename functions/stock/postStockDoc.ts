@@ -1,9 +1,10 @@
 import {zipWith} from 'es-toolkit';
 import type {PostedLine} from '../../domain/stock/postings';
 import type {MovementSource, Stock} from '../../domain/stock/records';
+import {toStockDocLines} from '../../domain/stockDocs/lines';
 import type {StockDoc} from '../../domain/stockDocs/records';
 import type {CompanyContext} from '../core/context';
-import {createStockDoc, toStockDocLine, type NewStockDoc} from '../stockDocs/createStockDoc';
+import {createStockDoc, type NewStockDoc} from '../stockDocs/createStockDoc';
 
 interface InternalStockDoc extends Pick<
   NewStockDoc,
@@ -27,6 +28,8 @@ export async function postStockDoc(
   ]);
   const postedLines = await post({collection: 'stockDocs', id, number, kind}, stocks);
   return context.store.update('stockDocs', id, {
-    lines: zipWith(stocks, postedLines, (stock, posted) => toStockDocLine({...stock, ...posted})),
+    lines: toStockDocLines(
+      zipWith(stocks, postedLines, (stock, posted) => ({...stock, ...posted})),
+    ),
   });
 }

@@ -2,13 +2,13 @@ import {hasAction} from '../../domain/access/permissions';
 import {AppError} from '../../domain/core/errors';
 import type {ProductLine} from '../../domain/core/productLines';
 import {toSavedRecord} from '../../domain/core/records';
+import {toStockDocLines} from '../../domain/stockDocs/lines';
 import type {StockDoc} from '../../domain/stockDocs/records';
 import {isUndecided, selectProductLines} from '../../domain/stockDocs/rules';
 import {CORRECTION_ACTIONS} from '../../domain/stockDocs/steps';
 import {addHistory} from '../activity/history';
 import type {CompanyContext, Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
-import {toStockDocLine} from './createStockDoc';
 
 /** Makes the rejected note `id` pending again with `lines`. */
 export async function resubmitNote(
@@ -24,7 +24,7 @@ export async function resubmitNote(
   return context.store.update('stockDocs', id, {
     status: 'pending',
     rejectionReason: '',
-    lines: lines.map(toStockDocLine),
+    lines: toStockDocLines(lines),
   });
 }
 

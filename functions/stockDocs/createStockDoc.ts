@@ -1,13 +1,9 @@
 import type {Order} from '../../domain/orders/records';
-import {toProductSnapshot, type ProductSnapshot} from '../../domain/products/records';
-import {STOCK_DOC_PREFIXES, type StockDoc, type StockDocLine} from '../../domain/stockDocs/records';
+import {toStockDocLines, type NewStockDocLine} from '../../domain/stockDocs/lines';
+import {STOCK_DOC_PREFIXES, type StockDoc} from '../../domain/stockDocs/records';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {allocateNumber} from '../core/documentNumbers';
-
-export type NewStockDocLine = ProductSnapshot &
-  Pick<StockDocLine, 'quantity'> &
-  Partial<Pick<StockDocLine, 'totalCost' | 'lots'>>;
 
 export interface NewStockDoc
   extends
@@ -16,11 +12,6 @@ export interface NewStockDoc
   /** The sales order whose audience the note shares. */
   order?: Pick<Order, 'id' | 'ownerId' | 'sharedWith'>;
   lines: NewStockDocLine[];
-}
-
-export function toStockDocLine(line: NewStockDocLine): StockDocLine {
-  const {quantity, totalCost = null, lots = []} = line;
-  return {...toProductSnapshot(line), quantity, totalCost, lots};
 }
 
 /** Numbers and stores a note. Moves no stock: the caller posts it through the ledger. */
@@ -46,7 +37,7 @@ export async function createStockDoc(
     rejectionReason: '',
     approvedById: status === 'approved' ? context.actorId : null,
     reversal: null,
-    lines: lines.map(toStockDocLine),
+    lines: toStockDocLines(lines),
   });
   addHistory(context, 'stockDocs', stockDoc.id, 'core.created');
   return stockDoc;

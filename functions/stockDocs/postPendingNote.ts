@@ -2,6 +2,7 @@ import {zipWith} from 'es-toolkit';
 import {getRestockLines} from '../../domain/afterSales/returns';
 import type {ProductQuantity} from '../../domain/core/productLines';
 import {valueReceiptLines} from '../../domain/purchasing/receipts';
+import {toStockDocLines} from '../../domain/stockDocs/lines';
 import type {StockDoc, StockDocLine} from '../../domain/stockDocs/records';
 import {toMovementSource} from '../../domain/stockDocs/rules';
 import type {CompanyContext} from '../core/context';
@@ -47,10 +48,12 @@ export async function postPendingNote(
     ),
   ]);
   const postedLines = await postMovements(context, note, scrappedLines);
-  return zipWith(note.lines, postedLines, (line, {quantity, totalCost, lots}) => ({
-    ...line,
-    totalCost,
-    lots,
-    ...(note.kind === 'returnIn' && {scrappedQuantity: line.quantity - quantity}),
-  }));
+  return toStockDocLines(
+    zipWith(note.lines, postedLines, (line, {quantity, totalCost, lots}) => ({
+      ...line,
+      totalCost,
+      lots,
+      ...(note.kind === 'returnIn' && {scrappedQuantity: line.quantity - quantity}),
+    })),
+  );
 }

@@ -87,7 +87,7 @@ test('a clerk adds a warehouse, transfers stock to it and opens the note', async
   await app.tapButton('Add products');
   await app.tapRow('BD-3120');
   await app.tapButton('Add 1 product');
-  await app.fillFields({Reason: 'Ready for loading', Quantity: 101});
+  await app.fillFields({Quantity: 101});
   await app.tapButton('Post transfer');
   await expect(app.getText('Only 100 of BD-3120 are available')).toBeVisible();
   await app.fillFields({Quantity: 40});

@@ -9,6 +9,7 @@ import {
 } from '../../dev/scenarios/orders';
 import {createProduct, editProduct, type ProductOptions} from '../../dev/scenarios/products';
 import {shipPlan, shipReadyPart, stockPlan} from '../../dev/scenarios/shipping';
+import {ORDERS_PER_VALUATION} from '../../functions/orders/valuation';
 import {expectRefusal} from '../support/expectRefusal';
 
 let company: SimulatedCompany;
@@ -128,6 +129,17 @@ describe('an unknown cost', () => {
       totalCost: '25.00',
       lines: [{shippedCost: '25.00'}],
     });
+  });
+
+  test('is filled in on more orders than one transaction takes', async () => {
+    const productId = await createProduct(company, {unitCost: null});
+    const orderIds: string[] = [];
+    while (orderIds.length <= ORDERS_PER_VALUATION) {
+      orderIds.push((await createClosedOrder(company, buildOptions(productId))).orderId);
+    }
+    await editProduct(company, productId, {unitCost: '2.50'});
+    const orders = await Promise.all(orderIds.map(readOrder));
+    expect(orders.map(order => order.totalCost)).toEqual(orderIds.map(() => '25.00'));
   });
 });
 

@@ -197,7 +197,19 @@ describe('reversal', () => {
 
   test('a receipt cannot be reversed below the locked quantity', () => {
     ledger.lockLines(MAIN, toLines(1));
-    expectAppError(() => reverseDocument('IN-1'), 'stock.notAvailable', {available: 9});
+    expectAppError(() => reverseDocument('IN-1'), 'stock.receiptLocked', {locked: 1});
+  });
+
+  test('a partly issued receipt that was the only stock is refused for its lot', () => {
+    issuePads(4);
+    expectAppError(() => reverseDocument('IN-1'), 'stock.lotAlreadyIssued', {remaining: 6});
+  });
+
+  test('a receipt can be reversed once the issue from its lot is', () => {
+    issuePads(4);
+    reverseDocument('OUT-1');
+    reverseDocument('IN-1');
+    expect(ledger.getStock(PADS)).toMatchObject({onHand: 0, stockCost: '0.00', lots: []});
   });
 
   test('a receipt cannot be reversed after part of its lot was issued', () => {

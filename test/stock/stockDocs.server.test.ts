@@ -182,7 +182,7 @@ describe('revaluation', () => {
     });
     expect(await readStock()).toMatchObject({unitCost: '2.50', stockCost: '25.00'});
     expect((await company.readRecord('stockDocs', id)).lines).toMatchObject([
-      {quantity: 10, totalCost: '-5.00'},
+      {quantity: 10, totalCost: '-5.00', unitCostChange: {from: '3.00', to: '2.50'}},
     ]);
   });
 

@@ -31,8 +31,8 @@ test('a reversal cannot take stock below what is locked', async () => {
   await stockPlan(company, planId);
   await expectRefusal(
     reverseNote(company, await readOpeningNoteId(productId)),
-    'stock.notAvailable',
-    {available: 2},
+    'stock.receiptLocked',
+    {locked: 10},
   );
 });
 

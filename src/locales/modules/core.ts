@@ -133,6 +133,8 @@ export const en = {
   },
   errors: {
     busy: 'Several people are changing this at once. Try again.',
+    tooLarge:
+      'This is too much to save in one step, so nothing was changed. Use fewer lines at a time.',
     conflict: 'Changed by someone else. It has been reloaded, so check it and try again.',
     deactivated: 'Your account has been deactivated.',
     fileTooLarge: 'This file is too large. The limit is {{limit}} MB.',
@@ -286,6 +288,7 @@ export const zh: ChineseMessages<typeof en> = {
   },
   errors: {
     busy: '多人正在同时修改，请重试。',
+    tooLarge: '数据量过大，无法一次保存，未做任何更改。请减少明细，分批处理。',
     conflict: '已被他人修改。内容已重新加载，请核对后重试。',
     deactivated: '您的账号已停用。',
     fileTooLarge: '文件过大，上限为 {{limit}} MB。',

@@ -106,17 +106,18 @@ export const en = {
   },
   errors: {
     countBelowLocked:
-      '{{locked, number}} of {{sku}} are locked for orders in {{warehouse}}, so the count cannot be lower. Release the lock first.',
+      '{{locked, number}} of {{sku}} are locked for orders in {{warehouse}}, so the count cannot be lower. Release them on their shipping plans first.',
     duplicateWarehouse: 'There is already a warehouse called {{name}}.',
     lotAlreadyIssued:
-      'Only {{remaining, number}} of {{sku}} from lot {{lot}} are left in {{warehouse}}. Reverse what took the rest first, or adjust the stock.',
+      'Only {{remaining, number}} of {{sku}} from lot {{lot}} are left in {{warehouse}}. First reverse what took the rest, which the product’s Movements list, or correct the quantity with Adjust stock.',
     movedDuringCount:
       '{{sku}} moved while you were counting: {{onHand, number}} are now on hand in {{warehouse}}. Check your count and post again.',
     notAvailable:
       'Only {{available, number}} of {{sku}} are available in {{warehouse}}, and {{needed, number}} are needed.',
     notLocked: 'Only {{locked, number}} of {{sku}} are locked in {{warehouse}}.',
     nothingToRevalue: '{{sku}} has no stock to revalue. Its unit cost is typed on the product.',
-    revaluationNotReversible: 'A revaluation is corrected by another revaluation.',
+    receiptLocked:
+      '{{locked, number}} of the {{sku}} on this note are locked for orders in {{warehouse}}. Release them on their shipping plans first.',
     sameWarehouse: 'Choose two different warehouses.',
     severalNotAvailable:
       '{{warehouse}} has too little of these (available / needed): {{shortages}}.',
@@ -178,7 +179,7 @@ export const zh: ChineseMessages<typeof en> = {
     opening: '期初库存',
     count: '盘点',
     adjustment: '库存调整',
-    revaluation: '库存重估',
+    revaluation: '成本调整',
     transfer: '调拨',
     reversal: '冲销',
     draw: '生产领料',
@@ -219,25 +220,26 @@ export const zh: ChineseMessages<typeof en> = {
     needsWarehouse: '请先添加第二个仓库。',
   },
   revaluation: {
-    title: '库存重估',
-    submit: '重估过账',
+    title: '成本调整',
+    submit: '调整过账',
     currentCost: '当前单位成本',
     newCost: '新单位成本',
     change: '金额变动',
   },
   errors: {
     countBelowLocked:
-      '{{warehouse}}中有 {{locked, number}} 个 {{sku}} 已被订单锁定，实盘数量不能低于此数，请先解除锁定。',
+      '{{warehouse}}中 {{sku}} 已被订单锁定 {{locked, number}}，实盘数量不能低于此数，请先在发货计划中释放锁定。',
     duplicateWarehouse: '已有名为“{{name}}”的仓库。',
     lotAlreadyIssued:
-      '{{warehouse}}中 {{sku}} 的批号 {{lot}} 仅剩 {{remaining, number}}，请先冲销后续单据，或改用库存调整。',
+      '{{warehouse}}中 {{sku}} 的批号 {{lot}} 仅剩 {{remaining, number}}，请在该产品的库存流水中找到后续单据并先行冲销，或用“调整库存”更正数量。',
     movedDuringCount:
       '盘点期间 {{sku}} 的库存有变动，{{warehouse}}现有 {{onHand, number}}。请核对后重新过账。',
     notAvailable:
       '{{warehouse}}中 {{sku}} 仅有 {{available, number}} 可用，需要 {{needed, number}}。',
     notLocked: '{{warehouse}}中 {{sku}} 仅锁定了 {{locked, number}}。',
-    nothingToRevalue: '{{sku}} 没有可重估的库存，请直接在产品中修改单位成本。',
-    revaluationNotReversible: '重估单不能冲销，请再做一次重估。',
+    nothingToRevalue: '{{sku}} 没有库存，请直接在产品中修改单位成本。',
+    receiptLocked:
+      '本单的 {{sku}} 有 {{locked, number}} 已在{{warehouse}}被订单锁定，请先在发货计划中释放锁定。',
     sameWarehouse: '请选择两个不同的仓库。',
     severalNotAvailable: '{{warehouse}}中以下产品库存不足（可用 / 需要）：{{shortages}}。',
     tooManyWarehouses: '每家公司最多 {{limit}} 个仓库。',

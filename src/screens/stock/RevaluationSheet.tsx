@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
-import {multiplyAmount, readTypedNumber, subtractAmounts} from '../../../domain/core/decimal';
+import {
+  multiplyAmount,
+  readTypedNumber,
+  subtractAmounts,
+  type Decimal,
+} from '../../../domain/core/decimal';
 import type {CatalogProduct} from '../../../domain/products/catalog';
 import {DecimalField, TextField} from '../../components/forms/fields';
 import {FormSheet} from '../../components/forms/FormScreen';
@@ -15,15 +20,20 @@ import {useCaller} from '../../store/MemberContext';
 
 interface RevaluationSheetProps {
   product: CatalogProduct;
+  proposedUnitCost?: Decimal | null;
   onClose: () => void;
 }
 
-export function RevaluationSheet({product, onClose}: RevaluationSheetProps): ReactNode {
+export function RevaluationSheet({
+  product,
+  proposedUnitCost = null,
+  onClose,
+}: RevaluationSheetProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
   const commandForm = useCommandForm(
     'stock.postRevaluation',
-    {id: product.id, unitCost: null, reason: ''},
+    {id: product.id, unitCost: proposedUnitCost, reason: ''},
     {
       onSaved({number}) {
         onClose();

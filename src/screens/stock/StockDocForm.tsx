@@ -61,7 +61,7 @@ function HeaderFields({kind}: Pick<StockDocFieldsProps, 'kind'>): ReactNode {
       <TextField
         control={control}
         name="reason"
-        label={t(kind === 'opening' ? 'core.note' : 'core.reason')}
+        label={t(kind === 'opening' || isTransfer ? 'core.note' : 'core.reason')}
       />
     </FieldGroup>
   );

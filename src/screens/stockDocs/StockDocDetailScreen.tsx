@@ -4,8 +4,6 @@ import type {Redacted} from '../../../domain/access/hiddenFields';
 import {getEntryName} from '../../../domain/company/directory';
 import {summarizeLines} from '../../../domain/core/lineSummary';
 import type {StockDocDetail} from '../../../domain/stockDocs/operations';
-import {isReversible, isUndecided} from '../../../domain/stockDocs/rules';
-import {CORRECTION_ACTIONS} from '../../../domain/stockDocs/steps';
 import {useApiQuery} from '../../api/useApiQuery';
 import {Segments} from '../../components/blocks/Segments';
 import {ReasonSheet} from '../../components/forms/ReasonSheet';
@@ -15,7 +13,6 @@ import {TotalsBand} from '../../components/frame/TotalsBand';
 import {HistoryList} from '../../components/records/HistoryList';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {RowList} from '../../components/states/RowList';
-import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useCaller} from '../../store/MemberContext';
@@ -23,6 +20,8 @@ import {formatLineSummary} from './formatLineSummary';
 import {StockDocActions} from './StockDocActions';
 import {StockDocLineRow} from './StockDocLineRow';
 import {StockDocSummary} from './StockDocSummary';
+import {UndoRevaluationSheet} from './UndoRevaluationSheet';
+import {useStockDocMenu, type StockDocSheet} from './useStockDocMenu';
 
 interface StockDocViewProps {
   detail: Redacted<StockDocDetail>;
@@ -32,36 +31,18 @@ interface StockDocViewProps {
 function StockDocView({detail, refetch}: StockDocViewProps): ReactNode {
   const t = useTranslate();
   const {company} = useCaller();
-  const {canCall, hasAction} = useAccess();
   const [segment, setSegment] = useState<'lines' | 'history'>('lines');
-  const [reasonAction, setReasonAction] = useState<'reverse' | 'withdraw' | null>(null);
+  const [sheet, setSheet] = useState<StockDocSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
   const {note} = detail;
-  const correctionAction = CORRECTION_ACTIONS[note.kind];
+  const menu = useStockDocMenu(note, setSheet);
   const warehouseNames = compact([note.warehouseId, note.toWarehouseId]).map(id =>
     getEntryName(company.warehouses, id),
   );
   const rows = note.lines.map((line, index) => ({id: String(index), line}));
 
   return (
-    <Screen
-      title={`${t(`stockDocs.kinds.${note.kind}`)} ${note.number}`}
-      menu={[
-        isUndecided(note) &&
-          correctionAction &&
-          hasAction(correctionAction) && {
-            icon: 'close-circle-outline',
-            label: t('stockDocs.withdraw.label'),
-            isDestructive: true,
-            onPress: () => setReasonAction('withdraw'),
-          },
-        isReversible(note) &&
-          canCall('stockDocs.reverse') && {
-            icon: 'undo-variant',
-            label: t('stockDocs.reverse.label'),
-            isDestructive: true,
-            onPress: () => setReasonAction('reverse'),
-          },
-      ]}>
+    <Screen title={`${t(`stockDocs.kinds.${note.kind}`)} ${note.number}`} menu={menu}>
       <Strip>
         {note.partyName !== '' && <StripItem icon="account-outline" label={note.partyName} />}
         <StripItem icon="warehouse" label={warehouseNames.join(' → ')} />
@@ -90,14 +71,17 @@ function StockDocView({detail, refetch}: StockDocViewProps): ReactNode {
         value={formatLineSummary(summarizeLines(note.lines))}
       />
       <StockDocActions note={note} />
-      {reasonAction && (
+      {(sheet === 'withdraw' || sheet === 'reverse') && (
         <ReasonSheet
-          operation={`stockDocs.${reasonAction}`}
+          operation={`stockDocs.${sheet}`}
           record={note}
-          label={t(`stockDocs.${reasonAction}.label`)}
-          message={t(`stockDocs.${reasonAction}.help`)}
-          onClose={() => setReasonAction(null)}
+          label={t(`stockDocs.${sheet}.label`)}
+          message={t(`stockDocs.${sheet}.help`)}
+          onClose={closeSheet}
         />
+      )}
+      {sheet === 'revalue' && note.lines[0] && (
+        <UndoRevaluationSheet line={note.lines[0]} onClose={closeSheet} />
       )}
     </Screen>
   );

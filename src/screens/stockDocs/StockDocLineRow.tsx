@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import type {Redacted} from '../../../domain/access/hiddenFields';
 import type {StockDocKind, StockDocLine} from '../../../domain/stockDocs/records';
@@ -25,7 +26,7 @@ export function StockDocLineRow({kind, line}: StockDocLineRowProps): ReactNode {
   const {company} = useCaller();
   const {canCall} = useAccess();
   const [isExpanded, setIsExpanded] = useState(false);
-  const {productId, sku, quantity, unit, totalCost, lots, scrappedQuantity = 0} = line;
+  const {productId, sku, quantity, unit, totalCost, lots, lotCount, scrappedQuantity = 0} = line;
   const sign = SIGNED_KINDS.includes(kind) && quantity > 0 ? '+' : '';
   const openProduct = getOpener('products', productId);
   const lotDetails = lots.map(({lotId, lotNumber, quantity: lotQuantity}) => ({
@@ -42,7 +43,7 @@ export function StockDocLineRow({kind, line}: StockDocLineRowProps): ReactNode {
       amountColor={quantity < 0 ? 'red' : undefined}
       facts={[
         sku,
-        lots.length > 0 && t('stockDocs.lotCount', {count: lots.length}),
+        lotCount > 0 && t('stockDocs.lotCount', {count: lotCount}),
         totalCost && formatMoney(totalCost, company.baseCurrency),
       ]}
       pill={
@@ -51,7 +52,7 @@ export function StockDocLineRow({kind, line}: StockDocLineRowProps): ReactNode {
           tone: 'danger',
         }
       }
-      onPress={lots.length > 0 ? () => setIsExpanded(!isExpanded) : openProduct}
+      onPress={lotCount > 0 ? () => setIsExpanded(!isExpanded) : openProduct}
       footer={
         isExpanded && (
           <Panel>
@@ -59,6 +60,10 @@ export function StockDocLineRow({kind, line}: StockDocLineRowProps): ReactNode {
               details={[
                 {label: t('stockDocs.product'), value: sku, onPress: openProduct},
                 ...lotDetails,
+                lotCount > lots.length && {
+                  label: t('stockDocs.moreLots', {count: lotCount - lots.length}),
+                  value: formatUnits(Math.abs(quantity) - sumBy(lots, lot => lot.quantity), unit),
+                },
               ]}
             />
           </Panel>

@@ -9,7 +9,7 @@ import {Figures} from '../../components/blocks/Figures';
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {NextSteps} from '../../components/records/NextSteps';
-import {formatDate, formatMoney} from '../../locales/format';
+import {formatDate, formatMoney, formatPrice} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
@@ -90,7 +90,9 @@ function OutcomeNotice({note}: {note: Redacted<StockDoc>}): ReactNode {
 export function StockDocSummary({note, debt}: Redacted<StockDocDetail>): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
+  const {baseCurrency} = useCaller().company;
   const {source} = note;
+  const costChange = note.lines[0]?.unitCostChange;
   return (
     <>
       <OutcomeNotice note={note} />
@@ -104,6 +106,10 @@ export function StockDocSummary({note, debt}: Redacted<StockDocDetail>): ReactNo
             label: t(note.kind === 'reversal' ? 'stockDocs.reverses' : 'stockDocs.source'),
             value: source.number,
             onPress: getOpener(source.collection, source.id),
+          },
+          costChange && {
+            label: t('products.fields.unitCost'),
+            value: `${formatPrice(costChange.from, baseCurrency)} → ${formatPrice(costChange.to, baseCurrency)}`,
           },
           {label: t('core.reason'), value: note.reason},
         ]}
