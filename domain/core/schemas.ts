@@ -2,7 +2,7 @@ import Big from 'big.js';
 import Joi from 'joi';
 import {COUNTRY_CODES} from './countries';
 import {CURRENCIES} from './currencies';
-import {isDecimalText, roundAmount, roundPrice} from './decimal';
+import {isDecimalText, roundAmount, roundPrice, type Decimal} from './decimal';
 import {isCalendarDate, type Period} from './dates';
 import {LIMITS} from './limits';
 
@@ -29,15 +29,25 @@ interface DecimalOptions {
   decimalPlaces: number;
   min: number | string;
   max: number | string;
+  /** Returns the stored form of a valid value. The default drops trailing zeros. */
+  format?: (value: Big) => Decimal;
 }
 
+const MAX_DECIMAL_LENGTH = 30;
+
 /** Accepts a decimal number written as text, so that it never passes through a binary float. */
-export function createDecimalSchema({decimalPlaces, min, max}: DecimalOptions): Joi.StringSchema {
+export function createDecimalSchema({
+  decimalPlaces,
+  min,
+  max,
+  format = value => value.toFixed(),
+}: DecimalOptions): Joi.StringSchema {
   return Joi.string()
     .trim()
-    .prefs({abortEarly: true})
-    .max(30)
     .custom((text: string, helpers) => {
+      if (text.length > MAX_DECIMAL_LENGTH) {
+        return helpers.error('string.max', {limit: MAX_DECIMAL_LENGTH});
+      }
       if (!isDecimalText(text)) {
         return helpers.error('decimal.base');
       }
@@ -51,14 +61,12 @@ export function createDecimalSchema({decimalPlaces, min, max}: DecimalOptions): 
       if (value.gt(max)) {
         return helpers.error('number.max', {limit: max});
       }
-      return value.toFixed();
+      return format(value);
     });
 }
 
 function createAmountSchema(min: number | string): Joi.StringSchema {
-  return createDecimalSchema({decimalPlaces: 2, min, max: LIMITS.amount}).custom((text: string) =>
-    roundAmount(text),
-  );
+  return createDecimalSchema({decimalPlaces: 2, min, max: LIMITS.amount, format: roundAmount});
 }
 
 export const amountSchema = createAmountSchema(0);
@@ -67,7 +75,8 @@ export const priceSchema = createDecimalSchema({
   decimalPlaces: 4,
   min: 0,
   max: LIMITS.unitPrice,
-}).custom((text: string) => roundPrice(text));
+  format: roundPrice,
+});
 export const percentSchema = createDecimalSchema({decimalPlaces: 2, min: 0, max: 100});
 export const exchangeRateSchema = createDecimalSchema({
   decimalPlaces: 6,

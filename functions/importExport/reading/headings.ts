@@ -69,12 +69,14 @@ function getHeadingForms(cell: Cell): {exact: string[]; prefixes: string[]} {
 
 function matchHeadings(cells: readonly Cell[], aliases: HeadingAliases): HeadingMatch[] {
   const headings = cells.map(getHeadingForms);
+  const presentKeys = new Set(headings.flatMap(({exact, prefixes}) => [...exact, ...prefixes]));
   const matches: HeadingMatch[] = [];
 
   function matchField(field: ImportField, keys: string[], form: 'exact' | 'prefixes'): void {
     const isUnmatched = (index: number): boolean =>
       !matches.some(match => match.columnIndex === index || match.field === field);
     const columnIndex = keys
+      .filter(key => presentKeys.has(key))
       .map(key =>
         headings.findIndex((heading, index) => heading[form].includes(key) && isUnmatched(index)),
       )
