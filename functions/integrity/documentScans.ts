@@ -15,15 +15,15 @@ import {
   checkPurchasePlan,
   checkSupplierPayments,
 } from '../../domain/integrity/purchasingChecks';
-import {createRecordScan, loadChildren} from './scan';
+import {createRecordScan, loadChildren, loadLinkedChildren} from './scan';
 
 export const productionScan = createRecordScan('productionPlans', {
   pageSize: 30,
   async loadChecker(store, plans) {
     const [getMovements, getBatches, getNotes, getWorkOrders] = await Promise.all([
-      loadChildren(store, plans, 'movements', 'source.id'),
+      loadLinkedChildren(store, 'productionPlans', plans, 'movements', 'source'),
       loadChildren(store, plans, 'batches', 'planId'),
-      loadChildren(store, plans, 'stockDocs', 'source.id'),
+      loadLinkedChildren(store, 'productionPlans', plans, 'stockDocs', 'source'),
       loadChildren(store, plans, 'workOrders', 'planId'),
     ]);
     const reversedNotes = plans.flatMap(getNotes).filter(note => note.reversal !== null);
@@ -72,8 +72,8 @@ export const shipmentScan = createRecordScan('orders', {
 export const afterSaleScan = createRecordScan('afterSales', {
   async loadChecker(store, cases) {
     const [getNotes, getMoneyDocs] = await Promise.all([
-      loadChildren(store, cases, 'stockDocs', 'source.id'),
-      loadChildren(store, cases, 'moneyDocs', 'source.id'),
+      loadLinkedChildren(store, 'afterSales', cases, 'stockDocs', 'source'),
+      loadLinkedChildren(store, 'afterSales', cases, 'moneyDocs', 'source'),
     ]);
     return afterSale => checkCase(afterSale, getNotes(afterSale), getMoneyDocs(afterSale));
   },
@@ -82,8 +82,8 @@ export const afterSaleScan = createRecordScan('afterSales', {
 export const purchaseOrderScan = createRecordScan('purchaseOrders', {
   async loadChecker(store, orders) {
     const [getNotes, getMoneyDocs] = await Promise.all([
-      loadChildren(store, orders, 'stockDocs', 'source.id'),
-      loadChildren(store, orders, 'moneyDocs', 'source.id'),
+      loadLinkedChildren(store, 'purchaseOrders', orders, 'stockDocs', 'source'),
+      loadLinkedChildren(store, 'purchaseOrders', orders, 'moneyDocs', 'source'),
     ]);
     return order => [
       ...checkDeliveries(order, getNotes(order)),

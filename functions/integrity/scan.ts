@@ -107,3 +107,16 @@ export async function loadChildren<Name extends CollectionName>(
   );
   return parent => childrenByParentId.get(parent.id) ?? [];
 }
+
+/** Like `loadChildren`, for a RecordLink in `linkField`. Ids are unique only within `parentCollection`. */
+export async function loadLinkedChildren<Name extends CollectionName>(
+  store: UnitOfWork,
+  parentCollection: CollectionName,
+  parents: readonly StoredRecord[],
+  collection: Name,
+  linkField: keyof RecordOf<Name> & string,
+): Promise<(parent: StoredRecord) => RecordOf<Name>[]> {
+  const getChildren = await loadChildren(store, parents, collection, `${linkField}.id`);
+  return parent =>
+    getChildren(parent).filter(child => get(child, [linkField, 'collection']) === parentCollection);
+}

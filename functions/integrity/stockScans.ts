@@ -15,7 +15,7 @@ import {checkSupplies} from '../../domain/integrity/orderChecks';
 import type {Stock} from '../../domain/stock/records';
 import type {Filter} from '../core/querySpec';
 import {loadStocksWithAllLots} from '../stock/ledgerStorage';
-import {createRecordScan, loadChildren} from './scan';
+import {createRecordScan, loadChildren, loadLinkedChildren} from './scan';
 
 const OPEN_SHIPPING_PLANS: Filter<ShippingPlan>[] = [
   ['status', 'in', SHIPPING_STATUSES.filter(status => isPlanOpen({status}))],
@@ -46,7 +46,7 @@ export const ledgerScan = createRecordScan('stock', {
 export const stockDocScan = createRecordScan('stockDocs', {
   countRelated: note => note.lines.length,
   async loadChecker(store, notes) {
-    const getMovements = await loadChildren(store, notes, 'movements', 'source.id');
+    const getMovements = await loadLinkedChildren(store, 'stockDocs', notes, 'movements', 'source');
     return note => checkNotePosting(note, getMovements(note));
   },
 });
@@ -84,8 +84,8 @@ export const supplyScan = createRecordScan('shippingPlans', {
   filters: OPEN_SHIPPING_PLANS,
   async loadChecker(store, plans) {
     const [getPurchasePlans, getProductionPlans] = await Promise.all([
-      loadChildren(store, plans, 'purchasePlans', 'demand.id'),
-      loadChildren(store, plans, 'productionPlans', 'demand.id'),
+      loadLinkedChildren(store, 'shippingPlans', plans, 'purchasePlans', 'demand'),
+      loadLinkedChildren(store, 'shippingPlans', plans, 'productionPlans', 'demand'),
     ]);
     return plan =>
       checkSupplies(plan, [

@@ -1,5 +1,6 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import {createCompletedOrder, openAfterSale} from '../../dev/scenarios/afterSales';
+import {listFindings} from '../../dev/scenarios/integrity';
 import {createClosedOrder} from '../../dev/scenarios/orders';
 import {createPlan} from '../../dev/scenarios/production';
 import {createProduct} from '../../dev/scenarios/products';
@@ -49,4 +50,11 @@ test("cancelling a production plan with a shipment's id leaves the shipment's pu
     reason: 'Not needed',
   });
   expect((await company.readRecord('purchasePlans', purchasePlanId)).status).toBe('open');
+});
+
+test('the data check does not mix up the documents of two records with one id', async () => {
+  const {shippingPlanId} = await createClosedOrder(company, {lines});
+  await raiseOutbound(company, shippingPlanId);
+  await savePurchaseOrder(company, {id: shippingPlanId, lines});
+  expect(await listFindings(company)).toEqual([]);
 });
