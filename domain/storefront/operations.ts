@@ -74,7 +74,7 @@ export const storefrontOperations = {
     input: createObjectSchema({productIds: productIdsSchema, isPublished: Joi.boolean()}),
     access: MANAGER_ACCESS,
   }),
-  /** Copies each product's listed price in `currency`. Null sets "Price on request". */
+  /** Copies each product's listed price in `currency`, where it has one. Null sets "Price on request". */
   'storefront.setPrices': defineCommand<ProductBatch & {currency: Currency | null}, BatchProgress>({
     input: createObjectSchema({productIds: productIdsSchema, currency: currencySchema.allow(null)}),
     access: MANAGER_ACCESS,

@@ -1,5 +1,6 @@
 import {isEqual} from 'es-toolkit';
 import {canSeeField} from '../../domain/access/hiddenFields';
+import {getCompanyRate} from '../../domain/company/exchangeRates';
 import type {Company} from '../../domain/company/records';
 import type {Currency} from '../../domain/core/currencies';
 import {isPositive, type Decimal} from '../../domain/core/decimal';
@@ -20,9 +21,10 @@ function toPublicPrice(currency: Currency, unitPrice: Decimal | null): PublicPri
 function findListedPrice(
   product: Product,
   currency: Currency,
-  {baseCurrency, exchangeRates}: Company,
+  company: Company,
 ): PublicPrice | null {
-  const exchangeRate = currency === baseCurrency ? '1' : (exchangeRates[currency] ?? null);
+  const {baseCurrency} = company;
+  const exchangeRate = getCompanyRate(company, currency);
   return toPublicPrice(
     currency,
     getListedPrice(product, product.minOrderQuantity ?? 1, {baseCurrency, currency, exchangeRate}),
@@ -88,7 +90,8 @@ export const setPrices: Handler<'storefront.setPrices'> = async (
   }
   for (const product of await context.store.getMany('products', productIds)) {
     updatePublication(context, product, {
-      publicPrice: currency && findListedPrice(product, currency, context.company),
+      publicPrice:
+        currency && (findListedPrice(product, currency, context.company) ?? product.publicPrice),
     });
   }
   return {processedCount: productIds.length};

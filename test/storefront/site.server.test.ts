@@ -131,10 +131,17 @@ describe('publishing', () => {
     });
   });
 
-  test('a product without a price to copy is on request', async () => {
-    const id = await createPublishedProduct(company, {listPrice: null});
+  test('a product without a price to copy keeps its public price', async () => {
+    const id = await createProduct(company, {listPrice: null});
+    const publicPrice = {currency: 'USD', unitPrice: '3.20'} as const;
+    await company.call('admin', 'storefront.saveListing', {
+      id,
+      version: 1,
+      isPublished: true,
+      ...publicPrice,
+    });
     await company.call('admin', 'storefront.setPrices', {productIds: [id], currency: 'CNY'});
-    expect(await getHtml(`parts/${id}`)).toContain('Price on request');
+    expect((await company.readRecord('products', id)).publicPrice).toEqual(publicPrice);
   });
 
   test('a role that cannot see list prices cannot copy them', async () => {
