@@ -1,4 +1,4 @@
-import {clamp} from 'es-toolkit';
+import {clamp, sumBy} from 'es-toolkit';
 import Papa from 'papaparse';
 import writeXlsxFile, {type Cell} from 'write-excel-file/node';
 import {XLSX_CONTENT_TYPE} from '../../domain/core/contentTypes';
@@ -18,9 +18,17 @@ const CONTENT_TYPES: Record<FileFormat, string> = {
 };
 
 const WIDTH_SAMPLE_ROWS = 100;
+const MIN_COLUMN_WIDTH = 12;
+const MAX_COLUMN_WIDTH = 60;
+const LINE_HEIGHT_POINTS = 15;
+const MAX_SHOWN_LINES = 10;
+
+function isNumberColumn(column: SheetColumn | undefined): boolean {
+  return column?.type === 'number' || column?.type === 'amount';
+}
 
 function isNumberCell(text: string, column: SheetColumn | undefined): boolean {
-  return (column?.type === 'number' || column?.type === 'amount') && isDecimalText(text);
+  return isNumberColumn(column) && isDecimalText(text);
 }
 
 function toCsvCell(text: string, column: SheetColumn | undefined): string {
@@ -37,23 +45,49 @@ function writeCsv({columns, rows}: SheetContent): Buffer {
   return Buffer.from(`${Papa.BYTE_ORDER_MARK}${text}\r\n`);
 }
 
+function toTextCell(text: string): Cell {
+  const lineCount = sumBy(text.split('\n'), line =>
+    Math.ceil(Buffer.byteLength(line) / MAX_COLUMN_WIDTH),
+  );
+  return {
+    value: text,
+    type: String,
+    // The text format keeps the leading zeros of a part number that is typed or edited in the cell.
+    format: '@',
+    alignVertical: 'top',
+    // LibreOffice does not fit a row to its lines, and would show only one.
+    ...(lineCount > 1 && {
+      wrap: true,
+      height: Math.min(lineCount, MAX_SHOWN_LINES) * LINE_HEIGHT_POINTS,
+    }),
+  };
+}
+
 function toWorkbookCell(text: string, column: SheetColumn | undefined): Cell {
   if (isNumberCell(text, column)) {
-    return column?.type === 'amount' ? {value: Number(text), format: '#,##0.00##'} : Number(text);
+    const format = column?.type === 'amount' ? '#,##0.00##' : undefined;
+    return {value: Number(text), format, alignVertical: 'top'};
   }
   if (column?.type === 'date' && isCalendarDate(text)) {
-    return {value: new Date(text), format: 'yyyy-mm-dd'};
+    return {value: new Date(text), format: 'yyyy-mm-dd', align: 'left', alignVertical: 'top'};
   }
-  return text.includes('\n') ? {value: text, wrap: true} : text || null;
+  return text || column?.type === 'text' ? toTextCell(text) : null;
 }
 
 function getColumnWidth(texts: readonly string[]): number {
   // In bytes, because a Chinese character is wider than a letter.
-  return clamp(Math.max(...texts.map(text => Buffer.byteLength(text))) + 2, 10, 50);
+  const lineWidths = texts
+    .flatMap(text => text.split('\n', MAX_SHOWN_LINES))
+    .map(line => Buffer.byteLength(line));
+  return clamp(Math.max(...lineWidths) + 2, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);
 }
 
 function writeWorkbook({columns, rows}: SheetContent): Promise<Buffer> {
-  const headingRow = columns.map(({heading}): Cell => ({value: heading, fontWeight: 'bold'}));
+  const headingRow = columns.map((column): Cell => ({
+    value: column.heading,
+    fontWeight: 'bold',
+    align: isNumberColumn(column) ? 'right' : 'left',
+  }));
   const sampleRows = rows.slice(0, WIDTH_SAMPLE_ROWS);
   return writeXlsxFile(
     [
@@ -66,6 +100,7 @@ function writeWorkbook({columns, rows}: SheetContent): Promise<Buffer> {
         width: getColumnWidth([heading, ...sampleRows.map(cells => cells[index] ?? '')]),
       })),
     },
+    {fontFamily: 'Calibri', fontSize: 11},
   ).toBuffer();
 }
 

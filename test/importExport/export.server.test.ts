@@ -1,4 +1,5 @@
 import {omit, range, sortBy} from 'es-toolkit';
+import {strFromU8, unzipSync} from 'fflate';
 import {readSheet} from 'read-excel-file/node';
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import {addMemberWithRole} from '../../dev/scenarios/company';
@@ -82,6 +83,27 @@ test('a lead named =1+1 stays text in a CSV file', async () => {
 test('a lead named =1+1 stays text in a workbook', async () => {
   const rows = await readSheet(Buffer.from((await exportFile('leads', 'xlsx')).base64, 'base64'));
   expect(rows.map(([name]) => name)).toEqual(['Company', '宁波汽配', '=1+1']);
+});
+
+test('a row of a workbook is as high as its longest list', async () => {
+  const files = unzipSync(Buffer.from((await exportFile('products', 'xlsx')).base64, 'base64'));
+  expect(strFromU8(files['xl/worksheets/sheet1.xml']!)).toMatch(/<row r="3" ht="30"/);
+});
+
+test('a product is exported with its status and storefront settings', async () => {
+  const owner = await SimulatedCompany.create();
+  const id = await createProduct(owner);
+  await owner.call('admin', 'storefront.saveListing', {
+    id,
+    version: 1,
+    isPublished: true,
+    currency: 'USD',
+    unitPrice: '3.20',
+  });
+  await owner.call('admin', 'products.setArchived', {id, version: 2, isArchived: true});
+  const {records} = await readList(owner, 'admin', 'products');
+  const {rows} = await buildSheet(owner, 'products', records);
+  expect(rows[0]?.slice(-4)).toEqual(['Archived', 'Published', '3.20', 'USD']);
 });
 
 test('the filters of the list apply', async () => {

@@ -7,6 +7,7 @@ import {SelectInput} from '../../components/inputs/SelectInput';
 import {useTranslate} from '../../locales/i18n';
 import {getEncodingOptions} from './importLabels';
 import type {ImportReviewProps} from './ImportReview';
+import {ImportTemplateInput} from './ImportTemplateInput';
 
 /** How the file is read. A change reads it again and suggests a new mapping. */
 export function FileSettings({input, preview, loadPreview}: ImportReviewProps): ReactNode {
@@ -22,12 +23,8 @@ export function FileSettings({input, preview, loadPreview}: ImportReviewProps): 
       <SectionHeading icon="file-cog-outline" title={t('importExport.fileSettings')} />
       <FieldGroup>
         {templates.length > 0 && (
-          <SelectInput
-            label={t('importExport.template')}
-            options={[
-              {value: undefined, label: t('importExport.automatic')},
-              ...templates.map(({id, name}) => ({value: id, label: name})),
-            ]}
+          <ImportTemplateInput
+            templates={templates}
             value={input.templateId}
             onChange={templateId => changeOptions({templateId})}
           />

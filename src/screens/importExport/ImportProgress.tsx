@@ -114,7 +114,7 @@ export function ImportProgress(props: ImportProgressProps): ReactNode {
         <Notice
           tone={isRunning ? 'info' : 'warning'}
           title={t(isRunning ? 'importExport.keepOpen' : 'importExport.interrupted')}
-          detail={t('importExport.rerunHelp')}
+          detail={isRunning ? undefined : t('importExport.rerunHelp')}
         />
         <View
           role="progressbar"

@@ -46,18 +46,33 @@ export function ImportReview(props: ImportReviewProps): ReactNode {
     return <NumberQuestionView {...props} question={question} />;
   }
 
-  const mainAction: ButtonProps =
-    firstFilledSegment && isEqual(mapping, preview.mapping)
+  const showColumns = (): void => setSegment('columns');
+
+  function getMainAction(): ButtonProps {
+    if (!firstFilledSegment || !isEqual(mapping, preview.mapping)) {
+      return {
+        label: t('importExport.checkRows'),
+        variant: 'primary',
+        onPress: () => loadPreview({...input, mapping}),
+      };
+    }
+    if (counts.ready > 0) {
+      return {
+        label: t(`importExport.confirm.${input.mode}`, {count: counts.ready}),
+        disabledReason: run.disabledReason,
+        onPress: run.start,
+      };
+    }
+    const hasOnlyKnownProducts =
+      input.entity === 'products' && input.mode === 'add' && counts.skipped > 0;
+    return hasOnlyKnownProducts
       ? {
-          label: t(`importExport.confirm.${input.mode}`, {count: counts.ready}),
-          disabledReason: counts.ready === 0 ? t('importExport.nothingReady') : run.disabledReason,
-          onPress: run.start,
-        }
-      : {
-          label: t('importExport.checkRows'),
+          label: t('importExport.modes.update'),
           variant: 'primary',
-          onPress: () => loadPreview({...input, mapping}),
-        };
+          onPress: () => loadPreview({...input, mode: 'update'}),
+        }
+      : {label: t('importExport.otherFile'), variant: 'primary', onPress: props.onChooseFile};
+  }
 
   return (
     <>
@@ -80,6 +95,7 @@ export function ImportReview(props: ImportReviewProps): ReactNode {
           entity={input.entity}
           preview={preview}
           rows={acceptedRows}
+          onShowColumns={showColumns}
           onShowErrors={() => setSegment('errors')}
         />
       )}
@@ -88,7 +104,17 @@ export function ImportReview(props: ImportReviewProps): ReactNode {
       {segment === 'columns' && (
         <ColumnMapping {...props} mapping={mapping} onChange={setMapping} />
       )}
-      <ActionBar actions={[mainAction]} />
+      <ActionBar
+        actions={[
+          firstFilledSegment === 'errors' &&
+            segment !== 'columns' && {
+              label: t('importExport.matchColumns'),
+              variant: 'secondary',
+              onPress: showColumns,
+            },
+          getMainAction(),
+        ]}
+      />
     </>
   );
 }

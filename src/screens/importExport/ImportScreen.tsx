@@ -82,13 +82,19 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
   // A product file continues as opening stock on the same screen.
   const entity = input?.entity ?? route.params.entity;
 
-  function chooseFile(): void {
+  function chooseFile(templateId: string | undefined): void {
     services
       .pickSpreadsheet(FILE_LIMITS.bytes)
       .then(
         file =>
           file &&
-          loadPreview({entity, mode: input?.mode ?? 'add', warehouseId: input?.warehouseId, file}),
+          loadPreview({
+            entity,
+            mode: input?.mode ?? 'add',
+            warehouseId: input?.warehouseId,
+            templateId,
+            file,
+          }),
       )
       .catch(showError);
   }
@@ -100,7 +106,7 @@ export function ImportScreen({route}: ScreenProps<'Import'>): ReactNode {
     if (!input) {
       return <ImportStart entity={entity} onChooseFile={chooseFile} />;
     }
-    const stepProps = {input, loadPreview, onChooseFile: chooseFile};
+    const stepProps = {input, loadPreview, onChooseFile: () => chooseFile(input.templateId)};
     return preview ? (
       <ImportReview {...stepProps} preview={preview} />
     ) : (

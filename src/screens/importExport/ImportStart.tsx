@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {range} from 'es-toolkit';
+import {useState, type ReactNode} from 'react';
 import {BYTES_PER_MEGABYTE} from '../../../domain/core/files';
 import {
   getRequiredFields,
@@ -13,30 +14,40 @@ import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {ScrollBody} from '../../components/frame/ScrollBody';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
+import {formatList} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
 import {ImportStages} from './ImportStages';
+import {ImportTemplateInput} from './ImportTemplateInput';
 import {buildDefaultColumns, buildExampleSheet} from './sheetContent';
 import {SheetPreview} from './SheetPreview';
 import {useShareSpreadsheet} from './useShareSpreadsheet';
 
-export function ImportStart({
-  entity,
-  onChooseFile,
-}: {
+/** Empty rows carry the text format, which stops a spreadsheet from turning part numbers into numbers. */
+const BLANK_ROW_COUNT = 1000;
+
+interface ImportStartProps {
   entity: ImportEntity;
-  onChooseFile: () => void;
-}): ReactNode {
+  onChooseFile: (templateId: string | undefined) => void;
+}
+
+export function ImportStart({entity, onChooseFile}: ImportStartProps): ReactNode {
   const t = useTranslate();
   const {role} = useCaller();
-  const {data: templates} = useApiQuery('templates.listColumnOptions', {kind: 'import', entity});
+  const {data: templates = []} = useApiQuery('templates.listColumnOptions', {
+    kind: 'import',
+    entity,
+  });
+  const [templateId, setTemplateId] = useState<string>();
   const example = buildExampleSheet(
     entity,
-    templates?.[0]?.columns ?? buildDefaultColumns(getVisibleImportFields(role, entity)),
+    templates.find(({id}) => id === templateId)?.columns ??
+      buildDefaultColumns(getVisibleImportFields(role, entity)),
   );
   const blankFileButton = useShareSpreadsheet(() => ({
     ...example,
-    rows: [],
+    rows: range(BLANK_ROW_COUNT).map(() => example.columns.map(() => '')),
     baseName: t(`importExport.entities.${entity}`),
     format: 'xlsx',
   }));
@@ -50,6 +61,15 @@ export function ImportStart({
           title={t('importExport.startTitle')}
           detail={t('importExport.startHelp')}
         />
+        {templates.length > 0 && (
+          <FieldGroup>
+            <ImportTemplateInput
+              templates={templates}
+              value={templateId}
+              onChange={setTemplateId}
+            />
+          </FieldGroup>
+        )}
         <SectionHeading icon="table-eye" title={t('importExport.example')} />
         <SheetPreview {...example} rowCount={2} />
         <SectionHeading icon="information-outline" title={t('importExport.goodToKnow')} />
@@ -57,9 +77,9 @@ export function ImportStart({
           details={[
             {
               label: t('importExport.neededColumns'),
-              value: getRequiredFields(entity, 'add')
-                .map(field => t(`importExport.fields.${field}`))
-                .join(', '),
+              value: formatList(
+                getRequiredFields(entity, 'add').map(field => t(`importExport.fields.${field}`)),
+              ),
             },
             {label: t('importExport.files'), value: 'CSV, XLSX'},
             {
@@ -78,7 +98,7 @@ export function ImportStart({
           {...blankFileButton, label: t('importExport.blankFile'), variant: 'secondary'},
           {
             label: t('importExport.chooseFile'),
-            onPress: onChooseFile,
+            onPress: () => onChooseFile(templateId),
             disabledReason: blankFileButton.disabledReason,
           },
         ]}

@@ -11,6 +11,7 @@ import {Text} from '../../components/base/Text';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Notice} from '../../components/blocks/Notice';
 import {RowList} from '../../components/states/RowList';
+import {formatList} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
 import {describeImportValue, describeProblem} from './importLabels';
@@ -64,6 +65,15 @@ interface AcceptedRowListProps {
   preview: ImportPreview;
   rows: readonly AcceptedRow[];
   onShowErrors: () => void;
+  onShowColumns: () => void;
+}
+
+/** The headings of the filled columns that neither this import nor the following stock import reads. */
+function listUnusedHeadings({columns, mapping, stockMapping}: ImportPreview): string[] {
+  const usedIndexes = [...mapping, ...(stockMapping ?? [])].map(column => column.columnIndex);
+  return columns
+    .filter(({sample}, index) => sample !== '' && !usedIndexes.includes(index))
+    .map(column => column.heading);
 }
 
 export function AcceptedRowList({
@@ -71,10 +81,12 @@ export function AcceptedRowList({
   preview,
   rows,
   onShowErrors,
+  onShowColumns,
 }: AcceptedRowListProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
   const errorCount = preview.errorRows.length;
+  const unusedHeadings = listUnusedHeadings(preview);
   return (
     <RowList
       source={{data: useRowsWithIds(rows)}}
@@ -87,6 +99,15 @@ export function AcceptedRowList({
               tone="danger"
               title={t('importExport.errorsLeftOut', {count: errorCount})}
               onPress={onShowErrors}
+            />
+          )}
+          {unusedHeadings.length > 0 && (
+            <Notice
+              tone="info"
+              icon="table-column-remove"
+              title={t('importExport.unusedColumns', {count: unusedHeadings.length})}
+              detail={formatList(unusedHeadings)}
+              onPress={onShowColumns}
             />
           )}
           {preview.foreignColumns.map((column, index) => (

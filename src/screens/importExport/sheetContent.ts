@@ -10,7 +10,7 @@ import {getVisibleExportFields} from '../../../domain/importExport/exportLists';
 import {CELL_TYPES, type SheetContent} from '../../../domain/importExport/exportOperations';
 import type {Caller} from '../../../domain/access/scope';
 import {getImportFields} from '../../../domain/importExport/importEntities';
-import type {ImportEntity} from '../../../domain/importExport/importValues';
+import {NUMBER_FIELDS, type ImportEntity} from '../../../domain/importExport/importValues';
 import type {TemplateColumn} from '../../../domain/templates/records';
 import {describeAssignee} from '../../locales/describe';
 import {formatCountry} from '../../locales/format';
@@ -68,7 +68,7 @@ export function buildExportSheet(
   };
 }
 
-export function buildTextSheet(headings: readonly string[], rows: string[][] = []): SheetContent {
+export function buildTextSheet(headings: readonly string[], rows: string[][]): SheetContent {
   return {columns: headings.map(heading => ({heading, type: 'text'})), rows};
 }
 
@@ -77,12 +77,14 @@ export function buildExampleSheet(
   entity: ImportEntity,
   columns: readonly TemplateColumn[],
 ): SheetContent {
-  const cells = columns.map(column => {
-    const field = getImportFields(entity).find(candidate => candidate === column.field);
-    return field ? translate(`importExport.examples.${field}`) : '';
-  });
-  return buildTextSheet(
-    columns.map(column => column.heading),
-    [cells],
+  const fields = columns.map(column =>
+    getImportFields(entity).find(field => field === column.field),
   );
+  return {
+    columns: columns.map(({field, heading}) => ({
+      heading,
+      type: NUMBER_FIELDS.some(numberField => numberField === field) ? 'number' : 'text',
+    })),
+    rows: [fields.map(field => (field ? translate(`importExport.examples.${field}`) : ''))],
+  };
 }

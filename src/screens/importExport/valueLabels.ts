@@ -29,6 +29,7 @@ const ENTITY_GROUPS: Partial<Record<ExportEntity, LabelGroups>> = {
   opportunities: {status: 'opportunities.statuses', stage: 'opportunities.stages'},
   orders: {status: 'orders.statuses'},
   productionPlans: {status: 'production.statuses'},
+  products: {status: 'products.statuses', storefrontStatus: 'storefront.filters'},
   purchaseOrders: {status: 'purchasing.orderStatuses'},
   purchasePlans: {status: 'purchasing.planStatuses'},
   quotes: {status: 'quotes.statuses'},

@@ -55,7 +55,7 @@ function ProductPage({product, onRefresh}: ProductPageProps): ReactNode {
           <Notice
             tone="info"
             icon="archive-outline"
-            title={t('products.archived')}
+            title={t('products.statuses.archived')}
             detail={t('products.archivedHelp')}
           />
         )}

@@ -33,7 +33,7 @@ export function ProductRow({product, searchText = '', ...rowProps}: ProductRowPr
       facts={[product.sku, findMatchingDetail(product, searchText)]}
       pill={
         product.isArchived
-          ? {label: t('products.archived'), tone: 'neutral'}
+          ? {label: t('products.statuses.archived'), tone: 'neutral'}
           : getAvailabilityPill(t, product)
       }
     />
