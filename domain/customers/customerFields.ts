@@ -21,19 +21,20 @@ export const MAX_ADDRESSES = 10;
 const MAX_ADDRESS_LENGTH = 500;
 
 /** What a customer's owner edits. */
-export type CustomerFields = Pick<
-  Customer,
-  | 'name'
-  | 'country'
-  | 'channel'
-  | 'contacts'
-  | 'addresses'
-  | 'currency'
-  | 'paymentTerms'
-  | 'incoterm'
-  | 'incotermPlace'
-  | 'note'
->;
+export const CUSTOMER_FIELDS = [
+  'name',
+  'country',
+  'channel',
+  'contacts',
+  'addresses',
+  'currency',
+  'paymentTerms',
+  'incoterm',
+  'incotermPlace',
+  'note',
+] as const;
+
+export type CustomerFields = Pick<Customer, (typeof CUSTOMER_FIELDS)[number]>;
 
 export const EMPTY_CONTACT: Contact = {name: '', email: '', phone: ''};
 

@@ -9,6 +9,7 @@ import {createEnumSchema, createObjectSchema, idSchema, type SchemaKeys} from '.
 import type {EmailText} from '../templates/emailTemplates';
 import {DOCUMENT_KINDS, SOURCE_COLLECTIONS, type DocumentKind, type DocumentSource} from './kinds';
 import type {MissingDetail} from './missingDetails';
+import type {SourceContent} from './records';
 
 const DOCUMENT_FORMATS = ['pdf', 'xlsx'] as const;
 
@@ -24,6 +25,7 @@ export type RenderedFile =
 export interface DocumentOptions {
   /** The documents that the caller may get. */
   documents: {kind: DocumentKind; missingDetails: MissingDetail[]}[];
+  party: SourceContent['party'];
   /** The language that suits the other party. */
   language: Language;
   /** The other party's email address. Empty when unknown or hidden. */

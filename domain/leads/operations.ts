@@ -55,6 +55,11 @@ export interface AssignLeadsInput {
   ownerId: string;
 }
 
+export interface ConvertLeadInput extends VersionedInput {
+  /** Links the lead to this customer instead of creating one. */
+  customerId?: string;
+}
+
 export interface LeadFilters {
   status?: LeadStatus;
   ownerId?: string;
@@ -127,8 +132,8 @@ export const leadsOperations = {
     access: SELLER_ACCESS,
     isQueueable: true,
   }),
-  'leads.convert': defineCommand<VersionedInput, {customerId: string}>({
-    input: versionedInputSchema,
+  'leads.convert': defineCommand<ConvertLeadInput, {customerId: string}>({
+    input: createObjectSchema({...versionedKeys, customerId: idSchema.optional()}),
     access: SELLER_ACCESS,
   }),
   'leads.markLost': defineCommand<ReasonInput, SavedRecord>({

@@ -104,6 +104,11 @@ export const opportunitiesOperations = {
     input: reasonInputSchema,
     access: SELLER_ACCESS,
   }),
+  /** For a deal whose order was not made from this opportunity. */
+  'opportunities.markWon': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: SELLER_ACCESS,
+  }),
   'opportunities.reopen': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
     access: SELLER_ACCESS,

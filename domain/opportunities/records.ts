@@ -27,6 +27,11 @@ export interface Opportunity extends OwnedRecord, FollowUpDates {
   wonOrders: {id: string; number: string}[];
 }
 
+/** An opportunity that an order won is reopened only by cancelling that order. */
+export function canReopen({status, wonOrders}: Opportunity): boolean {
+  return status !== 'open' && wonOrders.length === 0;
+}
+
 export interface OpportunitiesRecords {
   opportunities: Opportunity;
 }

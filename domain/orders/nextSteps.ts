@@ -9,7 +9,7 @@ import type {OrderSupply, VisibleOrderDetail} from './orderDetail';
 import {getOrderedQuantity, getOutstanding, isBooked, isFullyShipped} from './progress';
 
 export interface OrderStage {
-  name: 'closed' | 'deposit' | 'stocking' | 'shipped' | 'paid';
+  name: 'draft' | 'closed' | 'deposit' | 'stocking' | 'shipped' | 'balance' | 'payment';
   isDone: boolean;
 }
 
@@ -29,11 +29,11 @@ export function getOrderStages({
     shipments.every(({status}) => status === 'ready' || status === 'shipped');
   const hasDeposit = collectionItems.some(item => item.kind === 'deposit');
   return compact<OrderStage | false>([
-    {name: 'closed', isDone: isBooked(order)},
+    {name: isBooked(order) ? 'closed' : 'draft', isDone: isBooked(order)},
     hasDeposit && {name: 'deposit', isDone: isPaid || isPositive(order.collected)},
     {name: 'stocking', isDone: isStocked},
     {name: 'shipped', isDone: isFullyShipped(order)},
-    {name: 'paid', isDone: isPaid},
+    {name: hasDeposit ? 'balance' : 'payment', isDone: isPaid},
   ]);
 }
 

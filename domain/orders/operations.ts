@@ -20,7 +20,7 @@ import {
 import {CHANNELS, type Channel} from '../leads/channels';
 import {scheduleKeys, type ShippingSchedule} from '../shipping/operations';
 import {CONTAINER_TYPES, type ContainerSize} from './containers';
-import type {CustomerInsight} from './lastPrices';
+import type {CustomerInsight} from './customerInsight';
 import type {OrderDetail} from './orderDetail';
 import type {Margin} from './pricing';
 import {ORDER_STATUSES, type Order} from './records';

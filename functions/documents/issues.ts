@@ -47,6 +47,7 @@ export const getDocumentOptions: Handler<'documents.getOptions'> = async (contex
       kind,
       missingDetails: findMissingDetails(kind, {content, masterData}),
     })),
+    party: content.party,
     language: proposeLanguage(context, content, currentData),
     recipient:
       omitHiddenContact(context, content.party, currentData.counterparty).contact?.email ?? '',

@@ -1,14 +1,17 @@
-import {compact} from 'es-toolkit';
+import {compact, uniq, uniqBy} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import {LIMITS} from '../../domain/core/limits';
 import {parseDocumentNumber, type TypedDocumentNumber} from '../../domain/home/documentNumbers';
 import type {SearchMatch} from '../../domain/home/operations';
+import type {Order} from '../../domain/orders/records';
 import {
   COLLECTION_NAMES,
   getRecordDefinition,
+  getRecordPath,
   type CollectionName,
 } from '../../domain/registry/records';
 import type {Context} from '../core/context';
+import type {Filter} from '../core/querySpec';
 import {searchByName} from '../core/searchByName';
 import type {Handler} from '../core/serverModule';
 
@@ -22,17 +25,11 @@ function getPartyName(record: object): string {
 async function findDocuments(
   context: Context,
   collection: CollectionName,
-  {prefix, digits}: TypedDocumentNumber,
+  filter: Filter<Pick<Order, 'number' | 'buyerReference'>>,
 ): Promise<SearchMatch[]> {
-  const numbers = (getRecordDefinition(collection).numberPrefixes ?? [])
-    .filter(candidate => prefix === undefined || candidate === prefix)
-    .map(candidate => `${candidate}-${digits}`);
-  if (numbers.length === 0) {
-    return [];
-  }
-  // Every collection with number prefixes has a `number` field, as orders do.
+  // `collection` has the filtered field, as orders do.
   const records = await context.store.query(collection as 'orders', {
-    filters: [['number', 'in', numbers]],
+    filters: [filter],
     limit: LIMITS.pageSize,
   });
   return records
@@ -43,6 +40,22 @@ async function findDocuments(
       number: record.number,
       name: getPartyName(record),
     }));
+}
+
+async function findByNumber(
+  context: Context,
+  collection: CollectionName,
+  {prefix, digits}: TypedDocumentNumber,
+): Promise<SearchMatch[]> {
+  const numbers = (getRecordDefinition(collection).numberPrefixes ?? [])
+    .filter(candidate => prefix === undefined || candidate === prefix)
+    .map(candidate => `${candidate}-${digits}`);
+  return numbers.length > 0 ? findDocuments(context, collection, ['number', 'in', numbers]) : [];
+}
+
+async function findByBuyerReference(context: Context, searchText: string): Promise<SearchMatch[]> {
+  const references = uniq([searchText, searchText.toUpperCase()]);
+  return searchText ? findDocuments(context, 'orders', ['buyerReference', 'in', references]) : [];
 }
 
 async function findCompanies(
@@ -58,10 +71,11 @@ export const searchRecords: Handler<'home.search'> = async (context, {searchText
   const number = parseDocumentNumber(searchText);
   const matches = await Promise.all([
     ...(number
-      ? COLLECTION_NAMES.map(collection => findDocuments(context, collection, number))
+      ? COLLECTION_NAMES.map(collection => findByNumber(context, collection, number))
       : []),
+    findByBuyerReference(context, searchText),
     findCompanies(context, 'customers', searchText),
     findCompanies(context, 'leads', searchText),
   ]);
-  return matches.flat();
+  return uniqBy(matches.flat(), getRecordPath);
 };

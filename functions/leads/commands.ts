@@ -56,20 +56,22 @@ export const addLeadFollowUp: Handler<'leads.addFollowUp'> = async (context, inp
   return toSavedRecord(createFollowUp(context, 'leads', input));
 };
 
-export const convertLead: Handler<'leads.convert'> = async (context, {id}) => {
+export const convertLead: Handler<'leads.convert'> = async (context, {id, customerId}) => {
   const lead = await context.store.get('leads', id);
   assertLeadOpen(lead);
   const {name, country, channel, note, contact} = lead;
   const ownerId = lead.ownerId ?? context.user.id;
-  const customer = createCustomer(context, {
-    name,
-    country,
-    channel,
-    note,
-    ownerId,
-    contacts: [contact],
-    fromLeadId: id,
-  });
+  const customer = customerId
+    ? await getVisibleRecord(context, 'customers', customerId)
+    : createCustomer(context, {
+        name,
+        country,
+        channel,
+        note,
+        ownerId,
+        contacts: [contact],
+        fromLeadId: id,
+      });
   context.store.update('leads', id, {
     ownerId,
     sharedWith: [],

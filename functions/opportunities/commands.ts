@@ -3,6 +3,7 @@ import {convertToCents} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
 import {applyFollowUp, NO_FOLLOW_UP_DATES} from '../../domain/leads/followUps';
+import {canReopen} from '../../domain/opportunities/records';
 import {addHistory} from '../activity/history';
 import type {Context} from '../core/context';
 import {getVisibleRecord} from '../core/scopedReads';
@@ -79,9 +80,15 @@ export const markOpportunityLost: Handler<'opportunities.markLost'> = async (
   );
 };
 
+export const markOpportunityWon: Handler<'opportunities.markWon'> = async (context, {id}) => {
+  await assertOpportunityOpen(context, id);
+  addHistory(context, 'opportunities', id, 'opportunities.markedWon');
+  return toSavedRecord(context.store.update('opportunities', id, {status: 'won'}));
+};
+
 export const reopenOpportunity: Handler<'opportunities.reopen'> = async (context, {id}) => {
-  if ((await context.store.get('opportunities', id)).status !== 'lost') {
-    throw new AppError('leads.notLost');
+  if (!canReopen(await context.store.get('opportunities', id))) {
+    throw new AppError('opportunities.cannotReopen');
   }
   addHistory(context, 'opportunities', id, 'leads.reopened');
   return toSavedRecord(context.store.update('opportunities', id, {status: 'open', lostReason: ''}));

@@ -4,6 +4,7 @@ import type {ServerModule} from '../core/serverModule';
 import {
   addOpportunityFollowUp,
   markOpportunityLost,
+  markOpportunityWon,
   reopenOpportunity,
   saveOpportunity,
   setStage,
@@ -17,6 +18,7 @@ export const opportunitiesServer: ServerModule<typeof opportunitiesOperations> =
     'opportunities.setStage': setStage,
     'opportunities.addFollowUp': addOpportunityFollowUp,
     'opportunities.markLost': markOpportunityLost,
+    'opportunities.markWon': markOpportunityWon,
     'opportunities.reopen': reopenOpportunity,
     'opportunities.get': getOpportunity,
     'opportunities.list': listOpportunities,

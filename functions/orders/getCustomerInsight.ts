@@ -1,6 +1,10 @@
 import {hasModule} from '../../domain/access/permissions';
 import {toCustomerOption} from '../../domain/customers/customerFields';
-import {getLastPrices, LAST_PRICE_ORDER_COUNT} from '../../domain/orders/lastPrices';
+import {
+  getLastPrices,
+  getLastRouting,
+  LAST_PRICE_ORDER_COUNT,
+} from '../../domain/orders/customerInsight';
 import {loadCustomerBalance} from '../collections/customerBalance';
 import {listVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
@@ -21,5 +25,10 @@ export const getCustomerInsight: Handler<'orders.getCustomerInsight'> = async (c
         })
       : {rows: []},
   ]);
-  return {customer: toCustomerOption(customer), balance, lastPrices: getLastPrices(orders.rows)};
+  return {
+    customer: toCustomerOption(customer),
+    balance,
+    lastPrices: getLastPrices(orders.rows),
+    lastRouting: getLastRouting(orders.rows),
+  };
 };

@@ -30,7 +30,7 @@ export const markQuoteAccepted: Handler<'quotes.markAccepted'> = (context, {id})
 };
 
 export const markQuoteRejected: Handler<'quotes.markRejected'> = (context, {id, reason}) => {
-  addHistory(context, 'quotes', id, 'core.rejected', {reason});
+  addHistory(context, 'quotes', id, 'quotes.rejected', {reason});
   return changeStatus(context, id, 'rejected', reason);
 };
 

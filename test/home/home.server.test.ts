@@ -42,7 +42,7 @@ beforeAll(async () => {
   const {shippingPlanId, collectionItemIds} = await createClosedOrder(company, {lines});
   await shipPlan(company, shippingPlanId);
   await collectItem(company, collectionItemIds[0]!);
-  await createClosedOrder(company, {lines});
+  await createClosedOrder(company, {lines, buyerReference: 'GL/4471'});
   await createOpportunity(company);
   await createPurchasePlan(company, {lines});
   await savePurchaseOrder(company, {lines});
@@ -116,6 +116,12 @@ test('a document is found by its number as typed', async () => {
   ]);
 });
 
+test('an order is found by the buyer’s reference', async () => {
+  expect(await company.call('salesperson', 'home.search', {searchText: 'gl/4471'})).toMatchObject([
+    {number: 'SO-0002'},
+  ]);
+});
+
 test('bare digits find only the documents that the role may open', async () => {
   const matches = await company.call('inspector', 'home.search', {searchText: '1'});
   expect(matches.map(match => match.number)).toEqual(['MP-0001', 'WO-0001']);
@@ -127,7 +133,7 @@ test('a customer is found by a word of its name', async () => {
   );
 });
 
-test.each(['SO-0001', 'Gulf'])(
+test.each(['SO-0001', 'GL/4471', 'Gulf'])(
   'the search for %s finds nothing outside the scope',
   async searchText => {
     expect(await company.call('soloSalesperson', 'home.search', {searchText})).toEqual([]);

@@ -162,6 +162,14 @@ describe('ending', () => {
     });
   });
 
+  test('a lead linked to an existing customer creates no other', async () => {
+    const customerId = await convertLead(company, await createLead(company));
+    const id = await createLead(company);
+    await company.call('salesperson', 'leads.convert', {id, version: 1, customerId});
+    expect(await company.readRecord('leads', id)).toMatchObject({status: 'converted', customerId});
+    expect(await company.readRecords('customers', {fromLeadId: id})).toEqual([]);
+  });
+
   test('two conversions at the same moment create one customer', async () => {
     const id = await createLead(company);
     await Promise.allSettled([convertLead(company, id), convertLead(company, id, 'salesManager')]);

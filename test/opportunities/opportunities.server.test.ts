@@ -86,6 +86,21 @@ describe('an opportunity', () => {
     expect(await readOpportunity()).toMatchObject({status: 'open', lostReason: ''});
   });
 
+  test('is reopened after being marked won', async () => {
+    await company.call('salesperson', 'opportunities.markWon', {id, version: 1});
+    expect((await readOpportunity()).status).toBe('won');
+    await company.call('salesperson', 'opportunities.reopen', {id, version: 2});
+    expect((await readOpportunity()).status).toBe('open');
+  });
+
+  test('cannot be reopened while its order stands', async () => {
+    await closeOrder();
+    await expectRefusal(
+      company.call('salesperson', 'opportunities.reopen', {id, version: 1}),
+      'opportunities.cannotReopen',
+    );
+  });
+
   test('cannot move to another customer', async () => {
     const fields = pick(await readOpportunity(), [
       'id',

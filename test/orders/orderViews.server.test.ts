@@ -205,3 +205,20 @@ test('the last price is that of the latest booked order, after its discount', as
   });
   expect(lastPrices).toMatchObject([{productId, unitPrice: '4.90'}]);
 });
+
+test('a customer’s last ports and marks come from the latest order that has any', async () => {
+  const customerId = await createCustomer(company);
+  const lines = [{productId: await createProduct(company), quantity: 1}];
+  await createClosedOrder(company, {customerId, lines, shippingMarks: 'GULF LINE'});
+  await createClosedOrder(company, {
+    customerId,
+    lines,
+    loadingPort: '',
+    dischargePort: '',
+    shippingMarks: '',
+  });
+  const {lastRouting} = await company.call('salesperson', 'orders.getCustomerInsight', {
+    id: customerId,
+  });
+  expect(lastRouting).toMatchObject({shippingMarks: 'GULF LINE'});
+});

@@ -118,7 +118,7 @@ const zh: DocumentTexts = {
   date: '日期',
   validUntil: '有效期至',
   orderNumber: '订单号',
-  buyerReference: '买方参考号',
+  buyerReference: '客户订单号',
   shipDate: '发货日期',
   deliveryDate: '交货日期',
   deliverTo: '交货仓库',

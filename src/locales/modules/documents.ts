@@ -8,7 +8,7 @@ export const en = {
   builtInTemplate: 'Standard',
   recipient: 'Email goes to',
   notIssued: 'Once shared, it keeps today’s addresses and product details.',
-  issuedOn: 'Issue {{issueNumber}}, of {{issueDate, date}}',
+  issuedOn: 'Issued on {{issueDate, date}} (issue {{issueNumber}})',
   outdated:
     'An address or product has been edited since. Tap to issue it again with the new details.',
   reissue: 'Issue again',
@@ -16,7 +16,6 @@ export const en = {
   reissueHelp:
     'The new issue takes today’s company, address and product details, and replaces the earlier one.',
   missingTitle: 'Not filled in yet',
-  skuAndMore: '{{sku}} and {{otherCount, number}} more',
   missing: {
     companyAddress: 'Your company’s address (in Settings)',
     partyAddress: 'The recipient’s postal address',
@@ -53,7 +52,6 @@ export const zh: ChineseMessages<typeof en> = {
   reissueTitle: '重新签发？',
   reissueHelp: '新单据将使用今天的公司、地址和产品资料，并取代之前签发的单据。',
   missingTitle: '以下资料尚未填写',
-  skuAndMore: '{{sku}} 及另外 {{otherCount, number}} 个产品',
   missing: {
     companyAddress: '本公司地址（在设置中填写）',
     partyAddress: '对方地址',

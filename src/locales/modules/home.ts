@@ -25,11 +25,15 @@ export const en = {
   },
   captions: {
     overdue: '{{amount}} overdue',
+    overdue_zero: 'Nothing overdue',
     refunded: '{{amount}} refunded',
+    refunded_zero: 'No refunds',
     opportunities_one: '{{count, number}} opportunity',
     opportunities_other: '{{count, number}} opportunities',
     late: '{{count, number}} past due',
+    late_zero: 'None past due',
     cancelled: '{{count, number}} cancelled',
+    cancelled_zero: 'None cancelled',
     unitsInStock_one: '{{count, number}} unit into stock',
     unitsInStock_other: '{{count, number}} units into stock',
     batches_one: '{{count, number}} batch',
@@ -53,7 +57,8 @@ export const en = {
   },
   search: {
     placeholder: 'Part, customer or document number',
-    help: 'Type a SKU, an OEM number, a vehicle, a customer’s name, or a number such as SO-0140.',
+    help: 'Type a SKU, an OEM number, a vehicle, a customer’s name, a buyer’s reference, or a number such as SO-0140.',
+    moreParts: 'Only the first {{count}} parts are shown. Type more, or search in Products.',
     offline: 'Customers and documents are searched when you are back online.',
     kinds: {
       customers: 'Customer',
@@ -97,10 +102,14 @@ export const zh: ChineseMessages<typeof en> = {
   },
   captions: {
     overdue: '逾期 {{amount}}',
+    overdue_zero: '无逾期',
     refunded: '退款 {{amount}}',
+    refunded_zero: '无退款',
     opportunities_other: '{{count, number}} 个商机',
     late: '{{count, number}} 个已延误',
+    late_zero: '无延误',
     cancelled: '{{count, number}} 个已取消',
+    cancelled_zero: '无取消',
     unitsInStock_other: '入库 {{count, number}} 件',
     batches_other: '{{count, number}} 批',
     failed_other: '不合格 {{count, number}} 件',
@@ -110,7 +119,7 @@ export const zh: ChineseMessages<typeof en> = {
   setup: {
     title: '开始使用',
     progress: '已完成 {{done}}/{{total}}',
-    companyDetails: {title: '完善公司资料', help: '单据上使用的地址、银行和标志'},
+    companyDetails: {title: '完善公司资料', help: '单据上使用的地址、收款银行和 Logo'},
     products: {title: '导入产品', help: '支持 CSV 或 Excel 文件'},
     colleagues: {title: '邀请同事', help: '每人按角色看到相应的功能'},
     customer: {title: '添加第一个客户', help: '设置其币种和条款'},
@@ -118,7 +127,8 @@ export const zh: ChineseMessages<typeof en> = {
   },
   search: {
     placeholder: '配件、客户或单号',
-    help: '输入 SKU、OEM 号、车型、客户名称，或 SO-0140 这样的单号。',
+    help: '输入 SKU、OEM 号、车型、客户名称、客户订单号，或 SO-0140 这样的单号。',
+    moreParts: '仅显示前 {{count}} 个配件。请输入更多关键字，或到“产品”中搜索。',
     offline: '恢复联网后才能搜索客户和单据。',
     kinds: {
       customers: '客户',

@@ -16,6 +16,9 @@ export const en = {
   newestFirst: 'Newest first',
   allStages: 'All stages',
   changeStage: 'Change stage',
+  markWon: 'Mark won',
+  total_one: 'Total, {{count}} opportunity',
+  total_other: 'Total, {{count, number}} opportunities',
   stageWithCount: '{{stage}} ({{count, number}})',
   stages: {
     qualifying: 'Qualifying',
@@ -27,11 +30,13 @@ export const en = {
   steps: {followUp: {label: 'Opportunity', title: 'Follow up the opportunity'}},
   history: {
     stageSet: 'Moved to $t(opportunities.stages.{{stage}})',
+    markedWon: 'Marked won',
     won: 'Won with order {{number}}',
     orderCancelled: 'Order {{number}} was cancelled',
   },
   errors: {
     customerFixed: 'An opportunity stays with its customer. Add a new one for another customer.',
+    cannotReopen: 'This opportunity is already open, or was won by an order that still stands.',
     notOpen: 'This opportunity has already been won or lost.',
   },
 };
@@ -41,7 +46,7 @@ export const zh: ChineseMessages<typeof en> = {
   new: '新建商机',
   add: '添加商机',
   edit: '编辑商机',
-  empty: '添加一笔预期的生意，一直跟进到成单。',
+  empty: '添加客户的采购意向，并持续跟进到成单。',
   title: '客户需求',
   titlePlaceholder: '春季补货刹车片',
   titleFact: '{{title}}',
@@ -52,17 +57,21 @@ export const zh: ChineseMessages<typeof en> = {
   newestFirst: '最新商机',
   allStages: '全部阶段',
   changeStage: '更改阶段',
+  markWon: '标记赢单',
+  total_other: '合计 {{count, number}} 个商机',
   stageWithCount: '{{stage}}（{{count, number}}）',
-  stages: {qualifying: '需求确认', sampling: '寄样', quoted: '已报价', negotiating: '谈判'},
+  stages: {qualifying: '需求确认', sampling: '寄样', quoted: '已报价', negotiating: '谈判中'},
   statuses: {open: '进行中', won: '已赢单', lost: '已流失'},
   steps: {followUp: {label: '商机跟进', title: '跟进商机'}},
   history: {
     stageSet: '阶段改为$t(opportunities.stages.{{stage}})',
+    markedWon: '标记赢单',
     won: '已赢单，订单 {{number}}',
     orderCancelled: '订单 {{number}} 已取消',
   },
   errors: {
     customerFixed: '商机的客户不能更改，请为其他客户另建商机。',
+    cannotReopen: '该商机仍在进行中，或已有成交订单，不能重新打开。',
     notOpen: '该商机已赢单或已流失。',
   },
 };

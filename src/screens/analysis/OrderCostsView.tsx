@@ -17,6 +17,7 @@ import {formatDate, formatMoney, formatReference} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
+import {describeSkus} from '../orders/salesText';
 import {useNoOrdersState} from './useNoOrdersState';
 
 function getVariancePill(
@@ -62,6 +63,7 @@ function OrderCostRow({order}: {order: RowOf<'analysis.listOrderCosts'>}): React
       facts={[
         formatDate(order.date),
         formatReference(order.number),
+        order.marginPercent && t('analysis.marginPercent', {percent: order.marginPercent}),
         shipment &&
           Number(shippedPercent) < 100 &&
           t('analysis.shippedShare', {percent: shippedPercent}),
@@ -85,7 +87,7 @@ function OrderCostRow({order}: {order: RowOf<'analysis.listOrderCosts'>}): React
       ))}
       {unknownCostSkus.length > 0 && (
         <Text variant="meta" color="amber" numberOfLines={2}>
-          {t('analysis.costMissingFor', {skus: unknownCostSkus.join(', ')})}
+          {t('analysis.costMissingFor', {skus: describeSkus(unknownCostSkus)})}
         </Text>
       )}
     </ListRow>

@@ -1,9 +1,6 @@
 import {useState, type ReactNode} from 'react';
-import type {PerformanceFigures} from '../../../domain/analysis/performance';
 import {useApiQuery} from '../../api/useApiQuery';
 import {createBarScale} from '../../components/blocks/barScale';
-import {formatCardMoney} from '../../components/blocks/cardMoney';
-import {FigureCards} from '../../components/blocks/Figures';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {Segments} from '../../components/blocks/Segments';
 import {PeriodFilter} from '../../components/frame/PeriodFilter';
@@ -11,33 +8,10 @@ import {getPresetPeriod} from '../../components/frame/periodPresets';
 import {Screen} from '../../components/frame/Screen';
 import {Strip} from '../../components/frame/Strip';
 import {RowList} from '../../components/states/RowList';
-import {formatNumber} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {PerformanceCards} from './PerformanceCards';
 import {PerformerRow} from './PerformerRow';
-
-function TotalCards({total}: {total: PerformanceFigures}): ReactNode {
-  const t = useTranslate();
-  const currency = useCaller().company.baseCurrency;
-  return (
-    <FigureCards
-      cards={[
-        {
-          label: t('analysis.orderAmount'),
-          value: formatCardMoney(total.orderAmount, currency),
-          caption: t('analysis.orderCount', {count: total.orderCount}),
-        },
-        {
-          label: t('analysis.collectedAmount'),
-          value: formatCardMoney(total.collectedAmount, currency),
-        },
-        {label: t('analysis.convertedLeads'), value: formatNumber(total.convertedCount)},
-        {label: t('analysis.overdueTasks'), value: formatNumber(total.overdueTaskCount)},
-      ]}
-    />
-  );
-}
 
 export function PerformanceScreen(): ReactNode {
   const t = useTranslate();
@@ -59,7 +33,7 @@ export function PerformanceScreen(): ReactNode {
         header={
           performance && (
             <>
-              <TotalCards total={performance.total} />
+              <PerformanceCards total={performance.total} period={period} />
               {hasTeams ? (
                 <Segments
                   value={grouping}

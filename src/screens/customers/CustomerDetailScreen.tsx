@@ -47,6 +47,11 @@ function CustomerDetail({customer, onRefresh}: CustomerDetailProps): ReactNode {
         },
       ]}
       menu={[
+        canCall('orders.save') && {
+          icon: 'cart-outline',
+          label: t('orders.new'),
+          onPress: () => navigation.push('OrderEditor', {customerId}),
+        },
         hasModule('collections') && {
           icon: 'file-document-outline',
           label: t('customers.statement'),

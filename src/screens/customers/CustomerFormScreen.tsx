@@ -1,7 +1,11 @@
+import {pick} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {createId} from '../../../domain/core/ids';
-import {CUSTOMER_DEFAULTS, EMPTY_CONTACT} from '../../../domain/customers/customerFields';
-import {INCOTERMS} from '../../../domain/orders/terms';
+import {
+  CUSTOMER_DEFAULTS,
+  CUSTOMER_FIELDS,
+  EMPTY_CONTACT,
+} from '../../../domain/customers/customerFields';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -15,7 +19,7 @@ import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {getPaymentTermsOptions} from '../orders/paymentTermsOptions';
+import {getIncotermOptions, getPaymentTermsOptions} from '../orders/termsOptions';
 import {CustomerIdentityFields} from './CustomerIdentityFields';
 import {AddressListFields, ContactListFields} from './CustomerListFields';
 
@@ -24,24 +28,14 @@ function CustomerForm({customer}: {customer?: Reply<'customers.get'>}): ReactNod
   const navigation = useAppNavigation();
   const {canSee} = useAccess();
   const [id] = useState(() => customer?.id ?? createId());
-  const {name, country, channel, addresses, currency, paymentTerms, incoterm, incotermPlace, note} =
-    customer ?? CUSTOMER_DEFAULTS;
   const contacts = customer?.contacts?.length ? customer.contacts : [EMPTY_CONTACT];
   const commandForm = useCommandForm(
     'customers.save',
     {
+      ...pick(customer ?? CUSTOMER_DEFAULTS, CUSTOMER_FIELDS),
       id,
       version: customer?.version ?? 0,
-      name,
-      country,
-      channel,
       contacts,
-      addresses,
-      currency,
-      paymentTerms,
-      incoterm,
-      incotermPlace,
-      note,
     },
     {
       onSaved() {
@@ -61,17 +55,17 @@ function CustomerForm({customer}: {customer?: Reply<'customers.get'>}): ReactNod
         <SelectField
           control={control}
           name="paymentTerms"
-          label={t('customers.paymentTerms')}
+          label={t('orders.paymentTermsLabel')}
           options={getPaymentTermsOptions()}
         />
         <FieldRow>
           <SelectField
             control={control}
             name="incoterm"
-            label={t('customers.incoterm')}
-            options={INCOTERMS.map(value => ({value, label: value}))}
+            label={t('orders.incoterm')}
+            options={getIncotermOptions()}
           />
-          <TextField control={control} name="incotermPlace" label={t('customers.incotermPlace')} />
+          <TextField control={control} name="incotermPlace" label={t('orders.incotermPlace')} />
         </FieldRow>
         <TextField control={control} name="note" label={t('core.note')} multiline />
       </FieldGroup>

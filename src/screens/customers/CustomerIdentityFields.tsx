@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
-import type {Control} from 'react-hook-form';
+import {useWatch, type Control} from 'react-hook-form';
 import type {SaveCustomerInput} from '../../../domain/customers/operations';
-import {DropdownField, SelectField, TextField} from '../../components/forms/fields';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
-import {useCountryOptions, useCurrencyOptions} from '../../components/inputs/SelectInput';
+import {SelectField, TextField} from '../../components/forms/fields';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
+import {useCurrencyOptions} from '../../components/inputs/SelectInput';
 import {useTranslate} from '../../locales/i18n';
-import {getChannelOptions} from './channelOptions';
+import {useDuplicates} from '../leads/useDuplicates';
+import {OriginFields} from './OriginFields';
 
 export function CustomerIdentityFields({
   control,
@@ -13,36 +14,26 @@ export function CustomerIdentityFields({
   control: Control<SaveCustomerInput>;
 }): ReactNode {
   const t = useTranslate();
-  const countryOptions = useCountryOptions();
   const currencyOptions = useCurrencyOptions();
+  const [id, version, name] = useWatch({control, name: ['id', 'version', 'name']});
+  const [duplicate] = useDuplicates(id, version === 0 ? name : '');
   return (
     <FieldGroup>
       <TextField
         control={control}
         name="name"
         label={t('customers.companyName')}
+        hint={duplicate && t(`leads.duplicate.${duplicate.collection}`, {name: duplicate.name})}
         autoCapitalize="words"
       />
-      <SelectField
-        control={control}
-        name="country"
-        label={t('core.country')}
-        options={countryOptions}
-      />
-      <FieldRow>
-        <DropdownField
-          control={control}
-          name="channel"
-          label={t('customers.channel')}
-          options={getChannelOptions()}
-        />
+      <OriginFields control={control}>
         <SelectField
           control={control}
           name="currency"
           label={t('core.currency')}
           options={currencyOptions}
         />
-      </FieldRow>
+      </OriginFields>
     </FieldGroup>
   );
 }

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useFieldArray, type Control} from 'react-hook-form';
 import {EMPTY_CONTACT, MAX_ADDRESSES, MAX_CONTACTS} from '../../../domain/customers/customerFields';
 import type {SaveCustomerInput} from '../../../domain/customers/operations';
-import {Button} from '../../components/base/Button';
 import {Paragraph} from '../../components/blocks/containers';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {TextField} from '../../components/forms/fields';
+import {ButtonRow} from '../../components/frame/ActionBar';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {useTranslate} from '../../locales/i18n';
 import {ContactFields} from './ContactFields';
@@ -16,7 +16,7 @@ interface ListFieldsProps {
 
 export function ContactListFields({control}: ListFieldsProps): ReactNode {
   const t = useTranslate();
-  const {fields, append, remove} = useFieldArray({control, name: 'contacts'});
+  const {fields, append, remove, move} = useFieldArray({control, name: 'contacts'});
   return (
     <>
       <SectionHeading
@@ -29,15 +29,25 @@ export function ContactListFields({control}: ListFieldsProps): ReactNode {
           }
         }
       />
+      {fields.length > 1 && <Paragraph>{t('customers.firstOnDocuments')}</Paragraph>}
       {fields.map((field, index) => (
         <FieldGroup key={field.id}>
           <ContactFields control={control} getPath={name => `contacts.${index}.${name}`} />
           {fields.length > 1 && (
-            <Button
-              variant="link"
-              icon="close"
-              label={t('customers.removeContact')}
-              onPress={() => remove(index)}
+            <ButtonRow
+              actions={[
+                index > 0 && {
+                  variant: 'link',
+                  label: t('customers.moveToTop'),
+                  onPress: () => move(index, 0),
+                },
+                {
+                  variant: 'link',
+                  icon: 'close',
+                  label: t('customers.removeContact'),
+                  onPress: () => remove(index),
+                },
+              ]}
             />
           )}
         </FieldGroup>
@@ -48,7 +58,7 @@ export function ContactListFields({control}: ListFieldsProps): ReactNode {
 
 export function AddressListFields({control}: ListFieldsProps): ReactNode {
   const t = useTranslate();
-  const {fields, append, remove} = useFieldArray({control, name: 'addresses'});
+  const {fields, append, remove, move} = useFieldArray({control, name: 'addresses'});
   return (
     <>
       <SectionHeading
@@ -61,7 +71,8 @@ export function AddressListFields({control}: ListFieldsProps): ReactNode {
           }
         }
       />
-      <Paragraph>{t('customers.firstOnDocuments')}</Paragraph>
+      {fields.length === 0 && <Paragraph>{t('customers.noAddresses')}</Paragraph>}
+      {fields.length > 1 && <Paragraph>{t('customers.firstOnDocuments')}</Paragraph>}
       {fields.map((field, index) => (
         <FieldGroup key={field.id}>
           <TextField
@@ -76,11 +87,20 @@ export function AddressListFields({control}: ListFieldsProps): ReactNode {
             label={t('customers.address')}
             multiline
           />
-          <Button
-            variant="link"
-            icon="close"
-            label={t('customers.removeAddress')}
-            onPress={() => remove(index)}
+          <ButtonRow
+            actions={[
+              index > 0 && {
+                variant: 'link',
+                label: t('customers.moveToTop'),
+                onPress: () => move(index, 0),
+              },
+              {
+                variant: 'link',
+                icon: 'close',
+                label: t('customers.removeAddress'),
+                onPress: () => remove(index),
+              },
+            ]}
           />
         </FieldGroup>
       ))}

@@ -66,7 +66,11 @@ function NewCustomerSheet({
 }
 
 /** Filters the cached recent customers on the phone, and asks the server only when there are more. */
-export function CustomerPicker({onPick, onClose}: CustomerPickerProps): ReactNode {
+export function CustomerPicker({
+  allowsCreate = true,
+  onPick,
+  onClose,
+}: CustomerPickerProps & {allowsCreate?: boolean}): ReactNode {
   const t = useTranslate();
   const {canCall} = useAccess();
   const newCustomerSheet = useDisclosure();
@@ -104,6 +108,7 @@ export function CustomerPicker({onPick, onClose}: CustomerPickerProps): ReactNod
           />
         )}
         createAction={
+          allowsCreate &&
           canCall('customers.save') && {label: t('customers.new'), onPress: newCustomerSheet.open}
         }
         emptyMessage={t('customers.empty')}

@@ -7,6 +7,7 @@ import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {describeIncoterm} from '../orders/salesText';
 import {describeChannel} from './channelOptions';
 import {ContactRow} from './ContactRow';
 
@@ -45,13 +46,10 @@ export function CustomerProfile({customer}: {customer: Reply<'customers.get'>}):
         details={[
           {label: t('core.currency'), value: customer.currency},
           {
-            label: t('customers.paymentTerms'),
+            label: t('orders.paymentTermsLabel'),
             value: t(`orders.paymentTerms.${customer.paymentTerms}`),
           },
-          {
-            label: t('customers.incoterm'),
-            value: `${customer.incoterm} ${customer.incotermPlace}`.trim(),
-          },
+          {label: t('orders.incoterm'), value: describeIncoterm(customer)},
           {label: t('customers.channel'), value: describeChannel(customer.channel)},
           {label: t('core.note'), value: customer.note},
           openLead && {label: t('customers.fromLead'), value: t('leads.lead'), onPress: openLead},

@@ -21,8 +21,9 @@ import {SelectInput} from '../../components/inputs/SelectInput';
 import {Sheet} from '../../components/overlays/Sheet';
 import {QueryFallback} from '../../components/states/QueryView';
 import {useTranslate} from '../../locales/i18n';
-import {IssueNotice, MissingDetailsNotice} from './DocumentNotices';
+import {IssueNotice} from './IssueNotice';
 import {LanguageInput} from './LanguageInput';
+import {MissingDetailsNotice} from './MissingDetailsNotice';
 import {useFileSharing} from './useFileSharing';
 
 interface DocumentSheetProps {
@@ -89,6 +90,8 @@ function LoadedSheet({
       )}
       <MissingDetailsNotice
         missingDetails={documents.find(option => option.kind === kind)?.missingDetails ?? []}
+        party={options.party}
+        onLeave={onClose}
       />
       <IssueNotice source={source} issue={options.issue} />
       <FieldGroup>

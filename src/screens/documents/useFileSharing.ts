@@ -50,7 +50,11 @@ export function useFileSharing(
   return {
     getButton: delivery => ({
       label: t(`documents.deliveries.${delivery}`),
-      onPress: () => sharing.isPending || sharing.mutate(delivery),
+      onPress() {
+        if (!sharing.isPending) {
+          sharing.mutate(delivery);
+        }
+      },
       isLoading: sharing.isPending && sharing.variables === delivery,
       disabledReason,
     }),

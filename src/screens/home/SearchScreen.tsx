@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {hasErrorCode} from '../../../domain/core/errors';
 import type {SearchMatch} from '../../../domain/home/operations';
 import {useApiQuery} from '../../api/useApiQuery';
-import {useCatalog, type CatalogProduct} from '../../cache/catalog/useCatalog';
+import {useCatalog} from '../../cache/catalog/useCatalog';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Screen} from '../../components/frame/Screen';
@@ -42,9 +42,8 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>): ReactNode {
     'home.search',
     text && text === searchText ? {searchText} : null,
   );
-  const rows: (CatalogProduct | SearchMatch)[] = text
-    ? [...catalog.search(text, {limit: MAX_SHOWN_PARTS}), ...(matches ?? [])]
-    : [];
+  const parts = text ? catalog.search(text, {limit: MAX_SHOWN_PARTS + 1}) : [];
+  const rows = [...parts.slice(0, MAX_SHOWN_PARTS), ...(matches ?? [])];
   const isLoading = text !== '' && rows.length === 0 && !matches && !error;
   return (
     <Screen title={t('core.search')}>
@@ -63,6 +62,11 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>): ReactNode {
                 ? t('home.search.offline')
                 : describeError(error)}
             </Paragraph>
+          )
+        }
+        footer={
+          parts.length > MAX_SHOWN_PARTS && (
+            <Paragraph>{t('home.search.moreParts', {count: MAX_SHOWN_PARTS})}</Paragraph>
           )
         }
         empty={{icon: 'magnify', message: t(text ? 'core.noMatches' : 'home.search.help')}}

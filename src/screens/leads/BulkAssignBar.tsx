@@ -5,13 +5,14 @@ import {ActionBar} from '../../components/frame/ActionBar';
 import {useTranslate} from '../../locales/i18n';
 import {useLeadAssignment} from './useLeadAssignment';
 
-export function BulkAssignBar({
-  leads,
-  onClose,
-}: {
+interface BulkAssignBarProps {
+  /** The selected leads. */
   leads: readonly VersionedInput[];
+  onSelectAll: () => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function BulkAssignBar({leads, onSelectAll, onClose}: BulkAssignBarProps): ReactNode {
   const t = useTranslate();
   const {button, picker} = useLeadAssignment(leads, onClose);
 
@@ -25,6 +26,11 @@ export function BulkAssignBar({
   return (
     <>
       <ActionBar
+        disc={{
+          icon: 'checkbox-multiple-marked-outline',
+          label: t('leads.selectAll'),
+          onPress: onSelectAll,
+        }}
         actions={[
           {variant: 'secondary', label: t('core.cancel'), onPress: onClose},
           {

@@ -18,8 +18,8 @@ import {useCaller} from '../../store/MemberContext';
 import {ContactRow} from '../customers/ContactRow';
 import {LeadOverview} from './LeadOverview';
 import {QueuedRecordScreen, QueuedSaveNotice} from './QueuedRecordScreen';
-import {useConvertButton} from './useConvertButton';
 import {useLeadAssignment} from './useLeadAssignment';
+import {useLeadConversion} from './useLeadConversion';
 import {useProspectActions} from './useProspectActions';
 
 interface LeadDetailProps {
@@ -36,12 +36,13 @@ function LeadDetail({lead, queuedSave, onRefresh}: LeadDetailProps): ReactNode {
   const actions = useProspectActions('leads', {
     ...lead,
     isOpen: isLeadOpen(lead),
-    isLost: lead.status === 'lost',
+    canReopen: lead.status === 'lost',
   });
   const assignment = useLeadAssignment([lead]);
-  const convertButton = useConvertButton(lead);
+  const conversion = useLeadConversion(lead);
   const canAssign = isLeadOpen(lead) && canCall('leads.assign');
   const needsOwner = lead.status === 'new';
+  const nextStepButton = needsOwner ? canAssign && assignment.button : actions.followUpButton;
   const openForm = (): void => navigation.push('LeadForm', {id: lead.id});
   return (
     <Screen
@@ -71,16 +72,21 @@ function LeadDetail({lead, queuedSave, onRefresh}: LeadDetailProps): ReactNode {
       </Strip>
       <ScrollBody onRefresh={onRefresh}>
         {queuedSave && <QueuedSaveNotice queuedSave={queuedSave} onEdit={openForm} />}
-        <LeadOverview lead={lead} />
+        <LeadOverview
+          lead={lead}
+          onTakeStep={nextStepButton ? nextStepButton.onPress : undefined}
+        />
       </ScrollBody>
       <ActionBar
         actions={[
           actions.reopenButton,
           actions.followUpButton,
-          canAssign && needsOwner ? assignment.button : convertButton,
+          canAssign && needsOwner ? assignment.button : conversion.convertButton,
+          conversion.quoteButton,
         ]}
       />
       {actions.sheets}
+      {conversion.sheet}
       {assignment.picker}
     </Screen>
   );

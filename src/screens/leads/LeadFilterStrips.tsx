@@ -2,12 +2,11 @@ import type {ReactNode} from 'react';
 import type {Channel} from '../../../domain/leads/channels';
 import type {LeadFilters} from '../../../domain/leads/operations';
 import {LEAD_STATUSES} from '../../../domain/leads/records';
-import {OwnerFilter} from '../../components/frame/OwnerFilter';
+import {OwnerFilter, useOwnersInScope} from '../../components/frame/OwnerFilter';
 import {SelectFilter} from '../../components/frame/SelectFilter';
 import {StatusFilter} from '../../components/frame/StatusFilter';
 import {Strip} from '../../components/frame/Strip';
 import {useTranslate} from '../../locales/i18n';
-import {useCaller} from '../../store/MemberContext';
 import {getChannelOptions} from '../customers/channelOptions';
 
 interface LeadFilterStripsProps {
@@ -17,7 +16,7 @@ interface LeadFilterStripsProps {
 
 export function LeadFilterStrips({filters, onChange}: LeadFilterStripsProps): ReactNode {
   const t = useTranslate();
-  const {role} = useCaller();
+  const hasOwnerFilter = useOwnersInScope('leads').length > 1;
   return (
     <>
       <Strip>
@@ -35,7 +34,7 @@ export function LeadFilterStrips({filters, onChange}: LeadFilterStripsProps): Re
           onChange={channel => onChange({...filters, channel})}
         />
       </Strip>
-      {role.modules.leads !== 'own' && (
+      {hasOwnerFilter && (
         <Strip>
           <OwnerFilter
             module="leads"

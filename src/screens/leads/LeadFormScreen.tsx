@@ -4,16 +4,9 @@ import type {IdInput} from '../../../domain/core/inputs';
 import {LEAD_DEFAULTS} from '../../../domain/leads/leadFields';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
-import {
-  DecimalField,
-  DropdownField,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '../../components/forms/fields';
+import {DecimalField, SwitchField, TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
-import {useCountryOptions} from '../../components/inputs/SelectInput';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useAccess} from '../../hooks/useAccess';
 import {useCommandForm} from '../../hooks/useCommandForm';
@@ -21,8 +14,8 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
-import {getChannelOptions} from '../customers/channelOptions';
 import {ContactFields} from '../customers/ContactFields';
+import {OriginFields} from '../customers/OriginFields';
 import {DuplicateWarnings} from './DuplicateWarnings';
 
 interface LeadFormProps {
@@ -36,7 +29,6 @@ function LeadForm({editedId, lead}: LeadFormProps): ReactNode {
   const navigation = useAppNavigation();
   const {company} = useCaller();
   const {canSee, hasAction} = useAccess();
-  const countryOptions = useCountryOptions();
   const [id] = useState(() => editedId ?? createId());
   const {name, contact, country, channel, acquisitionSpend, note} = lead ?? LEAD_DEFAULTS;
   const leaveForm = (saved: IdInput): void =>
@@ -72,19 +64,7 @@ function LeadForm({editedId, lead}: LeadFormProps): ReactNode {
       </FieldGroup>
       {!lead?.customerId && <DuplicateWarnings control={control} />}
       <FieldGroup>
-        <SelectField
-          control={control}
-          name="country"
-          label={t('core.country')}
-          options={countryOptions}
-        />
-        <FieldRow>
-          <DropdownField
-            control={control}
-            name="channel"
-            label={t('customers.channel')}
-            options={getChannelOptions()}
-          />
+        <OriginFields control={control}>
           {canSee('acquisitionSpend') && (
             <DecimalField
               control={control}
@@ -93,7 +73,7 @@ function LeadForm({editedId, lead}: LeadFormProps): ReactNode {
               suffix={company.baseCurrency}
             />
           )}
-        </FieldRow>
+        </OriginFields>
         <TextField control={control} name="note" label={t('core.note')} multiline />
         {!lead && hasAction('assignLeads') && hasAction('sell') && (
           <SwitchField

@@ -94,6 +94,7 @@ export function LeadListScreen({navigation}: ScreenProps<'LeadList'>): ReactNode
       {selectedIds && (
         <BulkAssignBar
           leads={rows?.filter(lead => selectedIds.includes(lead.id)) ?? []}
+          onSelectAll={() => setSelectedIds(rows?.map(lead => lead.id) ?? [])}
           onClose={() => setSelectedIds(null)}
         />
       )}

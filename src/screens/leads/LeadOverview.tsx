@@ -26,7 +26,13 @@ function getStages(currentStatus: LeadStatus): Stage[] {
   }));
 }
 
-export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
+interface LeadOverviewProps {
+  lead: Reply<'leads.get'>;
+  /** Undefined when the caller may not take the pending step. */
+  onTakeStep: (() => void) | undefined;
+}
+
+export function LeadOverview({lead, onTakeStep}: LeadOverviewProps): ReactNode {
   const t = useTranslate();
   const {company} = useCaller();
   const getOpener = useRecordOpener();
@@ -49,7 +55,7 @@ export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
           onPress={getOpener('customers', lead.customerId)}
         />
       )}
-      <NextSteps steps={lead.pendingSteps} />
+      <NextSteps steps={lead.pendingSteps} onPress={onTakeStep} />
       <Figures
         figures={[
           {label: t('customers.channel'), value: describeChannel(lead.channel)},
@@ -57,7 +63,7 @@ export function LeadOverview({lead}: {lead: Reply<'leads.get'>}): ReactNode {
             label: t('leads.acquisitionSpend'),
             value: formatMoney(lead.acquisitionSpend, company.baseCurrency),
           },
-          {label: t('leads.stages.created'), value: formatDate(lead.createdDate)},
+          {label: t('leads.createdDate'), value: formatDate(lead.createdDate)},
         ]}
       />
       {lead.contact && <ContactRow contact={lead.contact} />}

@@ -22,13 +22,13 @@ export interface ProspectActions {
 interface Prospect extends VersionedInput {
   name: string;
   isOpen: boolean;
-  isLost: boolean;
+  canReopen: boolean;
 }
 
 /** The actions that a lead and an opportunity share. */
 export function useProspectActions(
   collection: FollowUpCollection,
-  {id, version, name, isOpen, isLost}: Prospect,
+  {id, version, name, isOpen, canReopen}: Prospect,
 ): ProspectActions {
   const t = useTranslate();
   const {canCall} = useAccess();
@@ -42,7 +42,7 @@ export function useProspectActions(
         label: t('leads.addFollowUp'),
         onPress: followUpSheet.open,
       },
-    reopenButton: isLost &&
+    reopenButton: canReopen &&
       canCall(`${collection}.reopen`) && {
         variant: 'secondary',
         label: t('leads.reopen'),

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
 import type {OpportunityDetail} from '../../../domain/opportunities/operations';
+import {canReopen} from '../../../domain/opportunities/records';
 import {useApiQuery} from '../../api/useApiQuery';
 import {useCommand} from '../../api/useCommand';
 import {useQueuedInputs, type QueuedInput} from '../../cache/useOutbox';
@@ -41,11 +42,12 @@ function OpportunityView({opportunity, queuedSave, onRefresh}: OpportunityViewPr
     version,
     name: customerName,
     isOpen,
-    isLost: status === 'lost',
+    canReopen: canReopen(opportunity),
   });
   const reassignment = useReassignment('opportunities', opportunity);
   const stagePicker = useDisclosure();
   const setStage = useCommand('opportunities.setStage');
+  const markWon = useCommand('opportunities.markWon');
   const openForm = (): void => navigation.push('OpportunityForm', {id});
   return (
     <Screen
@@ -57,7 +59,17 @@ function OpportunityView({opportunity, queuedSave, onRefresh}: OpportunityViewPr
           onPress: openForm,
         },
       ]}
-      menu={[reassignment.menuItem, actions.markLostItem]}>
+      menu={[
+        isOpen &&
+          canCall('opportunities.markWon') && {
+            icon: 'check-circle-outline',
+            label: t('opportunities.markWon'),
+            disabledReason: markWon.buttonProps.disabledReason,
+            onPress: () => markWon.run({id, version}),
+          },
+        reassignment.menuItem,
+        actions.markLostItem,
+      ]}>
       <Strip>
         <StripItem
           icon="domain"
@@ -71,7 +83,10 @@ function OpportunityView({opportunity, queuedSave, onRefresh}: OpportunityViewPr
       </Strip>
       <ScrollBody onRefresh={onRefresh}>
         {queuedSave && <QueuedSaveNotice queuedSave={queuedSave} onEdit={openForm} />}
-        <OpportunityOverview opportunity={opportunity} />
+        <OpportunityOverview
+          opportunity={opportunity}
+          onFollowUp={actions.followUpButton ? actions.followUpButton.onPress : undefined}
+        />
       </ScrollBody>
       <ActionBar
         disc={

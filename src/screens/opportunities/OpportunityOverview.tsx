@@ -38,7 +38,15 @@ export function ExpectedFigures({
   );
 }
 
-export function OpportunityOverview({opportunity}: {opportunity: OpportunityDetail}): ReactNode {
+interface OpportunityOverviewProps {
+  opportunity: OpportunityDetail;
+  onFollowUp: (() => void) | undefined;
+}
+
+export function OpportunityOverview({
+  opportunity,
+  onFollowUp,
+}: OpportunityOverviewProps): ReactNode {
   const t = useTranslate();
   const {hasModule} = useAccess();
   const getOpener = useRecordOpener();
@@ -62,6 +70,9 @@ export function OpportunityOverview({opportunity}: {opportunity: OpportunityDeta
           detail={opportunity.lostReason}
         />
       )}
+      {status === 'won' && opportunity.wonOrders.length === 0 && (
+        <Notice tone="success" title={t('opportunities.statuses.won')} />
+      )}
       {opportunity.wonOrders.map(order => (
         <Notice
           key={order.id}
@@ -70,7 +81,7 @@ export function OpportunityOverview({opportunity}: {opportunity: OpportunityDeta
           onPress={getOpener('orders', order.id)}
         />
       ))}
-      <NextSteps steps={opportunity.pendingSteps} />
+      <NextSteps steps={opportunity.pendingSteps} onPress={onFollowUp} />
       <ExpectedFigures {...opportunity} />
       {note !== '' && (
         <Paragraph variant="body" selectable>

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {getEntryName} from '../../../domain/company/directory';
 import type {Opportunity, OpportunityStatus} from '../../../domain/opportunities/records';
 import {ListRow} from '../../components/blocks/ListRow';
 import type {Tone} from '../../constants/theme';
@@ -22,15 +23,20 @@ interface OpportunityRowProps {
 export function OpportunityRow({opportunity, omitsCustomer}: OpportunityRowProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const {company} = useCaller();
-  const {id, status, stage, expectedDate} = opportunity;
+  const {company, user} = useCaller();
+  const {id, status, stage, expectedDate, ownerId} = opportunity;
   return (
     <ListRow
-      title={omitsCustomer ? opportunity.title : opportunity.customerName}
+      title={
+        omitsCustomer
+          ? opportunity.title || t('opportunities.opportunity')
+          : opportunity.customerName
+      }
       amount={formatMoney(opportunity.expectedAmount, company.baseCurrency)}
       facts={[
         !omitsCustomer && opportunity.title,
         status === 'open' && expectedDate && t('opportunities.expectedOn', {date: expectedDate}),
+        ownerId !== user.id && getEntryName(company.members, ownerId),
       ]}
       pill={{
         label: t(

@@ -54,9 +54,7 @@ export function PipelineTotal({pipeline}: PipelineProps): ReactNode {
   }
   return (
     <TotalsBand
-      label={t('core.totalOf', {
-        count,
-      })}
+      label={t('opportunities.total', {count})}
       value={formatMoney(sumAmounts(pipeline.map(totals => totals.amount)), company.baseCurrency)}
     />
   );

@@ -16,8 +16,8 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useCaller} from '../../store/MemberContext';
 import {InstallmentFields} from '../collections/InstallmentFields';
-import {getPaymentTermsOptions} from './paymentTermsOptions';
-import {PartyStrip} from './salesDetailParts';
+import {PartyStrip} from './PartyStrip';
+import {getPaymentTermsOptions} from './termsOptions';
 import {useCloseDealForm} from './useCloseDealForm';
 
 function CloseDealForm({order, onSaved}: {order: SalesDocument; onSaved: () => void}): ReactNode {

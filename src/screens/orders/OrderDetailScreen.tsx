@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
+import type {DocumentKind} from '../../../domain/documents/kinds';
 import type {VisibleOrderDetail} from '../../../domain/orders/orderDetail';
 import {useApiQuery} from '../../api/useApiQuery';
 import {useCatalog} from '../../cache/catalog/useCatalog';
@@ -7,9 +8,11 @@ import {Screen} from '../../components/frame/Screen';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {DocumentSheet} from '../documents/DocumentSheet';
+import {addCurrentCosts} from './addCurrentCosts';
 import {OrderBody} from './detail/OrderBody';
 import {useOrderActions} from './detail/useOrderActions';
-import {addCurrentCosts, PartyStrip} from './salesDetailParts';
+import {PartyStrip} from './PartyStrip';
 import {SalesTotalsBand} from './salesTotals';
 
 function LoadedOrder({
@@ -24,17 +27,30 @@ function LoadedOrder({
   const order = detail.order.closedDate
     ? detail.order
     : {...detail.order, lines: addCurrentCosts(detail.order.lines, catalog)};
-  const actions = useOrderActions(order);
+  const [sharedKind, setSharedKind] = useState<DocumentKind>();
+  const actions = useOrderActions(order, () => setSharedKind('proformaInvoice'));
   return (
     <Screen
       title={t('orders.detailTitle', {number: order.number})}
       actions={actions.barActions}
       menu={actions.menu}>
       <PartyStrip record={order} />
-      <OrderBody detail={{...detail, order}} catalog={catalog} refetch={refetch} />
+      <OrderBody
+        detail={{...detail, order}}
+        catalog={catalog}
+        refetch={refetch}
+        onSharePackingList={() => setSharedKind('packingList')}
+      />
       <SalesTotalsBand label={t('orders.grandTotal')} amounts={order} />
       <ActionBar actions={actions.buttons} />
       {actions.overlays}
+      {sharedKind && (
+        <DocumentSheet
+          source={{collection: 'orders', id: order.id}}
+          kind={sharedKind}
+          onClose={() => setSharedKind(undefined)}
+        />
+      )}
     </Screen>
   );
 }

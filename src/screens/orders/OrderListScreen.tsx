@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {ORDER_STATUS_FILTERS, type ListOrdersInput} from '../../../domain/orders/operations';
 import {usePagedQuery} from '../../api/usePagedQuery';
@@ -11,8 +10,10 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {describeChannel} from '../customers/channelOptions';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
+import {ListTotalsBand} from './ListTotalsBand';
 import {OrderRow} from './OrderRow';
-import {ListTotalsBand, QueuedSalesRows, SalesFilterStrips} from './salesListParts';
+import {QueuedSalesRows} from './QueuedSalesRows';
+import {SalesFilterStrips} from './SalesFilterStrips';
 
 export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): ReactNode {
   const t = useTranslate();
@@ -27,11 +28,9 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
     onPress: () => navigation.push('OrderEditor', {}),
   };
   // These filters come only from the screen that opened the list.
-  const subjectLabel = compact([
-    filters.customerId && (orders.data?.[0]?.customerName ?? t('orders.list.oneCustomer')),
-    filters.channel && describeChannel(filters.channel),
-    filters.productId && t('orders.list.oneProduct'),
-  ]).join(', ');
+  const subjectLabel = filters.channel
+    ? describeChannel(filters.channel)
+    : filters.productId && t('orders.list.oneProduct');
 
   return (
     <Screen
@@ -52,18 +51,18 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
             value={filters.status}
             onChange={status => changeFilters({status})}
           />
-        }>
-        {subjectLabel !== '' && (
-          <StripItem
-            icon="tag-outline"
-            label={subjectLabel}
-            trailingIcon="close"
-            onPress={() =>
-              changeFilters({customerId: undefined, channel: undefined, productId: undefined})
-            }
-          />
-        )}
-      </SalesFilterStrips>
+        }
+        subjectFilter={
+          subjectLabel ? (
+            <StripItem
+              icon="tag-outline"
+              label={subjectLabel}
+              trailingIcon="close"
+              onPress={() => changeFilters({channel: undefined, productId: undefined})}
+            />
+          ) : null
+        }
+      />
       <RowList
         source={orders}
         header={<QueuedSalesRows command="orders.save" />}

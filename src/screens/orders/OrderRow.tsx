@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import type {Order, OrderStatus} from '../../../domain/orders/records';
+import type {SALES_ROW_FIELDS} from '../../../domain/orders/salesList';
 import {ListRow} from '../../components/blocks/ListRow';
 import type {Tone} from '../../constants/theme';
 import {formatDate, formatMoney, formatReference} from '../../locales/format';
@@ -14,7 +15,7 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
 };
 
 interface OrderRowProps {
-  order: Pick<Order, 'id' | 'number' | 'date' | 'status' | 'customerName' | 'total' | 'currency'>;
+  order: Pick<Order, (typeof SALES_ROW_FIELDS)[number]>;
   /** On a customer's own screen, where the name would repeat on every row. */
   omitsCustomer?: boolean;
 }
@@ -26,7 +27,11 @@ export function OrderRow({order, omitsCustomer}: OrderRowProps): ReactNode {
     <ListRow
       title={omitsCustomer ? order.number : order.customerName}
       amount={formatMoney(order.total, order.currency)}
-      facts={[formatDate(order.date), !omitsCustomer && formatReference(order.number)]}
+      facts={[
+        formatDate(order.date),
+        !omitsCustomer && formatReference(order.number),
+        order.buyerReference,
+      ]}
       pill={{label: t(`orders.statuses.${order.status}`), tone: STATUS_TONES[order.status]}}
       onPress={getOpener('orders', order.id)}
     />

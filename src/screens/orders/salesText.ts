@@ -2,7 +2,7 @@ import {isPositive, readTypedNumber} from '../../../domain/core/decimal';
 import type {SalesTerms} from '../../../domain/orders/salesInput';
 import type {QuoteLineInput} from '../../../domain/quotes/operations';
 import type {PillProps} from '../../components/base/Pill';
-import {formatNumber, formatPrice} from '../../locales/format';
+import {formatList, formatNumber, formatPrice} from '../../locales/format';
 import {translate} from '../../locales/i18n';
 
 const MAX_LISTED_SKUS = 5;
@@ -25,7 +25,7 @@ export function describeIncoterm({
 }
 
 export function describeSkus(skus: readonly string[]): string {
-  const text = skus.slice(0, MAX_LISTED_SKUS).join(', ');
+  const text = formatList(skus.slice(0, MAX_LISTED_SKUS));
   return skus.length > MAX_LISTED_SKUS
     ? translate('orders.andMore', {text, count: skus.length - MAX_LISTED_SKUS})
     : text;

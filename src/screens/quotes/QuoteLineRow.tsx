@@ -6,7 +6,7 @@ import type {Catalog} from '../../cache/catalog/useCatalog';
 import {ListRow} from '../../components/blocks/ListRow';
 import {formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {SalesLineRow} from '../orders/salesDetailParts';
+import {SalesLineRow} from '../orders/SalesLineRow';
 import {getStockPill} from '../orders/salesText';
 
 interface QuoteLineRowProps {

@@ -9,7 +9,9 @@ import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
-import {ListTotalsBand, QueuedSalesRows, SalesFilterStrips} from '../orders/salesListParts';
+import {ListTotalsBand} from '../orders/ListTotalsBand';
+import {QueuedSalesRows} from '../orders/QueuedSalesRows';
+import {SalesFilterStrips} from '../orders/SalesFilterStrips';
 import {QuoteRow} from './QuoteRow';
 
 export function QuoteListScreen({navigation}: ScreenProps<'QuoteList'>): ReactNode {

@@ -1,16 +1,20 @@
 import type {ReactNode} from 'react';
+import {getEntryName} from '../../../domain/company/directory';
 import {isExpired} from '../../../domain/quotes/lifecycle';
 import type {Quote} from '../../../domain/quotes/records';
+import {Paragraph} from '../../components/blocks/containers';
 import {Notice} from '../../components/blocks/Notice';
 import {StageBar} from '../../components/blocks/StageBar';
 import {NextSteps} from '../../components/records/NextSteps';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
+import {useCaller} from '../../store/MemberContext';
 
 export function QuoteProgress({quote}: {quote: Quote}): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
+  const {company, user} = useCaller();
   const {status, orderNumber} = quote;
   if (status === 'rejected') {
     return (
@@ -41,6 +45,11 @@ export function QuoteProgress({quote}: {quote: Quote}): ReactNode {
         />
       ) : (
         <NextSteps steps={quote.pendingSteps} />
+      )}
+      {orderNumber === null && quote.ownerId !== user.id && (
+        <Paragraph>
+          {t('quotes.ownerOnly', {name: getEntryName(company.members, quote.ownerId)})}
+        </Paragraph>
       )}
     </>
   );

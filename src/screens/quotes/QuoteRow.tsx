@@ -2,10 +2,11 @@ import type {ReactNode} from 'react';
 import {isExpired} from '../../../domain/quotes/lifecycle';
 import type {QuoteListRow} from '../../../domain/quotes/operations';
 import type {QuoteStatus} from '../../../domain/quotes/records';
+import type {PillProps} from '../../components/base/Pill';
 import {ListRow} from '../../components/blocks/ListRow';
 import type {Tone} from '../../constants/theme';
 import {formatDate, formatMoney, formatReference} from '../../locales/format';
-import {useTranslate} from '../../locales/i18n';
+import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 
@@ -15,6 +16,15 @@ const STATUS_TONES: Record<QuoteStatus, Tone> = {
   accepted: 'success',
   rejected: 'danger',
 };
+
+function getStatusPill(quote: QuoteListRow): PillProps {
+  if (quote.orderNumber !== null) {
+    return {label: translate('quotes.ordered'), tone: 'success'};
+  }
+  return isExpired(quote, getToday())
+    ? {label: translate('quotes.expired'), tone: 'warning'}
+    : {label: translate(`quotes.statuses.${quote.status}`), tone: STATUS_TONES[quote.status]};
+}
 
 interface QuoteRowProps {
   quote: QuoteListRow;
@@ -34,11 +44,7 @@ export function QuoteRow({quote, omitsCustomer}: QuoteRowProps): ReactNode {
         !omitsCustomer && formatReference(quote.number),
         quote.revision > 1 && t('quotes.revisionNumber', {revision: quote.revision}),
       ]}
-      pill={
-        isExpired(quote, getToday())
-          ? {label: t('quotes.expired'), tone: 'warning'}
-          : {label: t(`quotes.statuses.${quote.status}`), tone: STATUS_TONES[quote.status]}
-      }
+      pill={getStatusPill(quote)}
       onPress={getOpener('quotes', quote.id)}
     />
   );

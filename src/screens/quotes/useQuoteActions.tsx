@@ -61,12 +61,14 @@ export function useQuoteActions(
       canSend && {
         icon: 'send-check-outline',
         label: t('quotes.markSent'),
+        disabledReason: markSent.buttonProps.disabledReason,
         onPress: () => markSent.run({id, version}),
       },
       hasOffer &&
         canChangeStatus(quote, 'accepted') && {
           icon: 'check-circle-outline',
           label: t('quotes.markAccepted'),
+          disabledReason: markAccepted.buttonProps.disabledReason,
           onPress: () => markAccepted.run({id, version}),
         },
       canCall('quotes.save') && {

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import {useState, type ReactNode} from 'react';
 import {
   calculateContainerFill,
@@ -96,7 +97,7 @@ export function ContainerSection({
       />
       <BarRow
         label={t('orders.container.volume', {
-          load: formatNumber(totals.volumeM3),
+          load: formatNumber(totals.volumeM3 && Big(totals.volumeM3).round(2, Big.roundUp)),
           capacity: capacityM3,
         })}
         value={formatPercent(volumePercent)}

@@ -10,8 +10,8 @@ import {formatMoney} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {QuoteLineRow} from '../../quotes/QuoteLineRow';
-import {TermsSection} from '../salesDetailParts';
 import {FiguresWithMargin} from '../salesTotals';
+import {TermsSection} from '../TermsSection';
 import {ContainerSection} from './ContainerSection';
 import {CancelledLines, CostSection, OrderLineRow} from './OrderLines';
 import {PackedLineRow, PackingTotalsRow, usePacking} from './OrderPacking';
@@ -25,19 +25,26 @@ interface OrderBodyProps {
   detail: VisibleOrderDetail;
   catalog: Catalog;
   refetch: () => Promise<unknown>;
+  onSharePackingList: () => void;
 }
 
-export function OrderBody({detail, catalog, refetch}: OrderBodyProps): ReactNode {
+export function OrderBody({
+  detail,
+  catalog,
+  refetch,
+  onSharePackingList,
+}: OrderBodyProps): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('lines');
   const {order, containerSizes} = detail;
   const packing = usePacking(order.lines, catalog);
   const hasPacking = catalog.products !== undefined;
-  const sources = {
-    lines: {data: packing.lines},
-    packing: hasPacking ? {data: packing.lines} : {data: undefined, error: catalog.error},
-  };
+  const showsLines = segment === 'lines' || segment === 'packing';
+  const source =
+    segment === 'packing' && !hasPacking
+      ? {data: undefined, error: catalog.error, refetch}
+      : {data: showsLines ? packing.lines : [], refetch};
 
   function renderLine(line: (typeof packing.lines)[number]): ReactElement {
     if (segment === 'packing') {
@@ -52,10 +59,7 @@ export function OrderBody({detail, catalog, refetch}: OrderBodyProps): ReactNode
 
   return (
     <RowList
-      source={{
-        ...(segment === 'lines' || segment === 'packing' ? sources[segment] : {data: []}),
-        refetch,
-      }}
+      source={source}
       renderRow={renderLine}
       empty={null}
       header={
@@ -101,6 +105,12 @@ export function OrderBody({detail, catalog, refetch}: OrderBodyProps): ReactNode
               <SectionHeading
                 icon="format-list-numbered"
                 title={t('documents.kinds.packingList')}
+                action={
+                  order.status !== 'cancelled' && {
+                    label: t('core.share'),
+                    onPress: onSharePackingList,
+                  }
+                }
               />
               <PackingTotalsRow totals={packing.totals} />
             </>

@@ -14,7 +14,7 @@ import {useAccess} from '../../../hooks/useAccess';
 import {formatMoney, formatPercent, formatUnits} from '../../../locales/format';
 import {translate, useTranslate} from '../../../locales/i18n';
 import {useCaller} from '../../../store/MemberContext';
-import {SalesLineRow} from '../salesDetailParts';
+import {SalesLineRow} from '../SalesLineRow';
 import {getShortPill} from '../salesText';
 
 type OrderProps = Pick<VisibleOrderDetail, 'order'>;
@@ -26,7 +26,7 @@ function getLinePill(
   const stockings = lineStockings.filter(stocking => stocking.lineId === id);
   const shortQuantity = sumBy(stockings, stocking => stocking.shortQuantity);
   if (shippedQuantity >= quantity) {
-    return {label: translate('orders.stages.shipped'), tone: 'info'};
+    return {label: translate('orders.shipped'), tone: 'info'};
   }
   if (shortQuantity > 0) {
     return getShortPill(shortQuantity);
@@ -50,9 +50,7 @@ export function OrderLineRow({
       line={line}
       currency={detail.order.currency}
       pill={getLinePill(line, detail.lineStockings)}
-      details={[
-        {label: t('orders.stages.shipped'), value: formatUnits(line.shippedQuantity, line.unit)},
-      ]}
+      details={[{label: t('orders.shipped'), value: formatUnits(line.shippedQuantity, line.unit)}]}
     />
   );
 }

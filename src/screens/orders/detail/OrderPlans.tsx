@@ -55,6 +55,9 @@ export function OrderPlans({detail}: {detail: VisibleOrderDetail}): ReactNode {
     order.status === 'closed' &&
     order.plannedQuantity < getOrderedQuantity(order) &&
     canCall('shipping.createPlan', order);
+  if (order.status === 'draft') {
+    return <Paragraph>{t('orders.noPlansYet')}</Paragraph>;
+  }
   return (
     <>
       <OrderCollections order={order} items={detail.collectionItems} />

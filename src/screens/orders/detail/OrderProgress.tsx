@@ -6,6 +6,7 @@ import {
   type Dependency,
 } from '../../../../domain/orders/nextSteps';
 import type {OrderSupply, VisibleOrderDetail} from '../../../../domain/orders/orderDetail';
+import {getDuePill} from '../../../components/base/commonPills';
 import {Notice} from '../../../components/blocks/Notice';
 import {StageBar} from '../../../components/blocks/StageBar';
 import {NextSteps} from '../../../components/records/NextSteps';
@@ -38,7 +39,6 @@ function DependencyNotice({
   dependency: Dependency;
   onShowPlans: () => void;
 }): ReactNode {
-  const t = useTranslate();
   const {company} = useCaller();
   const getOpener = useRecordOpener();
   const {link} = dependency;
@@ -49,6 +49,7 @@ function DependencyNotice({
   return (
     <Notice
       icon="arrow-right-circle-outline"
+      tone={dueDate && dueDate < getToday() ? 'danger' : 'warning'}
       title={
         dependency.kind === 'step'
           ? describeStep(dependency.step.type, 'title')
@@ -57,7 +58,7 @@ function DependencyNotice({
       detail={compact([
         describeAssignee(company, assignee),
         link.number,
-        dueDate && t('core.dueOn', {date: dueDate}),
+        dueDate && getDuePill(dueDate).label,
       ]).join(' · ')}
       onPress={getOpener(link.collection, link.id) ?? onShowPlans}
     />
@@ -75,9 +76,7 @@ export function OrderProgress({detail, onShowPlans}: OrderProgressProps): ReactN
     <>
       <StageBar
         stages={getOrderStages(detail).map(({name, isDone}) => ({
-          label: t(
-            name === 'closed' && !isDone ? 'orders.statuses.draft' : `orders.stages.${name}`,
-          ),
+          label: t(`orders.stages.${name}`),
           isDone,
         }))}
       />

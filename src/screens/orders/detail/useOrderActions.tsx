@@ -6,21 +6,21 @@ import {useReassignment} from '../../../components/records/useReassignment';
 import {useAccess} from '../../../hooks/useAccess';
 import {useTranslate} from '../../../locales/i18n';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {DocumentSheet} from '../../documents/DocumentSheet';
 import type {DetailActions} from '../detailActions';
 
-export function useOrderActions(order: VisibleOrderDetail['order']): DetailActions {
+export function useOrderActions(
+  order: VisibleOrderDetail['order'],
+  openDocuments: () => void,
+): DetailActions {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {canCall} = useAccess();
   const reassignment = useReassignment('orders', order);
-  const [sheet, setSheet] = useState<'documents' | 'cancel' | 'closeShort'>();
+  const [sheet, setSheet] = useState<'cancel' | 'closeShort'>();
   const {id, status} = order;
   const ending = hasShipped(order) ? 'closeShort' : 'cancel';
   const isLive = status !== 'cancelled';
   const canStartAfterSale = status === 'completed' && canCall('afterSales.open', order);
-  const openDocuments = (): void => setSheet('documents');
-  const closeSheet = (): void => setSheet(undefined);
 
   return {
     barActions: [
@@ -74,16 +74,13 @@ export function useOrderActions(order: VisibleOrderDetail['order']): DetailActio
     ],
     overlays: (
       <>
-        {sheet === 'documents' && (
-          <DocumentSheet source={{collection: 'orders', id}} onClose={closeSheet} />
-        )}
-        {(sheet === 'cancel' || sheet === 'closeShort') && (
+        {sheet && (
           <ReasonSheet
             operation={`orders.${sheet}`}
             record={order}
             label={t(`orders.endings.${sheet}.label`)}
             message={t(`orders.endings.${sheet}.help`)}
-            onClose={closeSheet}
+            onClose={() => setSheet(undefined)}
           />
         )}
         {reassignment.picker}

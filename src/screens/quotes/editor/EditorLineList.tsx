@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import type {LastPrice} from '../../../../domain/orders/lastPrices';
+import type {LastPrice} from '../../../../domain/orders/customerInsight';
 import {MATCH_STATUSES, type MatchStatus} from '../../../../domain/quotes/inquiry/matchInquiry';
 import type {Pricing} from '../../../../domain/quotes/priceList';
 import {Button} from '../../../components/base/Button';
@@ -19,6 +19,7 @@ interface EditorLineListProps {
   /** Must be stable, or every row renders with the list. */
   onOpenLine: (lineId: string) => void;
   header: ReactNode;
+  footer?: ReactNode;
   onAddProducts: () => void;
   onPaste: () => void;
 }
@@ -30,6 +31,7 @@ export function EditorLineList({
   getLastPrice,
   onOpenLine,
   header,
+  footer,
   onAddProducts,
   onPaste,
 }: EditorLineListProps): ReactNode {
@@ -84,13 +86,16 @@ export function EditorLineList({
         </>
       }
       footer={
-        <Button
-          variant="outline"
-          icon="plus"
-          label={t('quotes.editor.addProducts')}
-          onPress={onAddProducts}
-          style={layout.block}
-        />
+        <>
+          <Button
+            variant="outline"
+            icon="plus"
+            label={t('quotes.editor.addProducts')}
+            onPress={onAddProducts}
+            style={layout.block}
+          />
+          {footer}
+        </>
       }
     />
   );

@@ -2,7 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isPositive} from '../../../../domain/core/decimal';
 import {VALIDATION_OPTIONS} from '../../../../domain/core/validation';
-import type {LastPrice} from '../../../../domain/orders/lastPrices';
+import type {LastPrice} from '../../../../domain/orders/customerInsight';
 import {roundUpToCartons} from '../../../../domain/orders/packing';
 import {assignProduct, calculateTypedTotal} from '../../../../domain/quotes/lineInputs';
 import {quoteLineSchema, type QuoteLineInput} from '../../../../domain/quotes/operations';
@@ -34,7 +34,7 @@ type LineProps = EditorLineRowProps & {line: QuoteLineInput};
 
 function getMatchedPill(
   line: QuoteLineInput,
-  {product, isQuantityAssumed}: LineEntry,
+  {product, isQuantityAssumed, isRepeated}: LineEntry,
 ): PillProps | undefined {
   if (quoteLineSchema.validate(line, VALIDATION_OPTIONS).error) {
     return {label: translate('quotes.line.invalid'), tone: 'danger'};
@@ -44,6 +44,12 @@ function getMatchedPill(
   }
   if (isQuantityAssumed) {
     return {label: translate('quotes.line.checkQuantity'), tone: 'warning'};
+  }
+  if (product?.isArchived) {
+    return {label: translate('products.archived'), tone: 'warning'};
+  }
+  if (isRepeated) {
+    return {label: translate('quotes.line.repeated'), tone: 'warning'};
   }
   return product && getStockPill(line.quantity ?? 0, product.available);
 }

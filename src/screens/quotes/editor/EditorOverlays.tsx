@@ -33,7 +33,14 @@ export function EditorOverlays({
     case 'currency':
       return <CurrencySheet pricing={pricing} onApply={editor.changeRate} onClose={closeOverlay} />;
     case 'terms':
-      return <TermsSheet control={form.control} hasValidity={isQuote} onClose={closeOverlay} />;
+      return (
+        <TermsSheet
+          form={form}
+          lastRouting={editor.lastRouting}
+          hasValidity={isQuote}
+          onClose={closeOverlay}
+        />
+      );
     case 'products':
       return <ProductPicker onPickMany={addProducts} onClose={closeOverlay} />;
     case 'inquiry':

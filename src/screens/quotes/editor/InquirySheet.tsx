@@ -48,6 +48,12 @@ export function InquirySheet({catalog, onAdd, onClose}: InquirySheetProps): Reac
   const [isRefreshing, setIsRefreshing] = useState(true);
   useEffect(() => void refetch().then(() => setIsRefreshing(false)), [refetch]);
 
+  function addLines(): void {
+    if (onAdd(lines)) {
+      onClose();
+    }
+  }
+
   async function requestClose(): Promise<void> {
     if (text === '' || (await confirmDiscard())) {
       onClose();
@@ -65,7 +71,7 @@ export function InquirySheet({catalog, onAdd, onClose}: InquirySheetProps): Reac
               label: t('quotes.inquiry.addLines', {count: lines.length}),
               isLoading: isRefreshing,
               disabledReason: catalog.products ? undefined : t('quotes.inquiry.needsCatalog'),
-              onPress: () => onAdd(lines) && onClose(),
+              onPress: addLines,
             },
           ]}
         />

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import type {LastPrice} from '../../../../domain/orders/lastPrices';
+import type {LastPrice} from '../../../../domain/orders/customerInsight';
 import type {Pricing} from '../../../../domain/quotes/priceList';
 import {DetailList} from '../../../components/blocks/DetailList';
 import {ActionBar} from '../../../components/frame/ActionBar';

@@ -14,6 +14,7 @@ import {EditorStrips} from './EditorStrips';
 import {LINKED_FIELDS, type EditorValues, type SaveCommandName} from './editorValues';
 import {FastToggle} from './FastToggle';
 import {LiveFigures, LiveTotalsBand} from './liveTotals';
+import {TermsRow} from './TermsRow';
 import {useEditorStart} from './useEditorStart';
 import {useEditorState} from './useEditorState';
 
@@ -65,13 +66,16 @@ export function SalesEditor({
     const missingInput = editor.findMissingInput();
     if (missingInput) {
       setOverlay(missingInput);
-    } else if (
-      (isQuote || (await removeUnmatchedLines(editor))) &&
-      (!shouldProceed || (await confirmOpenLines(editor)))
-    ) {
-      isProceeding.current = shouldProceed;
-      commandForm.submit();
+      return;
     }
+    if (!isQuote && !(await removeUnmatchedLines(editor))) {
+      return;
+    }
+    if (shouldProceed && !(await confirmOpenLines(editor))) {
+      return;
+    }
+    isProceeding.current = shouldProceed;
+    commandForm.submit();
   }
 
   return (
@@ -99,6 +103,7 @@ export function SalesEditor({
             )}
           </>
         }
+        footer={<TermsRow control={form.control} onPress={() => setOverlay('terms')} />}
         onAddProducts={() => setOverlay('products')}
         onPaste={pasteAction.onPress}
       />

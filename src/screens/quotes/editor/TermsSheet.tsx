@@ -1,24 +1,34 @@
 import type {ReactNode} from 'react';
 import {LIMITS} from '../../../../domain/core/limits';
-import {INCOTERMS} from '../../../../domain/orders/terms';
+import {ROUTING_FIELDS, type OrderRouting} from '../../../../domain/orders/customerInsight';
+import {Button} from '../../../components/base/Button';
 import {DateField, SelectField, TextField} from '../../../components/forms/fields';
 import {ActionBar} from '../../../components/frame/ActionBar';
 import {FieldGroup, FieldRow} from '../../../components/inputs/FieldGroup';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useTranslate} from '../../../locales/i18n';
-import {getPaymentTermsOptions} from '../../orders/paymentTermsOptions';
-import type {EditorControl} from './editorValues';
+import {getIncotermOptions, getPaymentTermsOptions} from '../../orders/termsOptions';
+import type {EditorForm} from './editorValues';
 
 interface TermsSheetProps {
-  control: EditorControl;
+  form: EditorForm;
+  lastRouting: OrderRouting | null | undefined;
   hasValidity: boolean;
   onClose: () => void;
 }
 
-export function TermsSheet({control, hasValidity, onClose}: TermsSheetProps): ReactNode {
+export function TermsSheet({form, lastRouting, hasValidity, onClose}: TermsSheetProps): ReactNode {
   const t = useTranslate();
+  const {control} = form;
   const shortTextProps = {control, maxLength: LIMITS.nameLength};
   const longTextProps = {control, maxLength: LIMITS.noteLength, multiline: true};
+
+  function copyRouting(routing: OrderRouting): void {
+    for (const field of ROUTING_FIELDS) {
+      form.setValue(field, routing[field], {shouldDirty: true});
+    }
+  }
+
   return (
     <Sheet
       title={t('orders.terms')}
@@ -30,17 +40,9 @@ export function TermsSheet({control, hasValidity, onClose}: TermsSheetProps): Re
             control={control}
             name="incoterm"
             label={t('orders.incoterm')}
-            options={INCOTERMS.map(value => ({
-              value,
-              label: value,
-              detail: t(`orders.incoterms.${value}`),
-            }))}
+            options={getIncotermOptions()}
           />
           <TextField {...shortTextProps} name="incotermPlace" label={t('orders.incotermPlace')} />
-        </FieldRow>
-        <FieldRow>
-          <TextField {...shortTextProps} name="loadingPort" label={t('orders.loadingPort')} />
-          <TextField {...shortTextProps} name="dischargePort" label={t('orders.dischargePort')} />
         </FieldRow>
         <SelectField
           control={control}
@@ -54,8 +56,25 @@ export function TermsSheet({control, hasValidity, onClose}: TermsSheetProps): Re
           )}
           <TextField {...shortTextProps} name="buyerReference" label={t('orders.buyerReference')} />
         </FieldRow>
+        {lastRouting && (
+          <Button
+            variant="link"
+            icon="content-copy"
+            label={t('quotes.editor.copyRouting', {number: lastRouting.number})}
+            onPress={() => copyRouting(lastRouting)}
+          />
+        )}
+        <FieldRow>
+          <TextField {...shortTextProps} name="loadingPort" label={t('orders.loadingPort')} />
+          <TextField {...shortTextProps} name="dischargePort" label={t('orders.dischargePort')} />
+        </FieldRow>
         <TextField {...longTextProps} name="shippingMarks" label={t('orders.shippingMarks')} />
-        <TextField {...longTextProps} name="note" label={t('core.note')} />
+        <TextField
+          {...longTextProps}
+          name="note"
+          label={t('orders.remarks')}
+          hint={t('quotes.editor.remarksHint')}
+        />
       </FieldGroup>
     </Sheet>
   );

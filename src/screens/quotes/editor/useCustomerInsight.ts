@@ -1,13 +1,8 @@
-import type {CustomerBalance} from '../../../../domain/collections/aging';
-import type {CustomerOption} from '../../../../domain/customers/customerFields';
-import type {LastPrice} from '../../../../domain/orders/lastPrices';
+import type {CustomerInsight} from '../../../../domain/orders/customerInsight';
 import {useApiQuery} from '../../../api/useApiQuery';
 import {useIsOnline} from '../../../store/connectivity';
 
-interface CustomerInsightState {
-  customer: CustomerOption | undefined;
-  balance?: CustomerBalance;
-  lastPrices?: LastPrice[];
+interface CustomerInsightState extends Partial<CustomerInsight> {
   error: unknown;
 }
 

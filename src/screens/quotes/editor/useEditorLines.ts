@@ -22,6 +22,8 @@ export interface LineEntry {
   status: MatchStatus;
   product: CatalogProduct | undefined;
   candidates: CatalogProduct[];
+  /** An earlier line has the same product. */
+  isRepeated: boolean;
   /** The buyer gave no clear quantity, and the user has not looked at the proposed one yet. */
   isQuantityAssumed: boolean;
   /** The user has decided to show the line as not offered. */
@@ -67,6 +69,8 @@ export function useEditorLines(form: EditorForm, catalog: Catalog, pricing: Pric
           status: productId ? 'matched' : getMatchStatus({candidateIds, isExact: false}),
           product: productId ? catalog.getProduct(productId) : undefined,
           candidates: candidateIds.flatMap(candidateId => catalog.getProduct(candidateId) ?? []),
+          isRepeated:
+            productId !== null && fields.findIndex(line => line.productId === productId) < index,
           isQuantityAssumed: productId !== null && assumedIds.includes(id),
           isDeclined,
         };

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import type {CustomerBalance} from '../../../../domain/collections/aging';
 import type {CustomerOption} from '../../../../domain/customers/customerFields';
-import type {LastPrice} from '../../../../domain/orders/lastPrices';
+import type {LastPrice, OrderRouting} from '../../../../domain/orders/customerInsight';
 import {repriceLine} from '../../../../domain/quotes/lineInputs';
 import type {Pricing} from '../../../../domain/quotes/priceList';
 import {useCatalog, type Catalog} from '../../../cache/catalog/useCatalog';
@@ -29,6 +29,7 @@ export interface EditorState {
   isFast: boolean;
   customerName: string | undefined;
   balance: CustomerBalance | undefined;
+  lastRouting: OrderRouting | null | undefined;
   getLastPrice: (entry: LineEntry) => LastPrice | undefined;
   overlay: EditorOverlay | undefined;
   setOverlay: (overlay?: EditorOverlay) => void;
@@ -112,6 +113,7 @@ export function useEditorState(form: EditorForm, storedCustomerName?: string): E
     isFast: isFast === true,
     customerName: insight.customer?.name ?? knownCustomerName,
     balance: insight.balance,
+    lastRouting: insight.lastRouting,
     getLastPrice: ({product}) => insight.lastPrices?.find(price => price.productId === product?.id),
     overlay,
     setOverlay,

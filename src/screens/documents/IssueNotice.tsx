@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {SOURCE_DEFINITIONS, type DocumentSource} from '../../../domain/documents/kinds';
-import type {MissingDetail} from '../../../domain/documents/missingDetails';
 import type {DocumentOptions} from '../../../domain/documents/operations';
 import {useCommand} from '../../api/useCommand';
 import {Paragraph} from '../../components/blocks/containers';
@@ -8,25 +7,6 @@ import {Notice} from '../../components/blocks/Notice';
 import {confirmAction} from '../../components/overlays/dialogs';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
-
-export function MissingDetailsNotice({
-  missingDetails,
-}: {
-  missingDetails: MissingDetail[];
-}): ReactNode {
-  const t = useTranslate();
-  const lines = missingDetails.map(({name, skus}) =>
-    t(`documents.missing.${name}`, {
-      products:
-        skus.length > 1
-          ? t('documents.skuAndMore', {sku: skus[0], otherCount: skus.length - 1})
-          : skus[0],
-    }),
-  );
-  return (
-    lines.length > 0 && <Notice title={t('documents.missingTitle')} detail={lines.join('\n')} />
-  );
-}
 
 interface IssueNoticeProps extends Pick<DocumentOptions, 'issue'> {
   source: DocumentSource;

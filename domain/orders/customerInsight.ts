@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {uniqBy} from 'es-toolkit';
+import {pick, uniqBy} from 'es-toolkit';
 import type {CustomerBalance} from '../collections/aging';
 import {roundPrice, type Decimal} from '../core/decimal';
 import type {CustomerOption} from '../customers/customerFields';
@@ -14,10 +14,16 @@ export interface LastPrice extends Pick<Order, 'currency' | 'date' | 'number'> {
   unitPrice: Decimal;
 }
 
+/** The terms that a customer's orders usually repeat, but that its record does not hold. */
+export const ROUTING_FIELDS = ['loadingPort', 'dischargePort', 'shippingMarks'] as const;
+
+export type OrderRouting = Pick<Order, 'number' | (typeof ROUTING_FIELDS)[number]>;
+
 export interface CustomerInsight {
   customer: CustomerOption;
   balance: CustomerBalance;
   lastPrices: LastPrice[];
+  lastRouting: OrderRouting | null;
 }
 
 /** `orders` must be sorted latest first. */
@@ -32,4 +38,10 @@ export function getLastPrices(orders: readonly Order[]): LastPrice[] {
     })),
   );
   return uniqBy(prices, price => price.productId);
+}
+
+/** `orders` must be sorted latest first. */
+export function getLastRouting(orders: readonly Order[]): OrderRouting | null {
+  const order = orders.find(candidate => ROUTING_FIELDS.some(field => candidate[field] !== ''));
+  return order ? pick(order, ['number', ...ROUTING_FIELDS]) : null;
 }

@@ -1,0 +1,28 @@
+import Big from 'big.js';
+import type {ReactNode} from 'react';
+import type {ListTotals} from '../../../domain/core/inputs';
+import {TotalsBand} from '../../components/frame/TotalsBand';
+import {formatMoney} from '../../locales/format';
+import {useTranslate} from '../../locales/i18n';
+import {useCaller} from '../../store/MemberContext';
+
+export function ListTotalsBand({totals, label}: {totals: ListTotals; label: string}): ReactNode {
+  const t = useTranslate();
+  const {baseCurrency} = useCaller().company;
+  const {count, amount, isCapped} = totals;
+  return (
+    count > 0 && (
+      <TotalsBand
+        label={isCapped ? t('core.totalOfLatest', {count}) : label}
+        value={formatMoney(amount, baseCurrency)}
+        breakdown={[
+          {
+            label: t('orders.list.average'),
+            value: formatMoney(Big(amount).div(count), baseCurrency),
+          },
+          {label: t('core.currency'), value: t('orders.list.conversion', {baseCurrency})},
+        ]}
+      />
+    )
+  );
+}

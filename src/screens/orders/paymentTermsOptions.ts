@@ -1,7 +1,0 @@
-import {PAYMENT_TERMS, type PaymentTerms} from '../../../domain/orders/terms';
-import type {Option} from '../../components/overlays/OptionPicker';
-import {translate} from '../../locales/i18n';
-
-export function getPaymentTermsOptions(): Option<PaymentTerms>[] {
-  return PAYMENT_TERMS.map(value => ({value, label: translate(`orders.paymentTerms.${value}`)}));
-}
