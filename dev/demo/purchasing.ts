@@ -17,6 +17,7 @@ export async function* runPurchasing({company, productIds: ids}: Demo): Scenario
     email: 'lan.ye@clearflow.test',
     phone: '+86 577 5550 0117',
     address: '66 Tangxia Avenue, Ruian, Zhejiang',
+    bankDetails: 'Oujiang Commercial Bank, Ruian\n5550 0117 6620 4158',
   });
   const foundryId = await createSupplier(company, {
     name: 'Laizhou Ironbridge Foundry',
@@ -24,6 +25,7 @@ export async function* runPurchasing({company, productIds: ids}: Demo): Scenario
     email: 'orders@ironbridge.test',
     phone: '+86 535 5550 0163',
     address: '9 Shahe Industrial Park, Laizhou, Shandong',
+    bankDetails: 'Bayside Commercial Bank, Laizhou\n5550 0163 0944 2806',
   });
 
   yield 74;

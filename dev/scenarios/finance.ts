@@ -13,3 +13,8 @@ export async function rejectMoneyDoc(
   const moneyDoc = await company.readVersion('moneyDocs', id);
   return company.call('finance', 'finance.reject', {...moneyDoc, reason});
 }
+
+export async function reverseMoneyDoc(company: SimulatedCompany, id: string): Promise<SavedRecord> {
+  const moneyDoc = await company.readVersion('moneyDocs', id);
+  return company.call('finance', 'finance.reverse', {...moneyDoc, reason: 'The transfer bounced'});
+}

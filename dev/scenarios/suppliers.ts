@@ -18,6 +18,7 @@ export async function createSupplier(
     phone: '+86 574 5550 0142',
     address: '18 Jinhai Road, Ningbo, Zhejiang',
     currency: 'CNY',
+    bankDetails: 'Harbour Commercial Bank, Ningbo\n5550 0142 0018 7731',
     note: '',
     ...overrides,
   });

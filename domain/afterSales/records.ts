@@ -36,7 +36,7 @@ export interface AfterSale extends OwnedRecord, OrderChildFields {
   amount: Decimal | null;
   /** The return whose goods this refund pays back. Null for any other case. */
   returnId: string | null;
-  /** Mirrors the case's notes and money documents, except the reversed notes. */
+  /** Mirrors the case's notes and money documents, except the reversed ones. */
   documents: CaseDocument[];
 }
 

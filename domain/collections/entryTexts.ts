@@ -17,10 +17,10 @@ export const ENTRY_TEXTS: Record<Language, Record<EntryKind, string>> = {
     order: '订单',
     debitNote: '补差价',
     refund: '已付退款',
-    adjustment: '不予退还的手续费或核销',
+    adjustment: '不予退还的手续费或减免',
     payment: '收到回款',
     bankFee: '银行手续费',
-    writeOff: '核销',
+    writeOff: '减免',
     creditNote: '售后减免',
   },
 };

@@ -153,6 +153,11 @@ export const collectionsOperations = {
     input: paymentInputSchema,
     access: {actions: ['submitPayments'], target: ORDER_TARGET},
   }),
+  /** Takes back a submitted or rejected payment. A planned item is pending again. */
+  'collections.withdrawPayment': defineCommand<VersionedInput, SavedRecord>({
+    input: versionedInputSchema,
+    access: {actions: ['submitPayments'], target: ITEM_TARGET},
+  }),
   'collections.confirmPayment': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
     access: {actions: ['confirmPayments'], target: ITEM_TARGET},

@@ -12,6 +12,7 @@ import {AppError} from '../core/errors';
 import type {MoneyDoc} from '../finance/records';
 import {getOutstanding, isBooked} from '../orders/progress';
 import type {Order} from '../orders/records';
+import {getSubmittedAmount, type CollectionItem} from './records';
 
 const BALANCE_FIELDS = [
   'id',
@@ -56,6 +57,11 @@ export function getUnrefundedExcess(
     subtractAmounts(excessAmount, ...excessRefunds.map(({amount}) => amount)),
     subtractAmounts(order.collected, ...payables.map(({amount}) => amount)),
   );
+}
+
+/** Money that has arrived cannot be written off, or its payment could no longer be confirmed. */
+export function getWriteOffLimit(order: OrderBalance, items: readonly CollectionItem[]): Decimal {
+  return subtractToZero(getOutstanding(order), getSubmittedAmount(items));
 }
 
 export function assertDealClosed({status}: Pick<Order, 'status'>): void {

@@ -55,6 +55,11 @@ export function isItemOpen(item: Pick<CollectionItem, 'status'>): boolean {
   return isUnpaid(item) || item.status === 'submitted';
 }
 
+/** True while the item holds a payment that finance has not confirmed. */
+export function isWithdrawable({status}: Pick<CollectionItem, 'status'>): boolean {
+  return status === 'submitted' || status === 'rejected';
+}
+
 export function isOverdue(
   item: Pick<CollectionItem, 'status' | 'dueDate'>,
   today: CalendarDate,
@@ -68,6 +73,11 @@ export function getSettledAmount(payment: {
   bankFee: Decimal | null;
 }): Decimal {
   return sumAmounts([payment.paidAmount ?? 0, payment.bankFee ?? 0]);
+}
+
+/** Returns how much of the order the payments that wait for finance would settle. */
+export function getSubmittedAmount(items: readonly CollectionItem[]): Decimal {
+  return sumAmounts(items.filter(item => item.status === 'submitted').map(getSettledAmount));
 }
 
 /** Negative when the payment exceeds its item. */

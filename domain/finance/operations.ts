@@ -19,6 +19,11 @@ export interface ListMoneyDocsInput extends PageInput {
   status?: MoneyDoc['status'];
 }
 
+export interface MoneyDocDetail extends MoneyDocRow {
+  /** The supplier's current account. Given only to whoever may pay a pending payable. */
+  bankDetails: string | null;
+}
+
 const MONEY_DOC_TARGET: Target = {collection: 'moneyDocs', relation: 'viewer'};
 const DECISION_ACCESS: AccessRule = {actions: FINANCE_ACTIONS, target: MONEY_DOC_TARGET};
 const ORDER_TEAM_ACCESS: AccessRule = {
@@ -34,7 +39,7 @@ export const financeOperations = {
     }),
     access: {modules: ['collections'], actions: FINANCE_ACTIONS},
   }),
-  'finance.get': defineQuery<IdInput, MoneyDocRow>({
+  'finance.get': defineQuery<IdInput, MoneyDocDetail>({
     input: idInputSchema,
     access: {target: MONEY_DOC_TARGET},
   }),
@@ -43,6 +48,11 @@ export const financeOperations = {
     access: DECISION_ACCESS,
   }),
   'finance.reject': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: DECISION_ACCESS,
+  }),
+  /** Undoes an approval. Whatever is then still due gets a new pending document. */
+  'finance.reverse': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
     access: DECISION_ACCESS,
   }),

@@ -9,7 +9,13 @@ export const MONEY_DOC_PREFIXES = {payable: 'PAY', receivable: 'REC'} as const;
 
 export type MoneyDocKind = keyof typeof MONEY_DOC_PREFIXES;
 
-export const MONEY_DOC_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
+export const MONEY_DOC_STATUSES = [
+  'pending',
+  'approved',
+  'rejected',
+  'withdrawn',
+  'reversed',
+] as const;
 
 /** The action that decides each kind of document. */
 export const MONEY_DOC_ACTIONS: Record<MoneyDocKind, Action> = {
@@ -45,20 +51,27 @@ export interface MoneyDoc extends OwnedRecord {
   source: DocumentLink;
   orderId: string | null;
   customerId: string | null;
+  supplierId: string | null;
   /** The customer or supplier. */
   partyName: string;
   currency: Currency;
   exchangeRate: Decimal;
   /** Always positive; `kind` gives the direction. */
   amount: Decimal;
+  /** Null unless `status` is 'approved'. */
   approvedDate: CalendarDate | null;
-  /** Why finance last rejected the document. */
+  /** Why finance rejected or reversed the document. */
   reason: string;
+}
+
+/** True for a document that is settled or may still be. */
+export function isMoneyDocActive({status}: Pick<MoneyDoc, 'status'>): boolean {
+  return status !== 'withdrawn' && status !== 'reversed';
 }
 
 /** True for a payable that is paid or may still be. */
 export function isActivePayable({kind, status}: Pick<MoneyDoc, 'kind' | 'status'>): boolean {
-  return kind === 'payable' && status !== 'withdrawn';
+  return kind === 'payable' && isMoneyDocActive({status});
 }
 
 /** Other rejected documents are corrected on their purchase order or after-sales case. */

@@ -7,7 +7,7 @@ import {getReturnableLines} from '../afterSales/returns';
 import {isUnpaid, type CollectionItem} from '../collections/records';
 import {sumAmounts, type Decimal} from '../core/decimal';
 import type {OwnedRecord} from '../core/records';
-import type {MoneyDoc} from '../finance/records';
+import {isActivePayable, type MoneyDoc} from '../finance/records';
 import {deriveOrderFields, getOutstanding} from '../orders/progress';
 import type {Order} from '../orders/records';
 import type {ShippingPlan} from '../shipping/records';
@@ -48,9 +48,7 @@ export function checkCollected(order: Order, items: readonly CollectionItem[]): 
 }
 
 export function checkRefunds(order: Order, moneyDocs: readonly MoneyDoc[]): Mismatch[] {
-  const refunds = moneyDocs.filter(
-    ({kind, status}) => kind === 'payable' && status !== 'withdrawn',
-  );
+  const refunds = moneyDocs.filter(isActivePayable);
   return checkRule(
     'refundTooLarge',
     Big(sumAmounts(refunds.map(refund => refund.amount))).lte(order.collected),
@@ -117,7 +115,10 @@ export function checkCase(
   notes: readonly StockDoc[],
   moneyDocs: readonly MoneyDoc[],
 ): Mismatch[] {
-  const documents = [...notes.filter(note => note.reversal === null), ...moneyDocs];
+  const documents = [
+    ...notes.filter(note => note.reversal === null),
+    ...moneyDocs.flatMap(({id, status}) => (status === 'reversed' ? [] : [{id, status}])),
+  ];
   return [
     ...checkRule(
       'documents',

@@ -1,7 +1,7 @@
 import {isEqual, pick, sumBy} from 'es-toolkit';
 import {getSignedAmount} from '../afterSales/cases';
 import {subtractAmounts, ZERO_AMOUNT} from '../core/decimal';
-import type {MoneyDoc} from '../finance/records';
+import {isMoneyDocActive, type MoneyDoc} from '../finance/records';
 import {getPlanShare} from '../purchasing/allocations';
 import {derivePlanProgress} from '../purchasing/plans';
 import {getOpenStatus, isOrderOpen} from '../purchasing/progress';
@@ -36,7 +36,7 @@ export function checkSupplierPayments(
   order: PurchaseOrder,
   moneyDocs: readonly MoneyDoc[],
 ): Mismatch[] {
-  const payments = moneyDocs.filter(({status}) => status !== 'withdrawn');
+  const payments = moneyDocs.filter(isMoneyDocActive);
   return [
     ...compareFigures(
       'purchaseAmount',

@@ -41,7 +41,8 @@ export function getDuePayments(
   if (!isPositive(unpaid)) {
     return [];
   }
-  if (isPositive(paid)) {
+  // `paid` is negative when a payment is reversed after the supplier refunded it.
+  if (!Big(paid).eq(0)) {
     return [{kind: 'payable', purpose: 'purchaseBalance', purchaseAmount: unpaid}];
   }
   const deposit = calculateDeposit(total, order.depositPercent);

@@ -1,5 +1,6 @@
 import {AppError} from '../core/errors';
 import type {ProductLine, ProductQuantity} from '../core/productLines';
+import type {MoneyDoc} from '../finance/records';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
 import type {LedgerEntry} from '../stock/postings';
 import type {MovementSource} from '../stock/records';
@@ -9,8 +10,8 @@ import type {StockDoc, StockDocKind, StockDocLine, StockDocStatus} from './recor
 /** A production receipt belongs to its inspection, and a revaluation is corrected by another. */
 const IRREVERSIBLE_KINDS: readonly StockDocKind[] = ['productionIn', 'revaluation', 'reversal'];
 
-/** True for a stock note or money document that has been neither approved nor withdrawn. */
-export function isUndecided({status}: {status: StockDocStatus}): boolean {
+/** True for a stock note or money document that is pending or rejected. */
+export function isUndecided({status}: {status: StockDocStatus | MoneyDoc['status']}): boolean {
   return status === 'pending' || status === 'rejected';
 }
 

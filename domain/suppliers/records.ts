@@ -13,6 +13,8 @@ export interface SupplierFields {
   address: string;
   /** Prefills new purchase orders. */
   currency: Currency;
+  /** Shown to finance on the supplier's pending payables. */
+  bankDetails: string;
   note: string;
 }
 
@@ -26,6 +28,6 @@ export const suppliersRecords: RecordDefinitions<SuppliersRecords> = {
   suppliers: {
     modules: ['suppliers', 'purchasing'],
     isScoped: false,
-    unindexedFields: ['address', 'note'],
+    unindexedFields: ['address', 'bankDetails', 'note'],
   },
 };

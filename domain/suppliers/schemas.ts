@@ -17,5 +17,6 @@ export const supplierKeys: SchemaKeys<SupplierFields> = {
   phone: shortTextSchema,
   address: noteSchema,
   currency: currencySchema,
+  bankDetails: noteSchema,
   note: noteSchema,
 };

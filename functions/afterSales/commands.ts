@@ -31,14 +31,10 @@ async function createFirstDocument(
       lines: selectProductLines(order, lines),
     });
   } else if (amount) {
-    await createMoneyDoc(context, {
+    await createMoneyDoc(context, order, {
       kind: payer === 'customer' ? 'receivable' : 'payable',
       purpose: type === 'refund' ? 'refund' : 'priceDifference',
       source: toCaseLink(afterSale),
-      order,
-      partyName: order.customerName,
-      currency: order.currency,
-      exchangeRate: order.exchangeRate,
       amount,
     });
   }

@@ -105,7 +105,12 @@ export const syncCaseWithPayment: Trigger<'moneyDocs'> = async (context, {before
       amount,
     );
   }
-  replaceDocument(store, afterSale, id, {collection: 'moneyDocs', id, number, kind, status});
+  replaceDocument(
+    store,
+    afterSale,
+    id,
+    status === 'reversed' ? null : {collection: 'moneyDocs', id, number, kind, status},
+  );
   store.update('afterSales', afterSale.id, {amount: getSignedAmount(after)});
   addHistory(context, 'afterSales', afterSale.id, SOURCE_HISTORY_EVENTS[status], {number});
 };

@@ -1,10 +1,10 @@
 import Big from 'big.js';
+import {getWriteOffLimit} from '../../domain/collections/orderBalance';
 import {isUnpaid} from '../../domain/collections/records';
 import {subtractAmounts} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import type {ReasonInput} from '../../domain/core/inputs';
 import {toSavedRecord, type SavedRecord} from '../../domain/core/records';
-import {getOutstanding} from '../../domain/orders/progress';
 import type {Context} from '../core/context';
 import type {Handler} from '../core/serverModule';
 import {
@@ -28,14 +28,10 @@ export const writeOffBalance: Handler<'collections.writeOff'> = async (
   if (itemId && !unpaidItem) {
     throw new AppError('core.notFound');
   }
-  const outstanding = getOutstanding(order);
-  if (Big(amount).gt(outstanding)) {
-    throw new AppError('collections.writeOffTooLarge', {
-      limit: outstanding,
-      currency: order.currency,
-    });
+  const limit = getWriteOffLimit(order, items);
+  if (Big(amount).gt(limit)) {
+    throw new AppError('collections.writeOffTooLarge', {limit, currency: order.currency});
   }
-
   const writeOff = createItem(context, order, {
     sequence: items.length + 1,
     kind: 'writeOff',

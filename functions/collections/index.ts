@@ -2,7 +2,13 @@ import type {collectionsOperations} from '../../domain/collections/operations';
 import type {ServerModule} from '../core/serverModule';
 import {reversePayment, reverseWriteOff, writeOffBalance} from './corrections';
 import {loadCustomerBalance} from './customerBalance';
-import {confirmPayment, rejectPayment, submitPayment, submitUnplannedPayment} from './payments';
+import {
+  confirmPayment,
+  rejectPayment,
+  submitPayment,
+  submitUnplannedPayment,
+  withdrawPayment,
+} from './payments';
 import {saveCollectionPlan} from './plans';
 import {getItem, getCollectionPlan, listItems, summarizeItem} from './queries';
 import {settleEndedOrder} from './refunds';
@@ -16,6 +22,7 @@ export const collectionsServer: ServerModule<typeof collectionsOperations> = {
     'collections.savePlan': saveCollectionPlan,
     'collections.submitPayment': submitPayment,
     'collections.submitUnplannedPayment': submitUnplannedPayment,
+    'collections.withdrawPayment': withdrawPayment,
     'collections.confirmPayment': confirmPayment,
     'collections.rejectPayment': rejectPayment,
     'collections.reversePayment': reversePayment,

@@ -22,6 +22,18 @@ import type {CompanyContext} from '../core/context';
 type NewItem = Pick<CollectionItem, 'sequence' | 'kind' | 'dueDate' | 'plannedAmount'> &
   Partial<Pick<CollectionItem, 'status' | 'paidDate' | 'reason' | 'previousItemId'>>;
 
+/** An item that holds no payment. */
+export const PENDING_FIELDS = {
+  status: 'pending',
+  paidAmount: null,
+  paidBaseCents: 0,
+  bankFee: ZERO_AMOUNT,
+  paidDate: null,
+  note: '',
+  reason: '',
+  submittedById: null,
+} as const;
+
 export interface OrderWithItems {
   order: Order;
   items: CollectionItem[];
@@ -66,16 +78,9 @@ export function createItem({store}: CompanyContext, order: Order, fields: NewIte
   return store.create('collectionItems', {
     ...getOrderChildFields(order),
     number: `${order.number}/${fields.sequence}`,
-    status: 'pending',
+    ...PENDING_FIELDS,
     currency: order.currency,
     exchangeRate: order.exchangeRate,
-    paidAmount: null,
-    paidBaseCents: 0,
-    bankFee: ZERO_AMOUNT,
-    paidDate: null,
-    note: '',
-    reason: '',
-    submittedById: null,
     previousItemId: null,
     photos: [],
     ...fields,

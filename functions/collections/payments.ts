@@ -5,6 +5,7 @@ import {
   getSettledAmount,
   getShortAmount,
   isUnpaid,
+  isWithdrawable,
   type CollectionItem,
 } from '../../domain/collections/records';
 import {convertToBaseCents, getSmallerAmount, ZERO_AMOUNT} from '../../domain/core/decimal';
@@ -21,6 +22,7 @@ import {
   createSuccessorItem,
   getPlannedFields,
   loadOrderWithItems,
+  PENDING_FIELDS,
   replaceItem,
   trimPlan,
   type OrderWithItems,
@@ -125,4 +127,23 @@ export const rejectPayment: Handler<'collections.rejectPayment'> = async (
   // Other payments may have settled the order while this one was waiting.
   trimPlan(context, {order, items: replaceItem(items, rejectedItem)});
   return toSavedRecord(rejectedItem);
+};
+
+export const withdrawPayment: Handler<'collections.withdrawPayment'> = async (context, {id}) => {
+  const item = await context.store.get('collectionItems', id);
+  if (!isWithdrawable(item)) {
+    throw new AppError('collections.notSubmitted', {number: item.number});
+  }
+  const {order, items} = await loadOrderWithItems(context, item.orderId);
+  const withdrawnItem = context.store.update(
+    'collectionItems',
+    id,
+    item.kind === 'unplanned' ? {status: 'cancelled', reason: ''} : PENDING_FIELDS,
+  );
+  addHistory(context, 'collectionItems', id, 'collections.withdrawn', {
+    amount: item.paidAmount,
+    currency: item.currency,
+  });
+  trimPlan(context, {order, items: replaceItem(items, withdrawnItem)});
+  return toSavedRecord(withdrawnItem);
 };

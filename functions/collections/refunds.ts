@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import {getUnrefundedExcess} from '../../domain/collections/orderBalance';
-import {getSettledAmount} from '../../domain/collections/records';
+import {getSubmittedAmount} from '../../domain/collections/records';
 import {isPositive, sumAmounts} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {isActivePayable, type MoneyDoc} from '../../domain/finance/records';
@@ -15,7 +15,7 @@ import {loadOrderWithItems, trimPlan, type OrderWithItems} from './items';
 /** Money that has arrived must be confirmed before the total drops, or it could never be refunded. */
 function assertSubmittedPaymentsFit({order, items}: OrderWithItems): void {
   const submittedItems = items.filter(item => item.status === 'submitted');
-  if (Big(sumAmounts(submittedItems.map(getSettledAmount))).gt(getOutstanding(order))) {
+  if (Big(getSubmittedAmount(items)).gt(getOutstanding(order))) {
     throw new AppError('collections.paymentUndecided', {
       numbers: submittedItems.map(item => item.number).join(', '),
     });
@@ -37,14 +37,10 @@ export const settleEndedOrder: Trigger<'orders'> = async (context, change) => {
   const {order} = plan;
   const excessAmount = getUnrefundedExcess(order, payables);
   if (isPositive(excessAmount)) {
-    await createMoneyDoc(context, {
+    await createMoneyDoc(context, order, {
       kind: 'payable',
       purpose: 'excessCollection',
       source: {collection: 'orders', id: order.id, number: order.number},
-      order,
-      partyName: order.customerName,
-      currency: order.currency,
-      exchangeRate: order.exchangeRate,
       amount: excessAmount,
     });
   }

@@ -1,6 +1,12 @@
 import type {financeOperations} from '../../domain/finance/operations';
 import type {ServerModule} from '../core/serverModule';
-import {approveMoneyDoc, rejectMoneyDoc, resubmitRefund, withdrawRefund} from './decisions';
+import {
+  approveMoneyDoc,
+  rejectMoneyDoc,
+  resubmitRefund,
+  reverseMoneyDoc,
+  withdrawRefund,
+} from './decisions';
 import {getMoneyDoc, listMoneyDocs, summarizeMoneyDoc} from './queries';
 
 export const financeServer: ServerModule<typeof financeOperations> = {
@@ -9,6 +15,7 @@ export const financeServer: ServerModule<typeof financeOperations> = {
     'finance.get': getMoneyDoc,
     'finance.approve': approveMoneyDoc,
     'finance.reject': rejectMoneyDoc,
+    'finance.reverse': reverseMoneyDoc,
     'finance.resubmitRefund': resubmitRefund,
     'finance.withdrawRefund': withdrawRefund,
   },

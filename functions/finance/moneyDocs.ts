@@ -1,33 +1,45 @@
+import {pick} from 'es-toolkit';
 import type {Decimal} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {MONEY_DOC_PREFIXES, type MoneyDoc} from '../../domain/finance/records';
 import type {Order} from '../../domain/orders/records';
+import type {PurchaseOrder} from '../../domain/purchasing/records';
+import {isUndecided} from '../../domain/stockDocs/rules';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {allocateNumber} from '../core/documentNumbers';
 
-export interface NewMoneyDoc extends Pick<
-  MoneyDoc,
-  'kind' | 'purpose' | 'source' | 'partyName' | 'currency' | 'exchangeRate' | 'amount'
-> {
-  /** The order whose audience the document shares. Without it, the acting member owns the document. */
-  order?: Order;
+type MoneyDocTerms = Pick<MoneyDoc, 'kind' | 'purpose' | 'source' | 'amount'>;
+
+type PartyFields = Pick<MoneyDoc, 'orderId' | 'customerId' | 'supplierId' | 'partyName'>;
+
+function getPartyFields(order: Order | PurchaseOrder): PartyFields {
+  return 'supplierId' in order
+    ? {orderId: null, customerId: null, supplierId: order.supplierId, partyName: order.supplierName}
+    : {
+        orderId: order.id,
+        customerId: order.customerId,
+        supplierId: null,
+        partyName: order.customerName,
+      };
 }
 
-/** Creates a pending document for finance to decide. Costs one read, for its number. */
+/** Creates a pending document with the party, currency and audience of `order`. Costs one read, for its number. */
 export async function createMoneyDoc(
   context: CompanyContext,
-  {order, ...fields}: NewMoneyDoc,
+  order: Order | PurchaseOrder,
+  {kind, purpose, source, amount}: MoneyDocTerms,
 ): Promise<MoneyDoc> {
   const moneyDoc = context.store.create('moneyDocs', {
-    ...fields,
-    number: await allocateNumber(context, MONEY_DOC_PREFIXES[fields.kind]),
+    ...getPartyFields(order),
+    ...pick(order, ['currency', 'exchangeRate', 'ownerId', 'sharedWith']),
+    kind,
+    purpose,
+    source,
+    amount,
+    number: await allocateNumber(context, MONEY_DOC_PREFIXES[kind]),
     status: 'pending',
     date: context.today,
-    orderId: order?.id ?? null,
-    customerId: order?.customerId ?? null,
-    ownerId: order ? order.ownerId : context.actorId,
-    sharedWith: order?.sharedWith ?? [],
     approvedDate: null,
     reason: '',
   });
@@ -37,7 +49,7 @@ export async function createMoneyDoc(
 
 async function getRevisableMoneyDoc({store}: CompanyContext, id: string): Promise<MoneyDoc> {
   const moneyDoc = await store.get('moneyDocs', id);
-  if (moneyDoc.status !== 'pending' && moneyDoc.status !== 'rejected') {
+  if (!isUndecided(moneyDoc)) {
     throw new AppError('finance.notRevisable', {number: moneyDoc.number});
   }
   return moneyDoc;

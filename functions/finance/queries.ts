@@ -1,4 +1,5 @@
 import {sortBy} from 'es-toolkit';
+import {hasAction} from '../../domain/access/permissions';
 import {toMoneyDocRow, type MoneyDocRow} from '../../domain/finance/moneyDocRow';
 import type {MoneyDoc} from '../../domain/finance/records';
 import type {RecordLink} from '../../domain/registry/records';
@@ -14,8 +15,13 @@ export const listMoneyDocs: Handler<'finance.list'> = async (context, {status, c
     toMoneyDocRow,
   );
 
-export const getMoneyDoc: Handler<'finance.get'> = async ({store}, {id}) =>
-  toMoneyDocRow(await store.get('moneyDocs', id));
+export const getMoneyDoc: Handler<'finance.get'> = async ({store, role}, {id}) => {
+  const moneyDoc = await store.get('moneyDocs', id);
+  const {kind, status, supplierId} = moneyDoc;
+  const canPay = kind === 'payable' && status === 'pending' && hasAction(role, 'makePayments');
+  const supplier = canPay && supplierId ? await store.get('suppliers', supplierId) : null;
+  return {...toMoneyDocRow(moneyDoc), bankDetails: supplier?.bankDetails ?? null};
+};
 
 export const summarizeMoneyDoc: Summarizer<'moneyDocs'> = (_context, moneyDoc) => {
   const {partyName, amount, purchaseAmount, currency, purpose, source} = toMoneyDocRow(moneyDoc);

@@ -1,7 +1,7 @@
 import {isEqual} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
-import type {MoneyDoc} from '../../domain/finance/records';
+import {isMoneyDocActive, type MoneyDoc} from '../../domain/finance/records';
 import {getDuePayments, type DuePayment} from '../../domain/purchasing/payments';
 import {getOpenStatus, isOrderOpen} from '../../domain/purchasing/progress';
 import type {PurchaseOrder, PurchasePayment} from '../../domain/purchasing/records';
@@ -20,17 +20,8 @@ async function requestPayment(
     payment => isUndecided(payment) && payment.purpose === purpose,
   );
   if (!existing) {
-    const {id, number, supplierName: partyName, currency, exchangeRate} = order;
-    const source = {collection: 'purchaseOrders', id, number} as const;
-    await createMoneyDoc(context, {
-      kind,
-      purpose,
-      source,
-      partyName,
-      currency,
-      exchangeRate,
-      amount,
-    });
+    const source = {collection: 'purchaseOrders', id: order.id, number: order.number} as const;
+    await createMoneyDoc(context, order, {kind, purpose, source, amount});
   } else if (existing.status === 'rejected' || existing.purchaseAmount !== amount) {
     await reviseMoneyDoc(context, existing.id, amount);
   }
@@ -74,12 +65,17 @@ export const mirrorPayment: Trigger<'moneyDocs'> = async (context, {before, afte
   }
   const order = await context.store.get('purchaseOrders', after.source.id);
   const otherPayments = order.payments.filter(other => other.id !== payment.id);
-  const payments = payment.status === 'withdrawn' ? otherPayments : [...otherPayments, payment];
+  const payments = isMoneyDocActive(payment) ? [...otherPayments, payment] : otherPayments;
   const status = isOrderOpen(order) ? getOpenStatus({...order, payments}) : order.status;
-  context.store.updateKeepingVersion('purchaseOrders', order.id, {payments, status});
+  const updatedOrder = context.store.updateKeepingVersion('purchaseOrders', order.id, {
+    payments,
+    status,
+  });
+  const {number} = after;
   if (payment.status === 'approved') {
-    addHistory(context, 'purchaseOrders', order.id, 'purchasing.paymentSettled', {
-      number: after.number,
-    });
+    addHistory(context, 'purchaseOrders', order.id, 'purchasing.paymentSettled', {number});
+  } else if (payment.status === 'reversed') {
+    addHistory(context, 'purchaseOrders', order.id, 'stockDocs.noteReversed', {number});
+    await requestDuePayments(context, updatedOrder);
   }
 };

@@ -23,6 +23,12 @@ export const saveSupplier: Handler<'suppliers.save'> = async (
   if (version === 0) {
     return toSavedRecord(createSupplier(context, {...fields, id}));
   }
-  addHistory(context, 'suppliers', id, 'core.edited');
+  const isAccountChanged = store.peek('suppliers', id)?.bankDetails !== fields.bankDetails;
+  addHistory(
+    context,
+    'suppliers',
+    id,
+    isAccountChanged ? 'suppliers.bankDetailsChanged' : 'core.edited',
+  );
   return toSavedRecord(store.update('suppliers', id, {...fields, ...nameIndex}));
 };

@@ -1,7 +1,7 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import type {StaffKey} from '../../dev/company/staff';
 import {openAfterSale} from '../../dev/scenarios/afterSales';
-import {approveMoneyDoc, rejectMoneyDoc} from '../../dev/scenarios/finance';
+import {approveMoneyDoc, rejectMoneyDoc, reverseMoneyDoc} from '../../dev/scenarios/finance';
 import type {ListAfterSalesInput} from '../../domain/afterSales/operations';
 import {readReasonInput, readStepTypes} from '../shipping/serverFixtures';
 import {expectRefusal} from '../support/expectRefusal';
@@ -45,6 +45,17 @@ test('a paid refund of everything collected closes its case', async () => {
   const {caseId, documentId} = await openRefund('50.00');
   await approveMoneyDoc(company, documentId);
   expect((await company.readRecord('afterSales', caseId)).status).toBe('closed');
+});
+
+test('reversing a paid refund reopens its case with a new payable', async () => {
+  const {openRefund} = await completeOrderOfTen(company);
+  const {caseId, documentId} = await openRefund('50.00');
+  await approveMoneyDoc(company, documentId);
+  await reverseMoneyDoc(company, documentId);
+  expect(await company.call('finance', 'afterSales.get', {id: caseId})).toMatchObject({
+    afterSale: {status: 'open'},
+    moneyDocs: [{status: 'reversed'}, {status: 'pending', amount: '50.00'}],
+  });
 });
 
 describe('a rejected refund', () => {

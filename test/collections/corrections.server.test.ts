@@ -3,6 +3,7 @@ import {openAfterSale} from '../../dev/scenarios/afterSales';
 import {
   collectItem,
   collectOrder,
+  rejectPayment,
   reversePayment,
   submitPayment,
   writeOffBalance,
@@ -11,7 +12,13 @@ import {approveMoneyDoc} from '../../dev/scenarios/finance';
 import {createProduct} from '../../dev/scenarios/products';
 import {shipPlan, shipReadyPart} from '../../dev/scenarios/shipping';
 import {expectRefusal} from '../support/expectRefusal';
-import {createOrderFactory, endOrder, readItems, type OrderFactory} from './orderFixture';
+import {
+  createOrderFactory,
+  endOrder,
+  readItems,
+  submitUnplannedPayment,
+  type OrderFactory,
+} from './orderFixture';
 
 let company: SimulatedCompany;
 let createOrder: OrderFactory;
@@ -43,6 +50,16 @@ describe('writing off', () => {
       collected: '98.00',
       writtenOff: '2.00',
     });
+  });
+
+  test('cannot take what a submitted payment would settle', async () => {
+    const {orderId, itemId} = await createOrder();
+    await submitPayment(company, itemId, {paidAmount: '90.00', bankFee: '5.00'});
+    await expectRefusal(
+      writeOffBalance(company, orderId, {amount: '5.01'}),
+      'collections.writeOffTooLarge',
+      {limit: '5.00'},
+    );
   });
 
   test('lowers the named item instead of the latest', async () => {
@@ -187,5 +204,37 @@ describe('closing an order short', () => {
     await endOrder(company, 'orders.closeShort', orderId);
     await reversePayment(company, itemId);
     expect(await readPayables(orderId)).toMatchObject([{status: 'pending', amount: '10.00'}]);
+  });
+});
+
+describe('withdrawing', () => {
+  async function withdrawPayment(itemId: string) {
+    const item = await company.readVersion('collectionItems', itemId);
+    await company.call('salesperson', 'collections.withdrawPayment', item);
+    return company.readRecord('collectionItems', itemId);
+  }
+
+  test('a submitted payment makes its item pending again', async () => {
+    const {itemId} = await createOrder();
+    await submitPayment(company, itemId, {paidAmount: '10.00'});
+    expect(await withdrawPayment(itemId)).toMatchObject({
+      status: 'pending',
+      plannedAmount: '100.00',
+      paidAmount: null,
+      pendingSteps: [{type: 'collections.collect'}],
+    });
+  });
+
+  test('a rejected unplanned payment cancels its item', async () => {
+    const {orderId} = await createOrder();
+    const {id} = await submitUnplannedPayment(company, orderId, '10.00');
+    await rejectPayment(company, id);
+    expect(await withdrawPayment(id)).toMatchObject({status: 'cancelled', pendingSteps: []});
+  });
+
+  test('a confirmed payment is refused', async () => {
+    const {itemId} = await createOrder();
+    await collectItem(company, itemId);
+    await expectRefusal(withdrawPayment(itemId), 'collections.notSubmitted');
   });
 });

@@ -1,7 +1,7 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import {collectItem} from '../../dev/scenarios/collections';
 import {addMemberWithRole} from '../../dev/scenarios/company';
-import {approveMoneyDoc, rejectMoneyDoc} from '../../dev/scenarios/finance';
+import {approveMoneyDoc, rejectMoneyDoc, reverseMoneyDoc} from '../../dev/scenarios/finance';
 import {createProduct} from '../../dev/scenarios/products';
 import {savePurchaseOrder} from '../../dev/scenarios/purchasing';
 import {createOrderFactory, endOrder, type OrderFactory} from '../collections/orderFixture';
@@ -110,5 +110,42 @@ describe("a cancelled order's rejected refund", () => {
       company.call('salesperson', 'finance.withdrawRefund', {id, version}),
       'finance.notRejectedRefund',
     );
+  });
+});
+
+describe('reversing', () => {
+  async function payAndGetOrderId(id: string) {
+    await approveMoneyDoc(company, id);
+    return (await company.readRecord('moneyDocs', id)).source.id;
+  }
+
+  test('a pending document is refused', async () => {
+    await expectRefusal(
+      reverseMoneyDoc(company, await createSupplierPayable()),
+      'finance.notReversible',
+    );
+  });
+
+  test("a supplier's payment makes the amount due again", async () => {
+    const id = await createSupplierPayable();
+    const orderId = await payAndGetOrderId(id);
+    await reverseMoneyDoc(company, id);
+    expect(await company.call('buyer', 'purchasing.getOrder', {id: orderId})).toMatchObject({
+      order: {status: 'placed'},
+      paidPurchaseAmount: '0.00',
+      moneyDocs: [
+        {status: 'reversed'},
+        {status: 'pending', purchaseAmount: '23.70', ownerId: await company.getUserId('buyer')},
+      ],
+    });
+  });
+
+  test('the payment of a cancelled purchase order withdraws the claim on the supplier', async () => {
+    const id = await createSupplierPayable();
+    const orderId = await payAndGetOrderId(id);
+    const order = await company.readVersion('purchaseOrders', orderId);
+    await company.call('buyer', 'purchasing.cancelOrder', {...order, reason: 'Too late'});
+    await reverseMoneyDoc(company, id);
+    expect((await company.readRecord('purchaseOrders', orderId)).payments).toEqual([]);
   });
 });

@@ -110,6 +110,7 @@ export const supplierImporter = definePartyImporter({
       phone: '',
       address: '',
       currency: context.company.baseCurrency,
+      bankDetails: '',
       note: '',
       ...fields,
     }),

@@ -50,6 +50,7 @@ export const KNOWN_HEADINGS: Record<ImportField, string> = {
   email: EMAIL_HEADINGS,
   phone: PHONE_HEADINGS,
   address: 'address|地址|dirección|adresse|адрес',
+  bankDetails: 'bank details|bank account|收款账户|银行账户|银行信息',
   country: 'country|国家|国家地区|國家|país|land|страна',
   channel: 'channel|source|lead source|渠道|来源|canal|источник',
   currency: 'currency|币种|货币|moneda|währung|валюта',

@@ -103,7 +103,7 @@ export const zh: ChineseMessages<typeof en> = {
   alreadyRefunded: '该订单已退款或已申请退款 {{amount, money}}。',
   review: '审核 {{number}}',
   correctNote: '修改 {{number}}',
-  refundGoods: '为这些货物退款',
+  refundGoods: '办理退款',
   openRefund: '查看退款 {{number}}',
   refundReason: '{{number}} 的退货',
   withdraw: '撤回售后单',
@@ -130,8 +130,8 @@ export const zh: ChineseMessages<typeof en> = {
     company: '我方向 {{name}} 支付 {{amount, money}}',
   },
   financeGets: {
-    customer: '财务将收到一张待确认的应收单。',
-    company: '财务将收到一张待审核的应付单。',
+    customer: '财务将收到一张待确认的收款单。',
+    company: '财务将收到一张待审核的付款单。',
   },
   stages: {
     opened: '已发起',

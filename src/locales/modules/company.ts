@@ -311,7 +311,7 @@ export const zh: ChineseMessages<typeof en> = {
     manageStorefront: '管理独立站',
     confirmPayments: '确认回款',
     makePayments: '支付货款和退款',
-    writeOffBalances: '核销余额',
+    writeOffBalances: '减免余款',
     revalueStock: '调整库存成本',
     stockOrders: '订单备货',
     receiveGoods: '收货',

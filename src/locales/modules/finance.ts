@@ -10,6 +10,8 @@ export const en = {
   withdrawTitle: 'Withdraw this refund?',
   withdrawHelp: 'The customer will not be paid back through this order. This cannot be undone.',
   rejectHelp: 'It goes back to whoever asked for it, to correct or withdraw.',
+  reverseHelp:
+    'This record stays, marked as reversed. Whatever is still due comes back to the queue.',
   emptyQueue: 'Nothing is waiting. Submitted payments, payables and receivables arrive here.',
   showCollections: 'See what is to collect',
   empty:
@@ -23,6 +25,7 @@ export const en = {
     approved: 'Paid or received',
     rejected: 'Rejected',
     withdrawn: 'Withdrawn',
+    reversed: 'Reversed',
   },
   purposes: {
     purchase: 'Purchase',
@@ -44,9 +47,11 @@ export const en = {
     withdrawn: 'Withdrawn',
     paid: 'Paid',
     received: 'Received',
+    reversed: 'Reversed: {{reason}}',
   },
   errors: {
     notPending: '{{number}} is no longer waiting for finance.',
+    notReversible: '{{number}} is not paid or received, so there is nothing to reverse.',
     notRevisable: '{{number}} is already settled or withdrawn, so it cannot be changed.',
     notRejectedRefund:
       'Only the rejected refund of a cancelled or short-closed order can be changed here.',
@@ -63,14 +68,21 @@ export const zh: ChineseMessages<typeof en> = {
   withdrawTitle: '撤回这笔退款？',
   withdrawHelp: '将不再通过该订单向客户退款，撤回后无法恢复。',
   rejectHelp: '将退回给申请人修改或撤回。',
+  reverseHelp: '本单会保留并标记为已冲销，仍需收付的款项将重新进入待审列表。',
   emptyQueue: '没有待审事项。已提交的回款、付款单和收款单会显示在这里。',
   showCollections: '查看待回款',
-  empty: '付款单和收款单来自采购单、售后单和已取消的订单。',
+  empty: '付款单和收款单来自采购订单、售后单和已取消的订单。',
   openPurchasing: '前往采购',
   parties: {payable: '收款方', receivable: '付款方'},
   kinds: {payable: '付款单', receivable: '收款单'},
   approved: {payable: '已付款', receivable: '已收款'},
-  statuses: {pending: '待审核', approved: '已收付', rejected: '已驳回', withdrawn: '已撤回'},
+  statuses: {
+    pending: '待审核',
+    approved: '已收付',
+    rejected: '已驳回',
+    withdrawn: '已撤回',
+    reversed: '已冲销',
+  },
   purposes: {
     purchase: '采购货款',
     purchaseDeposit: '采购定金',
@@ -91,9 +103,11 @@ export const zh: ChineseMessages<typeof en> = {
     withdrawn: '已撤回',
     paid: '已付款',
     received: '已收款',
+    reversed: '已冲销：{{reason}}',
   },
   errors: {
     notPending: '{{number}} 已不在待审核状态。',
+    notReversible: '{{number}} 不是已收付状态，无法冲销。',
     notRevisable: '{{number}} 已结清或已撤回，不能再修改。',
     notRejectedRefund: '这里只能处理已取消或提前结案订单被驳回的退款。',
   },

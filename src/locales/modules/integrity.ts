@@ -131,7 +131,7 @@ export const zh: ChineseMessages<typeof en> = {
     workOrders: '工单与生产计划不一致',
     collected: '已收金额',
     bankFees: '银行手续费',
-    writtenOff: '核销金额',
+    writtenOff: '减免金额',
     openItemCount: '待收款笔数',
     planTooLarge: '回款计划超过未收金额',
     refundTooLarge: '退款超过已收金额',

@@ -177,7 +177,7 @@ export const zh: ChineseMessages<typeof en> = {
     restored: '已恢复',
   },
   errors: {
-    costIsAverage: '{{sku}} 已有库存，单位成本为移动平均成本，如需更正请做库存重估。',
+    costIsAverage: '{{sku}} 已有库存，单位成本为移动平均成本，如需更正请做成本调整。',
     costRequired: '{{sku}} 已有带成本的库存记录，单位成本可以修改，但不能清空。',
     duplicatePriceBreak:
       '价目表中有两个 {{minQuantity, number}} 起的 {{currency}} 价格，请只保留一个。',

@@ -1,10 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import type {CollectionItemDetail} from '../../../domain/collections/operations';
-import {isUnpaid} from '../../../domain/collections/records';
+import {getWriteOffLimit} from '../../../domain/collections/orderBalance';
+import {isUnpaid, isWithdrawable} from '../../../domain/collections/records';
+import {isPositive} from '../../../domain/core/decimal';
 import {useCommand} from '../../api/useCommand';
 import {ReasonSheet} from '../../components/forms/ReasonSheet';
 import {ActionBar} from '../../components/frame/ActionBar';
-import {showToast} from '../../components/overlays/dialogs';
+import {confirmAction, showToast} from '../../components/overlays/dialogs';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -17,6 +19,7 @@ export function CollectionItemActions({item, order, items}: CollectionItemDetail
   const {canCall} = useAccess();
   const disabledReason = useOfflineReason();
   const confirmCommand = useCommand('collections.confirmPayment');
+  const withdrawCommand = useCommand('collections.withdrawPayment');
   const [openSheet, setOpenSheet] = useState<'reject' | 'reverse' | 'writeOff'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const {id, version, status} = item;
@@ -25,13 +28,27 @@ export function CollectionItemActions({item, order, items}: CollectionItemDetail
   const canReverse =
     (status === 'confirmed' || status === 'writtenOff') && canCall(reverseOperation);
   const canDecide = status === 'submitted' && canCall('collections.confirmPayment');
-  const canWriteOff = isUnpaid(item) && canCall('collections.writeOff');
+  const canWriteOff =
+    isUnpaid(item) && isPositive(getWriteOffLimit(order, items)) && canCall('collections.writeOff');
   const canSubmit = isUnpaid(item) && canCall('collections.submitPayment');
+  const canWithdraw = isWithdrawable(item) && !canDecide && canCall('collections.withdrawPayment');
   const canEditPlan = status === 'pending' && canCall('collections.savePlan', order);
 
   async function confirmPayment(): Promise<void> {
     if ((await confirmCommand.run({id, version})).status === 'done') {
       showToast(t('collections.confirmedToast'));
+    }
+  }
+
+  async function withdrawPayment(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('collections.withdrawTitle'),
+      message: t('collections.withdrawHelp'),
+      confirmLabel: t('finance.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await withdrawCommand.run({id, version});
     }
   }
 
@@ -45,12 +62,19 @@ export function CollectionItemActions({item, order, items}: CollectionItemDetail
             onPress: () => setOpenSheet('reverse'),
             disabledReason,
           },
-          canWriteOff && {
-            label: t('collections.writeOff'),
+          canWithdraw && {
+            label: t('finance.withdraw'),
             variant: 'danger',
-            onPress: () => setOpenSheet('writeOff'),
-            disabledReason,
+            onPress: withdrawPayment,
+            ...withdrawCommand.buttonProps,
           },
+          canWriteOff &&
+            !canWithdraw && {
+              label: t('collections.writeOff'),
+              variant: 'danger',
+              onPress: () => setOpenSheet('writeOff'),
+              disabledReason,
+            },
           canEditPlan &&
             !canWriteOff && {
               label: t('collections.editPlan'),

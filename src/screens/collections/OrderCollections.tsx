@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CollectionPlan} from '../../../domain/collections/operations';
+import {getWriteOffLimit} from '../../../domain/collections/orderBalance';
 import {
   getPlannableAmount,
   getUnplannedAmount,
@@ -33,7 +34,10 @@ export function OrderCollections({order, items}: CollectionPlan): ReactNode {
     isBooked(order) &&
     isPositive(getPlannableAmount(outstanding, items)) &&
     canCall('collections.savePlan', order);
-  const canWriteOff = isBooked(order) && isPositive(outstanding) && canCall('collections.writeOff');
+  const canWriteOff =
+    isBooked(order) &&
+    isPositive(getWriteOffLimit(order, items)) &&
+    canCall('collections.writeOff');
   const openPlanForm = (): void => navigation.push('CollectionPlanForm', {orderId: order.id});
 
   return (

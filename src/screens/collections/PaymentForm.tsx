@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
-import type {PaymentInput} from '../../../domain/collections/operations';
-import type {OrderBalance} from '../../../domain/collections/orderBalance';
+import type {CollectionPlan, PaymentInput} from '../../../domain/collections/operations';
 import {
   getShortAmount,
+  getSubmittedAmount,
   MAX_PROOF_PHOTOS,
   type CollectionItem,
 } from '../../../domain/collections/records';
@@ -35,8 +35,7 @@ import {getToday} from '../../store/companyClock';
 import {describeItem} from './itemText';
 import {OrderBalanceFigures} from './OrderBalanceParts';
 
-interface PaymentFormProps {
-  order: OrderBalance;
+interface PaymentFormProps extends CollectionPlan {
   /** Undefined submits an unplanned payment. */
   item: CollectionItem | undefined;
 }
@@ -54,14 +53,16 @@ function getInitialValues({order, item}: PaymentFormProps): FormValues<PaymentIn
   };
 }
 
-export function PaymentForm({order, item}: PaymentFormProps): ReactNode {
+export function PaymentForm({order, items, item}: PaymentFormProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const attachPhotos = useAttachPhotos();
   const [proofFiles, setProofFiles] = useState<ImageFile[]>([]);
+  // Fixed at mount, so that removing the last stored photo does not swap the input.
+  const [hasStoredProof] = useState(Boolean(item?.photos.length));
   const commandForm = useCommandForm(
     item ? 'collections.submitPayment' : 'collections.submitUnplannedPayment',
-    getInitialValues({order, item}),
+    getInitialValues({order, items, item}),
     {
       async onSaved({id}) {
         await attachPhotos({collection: 'collectionItems', id}, proofFiles);
@@ -72,6 +73,7 @@ export function PaymentForm({order, item}: PaymentFormProps): ReactNode {
   );
   const {control, form} = commandForm;
   const {currency} = order;
+  const submittedAmount = getSubmittedAmount(items.filter(other => other.id !== item?.id));
   const paidAmount = readTypedNumber(useWatch({control, name: 'paidAmount'}));
   const bankFee = readTypedNumber(useWatch({control, name: 'bankFee'}));
   const shortAmount =
@@ -89,10 +91,19 @@ export function PaymentForm({order, item}: PaymentFormProps): ReactNode {
       footer={
         <TotalsBand
           label={t('collections.outstandingAfter')}
-          value={formatMoney(subtractAmounts(getOutstanding(order), paidAmount, bankFee), currency)}
+          value={formatMoney(
+            subtractAmounts(getOutstanding(order), submittedAmount, paidAmount, bankFee),
+            currency,
+          )}
         />
       }>
       <OrderBalanceFigures order={order} />
+      {isPositive(submittedAmount) && (
+        <Notice
+          tone="info"
+          title={t('collections.alreadySubmitted', {amount: submittedAmount, currency})}
+        />
+      )}
       {item?.status === 'rejected' && (
         <Notice tone="danger" title={t('core.history.rejected', {reason: item.reason})} />
       )}
@@ -131,7 +142,7 @@ export function PaymentForm({order, item}: PaymentFormProps): ReactNode {
         <TextField control={control} name="note" label={t('collections.noteLabel')} />
       </FieldGroup>
       <SectionHeading icon="image-outline" title={t('collections.proof')} />
-      {item?.status === 'rejected' ? (
+      {item && hasStoredProof ? (
         <RecordPhotos collection="collectionItems" id={item.id} photos={item.photos} />
       ) : (
         <PhotoInput files={proofFiles} onChange={setProofFiles} maxCount={MAX_PROOF_PHOTOS} />

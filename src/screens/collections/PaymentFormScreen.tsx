@@ -11,7 +11,9 @@ import {PaymentForm} from './PaymentForm';
 /** Chooses the item once, so that a reload never moves what was typed to another item. */
 function ItemPaymentForm({order, items, itemId}: CollectionPlan & {itemId?: string}): ReactNode {
   const [selectedId] = useState(itemId ?? items.find(isUnpaid)?.id);
-  return <PaymentForm order={order} item={items.find(item => item.id === selectedId)} />;
+  return (
+    <PaymentForm order={order} items={items} item={items.find(item => item.id === selectedId)} />
+  );
 }
 
 export function PaymentFormScreen({route}: ScreenProps<'PaymentForm'>): ReactNode {

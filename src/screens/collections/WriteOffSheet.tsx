@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import type {CollectionPlan} from '../../../domain/collections/operations';
+import {getWriteOffLimit} from '../../../domain/collections/orderBalance';
 import {getPlanVersion} from '../../../domain/collections/plan';
 import type {CollectionItem} from '../../../domain/collections/records';
-import {getOutstanding} from '../../../domain/orders/progress';
+import {getSmallerAmount} from '../../../domain/core/decimal';
 import {Paragraph} from '../../components/blocks/containers';
 import {DecimalField, TextField} from '../../components/forms/fields';
 import {FormSheet} from '../../components/forms/FormScreen';
@@ -13,7 +14,7 @@ import {useTranslate} from '../../locales/i18n';
 import {useReloadedPlan} from './useReloadedPlan';
 
 interface WriteOffSheetProps extends CollectionPlan {
-  /** Without it, the sheet proposes everything that the order has outstanding. */
+  /** Without it, the sheet proposes everything that can be written off. */
   item?: CollectionItem;
   onClose: () => void;
   onDone?: (writeOffId: string) => void;
@@ -27,11 +28,12 @@ export function WriteOffSheet({
   onDone,
 }: WriteOffSheetProps): ReactNode {
   const t = useTranslate();
+  const limit = getWriteOffLimit(order, items);
   const values = {
     id: order.id,
     planVersion: getPlanVersion(items),
     itemId: item?.id ?? null,
-    amount: item?.plannedAmount ?? getOutstanding(order),
+    amount: getSmallerAmount(item?.plannedAmount ?? limit, limit),
     reason: '',
   };
   const commandForm = useCommandForm('collections.writeOff', values, {

@@ -13,11 +13,13 @@ export function MoneyDocActions({moneyDoc}: {moneyDoc: MoneyDocRow}): ReactNode 
   const t = useTranslate();
   const {canCall, hasAction} = useAccess();
   const rejectSheet = useDisclosure();
+  const reverseSheet = useDisclosure();
   const approveCommand = useCommand('finance.approve');
   const resubmitCommand = useCommand('finance.resubmitRefund');
   const withdrawCommand = useCommand('finance.withdrawRefund');
   const {id, version, kind, status} = moneyDoc;
   const canDecide = status === 'pending' && hasAction(MONEY_DOC_ACTIONS[kind]);
+  const canReverse = status === 'approved' && hasAction(MONEY_DOC_ACTIONS[kind]);
   const canCorrect = isRejectedOrderRefund(moneyDoc) && canCall('finance.resubmitRefund', moneyDoc);
 
   async function withdrawRefund(): Promise<void> {
@@ -49,6 +51,12 @@ export function MoneyDocActions({moneyDoc}: {moneyDoc: MoneyDocRow}): ReactNode 
             onPress: () => approveCommand.run({id, version}),
             ...approveCommand.buttonProps,
           },
+          canReverse && {
+            label: t('collections.reverse'),
+            variant: 'danger',
+            onPress: reverseSheet.open,
+            disabledReason: approveCommand.buttonProps.disabledReason,
+          },
           canCorrect && {
             label: t('finance.withdraw'),
             variant: 'danger',
@@ -69,6 +77,15 @@ export function MoneyDocActions({moneyDoc}: {moneyDoc: MoneyDocRow}): ReactNode 
           label={t('core.reject')}
           message={t('finance.rejectHelp')}
           onClose={rejectSheet.close}
+        />
+      )}
+      {reverseSheet.isOpen && (
+        <ReasonSheet
+          operation="finance.reverse"
+          record={moneyDoc}
+          label={t('collections.reverse')}
+          message={t('finance.reverseHelp')}
+          onClose={reverseSheet.close}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
 import {multiplyAmount} from '../../../domain/core/decimal';
-import type {MoneyDocRow} from '../../../domain/finance/moneyDocRow';
+import type {MoneyDocDetail} from '../../../domain/finance/operations';
 import {useApiQuery} from '../../api/useApiQuery';
 import {AmountHeader} from '../../components/blocks/AmountHeader';
 import {DetailList} from '../../components/blocks/DetailList';
@@ -22,7 +22,7 @@ import {useCaller} from '../../store/MemberContext';
 import {MoneyDocActions} from './MoneyDocActions';
 import {formatMoneyDocAmount, getMoneyDocPill} from './MoneyDocListRow';
 
-function MoneyDocDetails({moneyDoc}: {moneyDoc: MoneyDocRow}): ReactNode {
+function MoneyDocDetails({moneyDoc}: {moneyDoc: MoneyDocDetail}): ReactNode {
   const t = useTranslate();
   const {baseCurrency, members} = useCaller().company;
   const {kind, currency, exchangeRate, approvedDate} = moneyDoc;
@@ -33,6 +33,7 @@ function MoneyDocDetails({moneyDoc}: {moneyDoc: MoneyDocRow}): ReactNode {
       <DetailList
         details={[
           {label: t(`finance.parties.${kind}`), value: moneyDoc.partyName},
+          {label: t('suppliers.bankDetails'), value: moneyDoc.bankDetails},
           amount &&
             currency !== baseCurrency && {
               label: t('finance.baseAmount', {currency: baseCurrency, rate: exchangeRate}),
@@ -58,14 +59,16 @@ export function MoneyDocDetailScreen({route}: ScreenProps<'MoneyDocDetail'>): Re
   return (
     <QueryScreen title={t('finance.moneyDoc')} query={query}>
       {moneyDoc => {
-        const {id, kind, source, reason} = moneyDoc;
+        const {id, kind, status, source, supplierId, reason} = moneyDoc;
         return (
           <Screen title={`${t(`finance.kinds.${kind}`)} ${moneyDoc.number}`}>
             <Strip>
               <StripItem
-                icon="account-outline"
+                icon={supplierId ? 'handshake-outline' : 'account-outline'}
                 label={moneyDoc.partyName}
-                onPress={getOpener('customers', moneyDoc.customerId)}
+                onPress={
+                  getOpener('suppliers', supplierId) ?? getOpener('customers', moneyDoc.customerId)
+                }
               />
               <StripItem
                 icon="file-document-outline"
@@ -79,9 +82,12 @@ export function MoneyDocDetailScreen({route}: ScreenProps<'MoneyDocDetail'>): Re
                 amount={formatMoneyDocAmount(moneyDoc)}
                 pill={getMoneyDocPill(moneyDoc)}
               />
-              {reason ? (
+              {status === 'rejected' && (
                 <Notice tone="danger" title={t('core.history.rejected', {reason})} />
-              ) : null}
+              )}
+              {status === 'reversed' && (
+                <Notice tone="info" title={t('finance.history.reversed', {reason})} />
+              )}
               <NextSteps steps={moneyDoc.pendingSteps} />
               <Segments
                 options={[

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import type {MoneyDocRow} from '../../../domain/finance/moneyDocRow';
+import {isMoneyDocActive} from '../../../domain/finance/records';
 import type {PillProps} from '../../components/base/Pill';
 import {ListRow} from '../../components/blocks/ListRow';
 import type {Tone} from '../../constants/theme';
@@ -12,6 +13,7 @@ const STATUS_TONES: Record<MoneyDocRow['status'], Tone> = {
   approved: 'success',
   rejected: 'danger',
   withdrawn: 'neutral',
+  reversed: 'neutral',
 };
 
 export function getMoneyDocPill({status, kind}: MoneyDocRow): PillProps {
@@ -47,6 +49,7 @@ export function MoneyDocListRow({moneyDoc, showsParty}: MoneyDocListRowProps): R
     <ListRow
       title={showsParty ? moneyDoc.partyName : purpose}
       amount={formatMoneyDocAmount(moneyDoc)}
+      amountColor={isMoneyDocActive(moneyDoc) ? undefined : 'muted'}
       facts={[
         showsParty ? purpose : t(`finance.kinds.${moneyDoc.kind}`),
         formatReference(moneyDoc.number),

@@ -32,6 +32,7 @@ function SupplierDetails({supplier}: {supplier: SupplierRow}): ReactNode {
       <DetailList
         details={[
           {label: t('suppliers.address'), value: supplier.address},
+          {label: t('suppliers.bankDetails'), value: supplier.bankDetails},
           {label: t('core.note'), value: supplier.note},
         ]}
       />

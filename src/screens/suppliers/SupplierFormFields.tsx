@@ -45,6 +45,13 @@ export function SupplierFormFields({control}: {control: Control<SaveSupplierInpu
         {...EMAIL_INPUT_PROPS}
       />
       <TextField control={control} name="address" label={t('suppliers.address')} multiline />
+      <TextField
+        control={control}
+        name="bankDetails"
+        label={t('suppliers.bankDetails')}
+        hint={t('suppliers.bankDetailsHint')}
+        multiline
+      />
       <TextField control={control} name="note" label={t('core.note')} multiline />
     </FieldGroup>
   );

@@ -15,6 +15,7 @@ const FORM_FIELDS = [
   'phone',
   'address',
   'currency',
+  'bankDetails',
   'note',
 ] as const;
 
@@ -35,6 +36,7 @@ export function useSupplierForm(
     phone: '',
     address: '',
     currency: company.baseCurrency,
+    bankDetails: '',
     note: '',
     ...supplier,
   };

@@ -98,6 +98,7 @@ export const PURCHASING_EXAMPLES = [
     phone: '',
     address: '',
     currency: 'CNY',
+    bankDetails: '',
     note: '',
   })),
 ];

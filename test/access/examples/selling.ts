@@ -140,6 +140,7 @@ const COLLECTION_EXAMPLES = [
     ...order,
     ...buildPayment(today),
   })),
+  defineExample('collections.withdrawPayment', SELLERS, ({submittedItem}) => submittedItem),
   defineExample('collections.confirmPayment', FINANCE, ({submittedItem}) => submittedItem),
   defineExample('collections.rejectPayment', FINANCE, ({submittedItem}) => ({
     ...submittedItem,
@@ -190,6 +191,7 @@ const FINANCE_EXAMPLES = [
     'refund of a cancelled order',
   ),
   defineExample('finance.approve', FINANCE, ({supplierPayment}) => supplierPayment),
+  defineExample('finance.reverse', FINANCE, ({paidPayable}) => ({...paidPayable, ...WITH_REASON})),
   defineExample('finance.reject', FINANCE, ({supplierPayment}) => ({
     ...supplierPayment,
     ...WITH_REASON,

@@ -2,7 +2,7 @@ import type {SimulatedCompany} from '../../../dev/company/SimulatedCompany';
 import {createCompletedOrder, openAfterSale} from '../../../dev/scenarios/afterSales';
 import {collectItem, submitPayment, writeOffBalance} from '../../../dev/scenarios/collections';
 import {createCustomer} from '../../../dev/scenarios/customers';
-import {rejectMoneyDoc} from '../../../dev/scenarios/finance';
+import {approveMoneyDoc, rejectMoneyDoc} from '../../../dev/scenarios/finance';
 import {addFollowUp, createLead, markLost} from '../../../dev/scenarios/leads';
 import {createOpportunity} from '../../../dev/scenarios/opportunities';
 import {closeDeal, createClosedOrder, createDraftOrder} from '../../../dev/scenarios/orders';
@@ -156,11 +156,13 @@ export async function createPurchasingRecords(
   const partReceivedPurchase = await savePurchaseOrder(company, terms);
   await receiveDelivery(company, partReceivedPurchase, [{...line, quantity: 5}]);
   await rejectMoneyDoc(company, await readPaymentId(partReceivedPurchase));
+  const paidPayable = await approveMoneyDoc(company, await readPaymentId(receivedPurchase));
   return {
     purchaseOrder,
     receivedPurchase,
     partReceivedPurchase,
     supplierPayment: await readPaymentId(purchaseOrder),
+    paidPayable: paidPayable.id,
     approvedInbound: await receiveDelivery(company, receivedPurchase),
     purchasePlan: await createPurchasePlan(company, {lines: [line]}),
   };

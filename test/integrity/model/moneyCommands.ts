@@ -1,6 +1,11 @@
 import {buildInstallments} from '../../../domain/collections/installments';
 import {getPlannableAmount, getPlanVersion} from '../../../domain/collections/plan';
-import {getSettledAmount, isUnpaid, type CollectionItem} from '../../../domain/collections/records';
+import {
+  getSettledAmount,
+  isUnpaid,
+  isWithdrawable,
+  type CollectionItem,
+} from '../../../domain/collections/records';
 import {
   convertFromCents,
   convertToCents,
@@ -102,6 +107,13 @@ export const moneyCommands = [
       ),
     }),
   }),
+  defineGenerator('collections.withdrawPayment', {
+    weight: 2,
+    caller: 'owner',
+    from: 'collectionItems',
+    filter: isWithdrawable,
+    buildInput: toVersionedInput,
+  }),
   defineGenerator('collections.writeOff', {
     weight: 3,
     caller: 'finance',
@@ -139,6 +151,13 @@ export const moneyCommands = [
     caller: 'finance',
     from: 'moneyDocs',
     filter: ({status}) => status === 'pending',
+    buildInput: toReasonInput,
+  }),
+  defineGenerator('finance.reverse', {
+    weight: 2,
+    caller: 'finance',
+    from: 'moneyDocs',
+    filter: ({status}) => status === 'approved',
     buildInput: toReasonInput,
   }),
   defineGenerator('finance.resubmitRefund', {
