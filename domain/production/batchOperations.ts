@@ -40,6 +40,12 @@ export interface InspectInput extends VersionedInput, InspectionEntry {
   leftovers?: Settlement;
 }
 
+export interface ListOutputInput extends PageInput {
+  period: Period;
+  /** Defaults to the caller. */
+  workerId?: string;
+}
+
 export const defectSchema = createObjectSchema<Defect>({
   reason: nameSchema,
   quantity: quantitySchema,
@@ -72,9 +78,9 @@ export const batchOperations = {
     input: pageInputSchema,
     access: {modules: ['production']},
   }),
-  'production.listMyOutput': defineQuery<PageInput & {period: Period}, OutputPage>({
-    input: createObjectSchema({...pageKeys, period: periodSchema}),
-    access: {actions: ['produce']},
+  'production.listOutput': defineQuery<ListOutputInput, OutputPage>({
+    input: createObjectSchema({...pageKeys, period: periodSchema, workerId: idSchema.optional()}),
+    access: {modules: ['production']},
   }),
   'production.undoReport': defineCommand<VersionedInput, null>({
     input: versionedInputSchema,

@@ -1,3 +1,4 @@
+import type {NamedEntry} from '../company/records';
 import type {Decimal} from '../core/decimal';
 import type {Page} from '../core/inputs';
 import type {LotQuantity} from '../stock/records';
@@ -23,6 +24,11 @@ export interface StepRow extends PlanStep {
 }
 
 export type WorkOrderRow = Omit<WorkOrder, 'instructions' | 'checks' | 'componentIds'>;
+
+export interface WorkOrderPage extends Page<WorkOrderRow> {
+  /** The options of the list's filter. */
+  workCenters: NamedEntry[];
+}
 
 export type BatchRow = Omit<Batch, 'checks' | 'checkResults' | 'photos'>;
 

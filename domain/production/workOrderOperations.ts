@@ -1,12 +1,5 @@
 import Joi from 'joi';
-import {
-  idInputSchema,
-  idKeys,
-  pageKeys,
-  type IdInput,
-  type Page,
-  type PageInput,
-} from '../core/inputs';
+import {idInputSchema, idKeys, pageKeys, type IdInput, type PageInput} from '../core/inputs';
 import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
@@ -23,9 +16,12 @@ import {
 import {ROUTE_LIMITS} from '../routes/limits';
 import type {MaterialQuantity} from './materials';
 import type {WorkOrder} from './records';
-import type {WorkOrderDetail, WorkOrderRow} from './replies';
+import type {WorkOrderDetail, WorkOrderPage} from './replies';
 
-export type WorkQueue = NonNullable<WorkOrder['queue']>;
+export interface WorkFilter {
+  queue: NonNullable<WorkOrder['queue']>;
+  workCenterId?: string;
+}
 
 /** A stated `quantity` only adds and needs no `version`. Without it the command takes all that the user saw. */
 export interface WorkInput extends IdInput {
@@ -72,8 +68,12 @@ export const workOrderOperations = {
     input: idInputSchema,
     access: {target: {collection: 'workOrders', relation: 'viewer'}},
   }),
-  'production.listWorkOrders': defineQuery<PageInput & {queue: WorkQueue}, Page<WorkOrderRow>>({
-    input: createObjectSchema({...pageKeys, queue: createEnumSchema(['ready', 'upcoming'])}),
+  'production.listWorkOrders': defineQuery<PageInput & WorkFilter, WorkOrderPage>({
+    input: createObjectSchema({
+      ...pageKeys,
+      queue: createEnumSchema(['ready', 'upcoming']),
+      workCenterId: idSchema.optional(),
+    }),
     access: {modules: ['production']},
   }),
   'production.drawMaterials': defineCommand<WorkInput, null>({

@@ -4,7 +4,7 @@ import {assignWork, reschedulePlan, savePlan} from './editPlan';
 import {cancelPlan, closePlanEarly, declineTopUp, keepPlanForStock, topUpPlan} from './endPlan';
 import {inspectBatch} from './inspectBatch';
 import {drawExtra, drawMaterials, returnMaterials, spoilMaterials} from './moveMaterials';
-import {getBatch, listMyOutput, listPendingBatches} from './readBatches';
+import {getBatch, listOutput, listPendingBatches} from './readBatches';
 import {getPlan} from './readPlan';
 import {getWorkOrder, listWorkOrders} from './readWorkOrders';
 import {releasePlan} from './releasePlan';
@@ -36,7 +36,7 @@ export const productionServer: ServerModule<typeof productionOperations> = {
     'production.reportOutput': reportOutput,
     'production.getBatch': getBatch,
     'production.listPendingBatches': listPendingBatches,
-    'production.listMyOutput': listMyOutput,
+    'production.listOutput': listOutput,
     'production.undoReport': undoReport,
     'production.rejectReport': rejectReport,
     'production.inspectBatch': inspectBatch,

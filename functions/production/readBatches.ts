@@ -1,11 +1,13 @@
 import {omit, orderBy} from 'es-toolkit';
 import {canViewRecord} from '../../domain/access/scope';
 import {convertFromCents} from '../../domain/core/decimal';
+import {AppError} from '../../domain/core/errors';
 import {findReversalRefusal} from '../../domain/production/inspection';
 import {getUnitCost} from '../../domain/production/planCost';
 import type {Batch} from '../../domain/production/records';
 import type {BatchRow, OutputPage} from '../../domain/production/replies';
 import {canUndoReport} from '../../domain/production/reporting';
+import {getWorkerIdsInScope} from '../../domain/production/workerScope';
 import {mapPage, queryPage} from '../core/pages';
 import {getPeriodFilters} from '../core/periodFilters';
 import type {QuerySpec} from '../core/querySpec';
@@ -77,12 +79,17 @@ async function sumOutput(store: UnitOfWork, spec: QuerySpec<Batch>): Promise<Out
   return {batchCount: units.count, quantity: units.sum, earnings: convertFromCents(earnings.sum)};
 }
 
-export const listMyOutput: Handler<'production.listMyOutput'> = async (
-  {store, user},
-  {period, cursor},
+export const listOutput: Handler<'production.listOutput'> = async (
+  context,
+  {period, cursor, workerId = context.user.id},
 ) => {
+  const {store, company} = context;
+  const workerIds = getWorkerIdsInScope(context) ?? company.members.map(member => member.id);
+  if (!workerIds.includes(workerId)) {
+    throw new AppError('core.notFound');
+  }
   const spec: QuerySpec<Batch> = {
-    filters: [['workerId', '==', user.id], ...getPeriodFilters('date', period)],
+    filters: [['workerId', '==', workerId], ...getPeriodFilters('date', period)],
   };
   const [page, totals] = await Promise.all([
     queryPage(store, 'batches', {...spec, orderBy: ['date', 'desc'], cursor}),

@@ -75,13 +75,21 @@ export const getWorkOrder: Handler<'production.getWorkOrder'> = async (context, 
 
 export const listWorkOrders: Handler<'production.listWorkOrders'> = async (
   context,
-  {queue, cursor},
-) =>
-  mapPage(
-    await listVisibleRecords(context, 'workOrders', {
-      filters: [['queue', '==', queue]],
+  {queue, workCenterId, cursor},
+) => {
+  const [page, {workCenters}] = await Promise.all([
+    listVisibleRecords(context, 'workOrders', {
+      filters: [
+        ['queue', '==', queue],
+        ['workCenterId', '==', workCenterId],
+      ],
       orderBy: ['dueDate', 'asc'],
       cursor,
     }),
-    workOrder => omit(workOrder, ['instructions', 'checks', 'componentIds']),
-  );
+    loadWorkshop(context),
+  ]);
+  return {
+    ...mapPage(page, workOrder => omit(workOrder, ['instructions', 'checks', 'componentIds'])),
+    workCenters: workCenters.map(({id, name}) => ({id, name})),
+  };
+};

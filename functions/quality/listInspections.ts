@@ -1,7 +1,7 @@
 import {orderBy} from 'es-toolkit';
-import {getOwnerIdsInScope} from '../../domain/access/scope';
 import type {Page} from '../../domain/core/inputs';
 import type {Batch} from '../../domain/production/records';
+import {getWorkerIdsInScope} from '../../domain/production/workerScope';
 import {toInspectionRow} from '../../domain/quality/inspectionRows';
 import type {Context} from '../core/context';
 import {queryPage} from '../core/pages';
@@ -16,7 +16,7 @@ function listBatchesWithDefect(
   defectReason: string,
   {filters = [], ...spec}: QuerySpec<Batch>,
 ): Promise<Page<Batch>> {
-  const ownerIds = getOwnerIdsInScope(context, context.role.modules.production ?? 'own');
+  const ownerIds = getWorkerIdsInScope(context);
   return queryPage(context.store, 'batches', {
     ...spec,
     filters: [

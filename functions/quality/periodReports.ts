@@ -1,7 +1,7 @@
-import {getOwnerIdsInScope} from '../../domain/access/scope';
 import {addDays, countDaysBetween, type Period} from '../../domain/core/dates';
 import {calculatePercent, type Decimal} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
+import {getWorkerIdsInScope} from '../../domain/production/workerScope';
 import {toProductSnapshot} from '../../domain/products/records';
 import {MAX_REPORT_DAYS} from '../../domain/quality/operations';
 import type {ProductionDay} from '../../domain/quality/records';
@@ -24,7 +24,7 @@ function buildDaysQuery(context: Context, period: Period): QuerySpec<ProductionD
   if (countDaysBetween(period.from, period.to) >= MAX_REPORT_DAYS) {
     throw new AppError('quality.periodTooLong', {limit: MAX_REPORT_DAYS});
   }
-  const workerIds = getOwnerIdsInScope(context, context.role.modules.production ?? 'own');
+  const workerIds = getWorkerIdsInScope(context);
   return {
     filters: [['workerId', 'in', workerIds ?? undefined], ...getPeriodFilters('date', period)],
   };

@@ -1,6 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
 import {toProductSnapshot} from '../../domain/products/records';
 import type {BomLine, Route} from '../../domain/routes/records';
+import type {BomLineInput} from '../../domain/routes/schemas';
 import type {Stock} from '../../domain/stock/records';
 import type {UnitOfWork} from '../core/UnitOfWork';
 
@@ -35,6 +36,6 @@ export function getLoadedStock(store: UnitOfWork, productId: string): Stock {
 }
 
 /** Renaming a component does not rewrite every route that uses it, so names come from its loaded stock record. */
-export function refreshBomSnapshots(store: UnitOfWork, bom: readonly BomLine[]): BomLine[] {
+export function refreshBomSnapshots(store: UnitOfWork, bom: readonly BomLineInput[]): BomLine[] {
   return bom.map(line => ({...line, ...toProductSnapshot(getLoadedStock(store, line.productId))}));
 }

@@ -15,7 +15,7 @@ import {queryAnyOf} from '../core/queryAnyOf';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {updateProduct} from '../products/productWrites';
-import {getLoadedStock, loadBomGraph} from './loadBomGraph';
+import {loadBomGraph, refreshBomSnapshots} from './loadBomGraph';
 import {loadWorkshop} from './workshop';
 
 /** Counts the levels of assemblies above the deepest use of any of `productIds`. */
@@ -66,10 +66,7 @@ export const saveRoute: Handler<'routes.save'> = async (context, input) => {
     loadBomGraph(store, [id, ...componentIds]),
   ]);
   const steps = resolveLaborRates(context, input);
-  const bom = input.bom.map(line => ({
-    ...line,
-    ...toProductSnapshot(getLoadedStock(store, line.productId)),
-  }));
+  const bom = refreshBomSnapshots(store, input.bom);
   assertStepsValid(steps, workshop.workCenters);
   assertBomValid(bom, steps);
   await assertTreeValid(store, graph, toProductSnapshot(product), bom);

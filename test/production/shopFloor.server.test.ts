@@ -139,14 +139,23 @@ describe('reporting', () => {
     await reportOutput(factory, workOrderId, {quantity: 60});
     await reportOutput(factory, workOrderId, {quantity: 40, worker: 'secondWorker'});
     const period = {from: factory.getToday(), to: factory.getToday()};
-    expect((await factory.call('worker', 'production.listMyOutput', {period})).totals).toEqual({
+    expect((await factory.call('worker', 'production.listOutput', {period})).totals).toEqual({
       batchCount: 1,
       quantity: 60,
       earnings: '30.00',
     });
     expect(
-      (await factory.call('secondWorker', 'production.listMyOutput', {period})).totals?.earnings,
+      (await factory.call('secondWorker', 'production.listOutput', {period})).totals?.earnings,
     ).toBe('20.00');
+  });
+
+  test('a worker cannot list a colleague’s output', async () => {
+    const period = {from: company.getToday(), to: company.getToday()};
+    const workerId = await company.getUserId('secondWorker');
+    await expectRefusal(
+      company.call('worker', 'production.listOutput', {period, workerId}),
+      'core.notFound',
+    );
   });
 
   test('undoing moves the task from the inspector back to the worker', async () => {

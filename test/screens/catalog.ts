@@ -80,7 +80,7 @@ export const SCREEN_CATALOG: ScreenCatalog = {
       status: 'inspected',
     }),
   },
-  MyOutput: defineDemoAndEmpty('worker'),
+  WorkerOutput: defineDemoAndEmpty('worker'),
   InspectionList: defineDemoAndEmpty('inspector', ({period}) => ({period})),
   LotTrace: {
     demo: defineDemoExample('admin', async ({findRecord, findProductId}) => {

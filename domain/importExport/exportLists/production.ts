@@ -43,7 +43,7 @@ export const PRODUCTION_LISTS = {
     ['number', 'planNumber', 'sku', 'name', 'stepName', 'dueDate', 'quantity', 'reportedQuantity'],
   ),
   batches: defineList(
-    ['production.listMyOutput', 'production.listPendingBatches'],
+    ['production.listOutput', 'production.listPendingBatches'],
     [
       'number',
       'date',

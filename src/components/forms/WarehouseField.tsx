@@ -7,6 +7,7 @@ import {SelectField} from './fields';
 interface WarehouseFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
+  hint?: string;
 }
 
 export function WarehouseField<Values extends FieldValues>(

@@ -78,7 +78,7 @@ export const en = {
 };
 
 export const zh: ChineseMessages<typeof en> = {
-  segments: {plans: '计划', myWork: '我的工作', inspect: '检验', quality: '质量'},
+  segments: {plans: '计划', myWork: '我的工单', inspect: '检验', quality: '质量'},
   newPlan: '新建计划',
   openPlans: '未结计划',
   allWorkCenters: '全部工作中心',
@@ -89,7 +89,7 @@ export const zh: ChineseMessages<typeof en> = {
   noEndedPlans: '计划结束后会列在这里。',
   capped: '仅显示并预测交期最近的 {{limit, number}} 个计划。',
   running: '生产中',
-  atRisk: '有延期风险',
+  atRisk: '延期风险',
   yield: '合格率',
   awaitingInspection: '待检',
   awaitingMaterial: '待料',
@@ -104,11 +104,11 @@ export const zh: ChineseMessages<typeof en> = {
   routesHint: '自制产品的工序和物料',
   demand: {
     title: '订单需求',
-    notice_other: '{{count, number}} 项订单需求待安排',
+    notice_other: '{{count, number}} 项订单需求待排产',
     ships: '{{date, date}}发货',
     noShipDate: '尚无发货计划',
     fromStock: '另有 {{count, number}} 由库存满足',
-    plan: '安排',
+    plan: '排产',
     planForStock: '备库生产',
     help: '已成交订单对自制产品的需求，已扣除库存和在途数量。',
     empty: '订单中的自制产品均已有库存或在途。',
@@ -125,7 +125,7 @@ export const zh: ChineseMessages<typeof en> = {
     made: '自制',
     bought: '外购',
     incoming: '在途 {{count, number}}',
-    reserved: '{{count, number}} 留给靠前的计划',
+    reserved: '{{count, number}} 已被先排的计划占用',
     inStock: '有库存',
     onItsWay: '在途',
     short: '缺 {{count, number}}',

@@ -5,11 +5,9 @@ export const en = {
   passedOf: '{{passedQuantity, number}} of {{inspectedQuantity, number}} passed',
   stepYield:
     '{{passedQuantity, number}} / {{inspectedQuantity, number}} = {{yieldPercent, percent}}',
-  failed: 'Failed',
-  scrapped: '{{count, number}} scrapped',
-  defects: 'Defects by pieces',
-  defectDetail:
-    '{{percent, percent}} of failures: {{scrappedQuantity, number}} scrapped, {{reworkQuantity, number}} to rework',
+  defects: 'Failed units by reason',
+  defectShare: '{{percent, percent}} of failures',
+  sentToRework: '{{quantity, number}} sent to rework',
   yieldByProduct: 'Yield by product and step',
   empty: 'No batch was inspected in this period. Choose another period to see yield and defects.',
   lot: 'Lot {{number}}',
@@ -23,7 +21,6 @@ export const en = {
     reported: '{{count, number}} reported',
     workers: 'Workers',
     workerYield: '{{yieldPercent, percent}} first-pass yield',
-    noOutput: 'No output was reported in this period.',
     workInProgress: 'Work in progress',
     workInProgressHelp:
       'As it stands now: the material drawn and labour reported on running plans, less what has entered stock.',
@@ -46,7 +43,6 @@ export const en = {
     madeBy: 'Made by {{number}}',
     receivedOn: 'Entered stock {{date, date}}',
     inspections: 'Inspections',
-    rework: 'Rework',
     deliveries: 'Shipped to customers',
     noDeliveries: 'Nothing from this lot has been shipped.',
     limitedAccess:
@@ -64,11 +60,9 @@ export const zh: ChineseMessages<typeof en> = {
   passedOf: '合格 {{passedQuantity, number}} / {{inspectedQuantity, number}}',
   stepYield:
     '{{passedQuantity, number}} / {{inspectedQuantity, number}} = {{yieldPercent, percent}}',
-  failed: '不合格',
-  scrapped: '报废 {{count, number}}',
   defects: '不良原因（按件数）',
-  defectDetail:
-    '占 {{percent, percent}}：报废 {{scrappedQuantity, number}}，返工 {{reworkQuantity, number}}',
+  defectShare: '占不合格品的 {{percent, percent}}',
+  sentToRework: '返工 {{quantity, number}}',
   yieldByProduct: '各产品及工序合格率',
   empty: '该期间没有检验记录。请选择其他期间查看合格率和不良原因。',
   lot: '批号 {{number}}',
@@ -82,7 +76,6 @@ export const zh: ChineseMessages<typeof en> = {
     reported: '报工 {{count, number}}',
     workers: '工人',
     workerYield: '一次合格率 {{yieldPercent, percent}}',
-    noOutput: '该期间没有报工记录。',
     workInProgress: '在制品',
     workInProgressHelp: '按当前状态计算：生产中计划的已领物料和已报人工，减去已入库的价值。',
     planCount_other: '当前 {{count}} 个计划',
@@ -103,7 +96,6 @@ export const zh: ChineseMessages<typeof en> = {
     madeBy: '由 {{number}} 生产',
     receivedOn: '{{date, date}} 入库',
     inspections: '检验记录',
-    rework: '返工',
     deliveries: '已发给客户',
     noDeliveries: '该批号尚未发货。',
     limitedAccess: '仅列出您的角色可查看的发货记录。仓库可查看全部。',

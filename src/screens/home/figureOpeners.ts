@@ -21,8 +21,8 @@ export const FIGURE_OPENERS: Record<FigureName, FigureOpener> = {
   inProduction: navigation => navigation.push('ProductionBoard', {status: 'released'}),
   plansFinished: (navigation, period) =>
     navigation.push('ProductionBoard', {status: 'done', period}),
-  reported: (navigation, period) => navigation.push('MyOutput', {period}),
-  earned: (navigation, period) => navigation.push('MyOutput', {period}),
+  reported: (navigation, period) => navigation.push('WorkerOutput', {period}),
+  earned: (navigation, period) => navigation.push('WorkerOutput', {period}),
   toInspect: navigation => navigation.push('ProductionBoard', {segment: 'inspect'}),
   passRate: (navigation, period) =>
     navigation.push('ProductionBoard', {segment: 'quality', period}),

@@ -33,10 +33,9 @@ function NeedRow({need}: {need: UncoveredNeed}): ReactNode {
 
   return (
     <ListRow
-      title={need.name}
+      title={`${need.sku} ${need.name}`}
       amount={formatUnits(need.quantity, need.unit)}
       facts={[
-        need.sku,
         formatReference(need.orderNumber),
         shipment
           ? t('planning.demand.ships', {date: shipment.shipDate})

@@ -4,6 +4,7 @@ import {useApiQuery} from '../../api/useApiQuery';
 import {useCatalog} from '../../cache/catalog/useCatalog';
 import {SelectFilter} from '../../components/frame/SelectFilter';
 import {useTranslate} from '../../locales/i18n';
+import {WorkCenterFilter} from '../production/WorkCenterFilter';
 
 export interface PlanFilter {
   /** 'open' selects drafts and released plans. */
@@ -23,19 +24,9 @@ export function selectsEndedPlans({status}: PlanFilter): boolean {
   return status === 'done' || status === 'cancelled';
 }
 
-function WorkCenterFilter(props: FilterProps<string | undefined>): ReactNode {
-  const t = useTranslate();
-  const centers = useApiQuery('planning.getBoard', {}).data?.loads ?? [];
+function BoardWorkCenterFilter(props: FilterProps<string | undefined>): ReactNode {
   return (
-    <SelectFilter
-      {...props}
-      icon="cog-outline"
-      title={t('routes.editor.workCenter')}
-      options={[
-        {value: undefined, label: t('planning.allWorkCenters')},
-        ...centers.map(({id, name}) => ({value: id, label: name})),
-      ]}
-    />
+    <WorkCenterFilter {...props} workCenters={useApiQuery('planning.getBoard', {}).data?.loads} />
   );
 }
 
@@ -77,7 +68,7 @@ export function PlanFilters({value, onChange}: FilterProps<PlanFilter>): ReactNo
           onChange={productId => onChange({...value, productId})}
         />
       ) : (
-        <WorkCenterFilter
+        <BoardWorkCenterFilter
           value={value.workCenterId}
           onChange={workCenterId => onChange({...value, workCenterId})}
         />

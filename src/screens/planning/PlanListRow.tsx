@@ -47,12 +47,12 @@ export function PlanListRow({plan}: {plan: PlanRow | BoardRow}): ReactNode {
   const isOnBoard = 'forecastDate' in plan;
   return (
     <ListRow
-      title={plan.name}
+      title={`${plan.sku} ${plan.name}`}
       amount={`${formatNumber(plan.receivedQuantity)} / ${formatNumber(plan.quantity)}`}
       facts={[
         formatReference(plan.number),
         plan.endedDate ? formatDate(plan.endedDate) : t('core.dueOn', {date: plan.dueDate}),
-        plan.status === 'draft' ? t('production.statuses.draft') : plan.currentStepName || plan.sku,
+        plan.status === 'draft' ? t('production.statuses.draft') : plan.currentStepName,
       ]}
       pill={isOnBoard ? getOpenPlanPill(plan) : getStatusPill(plan)}
       onPress={getOpener('productionPlans', plan.id)}>

@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
 import {hasAction, type Permissions} from '../../../domain/access/permissions';
-import type {WorkQueue} from '../../../domain/production/workOrderOperations';
 import {Segments} from '../../components/blocks/Segments';
 import {PeriodFilter} from '../../components/frame/PeriodFilter';
 import {getPresetPeriod} from '../../components/frame/periodPresets';
@@ -13,6 +12,7 @@ import {getToday} from '../../store/companyClock';
 import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {InspectionQueueView} from '../production/InspectionQueueView';
+import {DEFAULT_WORK_FILTER, MyWorkFilters} from '../production/MyWorkFilters';
 import {MyWorkView} from '../production/MyWorkView';
 import {QualityView} from '../quality/QualityView';
 import {EndedPlansView} from './EndedPlansView';
@@ -51,7 +51,7 @@ export function ProductionBoardScreen({
   const [segment, setSegment] = useState(params?.segment ?? getInitialSegment(role));
   const [filter, setFilter] = useState<PlanFilter>({status: params?.status ?? 'open'});
   const [endedPeriod, setEndedPeriod] = useState(params?.status && params.period);
-  const [queue, setQueue] = useState<WorkQueue>('ready');
+  const [workFilter, setWorkFilter] = useState(DEFAULT_WORK_FILTER);
   const [searchText, setSearchText] = useState('');
   const [period, setPeriod] = useState(params?.period ?? getPresetPeriod('last30Days'));
   const showsEndedPlans = selectsEndedPlans(filter);
@@ -61,7 +61,7 @@ export function ProductionBoardScreen({
   };
   const exportItems = {
     plans: useExportMenuItem('planning.listPlans', listInput),
-    myWork: useExportMenuItem('production.listWorkOrders', {queue}),
+    myWork: useExportMenuItem('production.listWorkOrders', workFilter),
     inspect: useExportMenuItem('production.listPendingBatches', {}),
     quality: useExportMenuItem('quality.listInspections', {period}),
   };
@@ -85,7 +85,10 @@ export function ProductionBoardScreen({
       <Strip>
         {segment === 'plans' && <PlanFilters value={filter} onChange={setFilter} />}
         {segment === 'quality' && <PeriodFilter value={period} onChange={setPeriod} />}
-        {(segment === 'myWork' || segment === 'inspect') && (
+        {segment === 'myWork' && (
+          <MyWorkFilters filter={workFilter} onFilterChange={setWorkFilter} />
+        )}
+        {segment === 'inspect' && (
           <>
             <StripItem icon="account-outline" label={user.name} />
             <StripItem icon="calendar-today" label={formatDate(getToday(), 'full')} />
@@ -115,7 +118,7 @@ export function ProductionBoardScreen({
       {segment === 'plans' && !showsEndedPlans && (
         <OpenPlansView filter={filter} searchText={searchText} onFilterChange={setFilter} />
       )}
-      {segment === 'myWork' && <MyWorkView queue={queue} onQueueChange={setQueue} />}
+      {segment === 'myWork' && <MyWorkView filter={workFilter} onFilterChange={setWorkFilter} />}
       {segment === 'inspect' && <InspectionQueueView />}
       {segment === 'quality' && <QualityView period={period} />}
     </Screen>

@@ -14,7 +14,7 @@ import {ButtonRow} from '../../components/frame/ActionBar';
 import {showToast} from '../../components/overlays/dialogs';
 import {QueryView} from '../../components/states/QueryView';
 import {useAccess} from '../../hooks/useAccess';
-import {formatReference} from '../../locales/format';
+import {formatList, formatReference} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {RequirementRow} from './RequirementRow';
@@ -69,7 +69,7 @@ function SupplyList({supplies}: {supplies: readonly SupplyLink[]}): ReactNode {
       {supplies.map(({collection, id, number, dueDate, skus}) => (
         <ListRow
           key={id}
-          title={skus.join(', ')}
+          title={formatList(skus)}
           facts={[
             formatReference(number),
             t(`planning.requirements.supplyKinds.${collection}`),

@@ -4,7 +4,7 @@ import type {Unit} from '../../../domain/core/units';
 import type {MaterialRow} from '../../../domain/production/replies';
 import type {PillProps} from '../../components/base/Pill';
 import {ListRow} from '../../components/blocks/ListRow';
-import {formatNumber, formatUnits} from '../../locales/format';
+import {formatList, formatNumber, formatUnits} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {formatPerUnit} from './productionText';
@@ -49,7 +49,7 @@ export function MaterialListRow({
         lots.length > 0 &&
           t('production.material.lots', {
             count: lots.length,
-            numbers: lots.map(lot => lot.lotNumber).join(', '),
+            numbers: formatList(lots.map(lot => lot.lotNumber)),
           }),
         spoiledQuantity > 0 && t('production.counts.spoiled', {quantity: spoiledQuantity}),
         returnedQuantity > 0 && t('production.counts.returned', {quantity: returnedQuantity}),

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
 import type {WorkOrderRow} from '../../../domain/production/replies';
-import type {WorkQueue} from '../../../domain/production/workOrderOperations';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {getDuePill} from '../../components/base/commonPills';
 import type {PillProps} from '../../components/base/Pill';
@@ -11,11 +10,11 @@ import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {RowList} from '../../components/states/RowList';
 import {useRefreshOnTaskChange} from '../../components/states/useRefreshOnTaskChange';
-import {useAccess} from '../../hooks/useAccess';
 import {formatReference, formatUnits} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
+import type {WorkFilterProps} from './MyWorkFilters';
 import {getWorkKinds} from './workOrder/workKinds';
 
 function getWorkPill(workOrder: WorkOrderRow): PillProps {
@@ -58,39 +57,33 @@ function WorkOrderListRow({workOrder}: {workOrder: WorkOrderRow}): ReactNode {
   );
 }
 
-interface MyWorkViewProps {
-  queue: WorkQueue;
-  onQueueChange: (queue: WorkQueue) => void;
-}
-
 /** The work orders in the caller's scope that have units waiting, soonest due first. */
-export function MyWorkView({queue, onQueueChange}: MyWorkViewProps): ReactNode {
+export function MyWorkView({filter, onFilterChange}: WorkFilterProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const hasOutput = useAccess().canCall('production.listMyOutput');
-  const workOrders = usePagedQuery('production.listWorkOrders', {queue});
+  const workOrders = usePagedQuery('production.listWorkOrders', filter);
   useRefreshOnTaskChange('production.listWorkOrders');
+  const {queue} = filter;
   const otherQueue = queue === 'ready' ? 'upcoming' : 'ready';
+  const showOtherQueue = (): void => onFilterChange({...filter, queue: otherQueue});
   return (
     <RowList
       source={workOrders}
       header={
         <>
-          {hasOutput && (
-            <Notice
-              tone="info"
-              icon="cash-multiple"
-              title={t('production.output.link')}
-              onPress={() => navigation.push('MyOutput')}
-            />
-          )}
+          <Notice
+            tone="info"
+            icon="cash-multiple"
+            title={t('production.output.link')}
+            onPress={() => navigation.push('WorkerOutput')}
+          />
           <SectionHeading
             icon="hammer-wrench"
             title={t(`production.myWork.queues.${queue}`)}
             count={workOrders.hasNextPage ? undefined : workOrders.data?.length}
             action={{
               label: t(`production.myWork.queues.${otherQueue}`),
-              onPress: () => onQueueChange(otherQueue),
+              onPress: showOtherQueue,
             }}
           />
         </>
@@ -101,7 +94,7 @@ export function MyWorkView({queue, onQueueChange}: MyWorkViewProps): ReactNode {
         message: t(`production.myWork.empty.${queue}`),
         action: {
           label: t(`production.myWork.show.${otherQueue}`),
-          onPress: () => onQueueChange(otherQueue),
+          onPress: showOtherQueue,
         },
       }}
     />

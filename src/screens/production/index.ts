@@ -1,7 +1,7 @@
 import type {Period} from '../../../domain/core/dates';
 import type {EditorParams, RecordParams, ScreenTable} from '../../navigation/screenTable';
 import {BatchScreen} from './batch/BatchScreen';
-import {MyOutputScreen} from './MyOutputScreen';
+import {WorkerOutputScreen} from './WorkerOutputScreen';
 import {PlanFormScreen} from './plan/PlanFormScreen';
 import {PlanScreen} from './plan/PlanScreen';
 import {WorkOrderScreen} from './workOrder/WorkOrderScreen';
@@ -11,7 +11,7 @@ export type ProductionScreenParams = {
   ProductionPlanForm: EditorParams & {productId?: string; quantity?: number};
   WorkOrderDetail: RecordParams;
   BatchDetail: RecordParams;
-  MyOutput: {period: Period} | undefined;
+  WorkerOutput: {period: Period; workerId?: string} | undefined;
 };
 
 export const productionScreens: ScreenTable<ProductionScreenParams> = {
@@ -19,5 +19,5 @@ export const productionScreens: ScreenTable<ProductionScreenParams> = {
   ProductionPlanForm: PlanFormScreen,
   WorkOrderDetail: WorkOrderScreen,
   BatchDetail: BatchScreen,
-  MyOutput: MyOutputScreen,
+  WorkerOutput: WorkerOutputScreen,
 };

@@ -14,6 +14,8 @@ type ProductPickerProps = {
   title?: string;
   /** Archived products are always left out. */
   filter?: (product: CatalogProduct) => boolean;
+  /** Narrows the list further until a search is typed. */
+  initialFilter?: (product: CatalogProduct) => boolean;
   /** Offers to create a product. Defaults to false with a `filter`, which a new product may not pass. */
   allowsCreate?: boolean;
   /** Also called just before `onPick` or `onPickMany`. */
@@ -27,6 +29,7 @@ type ProductPickerProps = {
 export function ProductPicker({
   title,
   filter,
+  initialFilter,
   allowsCreate = !filter,
   onClose,
   onPick,
@@ -37,9 +40,11 @@ export function ProductPicker({
   const newProductSheet = useDisclosure();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<CatalogProduct[]>([]);
+  const extraFilter = searchText === '' ? initialFilter : undefined;
   const isOffered = useCallback(
-    (product: CatalogProduct) => !product.isArchived && (filter?.(product) ?? true),
-    [filter],
+    (product: CatalogProduct) =>
+      !product.isArchived && (filter?.(product) ?? true) && (extraFilter?.(product) ?? true),
+    [filter, extraFilter],
   );
   const source = useCatalogSearch(searchText, isOffered);
   const isSelected = ({id}: CatalogProduct): boolean => selection.some(other => other.id === id);

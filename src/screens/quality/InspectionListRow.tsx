@@ -3,7 +3,7 @@ import {getEntryName} from '../../../domain/company/directory';
 import type {InspectionRow} from '../../../domain/quality/inspectionRows';
 import {Text} from '../../components/base/Text';
 import {ListRow} from '../../components/blocks/ListRow';
-import {formatDate, formatNumber, formatReference} from '../../locales/format';
+import {formatDate, formatList, formatNumber, formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
@@ -25,11 +25,11 @@ export function InspectionListRow({inspection}: {inspection: InspectionRow}): Re
         inspectedDate && formatDate(inspectedDate),
         getEntryName(members, inspection.inspectorId),
       ]}
-      pill={inspection.isRework && {label: t('quality.trace.rework'), tone: 'warning'}}
+      pill={inspection.isRework && {label: t('production.rework'), tone: 'warning'}}
       onPress={getOpener('batches', inspection.id)}>
       {defectTexts.length > 0 && (
         <Text variant="meta" color="red">
-          {defectTexts.join(', ')}
+          {formatList(defectTexts)}
         </Text>
       )}
     </ListRow>

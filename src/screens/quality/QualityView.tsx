@@ -1,8 +1,9 @@
-import {sumBy} from 'es-toolkit';
+import {compact, sumBy} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import type {Period} from '../../../domain/core/dates';
 import {calculatePercent} from '../../../domain/core/decimal';
 import type {QualityReport} from '../../../domain/quality/operations';
+import type {DefectTotal} from '../../../domain/quality/reports';
 import {useApiQuery} from '../../api/useApiQuery';
 import {BarRow, ProgressBar} from '../../components/blocks/bars';
 import {Panel} from '../../components/blocks/containers';
@@ -12,7 +13,7 @@ import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {RowList} from '../../components/states/RowList';
 import {formatNumber, formatPercent} from '../../locales/format';
-import {useTranslate} from '../../locales/i18n';
+import {translate, useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 interface ProductYieldRowProps {
@@ -50,6 +51,17 @@ function ProductYieldRow({product, period}: ProductYieldRowProps): ReactNode {
   );
 }
 
+function describeDefect(
+  {quantity, scrappedQuantity, reworkQuantity}: DefectTotal,
+  failedQuantity: number,
+): string {
+  return compact([
+    translate('quality.defectShare', {percent: calculatePercent(quantity, failedQuantity)}),
+    scrappedQuantity > 0 && translate('production.counts.scrapped', {quantity: scrappedQuantity}),
+    reworkQuantity > 0 && translate('quality.sentToRework', {quantity: reworkQuantity}),
+  ]).join(' · ');
+}
+
 function QualitySummary({report, period}: {report: QualityReport; period: Period}): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
@@ -67,9 +79,9 @@ function QualitySummary({report, period}: {report: QualityReport; period: Period
             onPress: () => navigation.push('InspectionList', {period}),
           },
           {
-            label: t('quality.failed'),
+            label: t('production.failed'),
             value: formatNumber(failedQuantity),
-            caption: t('quality.scrapped', {count: scrappedQuantity}),
+            caption: t('production.counts.scrapped', {quantity: scrappedQuantity}),
           },
         ]}
       />
@@ -83,10 +95,7 @@ function QualitySummary({report, period}: {report: QualityReport; period: Period
           value={formatNumber(defect.quantity)}
           fraction={defect.quantity / failedQuantity}
           color="red"
-          detail={t('quality.defectDetail', {
-            ...defect,
-            percent: calculatePercent(defect.quantity, failedQuantity),
-          })}
+          detail={describeDefect(defect, failedQuantity)}
           onPress={() => navigation.push('InspectionList', {period, defectReason: defect.reason})}
         />
       ))}

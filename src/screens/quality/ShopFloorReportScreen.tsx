@@ -2,6 +2,7 @@ import {sumBy} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
 import {sumCosts} from '../../../domain/core/costArithmetic';
+import type {Period} from '../../../domain/core/dates';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {Paragraph} from '../../components/blocks/containers';
@@ -17,7 +18,7 @@ import {QueryView} from '../../components/states/QueryView';
 import {useAccess} from '../../hooks/useAccess';
 import {formatMoney, formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 
 type Report = Reply<'quality.getShopFloorReport'>;
@@ -52,8 +53,9 @@ function ReportTotals({workers, workInProgress}: Report): ReactNode {
   );
 }
 
-function WorkerList({workers}: Pick<Report, 'workers'>): ReactNode {
+function WorkerList({workers, period}: Pick<Report, 'workers'> & {period: Period}): ReactNode {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const {members, baseCurrency} = useCaller().company;
   return (
     <>
@@ -62,7 +64,7 @@ function WorkerList({workers}: Pick<Report, 'workers'>): ReactNode {
         title={t('quality.shopFloor.workers')}
         count={workers.length}
       />
-      {workers.length === 0 && <Paragraph>{t('quality.shopFloor.noOutput')}</Paragraph>}
+      {workers.length === 0 && <Paragraph>{t('production.output.empty')}</Paragraph>}
       {workers.map(({workerId, earnings, reportedQuantity, yieldPercent}) => (
         <ListRow
           key={workerId}
@@ -72,6 +74,7 @@ function WorkerList({workers}: Pick<Report, 'workers'>): ReactNode {
             t('quality.shopFloor.reported', {count: reportedQuantity}),
             yieldPercent && t('quality.shopFloor.workerYield', {yieldPercent}),
           ]}
+          onPress={() => navigation.push('WorkerOutput', {period, workerId})}
         />
       ))}
     </>
@@ -92,7 +95,7 @@ function WorkInProgressList({plans}: {plans: Report['workInProgress']}): ReactNo
       {plans.map(plan => (
         <ListRow
           key={plan.id}
-          title={plan.name}
+          title={`${plan.sku} ${plan.name}`}
           amount={formatMoney(plan.totalCost, baseCurrency)}
           facts={[
             formatReference(plan.number),
@@ -121,7 +124,7 @@ export function ShopFloorReportScreen(): ReactNode {
         {report => (
           <ScrollBody onRefresh={query.refetch}>
             <ReportTotals {...report} />
-            <WorkerList workers={report.workers} />
+            <WorkerList workers={report.workers} period={period} />
             {canSee('unitCost') && <WorkInProgressList plans={report.workInProgress} />}
           </ScrollBody>
         )}

@@ -7,7 +7,7 @@ import {createBarScale} from '../../components/blocks/barScale';
 import {FigureCards, type FigureCard} from '../../components/blocks/Figures';
 import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
-import {formatNumber, formatPrice} from '../../locales/format';
+import {formatList, formatNumber, formatPrice} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
 import type {RouteReply} from './types';
@@ -46,7 +46,7 @@ export function RouteCost({detail}: {detail: RouteReply}): ReactNode {
       {unknownCostSkus.length > 0 && (
         <Notice
           title={t('routes.unknownCostTitle')}
-          detail={t('routes.unknownCostDetail', {skus: unknownCostSkus.join(', ')})}
+          detail={t('routes.unknownCostDetail', {skus: formatList(unknownCostSkus)})}
         />
       )}
       <FigureCards

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Button} from '../../components/base/Button';
-import {Paragraph} from '../../components/blocks/containers';
+import {EmptyState} from '../../components/states/EmptyState';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {RouteListRow} from './RouteListRow';
@@ -14,7 +14,9 @@ export function WhereUsed({detail: {product, usedIn}}: {detail: RouteReply}): Re
       {usedIn.rows.map(row => (
         <RouteListRow key={row.id} row={row} />
       ))}
-      {usedIn.rows.length === 0 && <Paragraph>{t('routes.notUsed')}</Paragraph>}
+      {usedIn.rows.length === 0 && (
+        <EmptyState icon="file-tree-outline" message={t('routes.notUsed')} />
+      )}
       {usedIn.nextCursor && (
         <Button
           variant="link"

@@ -115,7 +115,10 @@ const WORK_EXAMPLES = [
     id: pendingBatch.id,
   })),
   defineExample('production.listPendingBatches', PRODUCTION_STAFF, () => ({})),
-  defineExample('production.listMyOutput', WORKERS, ({period}) => ({period})),
+  defineExample('production.listOutput', PRODUCTION_STAFF, ({period, members}) => ({
+    period,
+    workerId: members.worker.userId,
+  })),
   defineExample('production.undoReport', ['worker'], ({pendingBatch}) => pendingBatch),
   defineExample('production.inspectBatch', ['admin', 'inspector'], ({pendingBatch}) => ({
     ...pendingBatch,

@@ -10,7 +10,7 @@ import {FigureCards} from '../../../components/blocks/Figures';
 import {ListRow} from '../../../components/blocks/ListRow';
 import {Notice} from '../../../components/blocks/Notice';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
-import {formatMoney, formatPrice, formatReference} from '../../../locales/format';
+import {formatList, formatMoney, formatPrice, formatReference} from '../../../locales/format';
 import {translate, useTranslate} from '../../../locales/i18n';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {useCaller} from '../../../store/MemberContext';
@@ -100,7 +100,7 @@ export function PlanCost({plan, report}: PlanCostProps): ReactNode {
       <UnitCostCards plan={plan} report={report} />
       {unvaluedSkus.length > 0 && (
         <Notice
-          title={t('production.cost.unknownTitle', {skus: unvaluedSkus.join(', ')})}
+          title={t('production.cost.unknownTitle', {skus: formatList(unvaluedSkus)})}
           detail={t('production.cost.unknownHelp')}
         />
       )}

@@ -10,8 +10,9 @@ import {useApiQuery} from '../../../api/useApiQuery';
 import {useCommand} from '../../../api/useCommand';
 import {useCatalog} from '../../../cache/catalog/useCatalog';
 import {Notice} from '../../../components/blocks/Notice';
-import {DateField, IntegerField, SelectField} from '../../../components/forms/fields';
+import {DateField, IntegerField} from '../../../components/forms/fields';
 import {FormScreen} from '../../../components/forms/FormScreen';
+import {WarehouseField} from '../../../components/forms/WarehouseField';
 import {FieldGroup, FieldRow} from '../../../components/inputs/FieldGroup';
 import {QueryScreen} from '../../../components/states/QueryScreen';
 import {useCommandForm} from '../../../hooks/useCommandForm';
@@ -88,12 +89,10 @@ function PlanForm({initialValues, plan}: PlanFormProps): ReactNode {
           <DateField control={control} name="dueDate" label={t('core.dueDate')} />
         </FieldRow>
         {warehouses.length > 1 && (
-          <SelectField
+          <WarehouseField
             control={control}
             name="warehouseId"
-            label={t('core.warehouse')}
             hint={t('production.plan.warehouseHint')}
-            options={warehouses.map(({id, name}) => ({value: id, label: name}))}
           />
         )}
       </FieldGroup>

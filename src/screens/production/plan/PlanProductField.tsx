@@ -16,9 +16,13 @@ interface PlanProductFieldProps {
   fixedProduct?: ProductSnapshot;
 }
 
+function hasRoute(product: {hasRoute: boolean}): boolean {
+  return product.hasRoute;
+}
+
 export function PlanProductField({control, fixedProduct}: PlanProductFieldProps): ReactNode {
   const t = useTranslate();
-  const {getProduct} = useCatalog();
+  const {getProduct, products} = useCatalog();
   const {field, fieldState} = useController({control, name: 'productId'});
   const picker = useDisclosure();
   const product = getProduct(field.value);
@@ -37,7 +41,12 @@ export function PlanProductField({control, fixedProduct}: PlanProductFieldProps)
         />
       </FieldGroup>
       {picker.isOpen && (
-        <ProductPicker onPick={({id}) => field.onChange(id)} onClose={picker.close} />
+        <ProductPicker
+          title={t('routes.chooseProduct')}
+          initialFilter={products?.some(hasRoute) ? hasRoute : undefined}
+          onPick={({id}) => field.onChange(id)}
+          onClose={picker.close}
+        />
       )}
     </>
   );

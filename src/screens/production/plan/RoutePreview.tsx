@@ -51,7 +51,7 @@ export function RoutePreview({control}: {control: Control<SavePlanInput>}): Reac
             amount={hours.gt(0) ? t('production.plan.hours', {hours: hours.toFixed()}) : undefined}
             facts={[
               getEntryName(route.workCenters, step.workCenterId),
-              componentCount > 0 && t('production.plan.componentCount', {count: componentCount}),
+              componentCount > 0 && t('routes.componentCount', {count: componentCount}),
             ]}
           />
         );

@@ -88,6 +88,7 @@ export function useWorkOrderActions(workOrder: Redacted<WorkOrderDetail>): WorkO
         ownerId && {
           label: t('production.workOrder.unassign'),
           icon: 'account-multiple-outline',
+          disabledReason: assign.buttonProps.disabledReason,
           onPress: () => assign.run({id: planId, stepIndex, assigneeId: null}),
         },
       {label: t('core.historyTitle'), icon: 'history', onPress: () => setSheetName('history')},

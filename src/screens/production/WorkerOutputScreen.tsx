@@ -1,5 +1,6 @@
 import {compact} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
+import {getEntryName} from '../../../domain/company/directory';
 import {convertFromCents} from '../../../domain/core/decimal';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {FigureCards} from '../../components/blocks/Figures';
@@ -22,15 +23,18 @@ import {useCaller} from '../../store/MemberContext';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {getBatchPill} from './productionText';
 
-export function MyOutputScreen({navigation, route}: ScreenProps<'MyOutput'>): ReactNode {
+export function WorkerOutputScreen({navigation, route}: ScreenProps<'WorkerOutput'>): ReactNode {
   const t = useTranslate();
-  const {baseCurrency} = useCaller().company;
+  const {baseCurrency, members} = useCaller().company;
+  const workerId = route.params?.workerId;
   const [period, setPeriod] = useState(() => route.params?.period ?? getPresetPeriod('thisMonth'));
-  const batches = usePagedQuery('production.listMyOutput', {period});
-  const exportItem = useExportMenuItem('production.listMyOutput', {period});
+  const batches = usePagedQuery('production.listOutput', {period, workerId});
+  const exportItem = useExportMenuItem('production.listOutput', {period, workerId});
   const totals = batches.firstPage?.totals;
   return (
-    <Screen title={t('production.output.title')} menu={[exportItem]}>
+    <Screen
+      title={workerId ? getEntryName(members, workerId) : t('production.output.title')}
+      menu={[exportItem]}>
       <Strip>
         <PeriodFilter value={period} onChange={setPeriod} />
       </Strip>
@@ -78,7 +82,10 @@ export function MyOutputScreen({navigation, route}: ScreenProps<'MyOutput'>): Re
         empty={{
           icon: 'cash-multiple',
           message: t('production.output.empty'),
-          action: {label: t('production.myWork.show.ready'), onPress: () => navigation.goBack()},
+          action: !workerId && {
+            label: t('production.myWork.show.ready'),
+            onPress: () => navigation.replace('ProductionBoard', {segment: 'myWork'}),
+          },
         }}
       />
     </Screen>
