@@ -12,6 +12,7 @@ import {
   type IdInput,
   type VersionedInput,
 } from '../core/inputs';
+import {LIMITS} from '../core/limits';
 import {defineCommand, defineQuery, type AccessRule} from '../core/operation';
 import type {SavedRecord} from '../core/records';
 import {
@@ -30,6 +31,11 @@ export type MemberFields = Pick<User, 'name' | 'roleId' | 'teamId'>;
 export type InviteInput = MemberFields & Pick<Invitation, 'email'>;
 
 export type SaveRoleInput = VersionedInput & Permissions & Pick<Role, 'name'>;
+
+export interface SaveTeamInput extends NamedEntry {
+  /** Replaces the team's members, who leave any other team. When omitted they are unchanged. */
+  memberIds?: string[];
+}
 
 export interface ListMembersInput {
   action?: Action;
@@ -101,8 +107,12 @@ export const peopleOperations = {
     input: createObjectSchema({...idKeys, successorId: idSchema}),
     access: USER_ACCESS,
   }),
-  'company.saveTeam': defineCommand<NamedEntry, IdInput>({
-    input: createObjectSchema({...idKeys, name: nameSchema}),
+  'company.saveTeam': defineCommand<SaveTeamInput, IdInput>({
+    input: createObjectSchema({
+      ...idKeys,
+      name: nameSchema,
+      memberIds: createArraySchema(idSchema, LIMITS.teamMembers).unique().optional(),
+    }),
     access: ADMIN_ACCESS,
   }),
   'company.deleteTeam': defineCommand<IdInput, null>({input: idInputSchema, access: ADMIN_ACCESS}),

@@ -20,7 +20,7 @@ export const DEFAULT_EMAILS: Record<EmailEntity, Record<Language, EmailText>> = 
   quote: {
     en: composeEnglish(
       'Quotation {{number}}',
-      'Thank you for your enquiry. Our quotation {{number}} for {{total}} is attached. We look forward to your order.',
+      'Thank you for your inquiry. Our quotation {{number}} for {{total}} is attached. We look forward to your order.',
     ),
     zh: composeChinese(
       '报价单 {{number}}',

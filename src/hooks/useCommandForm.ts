@@ -41,6 +41,8 @@ export interface CommandForm<Values extends FieldValues> {
   hasUnsavedChanges: boolean;
   /** True from the moment the current values are saved, before `hasUnsavedChanges` has re-rendered. */
   isSaved: () => boolean;
+  /** Lets the screen be left without a question about its unsaved changes. */
+  abandonChanges: () => void;
   buttonProps: Command<CommandName>['buttonProps'];
   /** Set for queueable saves, whose unsaved state is kept as a draft. */
   draftId: string | undefined;
@@ -154,6 +156,9 @@ export function useCommandForm<Name extends CommandName>(
     hasUnsavedChanges: isDirty,
     buttonProps: command.buttonProps,
     isSaved,
+    abandonChanges() {
+      submission.current = {valuesJson: JSON.stringify(form.getValues()), isAccepted: true};
+    },
     draftId,
   };
 }

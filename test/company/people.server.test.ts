@@ -64,6 +64,18 @@ test('deleting a team leaves its members without one', async () => {
   );
 });
 
+test('saving a team replaces its members', async () => {
+  const team = {id: 'east', name: 'East'};
+  const [buyerId, plannerId] = [
+    await company.getUserId('buyer'),
+    await company.getUserId('planner'),
+  ];
+  await company.call('admin', 'company.saveTeam', {...team, memberIds: [buyerId]});
+  await company.call('admin', 'company.saveTeam', {...team, memberIds: [plannerId]});
+  const {members} = await company.readRecord('company', company.id);
+  expect(members.filter(({teamId}) => teamId === team.id)).toMatchObject([{id: plannerId}]);
+});
+
 test('two teams cannot share a name', async () => {
   await company.call('admin', 'company.saveTeam', {id: 'south', name: 'South'});
   await expectRefusal(

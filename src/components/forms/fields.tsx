@@ -1,5 +1,6 @@
 import type {ComponentType, ReactNode} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {ChecklistInput} from '../inputs/ChecklistInput';
 import {DateInput} from '../inputs/DateInput';
 import {DropdownInput} from '../inputs/DropdownInput';
 import {DecimalInput, IntegerInput} from '../inputs/numberInputs';
@@ -50,3 +51,4 @@ export const SelectField = bindToForm(SelectInput<string | number | null>);
 export const DropdownField = bindToForm(DropdownInput);
 export const DateField = bindToForm(DateInput);
 export const SwitchField = bindToForm(SwitchInput);
+export const ChecklistField = bindToForm(ChecklistInput<string>);

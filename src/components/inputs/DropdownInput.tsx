@@ -7,6 +7,9 @@ import type {Option} from '../overlays/OptionPicker';
 import {PressableInput} from './PressableInput';
 import type {SelectInputProps} from './SelectInput';
 
+/** The half row shows that a longer list scrolls. */
+const MAX_LIST_HEIGHT = 7.5 * sizes.touchTarget;
+
 /** A list that drops down in place, for roles, suppliers and channels. */
 export function DropdownInput({
   options,
@@ -32,6 +35,8 @@ export function DropdownInput({
           value={value}
           onChange={(option: Option<string>) => onChange(option.value)}
           autoScroll={false}
+          inverted={false}
+          maxHeight={MAX_LIST_HEIGHT}
           activeColor={colors.strip}
           containerStyle={styles.list}
           style={styles.trigger}

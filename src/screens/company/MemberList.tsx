@@ -1,7 +1,8 @@
 import {partition} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {getEntryName} from '../../../domain/company/directory';
-import type {People} from '../../../domain/company/peopleOperations';
+import type {InviteInput, People} from '../../../domain/company/peopleOperations';
+import {normalizeSearchText} from '../../../domain/core/searchText';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -15,16 +16,22 @@ import {getRoleName} from './roleChoices';
 
 interface MemberListProps {
   people: People;
+  searchText: string;
   refetch: () => Promise<unknown>;
 }
 
-export function MemberList({
-  people: {users, invitations, roles},
-  refetch,
-}: MemberListProps): ReactNode {
+export function MemberList({people, searchText, refetch}: MemberListProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {company} = useCaller();
+  const {roles} = people;
+  const searchKey = normalizeSearchText(searchText);
+  const isMatch = ({name, email, roleId, teamId}: InviteInput): boolean =>
+    [name, email, getRoleName(roles, roleId), getEntryName(company.teams, teamId)].some(text =>
+      normalizeSearchText(text).includes(searchKey),
+    );
+  const users = people.users.filter(isMatch);
+  const invitations = people.invitations.filter(isMatch);
   const [activeUsers, inactiveUsers] = partition(users, user => user.isActive);
   return (
     <RowList
@@ -54,8 +61,9 @@ export function MemberList({
         </>
       }
       footer={
-        users.length === 1 &&
-        invitations.length === 0 && <Paragraph>{t('company.onlyMemberHelp')}</Paragraph>
+        people.users.length + people.invitations.length === 1 && (
+          <Paragraph>{t('company.onlyMemberHelp')}</Paragraph>
+        )
       }
       renderRow={user => (
         <ListRow

@@ -14,7 +14,8 @@ import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {InviteSheet} from './InviteSheet';
 import {MemberList} from './MemberList';
 import {RoleList} from './RoleList';
-import {TeamList, TeamSheet} from './TeamList';
+import {TeamList} from './TeamList';
+import {TeamSheet} from './TeamSheet';
 
 const SEGMENTS = ['users', 'roles', 'teams'] as const;
 
@@ -23,11 +24,19 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>): ReactNode {
   const query = useApiQuery('company.getPeople', {});
   const exportItem = useExportMenuItem('company.getPeople', {});
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('users');
+  const [searchText, setSearchText] = useState('');
   const createSheet = useDisclosure();
   const openSheet = createSheet.isOpen && segment;
 
   return (
-    <Screen title={t('access.modules.people')} menu={[segment === 'users' && exportItem]}>
+    <Screen
+      title={t('access.modules.people')}
+      search={
+        segment === 'users'
+          ? {text: searchText, onChange: setSearchText, placeholder: t('company.searchPlaceholder')}
+          : undefined
+      }
+      menu={[segment === 'users' && exportItem]}>
       <Segments
         options={SEGMENTS.map(value => ({value, label: t(`company.segments.${value}`)}))}
         value={segment}
@@ -36,21 +45,25 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>): ReactNode {
       <QueryView query={query}>
         {people => (
           <>
-            {segment === 'users' && <MemberList people={people} refetch={query.refetch} />}
+            {segment === 'users' && (
+              <MemberList people={people} searchText={searchText} refetch={query.refetch} />
+            )}
             {segment === 'roles' && <RoleList roles={people.roles} />}
-            {segment === 'teams' && <TeamList />}
+            {segment === 'teams' && <TeamList roles={people.roles} />}
             <ActionBar
               actions={[
                 {label: t(`company.create.${segment}`), icon: 'plus', onPress: createSheet.open},
               ]}
             />
+            {openSheet === 'teams' && (
+              <TeamSheet roles={people.roles} onClose={createSheet.close} />
+            )}
             {openSheet === 'users' && (
               <InviteSheet roles={people.roles} onClose={createSheet.close} />
             )}
           </>
         )}
       </QueryView>
-      {openSheet === 'teams' && <TeamSheet onClose={createSheet.close} />}
       {openSheet === 'roles' && (
         <OptionPicker
           title={t('company.startFromPreset')}

@@ -4,19 +4,19 @@ import {useWatch} from 'react-hook-form';
 import type {Permissions} from '../../../domain/access/permissions';
 import {ROLE_PRESETS} from '../../../domain/access/presets';
 import {useApiQuery} from '../../api/useApiQuery';
-import {useCommand} from '../../api/useCommand';
 import {Paragraph} from '../../components/blocks/containers';
 import {Segments} from '../../components/blocks/Segments';
 import {TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
-import {confirmDeletion, showToast} from '../../components/overlays/dialogs';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useDeleteMenuItem} from '../../hooks/useDeleteMenuItem';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {describeRole} from '../../locales/describe';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useCaller} from '../../store/MemberContext';
 import {ActionFields, ModuleFields, VisibilityFields} from './PermissionFields';
 import {listRoleChoices, type RoleChoice} from './roleChoices';
 
@@ -29,19 +29,21 @@ const SEGMENT_FIELDS = {
 
 function RoleEditor({role}: {role: RoleChoice}): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
+  const {members} = useCaller().company;
   const [segment, setSegment] = useState<keyof Permissions>('modules');
-  const deleteCommand = useCommand('company.deleteRole');
   const commandForm = useCommandForm(
     'company.saveRole',
     pick(role, ['id', 'version', 'name', ...PERMISSION_KEYS]),
-    {
-      onSaved() {
-        showToast(t('company.roleSaved'));
-        navigation.goBack();
-      },
-    },
+    {onSaved: useGoBackAfterSave('company.roleSaved')},
   );
+  const holder = members.find(member => member.roleId === role.id);
+  const deleteItem = useDeleteMenuItem('company.deleteRole', {
+    record: {...role, name: describeRole(role)},
+    label: t('company.deleteRole'),
+    message: t('company.deleteRoleMessage'),
+    disabledReason: holder && t('company.errors.roleInUse', {name: holder.name}),
+    commandForm,
+  });
   const {control, form} = commandForm;
   const [modules, actions, hiddenFields] = useWatch({control, name: PERMISSION_KEYS});
   const {preset} = role;
@@ -49,13 +51,6 @@ function RoleEditor({role}: {role: RoleChoice}): ReactNode {
 
   function setPermissions(permissions: Permissions): void {
     PERMISSION_KEYS.forEach(key => form.setValue(key, permissions[key], {shouldDirty: true}));
-  }
-
-  async function deleteRole(): Promise<void> {
-    const isConfirmed = await confirmDeletion(describeRole(role), t('company.deleteRoleMessage'));
-    if (isConfirmed && (await deleteCommand.run(pick(role, ['id', 'version']))).status === 'done') {
-      navigation.goBack();
-    }
   }
 
   return (
@@ -68,12 +63,7 @@ function RoleEditor({role}: {role: RoleChoice}): ReactNode {
           label: t('company.resetToPreset'),
           onPress: () => setPermissions(ROLE_PRESETS[preset]),
         },
-        role.version > 0 && {
-          icon: 'delete-outline',
-          label: t('company.deleteRole'),
-          isDestructive: true,
-          onPress: deleteRole,
-        },
+        deleteItem,
       ]}>
       <FieldGroup>
         <TextField

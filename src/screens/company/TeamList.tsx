@@ -1,58 +1,12 @@
 import {useState, type ReactNode} from 'react';
-import type {NamedEntry} from '../../../domain/company/records';
-import {createId} from '../../../domain/core/ids';
-import {useCommand} from '../../api/useCommand';
+import type {NamedEntry, Role} from '../../../domain/company/records';
 import {ListRow} from '../../components/blocks/ListRow';
-import {TextField} from '../../components/forms/fields';
-import {FormSheet} from '../../components/forms/FormScreen';
-import {FieldGroup} from '../../components/inputs/FieldGroup';
-import {confirmDeletion} from '../../components/overlays/dialogs';
 import {RowList} from '../../components/states/RowList';
-import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
+import {TeamSheet} from './TeamSheet';
 
-/** Without `team` it creates one. */
-export function TeamSheet({team, onClose}: {team?: NamedEntry; onClose: () => void}): ReactNode {
-  const t = useTranslate();
-  const [values] = useState(() => team ?? {id: createId(), name: ''});
-  const commandForm = useCommandForm('company.saveTeam', values, {onSaved: onClose});
-  const deleteCommand = useCommand('company.deleteTeam');
-
-  async function deleteTeam(): Promise<void> {
-    const isConfirmed = await confirmDeletion(values.name, t('company.deleteTeamMessage'));
-    if (isConfirmed && (await deleteCommand.run({id: values.id})).status === 'done') {
-      onClose();
-    }
-  }
-
-  return (
-    <FormSheet
-      title={team?.name ?? t('company.create.teams')}
-      commandForm={commandForm}
-      secondaryAction={
-        team && {
-          label: t('core.delete'),
-          variant: 'danger',
-          onPress: deleteTeam,
-          ...deleteCommand.buttonProps,
-        }
-      }
-      onClose={onClose}>
-      <FieldGroup>
-        <TextField
-          control={commandForm.control}
-          name="name"
-          label={t('company.teamName')}
-          hint={t('company.teamHint')}
-          autoFocus={!team}
-        />
-      </FieldGroup>
-    </FormSheet>
-  );
-}
-
-export function TeamList(): ReactNode {
+export function TeamList({roles}: {roles: readonly Role[]}): ReactNode {
   const t = useTranslate();
   const {company} = useCaller();
   const [editedTeam, setEditedTeam] = useState<NamedEntry>();
@@ -75,7 +29,9 @@ export function TeamList(): ReactNode {
           );
         }}
       />
-      {editedTeam && <TeamSheet team={editedTeam} onClose={() => setEditedTeam(undefined)} />}
+      {editedTeam && (
+        <TeamSheet team={editedTeam} roles={roles} onClose={() => setEditedTeam(undefined)} />
+      )}
     </>
   );
 }

@@ -108,7 +108,7 @@ export function StorefrontScreen(): ReactNode {
             icon={
               hasSelection ? 'checkbox-multiple-blank-outline' : 'checkbox-multiple-marked-outline'
             }
-            label={t(hasSelection ? 'storefront.selectNone' : 'storefront.selectAll')}
+            label={t(hasSelection ? 'core.selectNone' : 'core.selectAll')}
             onPress={() => setSelection(hasSelection ? [] : (source.data ?? []).map(({id}) => id))}
           />
         )}

@@ -1,4 +1,4 @@
-import {difference, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
@@ -6,39 +6,43 @@ import {EXPORT_ENTITIES} from '../../../domain/importExport/exportEntities';
 import {IMPORT_ENTITIES} from '../../../domain/importExport/importEntities';
 import {getTemplateFields} from '../../../domain/templates/columnTemplates';
 import type {SaveColumnsInput} from '../../../domain/templates/operations';
-import {Button} from '../../components/base/Button';
+import type {TemplateColumn} from '../../../domain/templates/records';
 import {IconButton} from '../../components/base/IconButton';
 import {layout} from '../../components/base/layout';
 import {Paragraph} from '../../components/blocks/containers';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {SelectField, TextField} from '../../components/forms/fields';
-import {FormScreen} from '../../components/forms/FormScreen';
 import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
-import {OptionPicker} from '../../components/overlays/OptionPicker';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
 import {buildDefaultColumns} from '../importExport/sheetContent';
+import {ColumnChoiceSheet} from './ColumnChoiceSheet';
 import {ColumnPreview} from './ColumnPreview';
-import {useTemplateFrame} from './useTemplateFrame';
+import {TemplateFormScreen} from './TemplateFormScreen';
 
 export function ColumnTemplateEditor({template}: {template: SaveColumnsInput}): ReactNode {
   const t = useTranslate();
   const {kind} = template;
-  const {onSaved, ...frame} = useTemplateFrame(template);
-  const fieldPicker = useDisclosure();
+  const choiceSheet = useDisclosure();
   const commandForm = useCommandForm(
     'templates.saveColumns',
     pick(template, ['id', 'version', 'kind', 'name', 'entity', 'columns']),
-    {onSaved},
+    {onSaved: useGoBackAfterSave()},
   );
   const {control, form} = commandForm;
-  const {fields: rows, append, remove, replace, swap} = useFieldArray({control, name: 'columns'});
+  const {fields: rows, remove, replace, swap} = useFieldArray({control, name: 'columns'});
   const [entity, columns] = useWatch({control, name: ['entity', 'columns']});
-  const unusedFields = difference(
-    getTemplateFields({kind, entity}),
-    rows.map(row => row.field),
-  );
+
+  /** A field that was already a column keeps its heading. */
+  function setFields(fields: TemplateColumn['field'][]): void {
+    replace(
+      buildDefaultColumns(fields).map(
+        column => columns.find(({field}) => field === column.field) ?? column,
+      ),
+    );
+  }
 
   function resetColumns(): void {
     const newEntity = form.getValues('entity');
@@ -61,7 +65,7 @@ export function ColumnTemplateEditor({template}: {template: SaveColumnsInput}): 
   }
 
   return (
-    <FormScreen {...frame} commandForm={commandForm}>
+    <TemplateFormScreen template={template} commandForm={commandForm}>
       <FieldGroup>
         <FieldRow>
           <TextField control={control} name="name" label={t('templates.name')} />
@@ -79,7 +83,12 @@ export function ColumnTemplateEditor({template}: {template: SaveColumnsInput}): 
       </FieldGroup>
       <SectionHeading icon="table-eye" title={t('importExport.preview')} />
       <ColumnPreview kind={kind} entity={entity} columns={columns} />
-      <SectionHeading icon="table-column" title={t('importExport.columns')} count={rows.length} />
+      <SectionHeading
+        icon="table-column"
+        title={t('importExport.columns')}
+        count={rows.length}
+        action={{label: t('importExport.chooseColumns'), onPress: choiceSheet.open}}
+      />
       <Paragraph>{t(`templates.columnsHelp.${kind}`)}</Paragraph>
       <FieldGroup>
         {rows.map(({id, field}, index) => {
@@ -107,24 +116,16 @@ export function ColumnTemplateEditor({template}: {template: SaveColumnsInput}): 
             </View>
           );
         })}
-        {unusedFields.length > 0 && (
-          <Button
-            variant="outline"
-            icon="plus"
-            label={t('templates.addColumn')}
-            onPress={fieldPicker.open}
-          />
-        )}
       </FieldGroup>
-      {fieldPicker.isOpen && (
-        <OptionPicker
-          title={t('templates.addColumn')}
-          options={unusedFields.map(value => ({value, label: t(`importExport.fields.${value}`)}))}
-          onChange={field => append(buildDefaultColumns([field]), {shouldFocus: false})}
-          onClose={fieldPicker.close}
+      {choiceSheet.isOpen && (
+        <ColumnChoiceSheet
+          fields={getTemplateFields({kind, entity})}
+          initialFields={rows.map(row => row.field)}
+          onApply={setFields}
+          onClose={choiceSheet.close}
         />
       )}
-    </FormScreen>
+    </TemplateFormScreen>
   );
 }
 

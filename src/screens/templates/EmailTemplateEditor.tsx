@@ -12,13 +12,13 @@ import {
 import type {SaveEmailInput} from '../../../domain/templates/operations';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {SelectField, TextField} from '../../components/forms/fields';
-import {FormScreen} from '../../components/forms/FormScreen';
 import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
 import {EmailPreview} from './EmailPreview';
 import {PlaceholderPicker} from './PlaceholderPicker';
-import {useTemplateFrame} from './useTemplateFrame';
+import {TemplateFormScreen} from './TemplateFormScreen';
 
 interface TextSelection {
   field: keyof EmailText;
@@ -28,11 +28,10 @@ interface TextSelection {
 
 export function EmailTemplateEditor({template}: {template: SaveEmailInput}): ReactNode {
   const t = useTranslate();
-  const {title, menu = [], onSaved} = useTemplateFrame({...template, kind: 'email'});
   const commandForm = useCommandForm(
     'templates.saveEmail',
     pick(template, ['id', 'version', 'name', 'entity', 'subject', 'body']),
-    {onSaved},
+    {onSaved: useGoBackAfterSave()},
   );
   const {control, form} = commandForm;
   const [entity, subject, body] = useWatch({control, name: ['entity', 'subject', 'body']});
@@ -70,17 +69,14 @@ export function EmailTemplateEditor({template}: {template: SaveEmailInput}): Rea
   }
 
   return (
-    <FormScreen
-      title={title}
+    <TemplateFormScreen
+      template={{...template, kind: 'email'}}
       commandForm={commandForm}
-      menu={[
-        ...LANGUAGES.map(language => ({
-          icon: 'restore' as const,
-          label: t(`templates.useBuiltIn.${language}`),
-          onPress: () => loadBuiltInText(language),
-        })),
-        ...menu,
-      ]}>
+      menu={LANGUAGES.map(language => ({
+        icon: 'restore',
+        label: t(`templates.useBuiltIn.${language}`),
+        onPress: () => loadBuiltInText(language),
+      }))}>
       <FieldGroup>
         <FieldRow>
           <TextField control={control} name="name" label={t('templates.name')} />
@@ -113,7 +109,7 @@ export function EmailTemplateEditor({template}: {template: SaveEmailInput}): Rea
       </FieldGroup>
       <SectionHeading icon="email-open-outline" title={t('importExport.preview')} />
       <EmailPreview entity={entity} template={{subject, body}} />
-    </FormScreen>
+    </TemplateFormScreen>
   );
 }
 

@@ -5,16 +5,18 @@ import {getTemplateFields} from '../../../domain/templates/columnTemplates';
 import {EMAIL_ENTITIES} from '../../../domain/templates/emailTemplates';
 import {TEMPLATE_KINDS, type Template} from '../../../domain/templates/records';
 import {useApiQuery} from '../../api/useApiQuery';
+import type {IconName} from '../../components/base/Icon';
 import {Paragraph} from '../../components/blocks/containers';
-import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {Segments} from '../../components/blocks/Segments';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {Screen} from '../../components/frame/Screen';
 import {ScrollBody} from '../../components/frame/ScrollBody';
+import {MenuRow} from '../../components/overlays/MenuSheet';
 import {QueryView} from '../../components/states/QueryView';
 import {translate, useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {ENTITY_ICONS} from '../importExport/entityIcons';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import type {TemplateType} from '.';
 
@@ -28,6 +30,10 @@ function describeEntity({kind, entity}: TemplateType): string {
   return translate(
     kind === 'email' ? `templates.emailEntities.${entity}` : `importExport.entities.${entity}`,
   );
+}
+
+function getIcon({kind, entity}: TemplateType): IconName {
+  return kind === 'email' ? 'email-outline' : ENTITY_ICONS[entity];
 }
 
 export function TemplateListScreen({navigation}: ScreenProps<'TemplateList'>): ReactNode {
@@ -54,28 +60,28 @@ export function TemplateListScreen({navigation}: ScreenProps<'TemplateList'>): R
             />
             {templates.length === 0 && <Paragraph>{t(`templates.emptyHelp.${kind}`)}</Paragraph>}
             {templates.map(template => (
-              <ListRow
+              <MenuRow
                 key={template.id}
-                title={template.name}
-                facts={[
-                  describeEntity(template),
-                  template.kind !== 'email' &&
-                    t('templates.columnCount', {count: template.columns.length}),
-                ]}
+                icon={getIcon(template)}
+                label={template.name}
+                detail={describeEntity(template)}
+                isLink
                 onPress={() => navigation.push('TemplateEditor', {id: template.id})}
               />
             ))}
             <SectionHeading icon="shape-outline" title={t('templates.builtIn')} />
             <Paragraph>{t('templates.builtInHelp')}</Paragraph>
             {BUILT_IN_TYPES.filter(type => type.kind === kind).map(type => (
-              <ListRow
+              <MenuRow
                 key={type.entity}
-                title={describeEntity(type)}
-                facts={[
+                icon={getIcon(type)}
+                label={describeEntity(type)}
+                detail={
                   type.kind === 'email'
                     ? t('templates.bothLanguages')
-                    : t('templates.columnCount', {count: getTemplateFields(type).length}),
-                ]}
+                    : t('templates.columnCount', {count: getTemplateFields(type).length})
+                }
+                isLink
                 onPress={() => navigation.push('TemplateEditor', type)}
               />
             ))}

@@ -44,7 +44,11 @@ const PEOPLE_EXAMPLES = [
     id: members.salesperson.userId,
     successorId: members.newcomer.userId,
   })),
-  defineExample('company.saveTeam', ADMIN, () => ({id: 'domestic', name: 'Domestic team'})),
+  defineExample('company.saveTeam', ADMIN, ({activeUser}) => ({
+    id: 'domestic',
+    name: 'Domestic team',
+    memberIds: [activeUser.id],
+  })),
   defineExample('company.deleteTeam', ADMIN, () => ({id: SALES_TEAM.id})),
   defineExample('company.saveRole', ADMIN, ({unusedRole}) => ({
     ...unusedRole,
