@@ -11,6 +11,7 @@ import type {ShippingPlan} from '../shipping/records';
 import {toShippingPlanRow, type ShippingPlanRow} from '../shipping/rows';
 import type {StockDoc} from '../stockDocs/records';
 import type {ContainerSize} from './containers';
+import type {CurrentStock} from './currentStock';
 import type {Order} from './records';
 
 export interface OrderShipment extends ShippingPlanRow {
@@ -43,6 +44,8 @@ export interface LineStocking {
 
 export interface OrderDetail {
   order: Order;
+  /** Empty once the deal is closed. */
+  currentStock: CurrentStock[];
   collectionItems: CollectionItem[];
   shipments: OrderShipment[];
   lineStockings: LineStocking[];

@@ -19,6 +19,7 @@ import {
   nameSchema,
   quantitySchema,
 } from '../core/schemas';
+import type {CurrentStock} from '../orders/currentStock';
 import {
   createLinesSchema,
   salesHeaderKeys,
@@ -68,6 +69,7 @@ export type QuoteListRow = Pick<Quote, (typeof QUOTE_ROW_FIELDS)[number]>;
 
 export interface QuoteDetail {
   quote: Quote;
+  currentStock: CurrentStock[];
   /** Null when the caller may not open the customer. */
   balance: CustomerBalance | null;
 }

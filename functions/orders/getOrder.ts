@@ -17,6 +17,7 @@ import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {loadOrderPlans} from '../shipping/planning';
 import {loadContainerSizes} from './containerSizes';
+import {loadCurrentStock} from './currentStock';
 
 function selectLivePlans<Plan extends {status: string; createdAt: number}>(plans: Plan[]): Plan[] {
   return sortBy(
@@ -33,15 +34,23 @@ async function loadShipment(store: UnitOfWork, plan: ShippingPlan): Promise<Orde
 export const getOrder: Handler<'orders.get'> = async (context, {id}) => {
   const {store} = context;
   const childQuery: QuerySpec<{orderId: string}> = {filters: [['orderId', '==', id]]};
-  const [order, collectionItems, shippingPlans, productionPlans, afterSales, containerSizes] =
-    await Promise.all([
-      store.get('orders', id),
-      store.query('collectionItems', childQuery),
-      loadOrderPlans(store, id).then(selectLivePlans),
-      store.query('productionPlans', childQuery).then(selectLivePlans),
-      loadOrderCases(store, id),
-      loadContainerSizes(store),
-    ]);
+  // The pipeline has already read the target, so this costs no round trip.
+  const order = await store.get('orders', id);
+  const [
+    currentStock,
+    collectionItems,
+    shippingPlans,
+    productionPlans,
+    afterSales,
+    containerSizes,
+  ] = await Promise.all([
+    loadCurrentStock(store, order.closedDate ? [] : order.lines),
+    store.query('collectionItems', childQuery),
+    loadOrderPlans(store, id).then(selectLivePlans),
+    store.query('productionPlans', childQuery).then(selectLivePlans),
+    loadOrderCases(store, id),
+    loadContainerSizes(store),
+  ]);
   const [shipments, purchasePlans] = await Promise.all([
     Promise.all(shippingPlans.map(plan => loadShipment(store, plan))),
     Promise.all(
@@ -54,6 +63,7 @@ export const getOrder: Handler<'orders.get'> = async (context, {id}) => {
   ]);
   return {
     order,
+    currentStock,
     collectionItems,
     containerSizes,
     shipments,

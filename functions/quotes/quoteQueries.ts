@@ -7,6 +7,7 @@ import {mapPage} from '../core/pages';
 import type {QuerySpec} from '../core/querySpec';
 import {listVisibleRecords, sumVisibleRecords} from '../core/scopedReads';
 import type {Handler} from '../core/serverModule';
+import {loadCurrentStock} from '../orders/currentStock';
 import {getSalesFilters, LATEST_DATE_FIRST} from '../orders/salesPages';
 import {getRevisionId} from './saveQuote';
 
@@ -33,11 +34,16 @@ export const listQuotes: Handler<'quotes.list'> = async (context, input) => {
 
 export const getQuote: Handler<'quotes.get'> = async (context, {id}) => {
   const quote = await context.store.get('quotes', id);
-  const [customer, balance] = await Promise.all([
+  const [customer, balance, currentStock] = await Promise.all([
     context.store.get('customers', quote.customerId),
     loadCustomerBalance(context, quote.customerId),
+    loadCurrentStock(context.store, quote.lines),
   ]);
-  return {quote, balance: canViewRecord(context, 'customers', customer) ? balance : null};
+  return {
+    quote,
+    currentStock,
+    balance: canViewRecord(context, 'customers', customer) ? balance : null,
+  };
 };
 
 export const getQuoteRevision: Handler<'quotes.getRevision'> = ({store}, {id, revision}) =>

@@ -231,3 +231,10 @@ describe.each(['admin', 'salesperson'] as const)('the list of %s', caller => {
     expect(totals?.count).toBe(0);
   });
 });
+
+test('a quote comes with today’s stock of its products, without a hidden cost', async () => {
+  const productId = await createProduct(company, {onHand: 8});
+  const id = await createQuote(company, {lines: [{productId, quantity: 10}]});
+  const {currentStock} = await company.call('salesperson', 'quotes.get', {id});
+  expect(currentStock).toEqual([{productId, available: 8}]);
+});

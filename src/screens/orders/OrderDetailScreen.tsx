@@ -1,15 +1,14 @@
 import {useState, type ReactNode} from 'react';
 import type {DocumentKind} from '../../../domain/documents/kinds';
+import {addCurrentStock} from '../../../domain/orders/currentStock';
 import type {VisibleOrderDetail} from '../../../domain/orders/orderDetail';
 import {useApiQuery} from '../../api/useApiQuery';
-import {useCatalog} from '../../cache/catalog/useCatalog';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {Screen} from '../../components/frame/Screen';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {DocumentSheet} from '../documents/DocumentSheet';
-import {addCurrentCosts} from './addCurrentCosts';
 import {OrderBody} from './detail/OrderBody';
 import {useOrderActions} from './detail/useOrderActions';
 import {PartyStrip} from './PartyStrip';
@@ -23,10 +22,7 @@ function LoadedOrder({
   refetch: () => Promise<unknown>;
 }): ReactNode {
   const t = useTranslate();
-  const catalog = useCatalog();
-  const order = detail.order.closedDate
-    ? detail.order
-    : {...detail.order, lines: addCurrentCosts(detail.order.lines, catalog)};
+  const order = {...detail.order, lines: addCurrentStock(detail.order.lines, detail.currentStock)};
   const [sharedKind, setSharedKind] = useState<DocumentKind>();
   const actions = useOrderActions(order, () => setSharedKind('proformaInvoice'));
   return (
@@ -37,7 +33,6 @@ function LoadedOrder({
       <PartyStrip record={order} />
       <OrderBody
         detail={{...detail, order}}
-        catalog={catalog}
         refetch={refetch}
         onSharePackingList={() => setSharedKind('packingList')}
       />

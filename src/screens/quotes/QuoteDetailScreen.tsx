@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
-import type {QuoteDetail} from '../../../domain/quotes/operations';
+import {addCurrentStock} from '../../../domain/orders/currentStock';
 import {mergeQuoteLines} from '../../../domain/quotes/quoteLines';
+import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
-import {useCatalog} from '../../cache/catalog/useCatalog';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {Segments} from '../../components/blocks/Segments';
 import {ActionBar} from '../../components/frame/ActionBar';
@@ -14,7 +14,6 @@ import {formatDate} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
-import {addCurrentCosts} from '../orders/addCurrentCosts';
 import {PartyStrip} from '../orders/PartyStrip';
 import {SalesTotalsBand} from '../orders/salesTotals';
 import {TermsSection} from '../orders/TermsSection';
@@ -24,18 +23,17 @@ import {QuoteProgress} from './QuoteProgress';
 import {QuoteRevisions} from './QuoteRevisions';
 import {useQuoteActions} from './useQuoteActions';
 
-interface LoadedQuoteProps extends QuoteDetail {
+interface LoadedQuoteProps extends Reply<'quotes.get'> {
   screen: ScreenProps<'QuoteDetail'>;
   refetch: () => Promise<unknown>;
 }
 
-function LoadedQuote({quote, balance, screen, refetch}: LoadedQuoteProps): ReactNode {
+function LoadedQuote({quote, currentStock, balance, screen, refetch}: LoadedQuoteProps): ReactNode {
   const t = useTranslate();
-  const catalog = useCatalog();
   const openOpportunity = useRecordOpener()('opportunities', quote.opportunityId);
   const actions = useQuoteActions(quote, screen);
   const [segment, setSegment] = useState<'lines' | 'terms' | 'history'>('lines');
-  const costedQuote = {...quote, lines: addCurrentCosts(quote.lines, catalog)};
+  const costedQuote = {...quote, lines: addCurrentStock(quote.lines, currentStock)};
   const lines = mergeQuoteLines(costedQuote);
   const {revision} = quote;
 
@@ -48,11 +46,7 @@ function LoadedQuote({quote, balance, screen, refetch}: LoadedQuoteProps): React
       <RowList
         source={{data: segment === 'lines' ? lines : [], refetch}}
         renderRow={line => (
-          <QuoteLineRow
-            line={line}
-            currency={quote.currency}
-            catalog={quote.orderId ? undefined : catalog}
-          />
+          <QuoteLineRow line={line} currency={quote.currency} showsStock={quote.orderId === null} />
         )}
         empty={null}
         header={

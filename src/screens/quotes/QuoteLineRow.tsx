@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Currency} from '../../../domain/core/currencies';
-import type {SalesLine} from '../../../domain/orders/records';
+import type {StockedLine} from '../../../domain/orders/currentStock';
 import type {NotOfferedLine} from '../../../domain/quotes/records';
-import type {Catalog} from '../../cache/catalog/useCatalog';
 import {ListRow} from '../../components/blocks/ListRow';
 import {formatUnits} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -10,14 +9,13 @@ import {SalesLineRow} from '../orders/SalesLineRow';
 import {getStockPill} from '../orders/salesText';
 
 interface QuoteLineRowProps {
-  line: SalesLine | NotOfferedLine;
+  line: StockedLine | NotOfferedLine;
   currency: Currency;
-  /** Shows today's stock on the line. */
-  catalog?: Catalog;
+  showsStock?: boolean;
 }
 
 /** A line that no stock is locked for yet. */
-export function QuoteLineRow({line, currency, catalog}: QuoteLineRowProps): ReactNode {
+export function QuoteLineRow({line, currency, showsStock}: QuoteLineRowProps): ReactNode {
   const t = useTranslate();
   if (!('productId' in line)) {
     return (
@@ -28,16 +26,16 @@ export function QuoteLineRow({line, currency, catalog}: QuoteLineRowProps): Reac
       />
     );
   }
-  const product = catalog?.getProduct(line.productId);
+  const available = showsStock ? line.available : undefined;
   return (
     <SalesLineRow
       line={line}
       currency={currency}
-      pill={product && getStockPill(line.quantity, product.available)}
+      pill={available !== undefined && getStockPill(line.quantity, available)}
       details={[
-        product && {
+        available !== undefined && {
           label: t('quotes.line.available'),
-          value: formatUnits(product.available, line.unit),
+          value: formatUnits(available, line.unit),
         },
       ]}
     />

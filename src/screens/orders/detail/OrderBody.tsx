@@ -1,7 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import type {VisibleOrderDetail} from '../../../../domain/orders/orderDetail';
 import {getOutstanding} from '../../../../domain/orders/progress';
-import type {Catalog} from '../../../cache/catalog/useCatalog';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {Segments} from '../../../components/blocks/Segments';
 import {HistoryList} from '../../../components/records/HistoryList';
@@ -14,7 +13,7 @@ import {FiguresWithMargin} from '../salesTotals';
 import {TermsSection} from '../TermsSection';
 import {ContainerSection} from './ContainerSection';
 import {CancelledLines, CostSection, OrderLineRow} from './OrderLines';
-import {PackedLineRow, PackingTotalsRow, usePacking} from './OrderPacking';
+import {PackedLineRow, PackingSummary, usePacking} from './OrderPacking';
 import {OrderCases, OrderPlans} from './OrderPlans';
 import {OrderProgress} from './OrderProgress';
 import {OrderTeam} from './OrderTeam';
@@ -23,35 +22,24 @@ const SEGMENTS = ['lines', 'plans', 'packing', 'team', 'history'] as const;
 
 interface OrderBodyProps {
   detail: VisibleOrderDetail;
-  catalog: Catalog;
   refetch: () => Promise<unknown>;
   onSharePackingList: () => void;
 }
 
-export function OrderBody({
-  detail,
-  catalog,
-  refetch,
-  onSharePackingList,
-}: OrderBodyProps): ReactNode {
+export function OrderBody({detail, refetch, onSharePackingList}: OrderBodyProps): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('lines');
   const {order, containerSizes} = detail;
-  const packing = usePacking(order.lines, catalog);
-  const hasPacking = catalog.products !== undefined;
+  const packing = usePacking(order.lines);
   const showsLines = segment === 'lines' || segment === 'packing';
-  const source =
-    segment === 'packing' && !hasPacking
-      ? {data: undefined, error: catalog.error, refetch}
-      : {data: showsLines ? packing.lines : [], refetch};
 
   function renderLine(line: (typeof packing.lines)[number]): ReactElement {
     if (segment === 'packing') {
       return <PackedLineRow line={line} />;
     }
     return order.status === 'draft' ? (
-      <QuoteLineRow line={line} currency={order.currency} catalog={catalog} />
+      <QuoteLineRow line={line} currency={order.currency} showsStock />
     ) : (
       <OrderLineRow line={line} detail={detail} />
     );
@@ -59,7 +47,7 @@ export function OrderBody({
 
   return (
     <RowList
-      source={source}
+      source={{data: showsLines ? packing.lines : [], refetch}}
       renderRow={renderLine}
       empty={null}
       header={
@@ -99,21 +87,12 @@ export function OrderBody({
             </>
           )}
           {segment === 'plans' && <OrderPlans detail={detail} />}
-          {segment === 'packing' && hasPacking && (
-            <>
-              <ContainerSection packing={packing} sizes={containerSizes} hasControls />
-              <SectionHeading
-                icon="format-list-numbered"
-                title={t('documents.kinds.packingList')}
-                action={
-                  order.status !== 'cancelled' && {
-                    label: t('core.share'),
-                    onPress: onSharePackingList,
-                  }
-                }
-              />
-              <PackingTotalsRow totals={packing.totals} />
-            </>
+          {segment === 'packing' && (
+            <PackingSummary
+              packing={packing}
+              sizes={containerSizes}
+              onShare={order.status === 'cancelled' ? undefined : onSharePackingList}
+            />
           )}
           {segment === 'team' && <OrderTeam order={order} />}
           {segment === 'history' && <HistoryList collection="orders" id={order.id} />}

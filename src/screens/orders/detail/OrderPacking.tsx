@@ -1,4 +1,7 @@
 import {useMemo, type ReactNode} from 'react';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+import type {ContainerSize} from '../../../../domain/orders/containers';
 import {
   calculatePacking,
   hasMissingMeasure,
@@ -9,26 +12,34 @@ import {
 } from '../../../../domain/orders/packing';
 import type {SalesLine} from '../../../../domain/orders/records';
 import {DEFAULT_PRODUCT_FIELDS} from '../../../../domain/products/productFields';
-import type {Catalog} from '../../../cache/catalog/useCatalog';
+import {useCatalog} from '../../../cache/catalog/useCatalog';
+import {useCatalogStore} from '../../../cache/catalog/useCatalogStore';
 import {ListRow} from '../../../components/blocks/ListRow';
+import {SectionHeading} from '../../../components/blocks/SectionHeading';
+import {QueryFallback} from '../../../components/states/QueryView';
 import {formatNumber, formatUnits} from '../../../locales/format';
 import {translate, useTranslate} from '../../../locales/i18n';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
+import {ContainerSection} from './ContainerSection';
 
-/** Packs `lines` in the cartons that their products have today. */
+/** Packs `lines` in the cartons of the phone's catalogue, without refreshing it. */
 export function usePacking<Line extends SalesLine>(
   lines: readonly Line[],
-  catalog: Catalog,
 ): Packing<Line & PackableLine> {
+  const store = useCatalogStore();
+  const cartons = useStore(
+    store.state,
+    useShallow(() => lines.map(line => store.index.getPart(line.productId)?.carton)),
+  );
   return useMemo(
     () =>
       calculatePacking(
-        lines.map(line => ({
+        lines.map((line, index) => ({
           ...line,
-          carton: (catalog.getProduct(line.productId) ?? DEFAULT_PRODUCT_FIELDS).carton,
+          carton: cartons[index] ?? DEFAULT_PRODUCT_FIELDS.carton,
         })),
       ),
-    [lines, catalog],
+    [lines, cartons],
   );
 }
 
@@ -65,14 +76,33 @@ export function PackedLineRow({line}: {line: PackedLine<SalesLine>}): ReactNode 
   );
 }
 
-export function PackingTotalsRow({totals}: Pick<Packing, 'totals'>): ReactNode {
+interface PackingSummaryProps {
+  packing: Packing;
+  sizes: readonly ContainerSize[];
+  onShare: (() => void) | undefined;
+}
+
+/** The head of the packing list. It refreshes the catalogue for as long as it is shown. */
+export function PackingSummary({packing, sizes, onShare}: PackingSummaryProps): ReactNode {
   const t = useTranslate();
+  const {products, error, refetch} = useCatalog();
+  if (!products) {
+    return <QueryFallback error={error} refetch={refetch} />;
+  }
   return (
-    <ListRow
-      title={t('orders.packing.total')}
-      amount={describeCartons(totals)}
-      amountColor="navy"
-      facts={describeMeasures(totals)}
-    />
+    <>
+      <ContainerSection packing={packing} sizes={sizes} hasControls />
+      <SectionHeading
+        icon="format-list-numbered"
+        title={t('documents.kinds.packingList')}
+        action={onShare && {label: t('core.share'), onPress: onShare}}
+      />
+      <ListRow
+        title={t('orders.packing.total')}
+        amount={describeCartons(packing.totals)}
+        amountColor="navy"
+        facts={describeMeasures(packing.totals)}
+      />
+    </>
   );
 }

@@ -46,7 +46,7 @@ function getMatchedPill(
     return {label: translate('quotes.line.checkQuantity'), tone: 'warning'};
   }
   if (product?.isArchived) {
-    return {label: translate('products.archived'), tone: 'warning'};
+    return {label: translate('products.statuses.archived'), tone: 'warning'};
   }
   if (isRepeated) {
     return {label: translate('quotes.line.repeated'), tone: 'warning'};
