@@ -8,7 +8,12 @@ import {
   isWithdrawable,
   type CollectionItem,
 } from '../../domain/collections/records';
-import {convertToBaseCents, getSmallerAmount, ZERO_AMOUNT} from '../../domain/core/decimal';
+import {
+  convertToBaseCents,
+  getSmallerAmount,
+  isPositive,
+  ZERO_AMOUNT,
+} from '../../domain/core/decimal';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord, type SavedRecord} from '../../domain/core/records';
 import {getOutstanding} from '../../domain/orders/progress';
@@ -23,9 +28,7 @@ import {
   getPlannedFields,
   loadOrderWithItems,
   PENDING_FIELDS,
-  replaceItem,
   trimPlan,
-  type OrderWithItems,
 } from './items';
 import {addSettlementHistory, postToOrder} from './settlement';
 
@@ -84,19 +87,17 @@ export const submitUnplannedPayment: Handler<'collections.submitUnplannedPayment
   return recordPayment(context, order, item, input);
 };
 
-async function loadSubmittedItem(
-  context: Context,
-  id: string,
-): Promise<OrderWithItems & {item: CollectionItem}> {
-  const item = await context.store.get('collectionItems', id);
+async function getSubmittedItem({store}: Context, id: string): Promise<CollectionItem> {
+  const item = await store.get('collectionItems', id);
   if (item.status !== 'submitted') {
     throw new AppError('collections.notSubmitted', {number: item.number});
   }
-  return {item, ...(await loadOrderWithItems(context, item.orderId))};
+  return item;
 }
 
 export const confirmPayment: Handler<'collections.confirmPayment'> = async (context, {id}) => {
-  const {item, order, items} = await loadSubmittedItem(context, id);
+  const item = await getSubmittedItem(context, id);
+  const order = await context.store.get('orders', item.orderId);
   const settledAmount = getSettledAmount(item);
   assertNoOverpayment(order, settledAmount);
 
@@ -104,16 +105,16 @@ export const confirmPayment: Handler<'collections.confirmPayment'> = async (cont
     status: 'confirmed',
     ...getPlannedFields(settledAmount, order),
   });
-  const plan = {
-    order: postToOrder(context, order, item, 1),
-    items: replaceItem(items, confirmedItem),
-  };
-  trimPlan(context, plan);
-  createSuccessorItem(context, plan, item, {
-    kind: 'remainder',
-    amount: getShortAmount(item),
-  });
+  const outstanding = getOutstanding(postToOrder(context, order, item, 1));
   addSettlementHistory(context, confirmedItem, 'collections.confirmed');
+
+  const differsFromPlan = settledAmount !== item.plannedAmount;
+  const settlesOtherItems = !isPositive(outstanding) && order.openCollectionItemCount > 1;
+  if (differsFromPlan || settlesOtherItems) {
+    const plan = await loadOrderWithItems(context, order.id);
+    trimPlan(context, plan);
+    createSuccessorItem(context, plan, item, {kind: 'remainder', amount: getShortAmount(item)});
+  }
   return toSavedRecord(confirmedItem);
 };
 
@@ -121,11 +122,11 @@ export const rejectPayment: Handler<'collections.rejectPayment'> = async (
   context,
   {id, reason},
 ) => {
-  const {order, items} = await loadSubmittedItem(context, id);
+  const {orderId} = await getSubmittedItem(context, id);
   const rejectedItem = context.store.update('collectionItems', id, {status: 'rejected', reason});
   addHistory(context, 'collectionItems', id, 'core.rejected', {reason});
   // Other payments may have settled the order while this one was waiting.
-  trimPlan(context, {order, items: replaceItem(items, rejectedItem)});
+  trimPlan(context, await loadOrderWithItems(context, orderId));
   return toSavedRecord(rejectedItem);
 };
 
@@ -134,7 +135,6 @@ export const withdrawPayment: Handler<'collections.withdrawPayment'> = async (co
   if (!isWithdrawable(item)) {
     throw new AppError('collections.notSubmitted', {number: item.number});
   }
-  const {order, items} = await loadOrderWithItems(context, item.orderId);
   const withdrawnItem = context.store.update(
     'collectionItems',
     id,
@@ -144,6 +144,6 @@ export const withdrawPayment: Handler<'collections.withdrawPayment'> = async (co
     amount: item.paidAmount,
     currency: item.currency,
   });
-  trimPlan(context, {order, items: replaceItem(items, withdrawnItem)});
+  trimPlan(context, await loadOrderWithItems(context, item.orderId));
   return toSavedRecord(withdrawnItem);
 };

@@ -142,6 +142,17 @@ describe('confirming', () => {
     ]);
   });
 
+  test('a payment that settles the order cancels a rejected duplicate', async () => {
+    const {orderId, itemId} = await createOrder();
+    await submitPayment(company, itemId);
+    const duplicate = await submitUnplannedPayment(company, orderId, '100.00');
+    await rejectPayment(company, duplicate.id);
+    await confirmPayment(company, itemId);
+    expect(await company.readRecord('collectionItems', duplicate.id)).toMatchObject({
+      status: 'cancelled',
+    });
+  });
+
   test('refuses an item that is already confirmed', async () => {
     const {itemId} = await createOrder();
     await collectItem(company, itemId, {paidAmount: '10.00'});
