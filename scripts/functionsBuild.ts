@@ -7,7 +7,10 @@ import manifest from '../package.json';
 /** Everything else is bundled. */
 const RUNTIME_DEPENDENCIES = ['firebase-admin', 'firebase-functions'] as const;
 
-/** Writes the package.json of `outputDirectory` and returns the esbuild options that fill it. */
+/** By default the heap may take 80% of the function's 512 MiB, which leaves too little for the rest of the process. */
+const FUNCTIONS_DOTENV = 'NODE_OPTIONS=--max-old-space-size=256\n';
+
+/** Writes the package.json and .env of `outputDirectory` and returns the esbuild options that fill it. */
 export function prepareFunctionsBuild(entryPoint: string, outputDirectory: string): BuildOptions {
   const functionsManifest = {
     name: 'axleport-functions',
@@ -22,6 +25,7 @@ export function prepareFunctionsBuild(entryPoint: string, outputDirectory: strin
     path.join(outputDirectory, 'package.json'),
     JSON.stringify(functionsManifest, null, 2),
   );
+  writeFileSync(path.join(outputDirectory, '.env'), FUNCTIONS_DOTENV);
   return {
     entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, 'index.js'),

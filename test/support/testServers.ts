@@ -1,4 +1,3 @@
-import {writeFileSync} from 'node:fs';
 import {build as buildFunctions} from 'esbuild';
 import {build as buildWeb, preview} from 'vite';
 import {exportEmulatorVariables, getPortOffset} from '../../dev/emulators/ports';
@@ -16,15 +15,12 @@ export const EMULATOR_CONFIG_PATH = process.env.AXLEPORT_USE_DEV_SERVERS
 interface TestServerOptions {
   needsWebApp: boolean;
   functionsEntryPoint?: string;
-  /** Variables for the function processes, in dotenv format. */
-  functionsDotenv?: string;
 }
 
 /** Starts empty emulators beside any running `npm run dev`, or uses that one's when AXLEPORT_USE_DEV_SERVERS is set. */
 export async function startTestServers({
   needsWebApp,
   functionsEntryPoint = 'dev/server/index.ts',
-  functionsDotenv = '',
 }: TestServerOptions): Promise<StopServer> {
   if (process.env.AXLEPORT_USE_DEV_SERVERS) {
     exportEmulatorVariables();
@@ -33,7 +29,6 @@ export async function startTestServers({
     await buildFunctions(
       prepareFunctionsBuild(functionsEntryPoint, `${WORKING_DIRECTORY}/functions`),
     );
-    writeFileSync(`${WORKING_DIRECTORY}/functions/.env.local`, functionsDotenv);
   }
   const [stopEmulators, stopWebApp] = await Promise.all([
     process.env.AXLEPORT_USE_DEV_SERVERS
