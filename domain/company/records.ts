@@ -44,6 +44,8 @@ export interface Company extends StoredRecord {
   members: Member[];
   teams: NamedEntry[];
   warehouses: NamedEntry[];
+  /** Mirrored from the storefront. Null while the site is off. */
+  storefrontSlug: string | null;
 }
 
 export interface Role extends StoredRecord, Permissions {

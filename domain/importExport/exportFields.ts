@@ -6,6 +6,7 @@ export type ExportKind =
 const FIELDS_BY_KIND = {
   text: [
     'address',
+    'bankDetails',
     'body',
     'buyerReference',
     'companyName',

@@ -28,6 +28,7 @@ export const createCompany: Handler<'account.createCompany'> = async (
       exchangeRates: {},
       members: [],
       teams: [],
+      storefrontSlug: null,
       warehouses: [{id: DEFAULT_WAREHOUSE_ID, name: DEFAULT_WAREHOUSE_NAMES[settings.language]}],
     });
     return {company, member: {name: founderName, roleId: role.id, teamId: null}};

@@ -40,6 +40,9 @@ export const saveSettings: Handler<'storefront.saveSettings'> = async (
   if (!(await reserveSlug(environment, settings.slug, company.id))) {
     throw new AppError('storefront.slugTaken', {slug: settings.slug});
   }
+  store.updateKeepingVersion('company', company.id, {
+    storefrontSlug: settings.isEnabled ? settings.slug : null,
+  });
   const fields = {...settings, reservedSlugs};
   return toSavedRecord(
     storefront

@@ -22,10 +22,14 @@ export function formatDate(date: CalendarDate, style?: DateStyle): string {
   return formatCalendarDate(date, getLanguage(), style);
 }
 
+/** "6 Jan", in the company's time zone. */
+export function formatDayOf(instant: Timestamp): string {
+  return formatDate(toCompanyTime(instant).format(CALENDAR_DATE_FORMAT));
+}
+
 /** "6 Jan 16:40", in the company's time zone. */
 export function formatDateTime(instant: Timestamp): string {
-  const time = toCompanyTime(instant);
-  return `${formatDate(time.format(CALENDAR_DATE_FORMAT))} ${time.format('HH:mm')}`;
+  return `${formatDayOf(instant)} ${toCompanyTime(instant).format('HH:mm')}`;
 }
 
 export function formatPeriod({from, to}: Period): string {

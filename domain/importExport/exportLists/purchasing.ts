@@ -30,7 +30,17 @@ export const PURCHASING_LISTS = {
   ),
   suppliers: defineList(
     ['suppliers.list'],
-    ['companyName', 'country', 'representative', 'email', 'phone', 'address', 'currency', 'note'],
+    [
+      'companyName',
+      'country',
+      'representative',
+      'email',
+      'phone',
+      'address',
+      'currency',
+      'bankDetails',
+      'note',
+    ],
     row => ({companyName: row.name}),
   ),
 };

@@ -19,8 +19,8 @@ export interface StripItemProps {
   icon: IconName;
   label: string;
   onPress?: () => void;
-  /** Shown when the item can be pressed. */
-  trailingIcon?: IconName;
+  /** Shown when the item can be pressed. Null for one that acts at once and opens nothing. */
+  trailingIcon?: IconName | null;
 }
 
 export function StripItem({
@@ -35,7 +35,7 @@ export function StripItem({
       <Text variant="label" numberOfLines={2} style={layout.fill}>
         {label}
       </Text>
-      {onPress && <Icon name={trailingIcon} />}
+      {onPress && trailingIcon && <Icon name={trailingIcon} />}
     </Touchable>
   );
 }

@@ -9,6 +9,8 @@ export const en = {
   openSite: 'Open site',
   openPage: 'Open its page',
   shareLink: 'Share link',
+  sharePage: 'Share its storefront page',
+  editListing: 'Publishing and public price',
   siteSettings: 'Site settings',
   isEnabled: 'Open to buyers',
   isEnabledHint:
@@ -66,6 +68,8 @@ export const zh: ChineseMessages<typeof en> = {
   openSite: '打开网站',
   openPage: '打开产品页',
   shareLink: '分享链接',
+  sharePage: '分享独立站产品页',
+  editListing: '上架与公开价格',
   siteSettings: '网站设置',
   isEnabled: '向买家开放',
   isEnabledHint: '任何人都能看到已上架的产品和以下信息。询盘会自动成为线索。',

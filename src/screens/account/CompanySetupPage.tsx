@@ -1,18 +1,27 @@
 import {useState, type ReactNode} from 'react';
 import {accountOperations} from '../../../domain/account/operations';
 import {useApi} from '../../api/ApiClient';
+import {Button} from '../../components/base/Button';
 import {SelectField, TextField} from '../../components/forms/fields';
 import {ButtonRow} from '../../components/frame/ActionBar';
 import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {useCurrencyOptions} from '../../components/inputs/SelectInput';
 import {getLanguage, useTranslate} from '../../locales/i18n';
+import {useServices} from '../../services/ServicesContext';
 import {AccountPage} from './AccountPage';
 import {useAuthForm} from './useAuthForm';
 import {useLanguageOptions, useTimeZoneOptions} from './useSettingOptions';
 
-export function CompanySetupPage({onCreated}: {onCreated: () => Promise<void>}): ReactNode {
+interface CompanySetupPageProps {
+  onCreated: () => Promise<void>;
+  /** Returns to the invitations, when there are any. */
+  onBack?: () => void;
+}
+
+export function CompanySetupPage({onCreated, onBack}: CompanySetupPageProps): ReactNode {
   const t = useTranslate();
   const api = useApi();
+  const email = useServices().firebase.auth.currentUser?.email;
   const [timeZone] = useState(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
   const {form, submit, isLoading, errorMessage} = useAuthForm(
     accountOperations['account.createCompany'].input,
@@ -21,7 +30,10 @@ export function CompanySetupPage({onCreated}: {onCreated: () => Promise<void>}):
   );
   const {control} = form;
   return (
-    <AccountPage title={t('account.setupTitle')} canSignOut>
+    <AccountPage
+      title={t('account.setupTitle')}
+      subtitle={onBack ? t('account.oneCompanyHelp') : t('account.setupHelp', {email})}
+      canSignOut>
       <FieldGroup>
         <TextField
           control={control}
@@ -53,6 +65,7 @@ export function CompanySetupPage({onCreated}: {onCreated: () => Promise<void>}):
           errorMessage={errorMessage}
           actions={[{label: t('account.createCompany'), isLoading, onPress: submit}]}
         />
+        {onBack && <Button variant="link" label={t('account.backToInvitation')} onPress={onBack} />}
       </FieldGroup>
     </AccountPage>
   );

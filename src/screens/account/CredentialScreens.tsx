@@ -25,37 +25,35 @@ function CredentialsForm({
   const t = useTranslate();
   const {form, submit, isLoading, errorMessage} = authForm;
   return (
-    <>
-      <FieldGroup>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('account.email')}
-          {...EMAIL_INPUT_PROPS}
-          autoComplete="email"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('account.password')}
-          isNew={isNewAccount}
-          onSubmitEditing={submit}
-        />
-        <ButtonRow
-          errorMessage={errorMessage}
-          actions={[
-            {
-              label: t(isNewAccount ? 'account.signUp' : 'account.signIn'),
-              variant: 'primary',
-              isLoading,
-              onPress: submit,
-            },
-          ]}
-        />
-      </FieldGroup>
-    </>
+    <FieldGroup>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('account.email')}
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('account.password')}
+        isNew={isNewAccount}
+        onSubmitEditing={submit}
+      />
+      <ButtonRow
+        errorMessage={errorMessage}
+        actions={[
+          {
+            label: t(isNewAccount ? 'account.signUp' : 'account.signIn'),
+            variant: 'primary',
+            isLoading,
+            onPress: submit,
+          },
+        ]}
+      />
+    </FieldGroup>
   );
 }
 

@@ -58,7 +58,10 @@ export function OnboardingScreen(): ReactNode {
   if (!status || status.companyId) {
     return <LoadingMemberScreen />;
   }
-  if (companySetup.isOpen || (status.invitations.length === 0 && !status.needsVerification)) {
+  if (companySetup.isOpen) {
+    return <CompanySetupPage onCreated={refreshClaims} onBack={companySetup.close} />;
+  }
+  if (status.invitations.length === 0 && !status.needsVerification) {
     return <CompanySetupPage onCreated={refreshClaims} />;
   }
   return (

@@ -1,6 +1,6 @@
 import {StackActions} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {findSavesOfRecord, type CommandEntry, type OutboxEntry} from '../../cache/outboxEntries';
 import {useFlushOutbox, useOutboxEntries} from '../../cache/useOutbox';
 import {getQueuedPill} from '../../components/base/commonPills';
@@ -12,6 +12,7 @@ import {Facts} from '../../components/blocks/Facts';
 import {ButtonRow} from '../../components/frame/ActionBar';
 import {Screen} from '../../components/frame/Screen';
 import {confirmAction} from '../../components/overlays/dialogs';
+import {PhotoImage} from '../../components/photos/PhotoImage';
 import {RowList} from '../../components/states/RowList';
 import {describeRefusal} from '../../locales/describe';
 import {formatDateTime} from '../../locales/format';
@@ -65,6 +66,7 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
         <Pill {...getQueuedPill(entry)} />
       </View>
       <Facts facts={[t(`outbox.kinds.${kind}`), formatDateTime(entry.createdAt)]} />
+      {entry.kind === 'photo' && <PhotoImage content={entry.file} style={styles.photo} />}
       {entry.refusal && (
         <Text variant="meta" color="red">
           {describeRefusal(entry.refusal)}
@@ -106,3 +108,5 @@ export function UnsentWorkScreen({navigation}: ScreenProps<'UnsentWork'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({photo: {width: 104, height: 104}});

@@ -1,4 +1,5 @@
 import {compact, difference, maxBy} from 'es-toolkit';
+import {getProductPath} from '../../../domain/storefront/urls';
 import {useCommand} from '../../api/useCommand';
 import type {ButtonProps} from '../../components/base/Button';
 import type {IconAction} from '../../components/base/IconButton';
@@ -7,6 +8,7 @@ import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useStockDocActions} from '../stock/useStockDocActions';
+import {useSiteLink} from '../storefront/useSiteLink';
 import type {ShownProduct} from './shownProduct';
 
 const MAX_BUTTON_COUNT = 2;
@@ -17,6 +19,29 @@ interface ProductActions {
   menu: MenuItem[];
 }
 
+function useStorefrontItems({id, isPublished, isArchived}: ShownProduct): MenuItem[] {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const {canCall} = useAccess();
+  const pageLink = useSiteLink(getProductPath(id));
+  if (isArchived) {
+    return [];
+  }
+  return compact<MenuItem | false | null>([
+    isPublished &&
+      pageLink && {
+        icon: 'share-variant-outline',
+        label: t('storefront.sharePage'),
+        onPress: pageLink.shareLink,
+      },
+    canCall('storefront.saveListing') && {
+      icon: 'storefront-outline',
+      label: t('storefront.editListing'),
+      onPress: () => navigation.push('StorefrontListing', {id}),
+    },
+  ]);
+}
+
 /** Puts the role's most likely actions on buttons, and the rest in the menu. */
 export function useProductActions(product: ShownProduct, onRevalue: () => void): ProductActions {
   const t = useTranslate();
@@ -24,6 +49,7 @@ export function useProductActions(product: ShownProduct, onRevalue: () => void):
   const {canCall, canSee, hasAction, hasModule} = useAccess();
   const setArchived = useCommand('products.setArchived');
   const {id, version, isArchived} = product;
+  const storefrontItems = useStorefrontItems(product);
   const hasStock = product.onHand > 0;
   const canEdit = canCall('products.save');
   const {opening, count, transfer, adjustment} = useStockDocActions({
@@ -61,13 +87,14 @@ export function useProductActions(product: ShownProduct, onRevalue: () => void):
   const primaryItems = compact(
     hasStock ? [planItem, count, adjustment, revalueItem] : [planItem, opening],
   );
-  const buttonItems = isArchived ? [] : primaryItems.slice(0, MAX_BUTTON_COUNT);
+  const buttonItems = isArchived ? compact([archiveItem]) : primaryItems.slice(0, MAX_BUTTON_COUNT);
   const allItems = compact([
     count,
     adjustment,
     hasStock && transfer,
     opening,
     revalueItem,
+    ...storefrontItems,
     copyItem,
     archiveItem,
   ]);
@@ -80,9 +107,10 @@ export function useProductActions(product: ShownProduct, onRevalue: () => void):
         }
       : undefined,
     buttons: buttonItems
-      .map(({label, onPress}, index): ButtonProps => ({
+      .map(({label, onPress, disabledReason}, index): ButtonProps => ({
         label,
         onPress,
+        disabledReason,
         variant: index === 0 ? 'commit' : 'secondary',
       }))
       .reverse(),

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {CatalogProduct} from '../../../domain/products/catalog';
 import {ListRow} from '../../components/blocks/ListRow';
-import {Checkbox} from '../../components/inputs/toggles';
+import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import {formatPrice} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 
@@ -26,16 +26,7 @@ export function ListingRow({product, isSelected, onToggle, onPress}: ListingRowP
           : {label: t('storefront.filters.unpublished'), tone: 'neutral'}
       }
       onPress={onPress}
-      leading={
-        onToggle && (
-          <Checkbox
-            isLabelHidden
-            label={t('core.selectNamed', {name: sku})}
-            value={isSelected}
-            onChange={onToggle}
-          />
-        )
-      }
+      leading={onToggle && <SelectionCheckbox name={sku} value={isSelected} onChange={onToggle} />}
     />
   );
 }

@@ -14,6 +14,7 @@ import {useCurrencyOptions} from '../../components/inputs/SelectInput';
 import {RecordPhotos} from '../../components/photos/RecordPhotos';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -38,7 +39,7 @@ function ListingForm({product}: {product: Redacted<ProductDetail>}): ReactNode {
       currency: (publicPrice ?? otherPrice)?.currency ?? DEFAULT_CURRENCY,
       unitPrice: publicPrice?.unitPrice ?? null,
     },
-    {onSaved: () => navigation.goBack()},
+    {onSaved: useGoBackAfterSave()},
   );
   const {control} = commandForm;
   return (

@@ -9,14 +9,13 @@ import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {EMAIL_INPUT_PROPS} from '../../components/inputs/TextInput';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useCommandForm} from '../../hooks/useCommandForm';
+import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 function SiteSettingsForm({settings}: {settings: VersionedSettings}): ReactNode {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const commandForm = useCommandForm('storefront.saveSettings', settings, {
-    onSaved: () => navigation.goBack(),
+    onSaved: useGoBackAfterSave(),
   });
   const {control} = commandForm;
   return (
@@ -34,6 +33,7 @@ function SiteSettingsForm({settings}: {settings: VersionedSettings}): ReactNode 
           label={t('storefront.slug')}
           hint={t('storefront.slugHint')}
           inputMode="url"
+          normalizeText={text => text.toLowerCase().replace(/\s/g, '-')}
           autoCapitalize="none"
           autoCorrect={false}
         />

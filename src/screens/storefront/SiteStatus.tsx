@@ -1,20 +1,17 @@
 import type {ReactNode} from 'react';
-import {useApiQuery} from '../../api/useApiQuery';
 import {Notice} from '../../components/blocks/Notice';
 import {useTranslate} from '../../locales/i18n';
+import {useCaller} from '../../store/MemberContext';
 
 export function SiteStatus({onPress}: {onPress?: () => void}): ReactNode {
   const t = useTranslate();
-  const {data: settings} = useApiQuery('storefront.getSettings', {});
-  if (!settings) {
-    return null;
-  }
-  return settings.isEnabled ? (
+  const {storefrontSlug} = useCaller().company;
+  return storefrontSlug ? (
     <Notice
       tone="success"
       icon="web"
       title={t('storefront.onTitle')}
-      detail={t('storefront.onHelp', {slug: settings.slug})}
+      detail={t('storefront.onHelp', {slug: storefrontSlug})}
       onPress={onPress}
     />
   ) : (

@@ -80,6 +80,7 @@ export function StorefrontScreen(): ReactNode {
   const canManage = canCall('storefront.saveSettings');
   const openSettings = canManage ? () => navigation.push('StorefrontSite') : undefined;
   const hasSelection = selection.length > 0;
+  const hasProducts = source.data !== undefined && !source.isCatalogEmpty;
 
   return (
     <Screen
@@ -103,11 +104,12 @@ export function StorefrontScreen(): ReactNode {
           value={filterName}
           onChange={setFilterName}
         />
-        {canManage && source.data && (
+        {canManage && hasProducts && (
           <StripItem
             icon={
               hasSelection ? 'checkbox-multiple-blank-outline' : 'checkbox-multiple-marked-outline'
             }
+            trailingIcon={null}
             label={t(hasSelection ? 'core.selectNone' : 'core.selectAll')}
             onPress={() => setSelection(hasSelection ? [] : (source.data ?? []).map(({id}) => id))}
           />
@@ -140,7 +142,7 @@ export function StorefrontScreen(): ReactNode {
           />
         )}
       />
-      {source.data && (
+      {hasProducts && (
         <Footer
           selectedIds={selectedIds}
           onProcessed={processedIds => setSelection(ids => difference(ids, processedIds))}

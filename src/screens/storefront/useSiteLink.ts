@@ -1,5 +1,4 @@
 import {getSiteUrl} from '../../../domain/storefront/urls';
-import {useApiQuery} from '../../api/useApiQuery';
 import {showError} from '../../components/overlays/dialogs';
 import {useServices} from '../../services/ServicesContext';
 import {useCaller} from '../../store/MemberContext';
@@ -13,11 +12,10 @@ interface SiteLink {
 export function useSiteLink(pagePath = ''): SiteLink | null {
   const {storefrontUrl, openUrl, sharer} = useServices();
   const {company} = useCaller();
-  const {data: settings} = useApiQuery('storefront.getSettings', {});
-  if (!settings?.isEnabled) {
+  if (!company.storefrontSlug) {
     return null;
   }
-  const url = getSiteUrl(storefrontUrl, settings.slug) + pagePath;
+  const url = getSiteUrl(storefrontUrl, company.storefrontSlug) + pagePath;
   return {
     openLink: () => openUrl(url).catch(showError),
     shareLink: () => sharer.share({subject: company.name, message: url}).catch(showError),

@@ -33,10 +33,9 @@ export function ReminderRows({reminders}: {reminders: Reminder[]}): ReactNode {
         title={summary?.title ?? describeStep(reminder.type, 'title')}
         amount={formatSummaryFigure(summary)}
         facts={[
-          firstFact
-            ? translateUnchecked(firstFact.key, firstFact.values)
-            : describeStep(reminder.type, 'label'),
+          describeStep(reminder.type, 'label'),
           reminder.reference && formatReference(reminder.reference),
+          firstFact && translateUnchecked(firstFact.key, firstFact.values),
         ]}
         pill={getDuePill(reminder.dueDate)}
         onPress={() => openReminder(reminder)}

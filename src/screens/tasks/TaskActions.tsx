@@ -63,16 +63,17 @@ export function DecisionButtons({
   );
 }
 
-export function CompleteButton({taskId}: {taskId: string}): ReactNode {
+export function CompleteButton({task}: {task: VisibleTask}): ReactNode {
   const t = useTranslate();
   const completion = useMutation({
     mutationFn: useInboxWrites().completeFreeTask,
+    onSuccess: () => showToast(t('tasks.decided', {reference: task.reference})),
     onError: showError,
   });
   return (
     <Button
       label={t('tasks.markDone')}
-      onPress={() => completion.mutate(taskId)}
+      onPress={() => completion.mutate(task.id)}
       isLoading={completion.isPending}
       disabledReason={useOfflineReason()}
       style={styles.button}

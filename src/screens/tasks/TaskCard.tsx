@@ -14,7 +14,7 @@ import {PhotoViewer} from '../../components/photos/PhotoViewer';
 import {sizes, spacing} from '../../constants/theme';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {describeAssignee, describeStep} from '../../locales/describe';
-import {formatDateTime, formatReference} from '../../locales/format';
+import {formatDateTime, formatDayOf, formatReference} from '../../locales/format';
 import {translateUnchecked, useTranslate} from '../../locales/i18n';
 import {openRecord, useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
@@ -102,7 +102,7 @@ export function TaskCard({task, view, isSelected, onSelect}: TaskCardProps): Rea
         <Facts
           facts={[
             source && reference && formatReference(reference),
-            formatDateTime(task.completedAt ?? task.createdAt),
+            task.completedAt ? formatDateTime(task.completedAt) : formatDayOf(task.createdAt),
             ...summaryFacts,
           ]}
         />
@@ -125,7 +125,7 @@ export function TaskCard({task, view, isSelected, onSelect}: TaskCardProps): Rea
             {decision && <DecisionButtons task={task} decision={decision} />}
             {isMine && !decision && openSource && <OpenButton onPress={openSource} />}
             {!source &&
-              (isMine ? <CompleteButton taskId={task.id} /> : <WithdrawButton taskId={task.id} />)}
+              (isMine ? <CompleteButton task={task} /> : <WithdrawButton taskId={task.id} />)}
           </View>
         </View>
       )}
