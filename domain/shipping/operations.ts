@@ -44,6 +44,8 @@ export interface StockingLine extends ProductLine {
   lockedQuantity: number;
   /** In the plan's warehouse. */
   availableQuantity: number;
+  /** Available in the other warehouses. */
+  elsewhereQuantity: number;
   hasRoute: boolean;
   unitsPerCarton: number | null;
   /** The lots that the locked quantity would be issued from. */
@@ -86,6 +88,11 @@ export const shippingOperations = {
   'shipping.get': defineQuery<IdInput, ShippingPlanDetail>({
     input: idInputSchema,
     access: {target: PLAN_TARGET},
+  }),
+  /** The plans in scope that lock the product `id`, earliest first. Each row counts that product alone. */
+  'shipping.listLocks': defineQuery<IdInput, {plans: ShippingPlanRow[]}>({
+    input: idInputSchema,
+    access: {modules: ['shipping'], target: {collection: 'stock', relation: 'viewer'}},
   }),
   /** `id` is the order. */
   'shipping.createPlan': defineCommand<IdInput & ShippingSchedule, SavedRecord>({

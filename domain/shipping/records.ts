@@ -33,6 +33,8 @@ export interface ShippingPlan extends OwnedRecord, OrderChildFields {
   /** True from the arrival of a supply until the plan is next stocked. */
   hasArrivals: boolean;
   lines: ShippingLine[];
+  /** The products that the plan was created with, for queries. */
+  productIds: string[];
   photos: Photo[];
 }
 

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {getWarehouse} from '../../domain/company/directory';
 import {getOrderChildFields} from '../../domain/orders/orderChild';
 import type {Order} from '../../domain/orders/records';
@@ -40,6 +41,7 @@ export async function createShippingPlan(
     supplies: [],
     hasArrivals: false,
     lines,
+    productIds: uniq(lines.map(line => line.productId)),
     photos: [],
   });
   addHistory(context, 'shippingPlans', plan.id, 'core.created');

@@ -4,7 +4,12 @@ import {cancelPlansOfEndedOrder} from './orderTrigger';
 import {raiseOutbound, shipReadyLines} from './outbound';
 import {syncPlanWithOutboundNote} from './outboundTrigger';
 import {createPlanForOrder, rescheduleShippingPlan} from './planning';
-import {getShippingPlan, listShippingPlans, summarizeShippingPlan} from './queries';
+import {
+  getShippingPlan,
+  listProductLocks,
+  listShippingPlans,
+  summarizeShippingPlan,
+} from './queries';
 import {generateProductionPlans, generatePurchasePlan} from './shortfalls';
 import {releasePlanLocks, stockPlan} from './stocking';
 import {mirrorSupply} from './supplyMirror';
@@ -13,6 +18,7 @@ export const shippingServer: ServerModule<typeof shippingOperations> = {
   handlers: {
     'shipping.list': listShippingPlans,
     'shipping.get': getShippingPlan,
+    'shipping.listLocks': listProductLocks,
     'shipping.createPlan': createPlanForOrder,
     'shipping.reschedule': rescheduleShippingPlan,
     'shipping.stock': stockPlan,

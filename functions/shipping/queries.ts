@@ -1,8 +1,11 @@
+import {canViewRecord} from '../../domain/access/scope';
+import {LIMITS} from '../../domain/core/limits';
 import {createQuantityLookup, mergeProductLines} from '../../domain/core/productLines';
 import type {ListShippingPlansInput, StockingLine} from '../../domain/shipping/operations';
 import {SHIPPING_STATUSES, type ShippingPlan} from '../../domain/shipping/records';
 import {toShippingPlanRow} from '../../domain/shipping/rows';
 import {isPlanOpen} from '../../domain/shipping/shortfalls';
+import {hasLocks} from '../../domain/shipping/stocking';
 import {getAvailable} from '../../domain/stock/levels';
 import {proposeLots} from '../../domain/stock/lots';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
@@ -34,6 +37,24 @@ export const listShippingPlans: Handler<'shipping.list'> = async (context, {curs
     toShippingPlanRow,
   );
 
+export const listProductLocks: Handler<'shipping.listLocks'> = async (context, {id}) => {
+  const plans = await context.store.query('shippingPlans', {
+    filters: [
+      ['productIds', 'array-contains', id],
+      ['status', 'in', ['stocking', 'ready']],
+    ],
+    orderBy: ['shipDate', 'asc'],
+    limit: LIMITS.pageSize,
+  });
+  return {
+    plans: plans
+      .filter(plan => canViewRecord(context, 'shippingPlans', plan))
+      .map(plan => ({...plan, lines: plan.lines.filter(line => line.productId === id)}))
+      .filter(hasLocks)
+      .map(toShippingPlanRow),
+  };
+};
+
 function loadStockingLines(
   store: UnitOfWork,
   {warehouseId, lines}: ShippingPlan,
@@ -47,6 +68,7 @@ function loadStockingLines(
         ...line,
         lockedQuantity,
         availableQuantity: getAvailable(stock, warehouseId),
+        elsewhereQuantity: getAvailable(stock) - getAvailable(stock, warehouseId),
         hasRoute: product.hasRoute,
         unitsPerCarton: product.carton.unitsPerCarton,
         lots: proposeLots(stock, warehouseId, lockedQuantity),

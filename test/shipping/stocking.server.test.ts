@@ -6,7 +6,7 @@ import {createProduct} from '../../dev/scenarios/products';
 import {receiveDelivery, savePurchaseOrder} from '../../dev/scenarios/purchasing';
 import {saveRoute} from '../../dev/scenarios/routes';
 import {purchaseShortfall, stockPlan} from '../../dev/scenarios/shipping';
-import {addWarehouse} from '../../dev/scenarios/stock';
+import {addOpeningStock, addWarehouse} from '../../dev/scenarios/stock';
 import {DEFAULT_WAREHOUSE_ID} from '../../domain/company/records';
 import {expectRefusal} from '../support/expectRefusal';
 import {createOrderOfTen, readReasonInput, readStepTypes} from './serverFixtures';
@@ -57,6 +57,23 @@ describe('stocking', () => {
     });
     const {stockingLines} = await company.call('warehouseClerk', 'shipping.get', {id: planId});
     expect(stockingLines).toMatchObject([{lockedQuantity: 6, availableQuantity: 4}]);
+  });
+
+  test("a product's locks are listed by plan, without the plans that hold none", async () => {
+    const {productId, planId} = await createOrderOfTen(company, 8);
+    const {shippingPlanId} = await createClosedOrder(company, {lines: [{productId, quantity: 5}]});
+    await stockPlan(company, planId);
+    await stockPlan(company, shippingPlanId);
+    const {plans} = await company.call('warehouseClerk', 'shipping.listLocks', {id: productId});
+    expect(plans).toMatchObject([{id: planId, lockedQuantity: 8}]);
+  });
+
+  test('a line counts what is available in other warehouses separately', async () => {
+    const {productId, planId} = await createOrderOfTen(company, 3);
+    const warehouseId = await addWarehouse(company, 'Annex');
+    await addOpeningStock(company, {productId, warehouseId, quantity: 20});
+    const {stockingLines} = await company.call('warehouseClerk', 'shipping.get', {id: planId});
+    expect(stockingLines).toMatchObject([{availableQuantity: 3, elsewhereQuantity: 20}]);
   });
 
   test('the pick list proposes the oldest lots first', async () => {

@@ -16,6 +16,22 @@ export interface TopBarProps {
   barColor?: 'navy' | 'ink';
 }
 
+const TRAILING_DOCUMENT_NUMBER = /\b[A-Z]+-\d\S*$/;
+
+/** A trailing document number is its own Text, so that it wraps whole and never at its hyphen. */
+function Title({title}: {title: string}): ReactNode {
+  const documentNumber = TRAILING_DOCUMENT_NUMBER.exec(title)?.[0];
+  const textProps = {variant: 'heading', color: 'white', maxFontSizeMultiplier: 1.4} as const;
+  return (
+    <View accessible role="heading" style={styles.title}>
+      <Text {...textProps} numberOfLines={2}>
+        {title.replace(TRAILING_DOCUMENT_NUMBER, '')}
+      </Text>
+      {documentNumber ? <Text {...textProps}>{documentNumber}</Text> : null}
+    </View>
+  );
+}
+
 export function TopBar({
   title,
   leadingAction,
@@ -28,15 +44,7 @@ export function TopBar({
     <View style={{paddingTop: insets.top, backgroundColor: colors[barColor]}}>
       <View style={styles.bar}>
         <IconButton {...leadingAction} color="white" />
-        <Text
-          role="heading"
-          variant="heading"
-          color="white"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}>
-          {title}
-        </Text>
+        <Title title={title} />
         {trailing}
         {compact(actions).map(action => (
           <IconButton key={action.icon} {...action} color="white" />
@@ -48,5 +56,5 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', minHeight: sizes.topBar, paddingHorizontal: 6},
-  title: {flex: 1, marginLeft: spacing.xs},
+  title: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: spacing.xs},
 });

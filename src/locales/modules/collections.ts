@@ -87,7 +87,7 @@ export const en = {
     byCustomer: 'Customers',
     customerCount_one: '{{count, number}} customer',
     customerCount_other: '{{count, number}} customers',
-    overdueShare: '{{percent, percent}} of outstanding',
+    share: '{{percent, percent}} of outstanding',
     empty: 'No customer owes anything. Balances appear when a deal is closed.',
     capped: 'Only the largest balances are included.',
     buckets: {
@@ -231,7 +231,7 @@ export const zh: ChineseMessages<typeof en> = {
     byAge: '按账龄',
     byCustomer: '客户',
     customerCount_other: '{{count, number}} 个客户',
-    overdueShare: '占未回款的 {{percent, percent}}',
+    share: '占未回款的 {{percent, percent}}',
     empty: '没有客户欠款。订单成交后会显示应收余额。',
     capped: '仅包含金额最大的部分余额。',
     buckets: {

@@ -66,6 +66,8 @@ export const en = {
   addProducts: 'Add products',
   removeLine: 'Remove {{sku}}',
   noLines: 'Add at least one product.',
+  tooManyLines: 'A document can have at most {{limit, number}} lines.',
+  availableUnits: '{{units}} available',
   posted: '{{number}} posted',
   opening: {
     title: 'Add opening stock',
@@ -188,6 +190,8 @@ export const zh: ChineseMessages<typeof en> = {
   addProducts: '添加产品',
   removeLine: '移除 {{sku}}',
   noLines: '请至少添加一个产品。',
+  tooManyLines: '一张单据最多 {{limit, number}} 行。',
+  availableUnits: '可用 {{units}}',
   posted: '{{number}} 已过账',
   opening: {
     title: '录入期初库存',

@@ -94,7 +94,7 @@ function CaseOverview({afterSale, notes, moneyDocs}: AfterSaleDetail): ReactNode
               currency,
             }),
           },
-          {label: t('afterSales.stages.opened'), value: formatDate(afterSale.date, 'full')},
+          {label: t('core.date'), value: formatDate(afterSale.date, 'full')},
           {label: t('core.reason'), value: afterSale.reason},
         ]}
       />

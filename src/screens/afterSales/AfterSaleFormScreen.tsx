@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {GOODS_TYPES} from '../../../domain/afterSales/cases';
 import type {AfterSaleLimits} from '../../../domain/afterSales/operations';
 import {AFTER_SALE_TYPES, type AfterSaleType} from '../../../domain/afterSales/records';
+import {getSmallerAmount} from '../../../domain/core/decimal';
 import {useFreshQuery} from '../../api/useFreshQuery';
 import {Paragraph} from '../../components/blocks/containers';
 import {Segments} from '../../components/blocks/Segments';
@@ -34,7 +35,7 @@ function AfterSaleForm({limits, refund}: AfterSaleFormProps): ReactNode {
       reason: refund?.reason ?? '',
       warehouseId,
       lines: returnableLines.map(({productId}) => ({productId, quantity: 0})),
-      amount: refund?.amount ?? null,
+      amount: refund ? getSmallerAmount(refund.amount, limits.refundableAmount) : null,
       payer: 'company',
       returnId: refund?.returnId,
     },

@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
 import type {AgeBucket, AgedCustomer} from '../../../domain/collections/aging';
-import {calculatePercent, convertToCents, isPositive} from '../../../domain/core/decimal';
+import {
+  calculatePercent,
+  convertToCents,
+  isPositive,
+  type Decimal,
+} from '../../../domain/core/decimal';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
 import {BarRow, ProgressBar} from '../../components/blocks/bars';
@@ -49,7 +54,7 @@ function AgingSummary({
           {
             label: t('collections.overdue'),
             value: formatMoney(totals.overdue, baseCurrency),
-            caption: t('collections.aging.overdueShare', {
+            caption: t('collections.aging.share', {
               percent: calculatePercent(totals.overdue, totals.outstanding),
             }),
           },
@@ -74,7 +79,15 @@ function AgingSummary({
   );
 }
 
-function AgedCustomerRow({id, name, outstanding, overdue, buckets}: AgedCustomer): ReactNode {
+interface AgedCustomerRowProps {
+  customer: AgedCustomer;
+  totalOutstanding: Decimal;
+}
+
+function AgedCustomerRow({
+  customer: {id, name, outstanding, overdue, buckets},
+  totalOutstanding,
+}: AgedCustomerRowProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const canOpen = useAccess().hasModule('customers');
@@ -84,7 +97,13 @@ function AgedCustomerRow({id, name, outstanding, overdue, buckets}: AgedCustomer
     <ListRow
       title={name}
       amount={formatMoney(outstanding, currency)}
-      facts={[isPositive(overdue) && t('collections.overdueOf', {amount: overdue, currency})]}
+      facts={[
+        isPositive(overdue)
+          ? t('collections.overdueOf', {amount: overdue, currency})
+          : t('collections.aging.share', {
+              percent: calculatePercent(outstanding, totalOutstanding),
+            }),
+      ]}
       pill={{
         label: t(`collections.aging.buckets.${oldestBucket}`),
         tone: isPositive(overdue) ? 'danger' : 'success',
@@ -119,7 +138,12 @@ export function AgedReceivablesScreen(): ReactNode {
       <RowList
         source={{data: report?.customers, error, refetch}}
         header={report && report.customers.length > 0 && <AgingSummary {...report} />}
-        renderRow={customer => <AgedCustomerRow {...customer} />}
+        renderRow={customer => (
+          <AgedCustomerRow
+            customer={customer}
+            totalOutstanding={report?.totals.outstanding ?? customer.outstanding}
+          />
+        )}
         empty={{
           icon: 'clock-check-outline',
           message: t('collections.aging.empty'),

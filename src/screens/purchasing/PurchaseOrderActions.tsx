@@ -12,7 +12,11 @@ import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 
-export function PurchaseOrderActions({order, moneyDocs}: Redacted<PurchaseOrderDetail>): ReactNode {
+export function PurchaseOrderActions({
+  order,
+  moneyDocs,
+  deliveries,
+}: Redacted<PurchaseOrderDetail>): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {canCall, hasAction} = useAccess();
@@ -24,7 +28,12 @@ export function PurchaseOrderActions({order, moneyDocs}: Redacted<PurchaseOrderD
     ({kind, status}) => kind === 'payable' && status === 'pending',
   );
   const hasRejectedPayment = moneyDocs.some(({status}) => status === 'rejected');
-  const isAwaitingGoods = isOpen && order.lines.some(line => getReceivableQuantity(line) > 0);
+  const canReceive =
+    isOpen &&
+    canCall('purchasing.receive') &&
+    order.lines.some(line => getReceivableQuantity(line) > 0);
+  const noteToReview =
+    canCall('stockDocs.approve') && deliveries.find(({status}) => status === 'pending');
   return (
     <ActionBar
       actions={[
@@ -42,14 +51,18 @@ export function PurchaseOrderActions({order, moneyDocs}: Redacted<PurchaseOrderD
                 ? 'purchasing.payDeposit'
                 : 'purchasing.pay',
             ),
-            variant: canCall('purchasing.receive') ? 'secondary' : 'commit',
+            variant: canReceive || noteToReview ? 'secondary' : 'commit',
             onPress: () => navigation.push('MoneyDocDetail', {id: nextPayable.id}),
           },
-        isAwaitingGoods &&
-          canCall('purchasing.receive') && {
-            label: t('purchasing.receiveGoods'),
-            onPress: () => navigation.push('ReceiveGoods', {orderId: id}),
-          },
+        canReceive && {
+          label: t('purchasing.receiveGoods'),
+          variant: noteToReview ? 'outline' : 'commit',
+          onPress: () => navigation.push('ReceiveGoods', {orderId: id}),
+        },
+        noteToReview && {
+          label: t('purchasing.reviewInbound'),
+          onPress: () => navigation.push('StockDocDetail', {id: noteToReview.id}),
+        },
         isOpen &&
           isFullyReceived(order) &&
           canCall('purchasing.closeOrder') && {

@@ -39,6 +39,7 @@ function OrderLineRow({
         line.sku,
         purchasePrice && `${formatNumber(quantity)} × ${formatPrice(purchasePrice)}`,
         t('purchasing.receivedCount', {quantity: receivedQuantity}),
+        line.pendingQuantity > 0 && t('purchasing.pendingCount', {quantity: line.pendingQuantity}),
       ]}
       pill={
         cancelledQuantity > 0 && {

@@ -18,7 +18,7 @@ import {TotalsBand} from '../../components/frame/TotalsBand';
 import {FieldRow} from '../../components/inputs/FieldGroup';
 import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
-import {ProductLinesSection} from './ProductLinesSection';
+import {ProductLinesSection} from '../stock/ProductLinesSection';
 import {useLastPrices} from './useLastPrices';
 
 type OrderControl = Control<SavePurchaseOrderInput>;
@@ -83,7 +83,7 @@ export function PurchaseOrderLines({
   return (
     <ProductLinesSection
       lines={fields}
-      hasError={form.formState.isSubmitted}
+      isSubmitted={form.formState.isSubmitted}
       onAdd={products =>
         append(
           products.map(({id}) => ({

@@ -14,7 +14,7 @@ import {useCommandForm} from '../../hooks/useCommandForm';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {ProductLinesSection} from './ProductLinesSection';
+import {ProductLinesSection} from '../stock/ProductLinesSection';
 
 function PurchasePlanForm({plan}: {plan?: PurchasePlan}): ReactNode {
   const t = useTranslate();
@@ -52,7 +52,7 @@ function PurchasePlanForm({plan}: {plan?: PurchasePlan}): ReactNode {
       </FieldGroup>
       <ProductLinesSection
         lines={fields}
-        hasError={commandForm.form.formState.isSubmitted}
+        isSubmitted={commandForm.form.formState.isSubmitted}
         onAdd={products =>
           append(
             products.map(({id}) => ({productId: id, quantity: 1})),

@@ -51,7 +51,7 @@ function ReceiveGoodsForm({order}: {order: Redacted<PurchaseOrder>}): ReactNode 
           control={commandForm.control}
           name={`lines.${index}.quantity`}
           product={line}
-          label={t('purchasing.received')}
+          label={t('purchasing.receivedNow')}
           limitText={t('purchasing.toCome', {
             units: formatUnits(getReceivableQuantity(line), line.unit),
           })}

@@ -124,7 +124,7 @@ export function ShippingPlanBody({
             onChange={onSegmentChange}
             options={[
               {value: 'lines', label: t('stockDocs.lines')},
-              {value: 'pickList', label: t('shipping.pickList')},
+              isPlanOpen(plan) && {value: 'pickList', label: t('shipping.pickList')},
               {value: 'photos', label: t('shipping.photos')},
               {value: 'history', label: t('core.historyTitle')},
             ]}

@@ -1,4 +1,6 @@
+import {compact} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {getEntryName} from '../../../domain/company/directory';
 import type {ImageFile} from '../../../domain/media/records';
 import type {ShippingPlanDetail} from '../../../domain/shipping/operations';
@@ -22,6 +24,8 @@ import {RescheduleSheet} from './RescheduleSheet';
 import {ShippingPlanBody, type PlanSegment} from './ShippingPlanBody';
 import {useStockingActions} from './useStockingActions';
 
+const MIN_WIDTH_FOR_THREE_BUTTONS = 360;
+
 interface ShippingPlanViewProps {
   detail: ShippingPlanDetail;
   refetch: () => Promise<unknown>;
@@ -40,6 +44,8 @@ function ShippingPlanView({detail, refetch}: ShippingPlanViewProps): ReactNode {
   const {plan, stockingLines} = detail;
   const link = {collection: 'shippingPlans', id: plan.id} as const;
   const isClerk = canCall('shipping.stock');
+  const {width} = useWindowDimensions();
+  const hasRoomForCamera = compact(actions).length < 2 || width >= MIN_WIDTH_FOR_THREE_BUTTONS;
 
   function addPhoto(file: ImageFile): Promise<unknown> {
     setSegment('photos');
@@ -79,13 +85,13 @@ function ShippingPlanView({detail, refetch}: ShippingPlanViewProps): ReactNode {
         />
         <StripItem
           icon="cart-outline"
-          label={`${plan.orderNumber}\n${getEntryName(company.warehouses, plan.warehouseId)}`}
+          label={`${plan.orderNumber} · ${getEntryName(company.warehouses, plan.warehouseId)}`}
           onPress={getOpener('orders', plan.orderId)}
         />
       </Strip>
       <ShippingPlanBody
         detail={detail}
-        segment={segment}
+        segment={segment === 'pickList' && !isPlanOpen(plan) ? 'lines' : segment}
         onSegmentChange={setSegment}
         refetch={refetch}
       />
@@ -94,6 +100,7 @@ function ShippingPlanView({detail, refetch}: ShippingPlanViewProps): ReactNode {
         disc={
           isClerk &&
           isPlanOpen(plan) &&
+          hasRoomForCamera &&
           segment !== 'photos' && {
             icon: 'camera-outline',
             label: t('media.addPhoto'),

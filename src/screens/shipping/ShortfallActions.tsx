@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {createQuantityLookup} from '../../../domain/core/productLines';
 import type {ShippingPlanDetail} from '../../../domain/shipping/operations';
 import {getShortfalls} from '../../../domain/shipping/shortfalls';
 import {needsStocking} from '../../../domain/shipping/stocking';
@@ -17,13 +18,13 @@ export function ShortfallActions({
   const t = useTranslate();
   const {canCall} = useAccess();
   const [method, setMethod] = useState<SupplyMethod | null>(null);
-  const routedIds = new Set(
-    stockingLines.filter(line => line.hasRoute).map(line => line.productId),
+  const getShortfall = createQuantityLookup(
+    getShortfalls(plan, plan.supplies),
+    line => line.quantity,
   );
-  const shortLines = getShortfalls(plan, plan.supplies).map(line => ({
-    ...line,
-    hasRoute: routedIds.has(line.productId),
-  }));
+  const shortLines = stockingLines
+    .map(line => ({...line, quantity: getShortfall(line.productId)}))
+    .filter(line => line.quantity > 0);
   const routedLines = shortLines.filter(line => line.hasRoute);
   const isOffered =
     shortLines.length > 0 && !needsStocking(plan) && canCall('shipping.generatePurchasePlan');

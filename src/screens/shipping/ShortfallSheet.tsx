@@ -1,6 +1,6 @@
 import {xor} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
-import type {ProductLine} from '../../../domain/core/productLines';
+import type {StockingLine} from '../../../domain/shipping/operations';
 import {useCommand} from '../../api/useCommand';
 import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
@@ -19,12 +19,8 @@ const OPERATIONS = {
 
 export type SupplyMethod = keyof typeof OPERATIONS;
 
-export interface ShortLine extends ProductLine {
-  hasRoute: boolean;
-}
-
 /** Products that the factory can make start unselected, unless nothing else is on offer. */
-function getDefaultSelection(lines: readonly ShortLine[]): string[] {
+function getDefaultSelection(lines: readonly StockingLine[]): string[] {
   const boughtLines = lines.filter(line => !line.hasRoute);
   return (boughtLines.length > 0 ? boughtLines : lines).map(line => line.productId);
 }
@@ -32,7 +28,8 @@ function getDefaultSelection(lines: readonly ShortLine[]): string[] {
 interface ShortfallSheetProps {
   planId: string;
   method: SupplyMethod;
-  lines: readonly ShortLine[];
+  /** Each `quantity` is the product's shortfall. */
+  lines: readonly StockingLine[];
   onClose: () => void;
 }
 
@@ -68,22 +65,38 @@ export function ShortfallSheet({planId, method, lines, onClose}: ShortfallSheetP
         />
       }>
       <Paragraph>{t(`shipping.${method}.help`)}</Paragraph>
-      {lines.map(({productId, sku, name, quantity, unit, hasRoute}) => (
-        <ListRow
-          key={productId}
-          title={name}
-          amount={formatUnits(quantity, unit)}
-          facts={[sku, method === 'purchase' && hasRoute && t('shipping.canBeMade')]}
-          onPress={() => toggleProduct(productId)}
-          leading={
-            <SelectionCheckbox
-              name={sku}
-              value={productIds.includes(productId)}
-              onChange={() => toggleProduct(productId)}
-            />
-          }
-        />
-      ))}
+      {lines.map(
+        ({
+          productId,
+          sku,
+          name,
+          quantity,
+          unit,
+          hasRoute,
+          availableQuantity,
+          elsewhereQuantity,
+        }) => (
+          <ListRow
+            key={productId}
+            title={name}
+            amount={formatUnits(quantity, unit)}
+            facts={[
+              sku,
+              method === 'purchase' && hasRoute && t('shipping.canBeMade'),
+              availableQuantity > 0 && t('shipping.available', {quantity: availableQuantity}),
+              elsewhereQuantity > 0 && t('shipping.elsewhere', {quantity: elsewhereQuantity}),
+            ]}
+            onPress={() => toggleProduct(productId)}
+            leading={
+              <SelectionCheckbox
+                name={sku}
+                value={productIds.includes(productId)}
+                onChange={() => toggleProduct(productId)}
+              />
+            }
+          />
+        ),
+      )}
     </Sheet>
   );
 }

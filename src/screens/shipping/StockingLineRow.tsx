@@ -31,6 +31,16 @@ function getLinePill({line, incomingQuantity}: Omit<StockingLineRowProps, 'isOpe
     : {label: translate('shipping.pills.incoming', {quantity: incomingQuantity}), tone: 'info'};
 }
 
+/** Names the stock that a transfer could bring, while the plan's own warehouse has too little. */
+function describeStockElsewhere(line: StockingLine): string | false {
+  const isShort = line.lockedQuantity + line.availableQuantity < line.quantity;
+  return (
+    isShort &&
+    line.elsewhereQuantity > 0 &&
+    translate('shipping.elsewhere', {quantity: line.elsewhereQuantity})
+  );
+}
+
 export function StockingLineRow({line, incomingQuantity, isOpen}: StockingLineRowProps): ReactNode {
   const t = useTranslate();
   const openProduct = useRecordOpener()('products', line.productId);
@@ -48,7 +58,11 @@ export function StockingLineRow({line, incomingQuantity, isOpen}: StockingLineRo
     <ListRow
       title={line.name}
       amount={`${formatNumber(line.lockedQuantity)} / ${formatUnits(line.quantity, line.unit)}`}
-      facts={[line.sku, t('shipping.available', {quantity: line.availableQuantity})]}
+      facts={[
+        line.sku,
+        t('shipping.available', {quantity: line.availableQuantity}),
+        describeStockElsewhere(line),
+      ]}
       pill={getLinePill({line, incomingQuantity})}
       onPress={openProduct}>
       <ProgressBar

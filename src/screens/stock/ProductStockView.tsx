@@ -16,6 +16,7 @@ import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
+import {ProductLockList} from '../shipping/ProductLockList';
 import {getAvailabilityPill} from './stockFormat';
 
 interface ProductStockViewProps {
@@ -84,6 +85,7 @@ function LotList({product, lots}: ProductStockViewProps): ReactNode {
 export function ProductStockView({product, lots}: ProductStockViewProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency, warehouses} = useCaller().company;
+  const canListLocks = useAccess().canCall('shipping.listLocks');
   const openRoute = useRecordOpener()('routes', product.id);
   const {unitCost, stockCost, onHand, hasRoute} = product;
   return (
@@ -117,6 +119,7 @@ export function ProductStockView({product, lots}: ProductStockViewProps): ReactN
       {warehouses.map(warehouse => (
         <WarehouseRow key={warehouse.id} product={product} warehouse={warehouse} />
       ))}
+      {product.locked > 0 && canListLocks && <ProductLockList product={product} />}
       {lots.length > 0 && <LotList product={product} lots={lots} />}
     </>
   );

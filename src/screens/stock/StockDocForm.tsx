@@ -1,24 +1,17 @@
-import type {ComponentType, ReactNode} from 'react';
+import {useCallback, type ComponentType, type ReactNode} from 'react';
 import {FormProvider, useFieldArray, useFormContext, useFormState, useWatch} from 'react-hook-form';
 import type {ProductQuantity} from '../../../domain/core/productLines';
 import type {CatalogProduct} from '../../../domain/products/catalog';
 import {getLevel} from '../../../domain/stock/levels';
 import type {StockDocInput} from '../../../domain/stock/operations';
-import {useCatalog} from '../../cache/catalog/useCatalog';
-import {Button} from '../../components/base/Button';
-import {layout} from '../../components/base/layout';
-import {Paragraph} from '../../components/blocks/containers';
-import {SectionHeading} from '../../components/blocks/SectionHeading';
+import type {OptionalItems} from '../../components/base/optionalItems';
 import {SelectField, TextField} from '../../components/forms/fields';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {RemovableLine} from '../../components/forms/RemovableLine';
 import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
-import {QueryFallback} from '../../components/states/QueryView';
 import type {CommandForm} from '../../hooks/useCommandForm';
-import {useDisclosure} from '../../hooks/useDisclosure';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
-import {ProductPicker} from '../products/ProductPicker';
+import {ProductLinesSection} from './ProductLinesSection';
 import {createDraftLine, type DraftLine} from './stockDocDraft';
 
 type DraftValues = StockDocInput<DraftLine> & {toWarehouseId?: string};
@@ -69,70 +62,40 @@ function HeaderFields({kind}: Pick<StockDocFieldsProps, 'kind'>): ReactNode {
 
 function LineList({kind, LineFields}: StockDocFieldsProps): ReactNode {
   const t = useTranslate();
-  const catalog = useCatalog();
-  const picker = useDisclosure();
   const {control} = useFormContext<DraftValues>();
+  const {isSubmitted} = useFormState({control});
   const {fields, append, remove} = useFieldArray({control, name: 'lines'});
   const warehouseId = useWatch({control, name: 'warehouseId'});
-  const linesError = useFormState({control, name: 'lines'}).errors.lines;
-  const errorMessage = linesError?.message ?? linesError?.root?.message;
+  const isOnHand = useCallback(
+    (product: CatalogProduct) => getLevel(product, warehouseId).onHand > 0,
+    [warehouseId],
+  );
 
-  function isOffered(product: CatalogProduct): boolean {
-    const isListed = fields.some(line => line.productId === product.id);
-    return !isListed && (kind !== 'transfer' || getLevel(product, warehouseId).onHand > 0);
-  }
-
-  function renderLine({id, productId}: (typeof fields)[number], index: number): ReactNode {
-    const product = catalog.getProduct(productId);
-    if (!product) {
-      return <QueryFallback key={id} error={catalog.error} refetch={catalog.refetch} />;
-    }
+  function describeStock(product: CatalogProduct): OptionalItems<string> {
     const {onHand, locked} = getLevel(product, warehouseId);
-    return (
-      <RemovableLine
-        key={id}
-        title={product.name}
-        facts={[
-          product.sku,
-          t('stock.onHandCount', {quantity: onHand}),
-          locked > 0 && t('stock.lockedCount', {quantity: locked}),
-        ]}
-        removeLabel={t('stock.removeLine', {sku: product.sku})}
-        onRemove={() => remove(index)}>
-        <LineFields index={index} product={product} warehouseId={warehouseId} />
-      </RemovableLine>
-    );
+    return [
+      t('stock.onHandCount', {quantity: onHand}),
+      locked > 0 && t('stock.lockedCount', {quantity: locked}),
+    ];
   }
 
   return (
-    <>
-      <SectionHeading icon="cube-outline" title={t('products.title')} count={fields.length} />
-      {fields.map(renderLine)}
-      {errorMessage ? (
-        <Paragraph role="alert" color="red">
-          {fields.length === 0 ? t('stock.noLines') : errorMessage}
-        </Paragraph>
-      ) : null}
-      <Button
-        variant="outline"
-        icon="plus"
-        label={t('stock.addProducts')}
-        onPress={picker.open}
-        style={layout.block}
-      />
-      {picker.isOpen && (
-        <ProductPicker
-          filter={isOffered}
-          onPickMany={products =>
-            append(
-              products.map(({id}) => createDraftLine(id)),
-              {shouldFocus: false},
-            )
-          }
-          onClose={picker.close}
-        />
+    <ProductLinesSection
+      lines={fields}
+      isSubmitted={isSubmitted}
+      filter={kind === 'transfer' ? isOnHand : undefined}
+      describeStock={describeStock}
+      onAdd={products =>
+        append(
+          products.map(({id}) => createDraftLine(id)),
+          {shouldFocus: false},
+        )
+      }
+      onRemove={remove}
+      renderFields={(index, product) => (
+        <LineFields index={index} product={product} warehouseId={warehouseId} />
       )}
-    </>
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import type {VersionedInput} from '../../../domain/core/inputs';
 import type {ProductLine} from '../../../domain/core/productLines';
 import {Paragraph} from '../../components/blocks/containers';
@@ -27,10 +27,12 @@ export function QuantitiesSheet({
   label,
   message,
   fieldLabel,
-  lines,
+  lines: initialLines,
   startsAtZero,
   onClose,
 }: QuantitiesSheetProps): ReactNode {
+  // Fixed at mount, so that a reload never moves a typed quantity to another product.
+  const [lines] = useState(initialLines);
   const commandForm = useCommandForm(
     operation,
     {

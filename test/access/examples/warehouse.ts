@@ -119,6 +119,7 @@ const STOCK_NOTE_EXAMPLES = [
 
 const SHIPPING_EXAMPLES = [
   defineExample('shipping.list', CLERKS, () => ({status: 'open'})),
+  defineExample('shipping.listLocks', CLERKS, ({part}) => ({id: part.id})),
   defineExample('shipping.get', SHIPMENT_VIEWERS, ({readyShipment}) => ({id: readyShipment.id})),
   defineExample('shipping.createPlan', SELLERS, ({unplannedOrder, today}) => ({
     ...IN_MAIN_WAREHOUSE,
