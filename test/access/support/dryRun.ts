@@ -8,12 +8,17 @@ import {handleRequest} from '../../../functions/core/pipeline';
 /** Fields that replace the stored ones during one call, by `<collection>/<id>`. */
 export type Overrides = Record<string, object>;
 
-export interface Outcome {
+interface DatabaseActivity {
+  writtenPaths: string[];
+  /** Counts only the queries of a transaction. */
+  queryCount: number;
+}
+
+export interface Outcome extends DatabaseActivity {
   /** 'ok', the code of an AppError, or 'internal: ' and the message of any other error. */
   status: string;
   /** The result, or the values of the AppError. */
   reply?: unknown;
-  writtenPaths: string[];
 }
 
 // Nothing is committed, so a document never changes after its first read.
@@ -21,7 +26,7 @@ const readDocument = memoize((reference: DocumentReference) => reference.get(), 
   getCacheKey: reference => reference.path,
 });
 
-function createDryRunFirestore(overrides: Overrides, writtenPaths: string[]): Firestore {
+function createDryRunFirestore(overrides: Overrides, activity: DatabaseActivity): Firestore {
   const {firestore} = getEmulatorEnvironment();
   async function readWithOverrides(reference: DocumentReference) {
     const snapshot = await readDocument(reference);
@@ -31,13 +36,17 @@ function createDryRunFirestore(overrides: Overrides, writtenPaths: string[]): Fi
   function recordWrite(reference: DocumentReference, fields = {}, options = {}) {
     // A batch validates the fields at once. It is never committed.
     firestore.batch().set(reference, fields, options);
-    writtenPaths.push(reference.path);
+    activity.writtenPaths.push(reference.path);
+  }
+  function runQuery(query: Query) {
+    activity.queryCount += 1;
+    return query.get();
   }
   const getAll = (...references: DocumentReference[]) =>
     Promise.all(references.map(readWithOverrides));
   const transaction = {
     getAll,
-    get: (source: Query) => source.get(),
+    get: runQuery,
     set: recordWrite,
     create: recordWrite,
     delete: recordWrite,
@@ -57,19 +66,19 @@ export async function dryRun(
   input: unknown,
   overrides: Overrides = {},
 ): Promise<Outcome> {
-  const writtenPaths: string[] = [];
+  const activity: DatabaseActivity = {writtenPaths: [], queryCount: 0};
   const environment = {
     ...getEmulatorEnvironment(),
-    firestore: createDryRunFirestore(overrides, writtenPaths),
+    firestore: createDryRunFirestore(overrides, activity),
     sendPasswordSetupMail: async () => {},
   };
   try {
     const {result} = await handleRequest(environment, identity, {name, input, requestId: 'dryRun'});
-    return {status: 'ok', reply: result, writtenPaths};
+    return {status: 'ok', reply: result, ...activity};
   } catch (error) {
     return error instanceof AppError
-      ? {status: error.code, reply: error.values, writtenPaths}
-      : {status: `internal: ${error}`, writtenPaths};
+      ? {status: error.code, reply: error.values, ...activity}
+      : {status: `internal: ${error}`, ...activity};
   }
 }
 
