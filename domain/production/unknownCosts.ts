@@ -1,4 +1,5 @@
 import {uniq} from 'es-toolkit';
+import {multiplyCost} from '../core/costArithmetic';
 import {multiplyAmount, type Decimal} from '../core/decimal';
 import type {PlanMaterial, ProductionPlan} from './records';
 
@@ -23,18 +24,16 @@ function fillMaterialCosts(material: PlanMaterial, unitCost: Decimal): PlanMater
   };
 }
 
-/** Values what `plan` drew or received of `productId` without a cost at the product's first `unitCost`. */
+/** Values what `plan` drew or received without a cost at the product's entry in `unitCosts`, if there is one. */
 export function fillPlanCosts(
   plan: ProductionPlan,
-  productId: string,
-  unitCost: Decimal,
+  unitCosts: ReadonlyMap<string, Decimal>,
 ): ProductionPlan {
-  if (productId === plan.productId) {
-    const receivedCost = plan.receivedCost ?? multiplyAmount(unitCost, plan.receivedQuantity);
-    return {...plan, receivedCost};
-  }
-  const materials = plan.materials.map(material =>
-    material.productId === productId ? fillMaterialCosts(material, unitCost) : material,
-  );
-  return {...plan, materials};
+  const materials = plan.materials.map(material => {
+    const unitCost = unitCosts.get(material.productId);
+    return unitCost === undefined ? material : fillMaterialCosts(material, unitCost);
+  });
+  const receivedCost =
+    plan.receivedCost ?? multiplyCost(unitCosts.get(plan.productId) ?? null, plan.receivedQuantity);
+  return {...plan, materials, receivedCost};
 }

@@ -14,7 +14,6 @@ export function buildEmptyStock(
     incoming: 0,
     levels: [],
     isAwaitingValuation: false,
-    isAwaitedByPlan: false,
     lots: [],
     lotPageCount: 0,
     movementCount: 0,

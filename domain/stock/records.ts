@@ -22,10 +22,8 @@ export interface Stock extends StoredRecord, ProductSnapshot {
   unitCost: Decimal | null;
   /** The value of what is on hand. Null while `unitCost` is. */
   stockCost: Decimal | null;
-  /** True while a closed order's margin waits for this product's first cost. */
+  /** True while a closed order or a production plan waits for this product's first cost. */
   isAwaitingValuation: boolean;
-  /** True while a production plan's cost waits for this product's first cost. */
-  isAwaitedByPlan: boolean;
   /** The oldest LOTS_PER_PAGE lots on hand, oldest first. */
   lots: StockLot[];
   /** The number of LotPage records that hold the newer lots. */

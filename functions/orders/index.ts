@@ -14,7 +14,6 @@ import {
   trackPlannedQuantity,
 } from './progressTriggers';
 import {summarizeSalesDocument} from './summarizeSalesDocument';
-import {applyFirstCost} from './valuation';
 
 export const ordersServer: ServerModule<typeof ordersOperations> = {
   handlers: {
@@ -35,7 +34,6 @@ export const ordersServer: ServerModule<typeof ordersOperations> = {
     },
     shippingPlans: trackPlannedQuantity,
     collectionItems: trackOpenCollectionItems,
-    stock: applyFirstCost,
   },
   summarizers: {orders: summarizeSalesDocument},
 };

@@ -62,3 +62,17 @@ export const assignWork: Handler<'production.assign'> = async (
   );
   return toSavedRecord(context.store.update('productionPlans', id, {steps}));
 };
+
+export const keepPlanForStock: Handler<'production.keepForStock'> = async (context, {id}) => {
+  if (!(await context.store.get('productionPlans', id)).isDemandWithdrawn) {
+    throw new AppError('production.stillNeeded');
+  }
+  addHistory(context, 'productionPlans', id, 'production.keptForStock');
+  return toSavedRecord(
+    context.store.update('productionPlans', id, {
+      isDemandWithdrawn: false,
+      demand: null,
+      orderId: null,
+    }),
+  );
+};

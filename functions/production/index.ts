@@ -1,7 +1,7 @@
 import type {productionOperations} from '../../domain/production/operations';
 import type {ServerModule} from '../core/serverModule';
-import {assignWork, reschedulePlan, savePlan} from './editPlan';
-import {cancelPlan, closePlanEarly, declineTopUp, keepPlanForStock, topUpPlan} from './endPlan';
+import {assignWork, keepPlanForStock, reschedulePlan, savePlan} from './editPlan';
+import {cancelPlan, closePlanEarly} from './endPlan';
 import {inspectBatch} from './inspectBatch';
 import {drawExtra, drawMaterials, returnMaterials, spoilMaterials} from './moveMaterials';
 import {getBatch, listOutput, listPendingBatches} from './readBatches';
@@ -11,9 +11,9 @@ import {releasePlan} from './releasePlan';
 import {reportOutput} from './reportOutput';
 import {reverseInspection} from './reverseInspection';
 import {summarizeBatch, summarizePlan, summarizeWorkOrder} from './summarizers';
+import {declineTopUp, topUpPlan} from './topUpPlan';
 import {handleOrderChange, handlePlanChange} from './triggers';
 import {rejectReport, undoReport} from './undoReport';
-import {applyFirstCostToPlans} from './valuation';
 
 export const productionServer: ServerModule<typeof productionOperations> = {
   handlers: {
@@ -42,11 +42,7 @@ export const productionServer: ServerModule<typeof productionOperations> = {
     'production.inspectBatch': inspectBatch,
     'production.reverseInspection': reverseInspection,
   },
-  triggers: {
-    productionPlans: handlePlanChange,
-    orders: handleOrderChange,
-    stock: applyFirstCostToPlans,
-  },
+  triggers: {productionPlans: handlePlanChange, orders: handleOrderChange},
   summarizers: {
     productionPlans: summarizePlan,
     workOrders: summarizeWorkOrder,

@@ -10,7 +10,7 @@ import type {CompanyContext} from '../core/context';
 import {issueStock, receiveStock} from '../stock/ledger';
 import {createStockDoc} from '../stockDocs/createStockDoc';
 
-function getPlanLink({id, number}: ProductionPlan): DocumentLink {
+export function getPlanLink({id, number}: ProductionPlan): DocumentLink {
   return {collection: 'productionPlans', id, number};
 }
 

@@ -27,9 +27,11 @@ export const summarizePlan: Summarizer<'productionPlans'> = (_context, plan) =>
 
 export const summarizeWorkOrder: Summarizer<'workOrders'> = (_context, workOrder) => {
   const {quantity, isRework} = getDefaultReport(workOrder);
+  const reason = workOrder.rejectionReason;
   return summarizeUnits(workOrder, quantity || workOrder.undrawnQuantity, [
     getStepFact(workOrder),
     isRework && REWORK_FACT,
+    reason !== '' && {key: 'production.rejection.fact', values: {reason}},
   ]);
 };
 

@@ -1,14 +1,12 @@
-import {difference, isEqual, orderBy} from 'es-toolkit';
+import {difference, isEqual} from 'es-toolkit';
+import type {Decimal} from '../../domain/core/decimal';
 import {getUnitCost} from '../../domain/production/planCost';
 import type {ProductionPlan} from '../../domain/production/records';
 import {fillPlanCosts, getUnknownCostProductIds} from '../../domain/production/unknownCosts';
 import type {CompanyContext} from '../core/context';
-import type {Trigger} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {revalueStock} from '../stock/ledger';
-
-/** Keeps one transaction within Firestore's size limit. The product's next change fills in the rest. */
-const MAX_PLANS_PER_VALUATION = 100;
+import {getPlanLink} from './planStock';
 
 /** Indexes the plan by the products that lack a cost, and flags them so that other products need no query. */
 export async function trackUnknownCosts(store: UnitOfWork, planId: string): Promise<void> {
@@ -20,40 +18,29 @@ export async function trackUnknownCosts(store: UnitOfWork, planId: string): Prom
   store.updateKeepingVersion('productionPlans', planId, {unknownCostProductIds});
   const addedIds = difference(unknownCostProductIds, plan.unknownCostProductIds);
   for (const {id} of await store.getMany('stock', addedIds)) {
-    store.updateKeepingVersion('stock', id, {isAwaitedByPlan: true});
+    store.updateKeepingVersion('stock', id, {isAwaitingValuation: true});
   }
 }
 
-/** Makes the plan's unit cost the first cost of goods that it put into stock without one. */
-async function valueFinishedGoods(context: CompanyContext, plan: ProductionPlan): Promise<void> {
-  const {id, number, productId} = plan;
-  const unitCost = plan.receivedCost === null ? getUnitCost(plan) : null;
-  if (unitCost !== null && (await context.store.get('stock', productId)).unitCost === null) {
+/** Fills in the plan's costs. Goods that it put into stock without a cost take its unit cost as their first. */
+export async function valuePlan(
+  context: CompanyContext,
+  plan: ProductionPlan,
+  firstCosts: ReadonlyMap<string, Decimal>,
+): Promise<void> {
+  const {store} = context;
+  const {id, productId} = plan;
+  const filledPlan = store.updateKeepingVersion(
+    'productionPlans',
+    id,
+    fillPlanCosts(plan, firstCosts),
+  );
+  const unitCost = filledPlan.receivedCost === null ? getUnitCost(filledPlan) : null;
+  if (unitCost !== null && (await store.get('stock', productId)).unitCost === null) {
     await revalueStock(context, {
-      source: {collection: 'productionPlans', id, number, kind: 'revaluation'},
+      source: {...getPlanLink(plan), kind: 'revaluation'},
       productId,
       unitCost,
     });
   }
 }
-
-/** Fills in the plans that waited for this cost. Valuing their goods runs it again, one BOM level up. */
-export const applyFirstCostToPlans: Trigger<'stock'> = async (context, {id, after}) => {
-  if (!after?.isAwaitedByPlan || after.unitCost === null) {
-    return;
-  }
-  const {store} = context;
-  const plans = await store.query('productionPlans', {
-    filters: [['unknownCostProductIds', 'array-contains', id]],
-    limit: MAX_PLANS_PER_VALUATION,
-  });
-  // The latest plan of a product goes first, because its goods are the likeliest to be on hand.
-  for (const plan of orderBy(plans, ['createdAt'], ['desc'])) {
-    const filledPlan = fillPlanCosts(plan, id, after.unitCost);
-    store.updateKeepingVersion('productionPlans', plan.id, filledPlan);
-    await valueFinishedGoods(context, filledPlan);
-  }
-  if (plans.length < MAX_PLANS_PER_VALUATION) {
-    store.updateKeepingVersion('stock', id, {isAwaitedByPlan: false});
-  }
-};

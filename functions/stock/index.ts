@@ -1,5 +1,6 @@
 import type {stockOperations} from '../../domain/stock/operations';
 import type {ServerModule} from '../core/serverModule';
+import {applyFirstCost} from './applyFirstCost';
 import {postAdjustment, postCount, postRevaluation, postTransfer} from './corrections';
 import {addOpening} from './openingStock';
 import {listMovements, listStock} from './stockQueries';
@@ -16,4 +17,5 @@ export const stockServer: ServerModule<typeof stockOperations> = {
     'stock.postRevaluation': postRevaluation,
     'stock.saveWarehouse': saveWarehouse,
   },
+  triggers: {stock: applyFirstCost},
 };

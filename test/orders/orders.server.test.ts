@@ -9,7 +9,7 @@ import {
 } from '../../dev/scenarios/orders';
 import {createProduct, editProduct, type ProductOptions} from '../../dev/scenarios/products';
 import {shipPlan, shipReadyPart, stockPlan} from '../../dev/scenarios/shipping';
-import {ORDERS_PER_VALUATION} from '../../functions/orders/valuation';
+import {VALUATION_BATCH_SIZE} from '../../functions/stock/applyFirstCost';
 import {expectRefusal} from '../support/expectRefusal';
 
 let company: SimulatedCompany;
@@ -134,7 +134,7 @@ describe('an unknown cost', () => {
   test('is filled in on more orders than one transaction takes', async () => {
     const productId = await createProduct(company, {unitCost: null});
     const orderIds: string[] = [];
-    while (orderIds.length <= ORDERS_PER_VALUATION) {
+    while (orderIds.length <= VALUATION_BATCH_SIZE) {
       orderIds.push((await createClosedOrder(company, buildOptions(productId))).orderId);
     }
     await editProduct(company, productId, {unitCost: '2.50'});

@@ -164,7 +164,7 @@ export class SimulatedPlan {
 
   setFirstCost(productId: string, unitCost: string) {
     this.unitCosts.set(productId, unitCost);
-    this.plan = fillPlanCosts(this.plan, productId, unitCost);
+    this.plan = fillPlanCosts(this.plan, new Map([[productId, unitCost]]));
   }
 
   /** Draws what the step lacks, reports a batch, and scraps the units that do not pass. */

@@ -248,6 +248,8 @@ export const en = {
     help: 'For a report with the wrong quantity. The batch and its earnings are removed, and the worker reports again. Defective units are failed in the inspection instead.',
     done: 'Report sent back',
     notice: 'The last report was sent back',
+    pill: 'Sent back',
+    fact: 'Sent back: {{reason}}',
   },
   reversal: {
     action: 'Reverse inspection',
@@ -627,6 +629,8 @@ export const zh: ChineseMessages<typeof en> = {
     help: '用于报工数量有误的情况：本批及其计件工资将被撤销，由工人重新报工。质量问题请在检验中判为不合格。',
     done: '报工已退回',
     notice: '上次报工被退回',
+    pill: '被退回',
+    fact: '被退回：{{reason}}',
   },
   reversal: {
     action: '撤销检验',

@@ -114,7 +114,7 @@ export const en = {
     notPending: '{{number}} has already been decided.',
     notRejected: '{{number}} was not rejected, so it cannot be sent again.',
     notReversible:
-      '{{number}} cannot be reversed. An approved note is reversed once; a production receipt is corrected by an adjustment, and a revaluation by another.',
+      '{{number}} cannot be reversed. An approved note is reversed once; a production receipt is reversed with its inspection, and a revaluation is corrected by another.',
     onlyReturnsScrap: 'Only returned goods can be scrapped at receipt.',
     productNotOnDocument: 'Only products on {{number}} can be entered here.',
     resendFromPlan: 'An outbound note is corrected and sent again from its shipping plan.',
@@ -232,7 +232,7 @@ export const zh: ChineseMessages<typeof en> = {
     notPending: '{{number}} 已处理。',
     notRejected: '{{number}} 未被驳回，不能重新提交。',
     notReversible:
-      '{{number}} 不能冲销。已审核的单据只能冲销一次；生产入库请用库存调整更正，成本调整请再次调整。',
+      '{{number}} 不能冲销。已审核的单据只能冲销一次；生产入库请由检验员撤销检验，成本调整请再次调整。',
     onlyReturnsScrap: '只有退货才能在收货时报废。',
     productNotOnDocument: '此处只能填写 {{number}} 上的产品。',
     resendFromPlan: '出库单需在其发货计划中修改并重新提交。',

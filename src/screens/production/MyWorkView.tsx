@@ -21,6 +21,9 @@ function getWorkPill(workOrder: WorkOrderRow): PillProps {
   if (workOrder.queue === 'upcoming') {
     return {label: translate('production.myWork.waiting'), tone: 'neutral'};
   }
+  if (workOrder.rejectionReason !== '') {
+    return {label: translate('production.rejection.pill'), tone: 'danger'};
+  }
   const [kind = 'draw'] = getWorkKinds(workOrder);
   return {
     label: translate(`production.myWork.next.${kind}`),

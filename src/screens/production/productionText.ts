@@ -65,8 +65,11 @@ export function toCountFigure(label: string, count: number, color?: ColorName): 
   return {label, value: formatNumber(count), color: count > 0 ? color : undefined};
 }
 
-/** "Limit 17.2 – 17.8 mm" or "At most 0.15 mm". */
-export function describeLimits({min, max, unitLabel}: QualityCheck): string {
+/** "Limit 17.2 – 17.8 mm", "At most 0.15 mm" or "Pass or fail". */
+export function describeCheck({kind, min, max, unitLabel}: QualityCheck): string {
+  if (kind === 'yesNo') {
+    return translate('routes.checks.yesNo');
+  }
   const oneSidedKey = min === null ? 'atMost' : 'atLeast';
   const key = min !== null && max !== null ? 'between' : oneSidedKey;
   return `${translate(`production.checks.${key}`, {min, max})} ${unitLabel}`.trim();

@@ -14,7 +14,7 @@ import {Checkbox} from '../../../components/inputs/toggles';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {formatNumber} from '../../../locales/format';
 import {translate, useTranslate} from '../../../locales/i18n';
-import {describeLimits} from '../productionText';
+import {describeCheck} from '../productionText';
 import {ReadingsSheet} from './ReadingsSheet';
 
 type ResultHandler = (result: CheckResult) => void;
@@ -72,7 +72,7 @@ function CheckRow({check, result, onChange}: CheckRowProps): ReactNode {
         title={check.name}
         amount={hasReadings ? formatReadingRange(readings, check.unitLabel) : undefined}
         facts={[
-          isMeasured && describeLimits(check),
+          (isMeasured || !takesVerdict) && describeCheck(check),
           hasReadings && t('production.checks.readingCount', {count: readings.length}),
           hasReadings &&
             failureCount > 0 &&

@@ -12,7 +12,7 @@ import {DecimalInput} from '../../../components/inputs/numberInputs';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {formatNumber} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
-import {describeLimits} from '../productionText';
+import {describeCheck} from '../productionText';
 
 interface ReadingsSheetProps {
   check: QualityCheck;
@@ -64,7 +64,7 @@ export function ReadingsSheet({check, readings, onChange, onClose}: ReadingsShee
           ]}
         />
       }>
-      <Paragraph>{describeLimits(check)}</Paragraph>
+      <Paragraph>{describeCheck(check)}</Paragraph>
       <Grid minCellWidth={110}>
         {fieldTexts.map((text, index) => {
           const fieldProps = {

@@ -4,7 +4,7 @@ import {getEntryName} from '../../../../domain/company/directory';
 import type {WorkOrderDetail} from '../../../../domain/production/replies';
 import {DetailList} from '../../../components/blocks/DetailList';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
-import {formatMoney, formatPrice} from '../../../locales/format';
+import {formatMoney, formatPrice, formatUnits} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {useCaller} from '../../../store/MemberContext';
@@ -56,6 +56,7 @@ export function WorkOrderDetails({workOrder}: {workOrder: Redacted<WorkOrderDeta
       <DetailList
         details={[
           {label: t('core.status'), value: getWorkOrderPill(workOrder.status).label},
+          {label: t('production.planned'), value: formatUnits(workOrder.quantity, unit)},
           {
             label: t('production.workOrder.assignee'),
             value: getEntryName(members, workOrder.ownerId) || t('production.workOrder.anyWorker'),
