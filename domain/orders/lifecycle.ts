@@ -46,10 +46,14 @@ export function assertDraft({status, number}: Order): void {
   }
 }
 
-export function assertCancellable(order: Order): void {
-  if (order.status === 'cancelled') {
+export function assertNotCancelled({status}: Order): void {
+  if (status === 'cancelled') {
     throw new AppError('orders.alreadyCancelled');
   }
+}
+
+export function assertCancellable(order: Order): void {
+  assertNotCancelled(order);
   if (hasShipped(order)) {
     throw new AppError('orders.alreadyShipped');
   }

@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {installmentsSchema, type Installment} from '../collections/installments';
 import type {Decimal} from '../core/decimal';
 import {
@@ -29,8 +30,10 @@ import {
   salesHeaderKeys,
   salesLineKeys,
   salesTermsKeys,
+  SHIPPING_DETAIL_FIELDS,
   type SalesDocumentInput,
   type SalesLineInput,
+  type ShippingDetails,
 } from './salesInput';
 import {SALES_ROW_FIELDS, salesListKeys, type SalesListInput, type SalesPage} from './salesList';
 
@@ -114,6 +117,10 @@ export const ordersOperations = {
       shipment: createObjectSchema<ShippingSchedule>(scheduleKeys).allow(null),
     }),
     access: {...OWNER_ACCESS, target: {collection: 'orders', relation: 'viewer'}},
+  }),
+  'orders.saveShippingDetails': defineCommand<VersionedInput & ShippingDetails, SavedRecord>({
+    input: createObjectSchema({...versionedKeys, ...pick(salesTermsKeys, SHIPPING_DETAIL_FIELDS)}),
+    access: OWNER_ACCESS,
   }),
   'orders.setTeam': defineCommand<VersionedInput & {memberIds: string[]}, SavedRecord>({
     input: createObjectSchema({

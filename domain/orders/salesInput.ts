@@ -17,12 +17,8 @@ import {
 import type {SalesDocument, SalesLine} from './records';
 import {INCOTERMS, PAYMENT_TERMS} from './terms';
 
-export const SALES_TERMS_FIELDS = [
-  'currency',
-  'exchangeRate',
-  'paymentTerms',
-  'incoterm',
-  'incotermPlace',
+/** The terms that change no amount. Buyers often send them after the deal is closed. */
+export const SHIPPING_DETAIL_FIELDS = [
   'loadingPort',
   'dischargePort',
   'buyerReference',
@@ -30,7 +26,18 @@ export const SALES_TERMS_FIELDS = [
   'note',
 ] as const;
 
+export const SALES_TERMS_FIELDS = [
+  'currency',
+  'exchangeRate',
+  'paymentTerms',
+  'incoterm',
+  'incotermPlace',
+  ...SHIPPING_DETAIL_FIELDS,
+] as const;
+
 export type SalesTerms = Pick<SalesDocument, (typeof SALES_TERMS_FIELDS)[number]>;
+
+export type ShippingDetails = Pick<SalesTerms, (typeof SHIPPING_DETAIL_FIELDS)[number]>;
 
 export const salesTermsKeys: SchemaKeys<SalesTerms> = {
   currency: currencySchema,

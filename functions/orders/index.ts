@@ -13,6 +13,7 @@ import {
   trackOpenCollectionItems,
   trackPlannedQuantity,
 } from './progressTriggers';
+import {saveShippingDetails} from './saveShippingDetails';
 import {summarizeSalesDocument} from './summarizeSalesDocument';
 
 export const ordersServer: ServerModule<typeof ordersOperations> = {
@@ -22,6 +23,7 @@ export const ordersServer: ServerModule<typeof ordersOperations> = {
     'orders.getCustomerInsight': getCustomerInsight,
     'orders.save': saveOrder,
     'orders.closeDeal': closeDeal,
+    'orders.saveShippingDetails': saveShippingDetails,
     'orders.setTeam': setOrderTeam,
     'orders.cancel': cancelOrder,
     'orders.closeShort': closeOrderShort,

@@ -232,3 +232,28 @@ describe('closing short', () => {
     });
   });
 });
+
+describe('shipping details', () => {
+  async function saveMarks(orderId: string) {
+    return company.call('salesperson', 'orders.saveShippingDetails', {
+      ...(await company.readVersion('orders', orderId)),
+      loadingPort: '',
+      dischargePort: '',
+      buyerReference: '',
+      shippingMarks: 'GULF LINE',
+      note: '',
+    });
+  }
+
+  test('can be edited after the deal is closed', async () => {
+    const {orderId} = await createClosedOrder(company, buildOptions());
+    await saveMarks(orderId);
+    expect(await readOrder(orderId)).toMatchObject({status: 'closed', shippingMarks: 'GULF LINE'});
+  });
+
+  test('cannot be edited on a cancelled order', async () => {
+    const orderId = await createDraftOrder(company, buildOptions());
+    await endOrder('orders.cancel', orderId);
+    await expectRefusal(saveMarks(orderId), 'orders.alreadyCancelled');
+  });
+});

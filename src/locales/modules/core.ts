@@ -214,7 +214,7 @@ export const zh: ChineseMessages<typeof en> = {
   status: '状态',
   warehouse: '仓库',
   reassign: '转交',
-  historyTitle: '记录',
+  historyTitle: '日志',
   noHistory: '暂无操作记录。',
   noMembers: '还没有人担任此角色。管理员可在“用户与角色”中邀请。',
   noMatches: '没有匹配的结果。请减少关键字或更换筛选条件。',

@@ -7,6 +7,7 @@ export const en = {
   emailTemplate: 'Email template',
   builtInTemplate: 'Standard',
   recipient: 'Email goes to',
+  noRecipient: 'Type it in your mail app',
   notIssued: 'Once shared, it keeps today’s addresses and product details.',
   issuedOn: 'Issued on {{issueDate, date}} (issue {{issueNumber}})',
   outdated:
@@ -45,6 +46,7 @@ export const zh: ChineseMessages<typeof en> = {
   emailTemplate: '邮件模板',
   builtInTemplate: '标准模板',
   recipient: '收件人',
+  noRecipient: '请在邮件应用中填写',
   notIssued: '分享后，单据将固定使用今天的地址和产品资料。',
   issuedOn: '第 {{issueNumber}} 次签发，{{issueDate, date}}',
   outdated: '此后地址或产品资料有修改。点此按新资料重新签发。',

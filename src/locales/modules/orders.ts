@@ -72,6 +72,9 @@ export const en = {
   buyerReference: 'Buyer’s reference',
   shippingMarks: 'Shipping marks',
   remarks: 'Remarks',
+  remarksHint: 'Printed for the customer: lead time, packing, warranty.',
+  editShippingDetails: 'Edit ports, marks and remarks',
+  shipmentDocuments: 'Commercial invoice and packing list',
   incoterms: {
     EXW: 'Ex Works',
     FCA: 'Free Carrier',
@@ -91,7 +94,7 @@ export const en = {
     create: 'Create order',
     total_one: 'Total, {{count}} order',
     total_other: 'Total, {{count, number}} orders',
-    average: 'Average',
+    notAdded: 'Not in the amount',
     conversion: '{{baseCurrency}}, at each document’s rate',
     oneProduct: 'With this product',
   },
@@ -183,6 +186,7 @@ export const en = {
   history: {
     dealClosed: 'Deal closed at {{total, money}}',
     closedShort: 'Closed short, from {{previousTotal, money}} to {{total, money}}: {{reason}}',
+    shippingDetailsEdited: 'Ports, marks, reference or remarks edited',
     teamSet: 'Team set to {{names}}',
     teamCleared: 'Team removed',
   },
@@ -267,6 +271,9 @@ export const zh: ChineseMessages<typeof en> = {
   buyerReference: '客户订单号',
   shippingMarks: '唛头',
   remarks: '单据备注',
+  remarksHint: '会打印在给客户的单据上，如交期、包装、质保。',
+  editShippingDetails: '修改港口、唛头和备注',
+  shipmentDocuments: '商业发票和装箱单',
   incoterms: {
     EXW: '工厂交货',
     FCA: '货交承运人',
@@ -285,7 +292,7 @@ export const zh: ChineseMessages<typeof en> = {
     noMatches: '没有符合筛选条件的记录，请更换状态、时间范围或客户。',
     create: '创建订单',
     total_other: '合计 {{count, number}} 笔订单',
-    average: '平均金额',
+    notAdded: '不计入金额',
     conversion: '按各单据汇率折合 {{baseCurrency}}',
     oneProduct: '含该产品',
   },
@@ -376,6 +383,7 @@ export const zh: ChineseMessages<typeof en> = {
   history: {
     dealClosed: '已成交，金额 {{total, money}}',
     closedShort: '短装结案，总额由 {{previousTotal, money}} 降为 {{total, money}}：{{reason}}',
+    shippingDetailsEdited: '修改了港口、唛头、客户订单号或备注',
     teamSet: '团队设为 {{names}}',
     teamCleared: '已清空团队',
   },

@@ -472,7 +472,7 @@ export const zh: ChineseMessages<typeof en> = {
       materials: '物料',
       cost: '成本',
       lots: '批号',
-      history: '记录',
+      history: '日志',
     },
     route: '工艺路线',
     workOrders: '工单',

@@ -128,7 +128,7 @@ export const zh: ChineseMessages<typeof en> = {
     stock: '库存',
     details: '资料',
     movements: '流水',
-    history: '记录',
+    history: '日志',
   },
   sections: {
     fitment: '适配信息',

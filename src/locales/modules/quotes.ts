@@ -53,7 +53,6 @@ export const en = {
     termsAndMarks: 'Terms, ports and marks',
     validUntil: 'Valid until {{date, date}}',
     copyRouting: 'Ports and marks as on {{number}}',
-    remarksHint: 'Printed for the customer: lead time, packing, warranty.',
     currencyAndRate: 'Currency and rate',
     setRate: '{{currency}}, set the rate',
     rateHelp:
@@ -185,7 +184,6 @@ export const zh: ChineseMessages<typeof en> = {
     termsAndMarks: '条款、港口和唛头',
     validUntil: '有效期至 {{date, date}}',
     copyRouting: '沿用 {{number}} 的港口和唛头',
-    remarksHint: '会打印在给客户的单据上，如交期、包装、质保。',
     currencyAndRate: '币种与汇率',
     setRate: '{{currency}}，请填写汇率',
     rateHelp: '价目表价格随币种和汇率更新；手动输入的价格仅在更换币种时换算。',

@@ -108,7 +108,11 @@ function LoadedSheet({
           />
         )}
       </FieldGroup>
-      <DetailList details={[{label: t('documents.recipient'), value: options.recipient}]} />
+      <DetailList
+        details={[
+          {label: t('documents.recipient'), value: options.recipient || t('documents.noRecipient')},
+        ]}
+      />
       <FieldGroup>
         <ButtonRow
           actions={[

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type {ReactNode} from 'react';
 import type {ListTotals} from '../../../domain/core/inputs';
 import {TotalsBand} from '../../components/frame/TotalsBand';
@@ -6,7 +5,13 @@ import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useCaller} from '../../store/MemberContext';
 
-export function ListTotalsBand({totals, label}: {totals: ListTotals; label: string}): ReactNode {
+interface ListTotalsBandProps {
+  totals: ListTotals;
+  label: string;
+  omitsCancelled?: boolean;
+}
+
+export function ListTotalsBand({totals, label, omitsCancelled}: ListTotalsBandProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
   const {count, amount, isCapped} = totals;
@@ -16,11 +21,11 @@ export function ListTotalsBand({totals, label}: {totals: ListTotals; label: stri
         label={isCapped ? t('core.totalOfLatest', {count}) : label}
         value={formatMoney(amount, baseCurrency)}
         breakdown={[
-          {
-            label: t('orders.list.average'),
-            value: formatMoney(Big(amount).div(count), baseCurrency),
-          },
           {label: t('core.currency'), value: t('orders.list.conversion', {baseCurrency})},
+          omitsCancelled && {
+            label: t('orders.statuses.cancelled'),
+            value: t('orders.list.notAdded'),
+          },
         ]}
       />
     )

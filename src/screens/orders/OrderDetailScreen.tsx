@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import type {DocumentKind} from '../../../domain/documents/kinds';
 import {addCurrentStock} from '../../../domain/orders/currentStock';
 import type {VisibleOrderDetail} from '../../../domain/orders/orderDetail';
 import {useApiQuery} from '../../api/useApiQuery';
@@ -10,7 +9,7 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {DocumentSheet} from '../documents/DocumentSheet';
 import {OrderBody} from './detail/OrderBody';
-import {useOrderActions} from './detail/useOrderActions';
+import {useOrderActions, type OrderDocument} from './detail/useOrderActions';
 import {PartyStrip} from './PartyStrip';
 import {SalesTotalsBand} from './salesTotals';
 
@@ -23,8 +22,8 @@ function LoadedOrder({
 }): ReactNode {
   const t = useTranslate();
   const order = {...detail.order, lines: addCurrentStock(detail.order.lines, detail.currentStock)};
-  const [sharedKind, setSharedKind] = useState<DocumentKind>();
-  const actions = useOrderActions(order, () => setSharedKind('proformaInvoice'));
+  const [sharedDocument, setSharedDocument] = useState<OrderDocument>();
+  const actions = useOrderActions(detail, setSharedDocument);
   return (
     <Screen
       title={t('orders.detailTitle', {number: order.number})}
@@ -34,17 +33,15 @@ function LoadedOrder({
       <OrderBody
         detail={{...detail, order}}
         refetch={refetch}
-        onSharePackingList={() => setSharedKind('packingList')}
+        onSharePackingList={() =>
+          setSharedDocument({source: {collection: 'orders', id: order.id}, kind: 'packingList'})
+        }
       />
       <SalesTotalsBand label={t('orders.grandTotal')} amounts={order} />
       <ActionBar actions={actions.buttons} />
       {actions.overlays}
-      {sharedKind && (
-        <DocumentSheet
-          source={{collection: 'orders', id: order.id}}
-          kind={sharedKind}
-          onClose={() => setSharedKind(undefined)}
-        />
+      {sharedDocument && (
+        <DocumentSheet {...sharedDocument} onClose={() => setSharedDocument(undefined)} />
       )}
     </Screen>
   );

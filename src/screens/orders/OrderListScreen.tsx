@@ -76,7 +76,11 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
         }}
       />
       {totals && (
-        <ListTotalsBand totals={totals} label={t('orders.list.total', {count: totals.count})} />
+        <ListTotalsBand
+          totals={totals}
+          label={t('orders.list.total', {count: totals.count})}
+          omitsCancelled
+        />
       )}
     </Screen>
   );

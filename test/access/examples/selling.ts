@@ -117,6 +117,14 @@ const ORDER_EXAMPLES = [
     ...partShippedOrder,
     ...WITH_REASON,
   })),
+  defineExample('orders.saveShippingDetails', ['salesperson'], ({partShippedOrder}) => ({
+    ...partShippedOrder,
+    loadingPort: 'Ningbo',
+    dischargePort: 'Jebel Ali',
+    buyerReference: 'GL-4471',
+    shippingMarks: 'GULF LINE',
+    note: '',
+  })),
   defineExample('orders.saveContainerSize', SELLERS, () => ({
     type: '20GP',
     volumeM3: '28',

@@ -97,7 +97,7 @@ export function ContainerSection({
       />
       <BarRow
         label={t('orders.container.volume', {
-          load: formatNumber(totals.volumeM3 && Big(totals.volumeM3).round(2, Big.roundUp)),
+          load: formatNumber(totals.volumeM3 && Big(totals.volumeM3).round(2)),
           capacity: capacityM3,
         })}
         value={formatPercent(volumePercent)}

@@ -1,26 +1,55 @@
+import {last} from 'es-toolkit';
 import {useState} from 'react';
+import type {DocumentKind, DocumentSource} from '../../../../domain/documents/kinds';
 import type {VisibleOrderDetail} from '../../../../domain/orders/orderDetail';
 import {hasShipped, isBooked, isFullyShipped} from '../../../../domain/orders/progress';
+import type {ButtonProps} from '../../../components/base/Button';
 import {ReasonSheet} from '../../../components/forms/ReasonSheet';
 import {useReassignment} from '../../../components/records/useReassignment';
 import {useAccess} from '../../../hooks/useAccess';
 import {useTranslate} from '../../../locales/i18n';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {DetailActions} from '../detailActions';
+import {ShippingDetailsSheet} from './ShippingDetailsSheet';
+
+export interface OrderDocument {
+  source: DocumentSource;
+  kind: DocumentKind;
+}
 
 export function useOrderActions(
-  order: VisibleOrderDetail['order'],
-  openDocuments: () => void,
+  {order, shipments}: VisibleOrderDetail,
+  shareDocument: (document: OrderDocument) => void,
 ): DetailActions {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {canCall} = useAccess();
   const reassignment = useReassignment('orders', order);
-  const [sheet, setSheet] = useState<'cancel' | 'closeShort'>();
+  const [sheet, setSheet] = useState<'shippingDetails' | 'cancel' | 'closeShort'>();
   const {id, status} = order;
   const ending = hasShipped(order) ? 'closeShort' : 'cancel';
   const isLive = status !== 'cancelled';
-  const canStartAfterSale = status === 'completed' && canCall('afterSales.open', order);
+  const closeSheet = (): void => setSheet(undefined);
+  const shareProforma = (): void =>
+    shareDocument({source: {collection: 'orders', id}, kind: 'proformaInvoice'});
+  const shareInvoice = (planId: string): void =>
+    shareDocument({source: {collection: 'shippingPlans', id: planId}, kind: 'commercialInvoice'});
+
+  function getSecondaryButton(): ButtonProps {
+    if (status === 'completed' && canCall('afterSales.open', order)) {
+      return {
+        label: t('orders.startAfterSale'),
+        onPress: () => navigation.push('AfterSaleForm', {orderId: id}),
+      };
+    }
+    const lastShipment = last(shipments.filter(shipment => shipment.status === 'shipped'));
+    return lastShipment
+      ? {
+          label: t('documents.kinds.commercialInvoice'),
+          onPress: () => shareInvoice(lastShipment.id),
+        }
+      : {label: t('documents.kinds.proformaInvoice'), onPress: shareProforma};
+  }
 
   return {
     barActions: [
@@ -30,20 +59,10 @@ export function useOrderActions(
           label: t('core.edit'),
           onPress: () => navigation.push('OrderEditor', {id}),
         },
-      isLive && {icon: 'share-variant', label: t('documents.title'), onPress: openDocuments},
+      isLive && {icon: 'share-variant', label: t('documents.title'), onPress: shareProforma},
     ],
     buttons: [
-      canStartAfterSale
-        ? {
-            label: t('orders.startAfterSale'),
-            variant: 'secondary',
-            onPress: () => navigation.push('AfterSaleForm', {orderId: id}),
-          }
-        : isLive && {
-            label: t('documents.kinds.proformaInvoice'),
-            variant: 'secondary',
-            onPress: openDocuments,
-          },
+      isLive && {...getSecondaryButton(), variant: 'secondary'},
       status === 'draft' &&
         canCall('orders.closeDeal', order) && {
           label: t('orders.closeDeal'),
@@ -57,6 +76,18 @@ export function useOrderActions(
         },
     ],
     menu: [
+      ...shipments.map(shipment => ({
+        icon: 'file-document-outline' as const,
+        label: t('orders.shipmentDocuments'),
+        detail: shipment.number,
+        onPress: () => shareInvoice(shipment.id),
+      })),
+      isBooked(order) &&
+        canCall('orders.saveShippingDetails', order) && {
+          icon: 'ferry',
+          label: t('orders.editShippingDetails'),
+          onPress: () => setSheet('shippingDetails'),
+        },
       canCall('orders.save') && {
         icon: 'content-copy',
         label: t('orders.duplicate'),
@@ -74,13 +105,14 @@ export function useOrderActions(
     ],
     overlays: (
       <>
-        {sheet && (
+        {sheet === 'shippingDetails' && <ShippingDetailsSheet order={order} onClose={closeSheet} />}
+        {(sheet === 'cancel' || sheet === 'closeShort') && (
           <ReasonSheet
             operation={`orders.${sheet}`}
             record={order}
             label={t(`orders.endings.${sheet}.label`)}
             message={t(`orders.endings.${sheet}.help`)}
-            onClose={() => setSheet(undefined)}
+            onClose={closeSheet}
           />
         )}
         {reassignment.picker}

@@ -7,6 +7,7 @@ import {ActionBar} from '../../../components/frame/ActionBar';
 import {FieldGroup, FieldRow} from '../../../components/inputs/FieldGroup';
 import {Sheet} from '../../../components/overlays/Sheet';
 import {useTranslate} from '../../../locales/i18n';
+import {ShippingDetailFields} from '../../orders/ShippingDetailFields';
 import {getIncotermOptions, getPaymentTermsOptions} from '../../orders/termsOptions';
 import type {EditorForm} from './editorValues';
 
@@ -20,8 +21,6 @@ interface TermsSheetProps {
 export function TermsSheet({form, lastRouting, hasValidity, onClose}: TermsSheetProps): ReactNode {
   const t = useTranslate();
   const {control} = form;
-  const shortTextProps = {control, maxLength: LIMITS.nameLength};
-  const longTextProps = {control, maxLength: LIMITS.noteLength, multiline: true};
 
   function copyRouting(routing: OrderRouting): void {
     for (const field of ROUTING_FIELDS) {
@@ -42,7 +41,12 @@ export function TermsSheet({form, lastRouting, hasValidity, onClose}: TermsSheet
             label={t('orders.incoterm')}
             options={getIncotermOptions()}
           />
-          <TextField {...shortTextProps} name="incotermPlace" label={t('orders.incotermPlace')} />
+          <TextField
+            control={control}
+            maxLength={LIMITS.nameLength}
+            name="incotermPlace"
+            label={t('orders.incotermPlace')}
+          />
         </FieldRow>
         <SelectField
           control={control}
@@ -50,12 +54,9 @@ export function TermsSheet({form, lastRouting, hasValidity, onClose}: TermsSheet
           label={t('orders.paymentTermsLabel')}
           options={getPaymentTermsOptions()}
         />
-        <FieldRow>
-          {hasValidity && (
-            <DateField control={control} name="validUntil" label={t('quotes.validUntil')} />
-          )}
-          <TextField {...shortTextProps} name="buyerReference" label={t('orders.buyerReference')} />
-        </FieldRow>
+        {hasValidity && (
+          <DateField control={control} name="validUntil" label={t('quotes.validUntil')} />
+        )}
         {lastRouting && (
           <Button
             variant="link"
@@ -64,17 +65,7 @@ export function TermsSheet({form, lastRouting, hasValidity, onClose}: TermsSheet
             onPress={() => copyRouting(lastRouting)}
           />
         )}
-        <FieldRow>
-          <TextField {...shortTextProps} name="loadingPort" label={t('orders.loadingPort')} />
-          <TextField {...shortTextProps} name="dischargePort" label={t('orders.dischargePort')} />
-        </FieldRow>
-        <TextField {...longTextProps} name="shippingMarks" label={t('orders.shippingMarks')} />
-        <TextField
-          {...longTextProps}
-          name="note"
-          label={t('orders.remarks')}
-          hint={t('quotes.editor.remarksHint')}
-        />
+        <ShippingDetailFields control={control} />
       </FieldGroup>
     </Sheet>
   );
