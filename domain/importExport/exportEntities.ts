@@ -23,6 +23,7 @@ export const EXPORT_ENTITIES = [
   'productionPlans',
   'workOrders',
   'batches',
+  'workerEarnings',
   'inspections',
   'tasks',
   'users',

@@ -40,7 +40,7 @@ export interface PlanDetail extends ProductionPlan {
   order: {number: string; customerName: string} | null;
   /** The batch that has waited longest for inspection. */
   pendingBatch: Pick<Batch, 'id' | 'reportedQuantity'> | null;
-  /** Null until release. */
+  /** Null for a draft or a cancelled plan. */
   costReport: PlanCostReport | null;
 }
 

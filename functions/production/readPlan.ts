@@ -30,6 +30,7 @@ export const getPlan: Handler<'production.get'> = async ({store}, {id}) => {
     canCancel: canCancelPlan(plan),
     order: order ? pick(order, ['number', 'customerName']) : null,
     pendingBatch: pendingBatch ? pick(pendingBatch, ['id', 'reportedQuantity']) : null,
-    costReport: plan.steps.length > 0 ? buildPlanCostReport(plan) : null,
+    costReport:
+      plan.status === 'released' || plan.status === 'done' ? buildPlanCostReport(plan) : null,
   };
 };

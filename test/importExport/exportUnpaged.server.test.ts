@@ -9,6 +9,7 @@ import {createId} from '../../domain/core/ids';
 import type {ExportEntity} from '../../domain/importExport/exportEntities';
 import type {Order} from '../../domain/orders/records';
 import type {Identity} from '../../functions/core/environment';
+import {setUpBatch} from '../production/setUpPlan';
 import {expectRefusal} from '../support/expectRefusal';
 import {buildSheet, readList} from './exportList';
 
@@ -60,6 +61,13 @@ describe('aged receivables', () => {
   test('leave out the orders outside the scope', async () => {
     expect(await exportRows(exporter, 'agedReceivables')).toEqual([]);
   });
+});
+
+test('piece pay has a row for each worker', async () => {
+  await setUpBatch(company, {steps: [{laborRate: '0.50'}]});
+  const period = {from: company.getToday(), to: company.getToday()};
+  const rows = await exportRows('admin', 'workerEarnings', {period});
+  expect(rows.map(Object.values)).toEqual([['Jun Li', '10', '5.00']]);
 });
 
 describe('performance', () => {

@@ -59,6 +59,11 @@ export const PRODUCTION_LISTS = {
       earnings: row.earningsCents === undefined ? null : convertFromCents(row.earningsCents),
     }),
   ),
+  workerEarnings: defineUnpagedList(
+    'quality.getShopFloorReport',
+    ['workerId', 'reportedQuantity', 'earnings'],
+    ({workers}) => workers.map(worker => ({...worker, earnings: worker.earnings ?? null})),
+  ),
   inspections: defineList(
     ['quality.listInspections'],
     [

@@ -189,6 +189,7 @@ export const en = {
     tasks: 'Tasks',
     templates: 'Templates',
     users: 'Users',
+    workerEarnings: 'Piece pay',
     workOrders: 'Work orders',
   },
   fields: {
@@ -591,6 +592,7 @@ export const zh: ChineseMessages<typeof en> = {
     tasks: '任务',
     templates: '模板',
     users: '用户',
+    workerEarnings: '计件工资',
     workOrders: '工单',
   },
   fields: {

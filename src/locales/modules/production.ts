@@ -53,6 +53,7 @@ export const en = {
     passed: '{{quantity, number}} passed',
     failed: '{{quantity, number}} failed',
     scrapped: '{{quantity, number}} scrapped',
+    abandoned: '{{quantity, number}} scrapped at closing',
     spoiled: '{{quantity, number}} spoiled',
     returned: '{{quantity, number}} returned',
     short: '{{quantity, number}} short',
@@ -67,8 +68,8 @@ export const en = {
     noRouteTitle: 'This product has no route yet',
     noRouteHelp: 'Set up its steps and materials first.',
     releaseTitle: 'One work order for each step',
-    releaseHelp:
-      'Generating them fixes the route, materials and rates for this plan. Save a draft to see first what is short.',
+    releaseHelp: 'Generating them fixes the route, materials and rates for this plan.',
+    shortageHelp: 'Save a draft to see everything that is short, and to buy or make it.',
     saveDraft: 'Save draft',
     release: 'Generate work orders',
     segments: {
@@ -449,6 +450,7 @@ export const zh: ChineseMessages<typeof en> = {
     passed: '合格 {{quantity, number}}',
     failed: '不合格 {{quantity, number}}',
     scrapped: '报废 {{quantity, number}}',
+    abandoned: '结案报废 {{quantity, number}}',
     spoiled: '损耗 {{quantity, number}}',
     returned: '退料 {{quantity, number}}',
     short: '缺 {{quantity, number}}',
@@ -463,7 +465,8 @@ export const zh: ChineseMessages<typeof en> = {
     noRouteTitle: '该产品还没有工艺路线',
     noRouteHelp: '请先设置工序和物料清单。',
     releaseTitle: '每道工序生成一张工单',
-    releaseHelp: '生成工单后，本计划的工序、物料和工价即固定。想先查看缺料，请保存草稿。',
+    releaseHelp: '生成工单后，本计划的工序、物料和工价即固定。',
+    shortageHelp: '保存草稿后可查看全部缺料，并生成采购计划或子计划。',
     saveDraft: '保存草稿',
     release: '生成工单',
     segments: {

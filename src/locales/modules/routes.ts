@@ -42,6 +42,7 @@ export const en = {
   editor: {
     addStep: 'Add step',
     editStep: 'Edit step',
+    firstStep: 'Start with the first step',
     stepsHelp: 'Add the steps in the order they are worked, or copy them from another product.',
     lastStepHint:
       'The last step is always inspected. Once a step follows this one, you can waive it.',
@@ -147,6 +148,7 @@ export const zh: ChineseMessages<typeof en> = {
   editor: {
     addStep: '添加工序',
     editStep: '编辑工序',
+    firstStep: '添加第一道工序',
     stepsHelp: '按加工顺序添加工序，或从其他产品复制。',
     lastStepHint: '最后一道工序必须检验。在其后添加工序后，可改为免检。',
     moveDown: '下移{{name}}',

@@ -33,5 +33,6 @@ export const ENTITY_ICONS: Record<ImportEntity | ExportEntity, IconName> = {
   tasks: MODULES.tasks.icon,
   templates: MODULES.templates.icon,
   users: MODULES.people.icon,
+  workerEarnings: 'cash-multiple',
   workOrders: 'hammer-wrench',
 };

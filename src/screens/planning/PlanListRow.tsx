@@ -8,7 +8,8 @@ import {ProgressBar} from '../../components/blocks/bars';
 import {ListRow} from '../../components/blocks/ListRow';
 import {formatDate, formatNumber, formatReference} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
-import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {formatPlanStatus} from '../production/productionText';
 
 export function isForecastLate({dueDate, forecastDate}: BoardRow): boolean {
   return forecastDate > dueDate;
@@ -34,17 +35,16 @@ function getOpenPlanPill(plan: BoardRow): PillProps {
     : {label: translate('planning.onTime'), tone: 'success'};
 }
 
-function getStatusPill({status}: PlanRow): PillProps {
-  return {
-    label: translate(`production.statuses.${status}`),
-    tone: status === 'done' ? 'success' : 'neutral',
-  };
+function getStatusPill(plan: PlanRow): PillProps {
+  const isFinished = plan.status === 'done' && !plan.isClosedEarly;
+  return {label: formatPlanStatus(plan), tone: isFinished ? 'success' : 'neutral'};
 }
 
 export function PlanListRow({plan}: {plan: PlanRow | BoardRow}): ReactNode {
   const t = useTranslate();
-  const getOpener = useRecordOpener();
+  const navigation = useAppNavigation();
   const isOnBoard = 'forecastDate' in plan;
+  const segment = isOnBoard && plan.materialStatus === 'short' ? 'materials' : undefined;
   return (
     <ListRow
       title={`${plan.sku} ${plan.name}`}
@@ -55,7 +55,7 @@ export function PlanListRow({plan}: {plan: PlanRow | BoardRow}): ReactNode {
         plan.status === 'draft' ? t('production.statuses.draft') : plan.currentStepName,
       ]}
       pill={isOnBoard ? getOpenPlanPill(plan) : getStatusPill(plan)}
-      onPress={getOpener('productionPlans', plan.id)}>
+      onPress={() => navigation.push('ProductionPlanDetail', {id: plan.id, segment})}>
       <ProgressBar
         total={plan.quantity}
         segments={[

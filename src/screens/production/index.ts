@@ -3,11 +3,11 @@ import type {EditorParams, RecordParams, ScreenTable} from '../../navigation/scr
 import {BatchScreen} from './batch/BatchScreen';
 import {WorkerOutputScreen} from './WorkerOutputScreen';
 import {PlanFormScreen} from './plan/PlanFormScreen';
-import {PlanScreen} from './plan/PlanScreen';
+import {PlanScreen, type PlanSegment} from './plan/PlanScreen';
 import {WorkOrderScreen} from './workOrder/WorkOrderScreen';
 
 export type ProductionScreenParams = {
-  ProductionPlanDetail: RecordParams;
+  ProductionPlanDetail: RecordParams & {segment?: PlanSegment};
   ProductionPlanForm: EditorParams & {productId?: string; quantity?: number};
   WorkOrderDetail: RecordParams;
   BatchDetail: RecordParams;

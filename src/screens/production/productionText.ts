@@ -1,6 +1,11 @@
 import type {Redacted} from '../../../domain/access/hiddenFields';
 import type {Unit} from '../../../domain/core/units';
-import type {Batch, StepReference, WorkOrderStatus} from '../../../domain/production/records';
+import type {
+  Batch,
+  ProductionPlan,
+  StepReference,
+  WorkOrderStatus,
+} from '../../../domain/production/records';
 import type {StepRow} from '../../../domain/production/replies';
 import type {QualityCheck} from '../../../domain/routes/records';
 import type {PillProps} from '../../components/base/Pill';
@@ -23,6 +28,13 @@ const BATCH_TONES: Record<Batch['status'], Tone> = {
   waived: 'info',
   abandoned: 'danger',
 };
+
+export function formatPlanStatus({
+  status,
+  isClosedEarly,
+}: Pick<ProductionPlan, 'status' | 'isClosedEarly'>): string {
+  return translate(`production.statuses.${isClosedEarly ? 'closedEarly' : status}`);
+}
 
 export function getWorkOrderPill(status: WorkOrderStatus): PillProps {
   return {
@@ -48,7 +60,8 @@ export function describeStepCounts(step: Redacted<StepRow>): string[] {
     ['awaitingInspection', step.awaitingInspectionQuantity],
     ['passed', step.passedQuantity],
     ['awaitingRework', step.awaitingReworkQuantity],
-    ['scrapped', step.scrappedQuantity + step.abandonedQuantity],
+    ['scrapped', step.scrappedQuantity],
+    ['abandoned', step.abandonedQuantity],
   ] as const;
   return counts
     .filter(([, quantity]) => quantity > 0)

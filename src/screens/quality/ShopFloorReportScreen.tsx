@@ -20,6 +20,7 @@ import {formatMoney, formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
+import {useExportMenuItem} from '../importExport/useExportMenuItem';
 
 type Report = Reply<'quality.getShopFloorReport'>;
 
@@ -115,8 +116,9 @@ export function ShopFloorReportScreen(): ReactNode {
   const {canSee} = useAccess();
   const [period, setPeriod] = useState(getPresetPeriod('thisMonth'));
   const query = useApiQuery('quality.getShopFloorReport', {period});
+  const exportItem = useExportMenuItem('quality.getShopFloorReport', {period});
   return (
-    <Screen title={t('quality.shopFloor.title')}>
+    <Screen title={t('quality.shopFloor.title')} menu={[exportItem]}>
       <Strip>
         <PeriodFilter value={period} onChange={setPeriod} />
       </Strip>

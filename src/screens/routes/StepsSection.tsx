@@ -8,7 +8,7 @@ import type {WorkCenter} from '../../../domain/routes/records';
 import type {RouteStepInput, SaveRouteInput} from '../../../domain/routes/schemas';
 import {moveStepUp, requireFinalInspection} from '../../../domain/routes/editing';
 import {IconButton} from '../../components/base/IconButton';
-import {Paragraph} from '../../components/blocks/containers';
+import {Notice} from '../../components/blocks/Notice';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {useTranslate} from '../../locales/i18n';
 import {getAddAction} from './getAddAction';
@@ -40,6 +40,7 @@ export function StepsSection({form, workCenters}: StepsSectionProps): ReactNode 
   const [editedStep, setEditedStep] = useState<RouteStepInput | null>(null);
   const steps = field.value;
   const isNewStep = !steps.some(({id}) => id === editedStep?.id);
+  const addStep = (): void => setEditedStep(buildEmptyStep());
 
   function applySteps(newSteps: RouteStepInput[]): void {
     field.onChange(requireFinalInspection(newSteps));
@@ -65,13 +66,17 @@ export function StepsSection({form, workCenters}: StepsSectionProps): ReactNode 
         count={steps.length}
         action={getAddAction(steps.length, ROUTE_LIMITS.steps, {
           label: t('routes.editor.addStep'),
-          onPress: () => setEditedStep(buildEmptyStep()),
+          onPress: addStep,
         })}
       />
       {steps.length === 0 && (
-        <Paragraph color={fieldState.error ? 'red' : 'muted'}>
-          {t('routes.editor.stepsHelp')}
-        </Paragraph>
+        <Notice
+          tone={fieldState.error ? 'danger' : 'warning'}
+          icon="plus-circle-outline"
+          title={t('routes.editor.firstStep')}
+          detail={t('routes.editor.stepsHelp')}
+          onPress={addStep}
+        />
       )}
       {steps.map((step, index) => (
         <StepRow

@@ -18,7 +18,7 @@ import type {ScreenProps} from '../../../navigation/types';
 import {useRecordOpener} from '../../../navigation/useAppNavigation';
 import {RequirementsView} from '../../planning/RequirementsView';
 import {PlanLotsView} from '../../quality/PlanLotsView';
-import {toCountFigure} from '../productionText';
+import {formatPlanStatus, toCountFigure} from '../productionText';
 import {PlanCost} from './PlanCost';
 import {PlanCostBand} from './PlanCostBand';
 import {PlanMaterials} from './PlanMaterials';
@@ -27,19 +27,18 @@ import {PlanSteps} from './PlanSteps';
 import {usePlanActions} from './usePlanActions';
 import {usePlanShareAction} from './usePlanShareAction';
 
-type PlanSegment = 'requirements' | 'steps' | 'materials' | 'cost' | 'lots' | 'history';
+export type PlanSegment = 'requirements' | 'steps' | 'materials' | 'cost' | 'lots' | 'history';
 
 function getSegments(plan: Redacted<PlanDetail>): [PlanSegment, ...PlanSegment[]] {
-  if (plan.steps.length > 0) {
-    return [
-      'steps',
-      'materials',
-      ...(plan.costReport ? (['cost'] as const) : []),
-      'lots',
-      'history',
-    ];
+  if (plan.status === 'draft') {
+    return ['requirements', 'history'];
   }
-  return plan.status === 'draft' ? ['requirements', 'history'] : ['history'];
+  if (plan.status === 'cancelled') {
+    return ['history'];
+  }
+  return plan.costReport
+    ? ['steps', 'materials', 'cost', 'lots', 'history']
+    : ['steps', 'materials', 'lots', 'history'];
 }
 
 function PlanNotice({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
@@ -55,18 +54,18 @@ function PlanNotice({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
   return <NextSteps steps={plan.pendingSteps} />;
 }
 
-function PlanPage({
-  plan,
-  onRefresh,
-}: {
+interface PlanPageProps {
   plan: Redacted<PlanDetail>;
+  initialSegment: PlanSegment | undefined;
   onRefresh: () => Promise<unknown>;
-}): ReactNode {
+}
+
+function PlanPage({plan, initialSegment, onRefresh}: PlanPageProps): ReactNode {
   const t = useTranslate();
   const getOpener = useRecordOpener();
   const {menu, buttons, sheet} = usePlanActions(plan);
   const shareAction = usePlanShareAction(plan);
-  const [chosenSegment, setChosenSegment] = useState<PlanSegment>();
+  const [chosenSegment, setChosenSegment] = useState(initialSegment);
   const segments = getSegments(plan);
   const segment = segments.find(candidate => candidate === chosenSegment) ?? segments[0];
   const {costReport} = plan;
@@ -83,16 +82,13 @@ function PlanPage({
       <ScrollBody onRefresh={onRefresh}>
         {plan.endedDate && (
           <Strip>
-            <StripItem
-              icon="flag-checkered"
-              label={t(`production.statuses.${plan.isClosedEarly ? 'closedEarly' : plan.status}`)}
-            />
+            <StripItem icon="flag-checkered" label={formatPlanStatus(plan)} />
             <StripItem icon="calendar" label={formatDate(plan.endedDate)} />
           </Strip>
         )}
         <Figures
           figures={
-            plan.steps.length === 0
+            plan.status === 'draft' || plan.status === 'cancelled'
               ? [
                   toCountFigure(t('production.planned'), plan.quantity),
                   {label: t('core.dueDate'), value: formatDate(plan.dueDate)},
@@ -106,11 +102,16 @@ function PlanPage({
           }
         />
         <PlanNotice plan={plan} />
-        <Segments
-          options={segments.map(value => ({value, label: t(`production.plan.segments.${value}`)}))}
-          value={segment}
-          onChange={setChosenSegment}
-        />
+        {segments.length > 1 && (
+          <Segments
+            options={segments.map(value => ({
+              value,
+              label: t(`production.plan.segments.${value}`),
+            }))}
+            value={segment}
+            onChange={setChosenSegment}
+          />
+        )}
         {segment === 'requirements' && <RequirementsView planId={plan.id} />}
         {segment === 'steps' && <PlanSteps plan={plan} />}
         {segment === 'materials' && <PlanMaterials plan={plan} />}
@@ -131,7 +132,9 @@ export function PlanScreen({route}: ScreenProps<'ProductionPlanDetail'>): ReactN
   const query = useApiQuery('production.get', {id: route.params.id});
   return (
     <QueryScreen title={t('production.plan.name')} query={query}>
-      {plan => <PlanPage plan={plan} onRefresh={query.refetch} />}
+      {plan => (
+        <PlanPage plan={plan} initialSegment={route.params.segment} onRefresh={query.refetch} />
+      )}
     </QueryScreen>
   );
 }

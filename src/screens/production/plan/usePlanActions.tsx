@@ -51,6 +51,11 @@ export function usePlanActions(plan: Redacted<PlanDetail>): PlanActions {
   const input = {id: plan.id, version: plan.version};
   const isRunning = plan.status === 'released';
   const canTopUp = plan.topUpQuantity > 0 && canCall('production.topUp');
+  const canAssign = isRunning && canCall('production.assign');
+  const assignAction = {
+    label: t('production.plan.assignAll'),
+    onPress: () => setSheetName('assign'),
+  };
   const closeEarlyAction = {
     label: t('production.plan.closeEarly'),
     onPress: () => setSheetName('closeEarly'),
@@ -88,6 +93,11 @@ export function usePlanActions(plan: Redacted<PlanDetail>): PlanActions {
         },
       ];
     }
+    if (canAssign && !canTopUp && !nextWorkButton) {
+      return [
+        plan.steps.every(step => step.assigneeId === null) && {...assignAction, variant: 'primary'},
+      ];
+    }
     return [
       canTopUp && {
         label: t('production.plan.topUp', {quantity: plan.topUpQuantity}),
@@ -102,12 +112,7 @@ export function usePlanActions(plan: Redacted<PlanDetail>): PlanActions {
   return {
     buttons: getButtons(),
     menu: [
-      isRunning &&
-        canCall('production.assign') && {
-          label: t('production.plan.assignAll'),
-          icon: 'account-arrow-right-outline',
-          onPress: () => setSheetName('assign'),
-        },
+      canAssign && {...assignAction, icon: 'account-arrow-right-outline'},
       isRunning &&
         canCall('production.reschedule', plan) && {
           label: t('production.plan.reschedule'),

@@ -6,7 +6,7 @@ import {showError} from '../../../components/overlays/dialogs';
 import {formatUnits} from '../../../locales/format';
 import {translate, useTranslate} from '../../../locales/i18n';
 import {useServices} from '../../../services/ServicesContext';
-import {describeStepCounts} from '../productionText';
+import {describeStepCounts, formatPlanStatus} from '../productionText';
 
 function joinFacts(...facts: (string | null)[]): string {
   return compact(facts).join(' · ');
@@ -23,10 +23,7 @@ function formatStepProgress(step: Redacted<StepRow>, index: number): string {
 /** Omits costs and the customer's name, because the text leaves the app's access control. */
 function formatPlanProgress(plan: Redacted<PlanDetail>): string {
   return [
-    joinFacts(
-      translate('production.plan.title', {number: plan.number}),
-      translate(`production.statuses.${plan.isClosedEarly ? 'closedEarly' : plan.status}`),
-    ),
+    joinFacts(translate('production.plan.title', {number: plan.number}), formatPlanStatus(plan)),
     `${plan.sku} ${plan.name}`,
     joinFacts(
       translate('production.plan.progress', {
