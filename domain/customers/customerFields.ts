@@ -37,6 +37,7 @@ export const CUSTOMER_FIELDS = [
 export type CustomerFields = Pick<Customer, (typeof CUSTOMER_FIELDS)[number]>;
 
 export const EMPTY_CONTACT: Contact = {name: '', email: '', phone: ''};
+export const EMPTY_ADDRESS: Address = {label: '', text: ''};
 
 export const CUSTOMER_DEFAULTS: CustomerFields = {
   name: '',

@@ -7,8 +7,14 @@ export type IssueData = Pick<DocumentIssue, 'content' | 'masterData'>;
 
 /** Something that a document calls for and nobody has entered. */
 export interface MissingDetail {
-  name: 'companyAddress' | 'partyAddress' | 'bankDetails' | 'customsData' | 'cartonData';
-  /** The products that lack it. Empty for details of a party. */
+  name:
+    | 'companyAddress'
+    | 'partyAddress'
+    | 'incotermPlace'
+    | 'bankDetails'
+    | 'customsData'
+    | 'cartonData';
+  /** The products that lack it. Empty unless it is a product's detail. */
   skus: string[];
 }
 
@@ -38,6 +44,7 @@ export function findMissingDetails(kind: DocumentKind, data: IssueData): Missing
   return compact<MissingDetail | false>([
     !issuer.address && {name: 'companyAddress', skus: []},
     !counterparty.address && {name: 'partyAddress', skus: []},
+    data.content.salesTerms?.incotermPlace === '' && {name: 'incotermPlace', skus: []},
     isInvoice(kind) && !issuer.bank.accountNumber && {name: 'bankDetails', skus: []},
     isInvoice(kind) && customsSkus.length > 0 && {name: 'customsData', skus: customsSkus},
     kind === 'packingList' && cartonSkus.length > 0 && {name: 'cartonData', skus: cartonSkus},

@@ -1,9 +1,9 @@
 import {isModelYear} from '../quotes/inquiry/quantities';
 import {splitIntoRows} from '../quotes/inquiry/table';
-import type {InquiryLine} from './records';
+import type {RequestedPart} from './records';
 
 /** Formats a lead's lines as the text that `matchInquiry` reads. */
-export function formatInquiryText(lines: readonly InquiryLine[]): string {
+export function formatInquiryText(lines: readonly RequestedPart[]): string {
   const hasBuyerTable = splitIntoRows(lines.map(({text}) => text).join('\n')).some(
     row => row.length > 1,
   );

@@ -12,7 +12,7 @@ export const LEAD_STATUSES = ['new', 'assigned', 'following', 'converted', 'lost
 export type LeadStatus = (typeof LEAD_STATUSES)[number];
 
 /** A part that the buyer asked for, as they wrote it. */
-export interface InquiryLine {
+export interface RequestedPart {
   text: string;
   quantity: number | null;
 }
@@ -26,7 +26,7 @@ export interface Lead extends OwnedRecord, NameIndex, FollowUpDates {
   /** In the base currency. */
   acquisitionSpend: Decimal | null;
   note: string;
-  inquiryLines: InquiryLine[];
+  inquiryLines: RequestedPart[];
   status: LeadStatus;
   createdDate: CalendarDate;
   convertedDate: CalendarDate | null;

@@ -19,6 +19,7 @@ import {INCOTERMS, PAYMENT_TERMS} from './terms';
 
 /** The terms that change no amount. Buyers often send them after the deal is closed. */
 export const SHIPPING_DETAIL_FIELDS = [
+  'incotermPlace',
   'loadingPort',
   'dischargePort',
   'buyerReference',
@@ -31,7 +32,6 @@ export const SALES_TERMS_FIELDS = [
   'exchangeRate',
   'paymentTerms',
   'incoterm',
-  'incotermPlace',
   ...SHIPPING_DETAIL_FIELDS,
 ] as const;
 

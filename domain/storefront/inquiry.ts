@@ -14,7 +14,7 @@ import {
   quantitySchema,
   shortTextSchema,
 } from '../core/schemas';
-import type {InquiryLine} from '../leads/records';
+import type {RequestedPart} from '../leads/records';
 import {isModelYear} from '../quotes/inquiry/quantities';
 import {MAX_BASKET_LINES} from './basket';
 import type {LoggedInquiry} from './records';
@@ -48,7 +48,7 @@ function splitIntoRows(text: string): string[] {
   return compact(text.split(/[\r\n]+/).map(row => row.trim()));
 }
 
-function readPastedRow(row: string): InquiryLine {
+function readPastedRow(row: string): RequestedPart {
   const [, text, quantityText] = PART_AND_QUANTITY_PATTERN.exec(row) ?? [];
   const quantity = Number(quantityText);
   const mayBeGroupedNumber = /(?:^|[^\d-])\d{1,3},\d{3}$/.test(row);
@@ -59,7 +59,7 @@ function readPastedRow(row: string): InquiryLine {
 }
 
 /** Splits off a quantity only where it is unambiguous. Fast quote reads the other rows against the catalogue. */
-export function readPastedList(text: string): InquiryLine[] {
+export function readPastedList(text: string): RequestedPart[] {
   return splitIntoRows(text).map(readPastedRow);
 }
 

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import type {InquiryLine} from '../../domain/leads/records';
+import type {RequestedPart} from '../../domain/leads/records';
 import {appendToInquiryLog, readPastedList, type Inquiry} from '../../domain/storefront/inquiry';
 import {STOREFRONT_ID} from '../../domain/storefront/records';
 import type {CompanyContext} from '../core/context';
@@ -8,7 +8,7 @@ import {createLead} from '../leads/createLead';
 interface Submission {
   inquiry: Inquiry;
   /** `inquiry.lines`, by SKU. */
-  basketLines: InquiryLine[];
+  basketLines: RequestedPart[];
   /** Identifies one rendering of the form. */
   formId: string;
   clientAddress: string;

@@ -237,6 +237,7 @@ describe('shipping details', () => {
   async function saveMarks(orderId: string) {
     return company.call('salesperson', 'orders.saveShippingDetails', {
       ...(await company.readVersion('orders', orderId)),
+      incotermPlace: '',
       loadingPort: '',
       dischargePort: '',
       buyerReference: '',

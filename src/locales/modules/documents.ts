@@ -20,6 +20,7 @@ export const en = {
   missing: {
     companyAddress: 'Your company’s address (in Settings)',
     partyAddress: 'The recipient’s postal address',
+    incotermPlace: 'The Incoterm’s named place (in the terms)',
     bankDetails: 'Your bank details (in Settings)',
     customsData: 'HS code or origin of {{products}}',
     cartonData: 'Carton data of {{products}}',
@@ -57,6 +58,7 @@ export const zh: ChineseMessages<typeof en> = {
   missing: {
     companyAddress: '本公司地址（在设置中填写）',
     partyAddress: '对方地址',
+    incotermPlace: '贸易术语的指定地点（在条款中填写）',
     bankDetails: '收款银行信息（在设置中填写）',
     customsData: 'HS 编码或原产地：{{products}}',
     cartonData: '装箱数据：{{products}}',

@@ -113,7 +113,7 @@ export const zh: ChineseMessages<typeof en> = {
   assign: '分配',
   assignTo: '分配给',
   assignSeveral: '批量分配',
-  assignSelected_other: '分配 {{count}} 条线索',
+  assignSelected_other: '分配 {{count}} 条',
   selectAll: '全选',
   selectFirst: '请勾选要分配的线索。',
   selectAtMost: '一次最多勾选 {{limit}} 条线索。',

@@ -4,6 +4,7 @@ import {createId} from '../../../domain/core/ids';
 import {
   CUSTOMER_DEFAULTS,
   CUSTOMER_FIELDS,
+  EMPTY_ADDRESS,
   EMPTY_CONTACT,
 } from '../../../domain/customers/customerFields';
 import type {Reply} from '../../api/callOperation';
@@ -23,7 +24,12 @@ import {getIncotermOptions, getPaymentTermsOptions} from '../orders/termsOptions
 import {CustomerIdentityFields} from './CustomerIdentityFields';
 import {AddressListFields, ContactListFields} from './CustomerListFields';
 
-function CustomerForm({customer}: {customer?: Reply<'customers.get'>}): ReactNode {
+interface CustomerFormProps {
+  customer?: Reply<'customers.get'>;
+  addsAddress?: boolean;
+}
+
+function CustomerForm({customer, addsAddress}: CustomerFormProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {canSee} = useAccess();
@@ -36,6 +42,7 @@ function CustomerForm({customer}: {customer?: Reply<'customers.get'>}): ReactNod
       id,
       version: customer?.version ?? 0,
       contacts,
+      ...(addsAddress && !customer?.addresses.length && {addresses: [EMPTY_ADDRESS]}),
     },
     {
       onSaved() {
@@ -75,14 +82,14 @@ function CustomerForm({customer}: {customer?: Reply<'customers.get'>}): ReactNod
 
 export function CustomerFormScreen({route}: ScreenProps<'CustomerForm'>): ReactNode {
   const t = useTranslate();
-  const {id} = route.params;
+  const {id, addsAddress} = route.params;
   const query = useApiQuery('customers.get', id ? {id} : null);
   if (!id) {
     return <CustomerForm />;
   }
   return (
     <QueryScreen title={t('customers.edit')} query={query}>
-      {customer => <CustomerForm customer={customer} />}
+      {customer => <CustomerForm customer={customer} addsAddress={addsAddress} />}
     </QueryScreen>
   );
 }

@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
 import {useFieldArray, type Control} from 'react-hook-form';
-import {EMPTY_CONTACT, MAX_ADDRESSES, MAX_CONTACTS} from '../../../domain/customers/customerFields';
+import {
+  EMPTY_ADDRESS,
+  EMPTY_CONTACT,
+  MAX_ADDRESSES,
+  MAX_CONTACTS,
+} from '../../../domain/customers/customerFields';
 import type {SaveCustomerInput} from '../../../domain/customers/operations';
 import {Paragraph} from '../../components/blocks/containers';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
@@ -67,7 +72,7 @@ export function AddressListFields({control}: ListFieldsProps): ReactNode {
         action={
           fields.length < MAX_ADDRESSES && {
             label: t('customers.addAddress'),
-            onPress: () => append({label: '', text: ''}),
+            onPress: () => append(EMPTY_ADDRESS, {shouldFocus: false}),
           }
         }
       />
@@ -86,6 +91,7 @@ export function AddressListFields({control}: ListFieldsProps): ReactNode {
             name={`addresses.${index}.text`}
             label={t('customers.address')}
             multiline
+            autoFocus={field.text === ''}
           />
           <ButtonRow
             actions={[

@@ -5,14 +5,17 @@ import {Paragraph} from '../../components/blocks/containers';
 import {DetailList} from '../../components/blocks/DetailList';
 import {ListRow} from '../../components/blocks/ListRow';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
+import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
-import {useRecordOpener} from '../../navigation/useAppNavigation';
+import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
 import {describeIncoterm} from '../orders/salesText';
 import {describeChannel} from './channelOptions';
 import {ContactRow} from './ContactRow';
 
 export function CustomerProfile({customer}: {customer: Reply<'customers.get'>}): ReactNode {
   const t = useTranslate();
+  const navigation = useAppNavigation();
+  const canEdit = useAccess().canCall('customers.save', customer);
   const openLead = useRecordOpener()('leads', customer.fromLeadId);
   const {contacts, addresses} = customer;
   return (
@@ -32,6 +35,13 @@ export function CustomerProfile({customer}: {customer: Reply<'customers.get'>}):
         icon="map-marker-outline"
         title={t('customers.addresses')}
         count={addresses.length}
+        action={
+          addresses.length === 0 &&
+          canEdit && {
+            label: t('customers.addAddress'),
+            onPress: () => navigation.push('CustomerForm', {id: customer.id, addsAddress: true}),
+          }
+        }
       />
       {addresses.map(({label, text}, index) => (
         <ListRow key={index} title={label || t('customers.address')}>

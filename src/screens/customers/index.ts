@@ -6,7 +6,7 @@ import {CustomerListScreen} from './CustomerListScreen';
 export type CustomersScreenParams = {
   CustomerList: undefined;
   CustomerDetail: RecordParams;
-  CustomerForm: EditorParams;
+  CustomerForm: EditorParams & {addsAddress?: boolean};
 };
 
 export const customersScreens: ScreenTable<CustomersScreenParams> = {

@@ -3,19 +3,19 @@ import {LEAD_STATUSES, type LeadStatus} from '../../../domain/leads/records';
 import type {Reply} from '../../api/callOperation';
 import {Paragraph} from '../../components/blocks/containers';
 import {Figures} from '../../components/blocks/Figures';
-import {ListRow} from '../../components/blocks/ListRow';
 import {Notice} from '../../components/blocks/Notice';
 import {Segments} from '../../components/blocks/Segments';
 import {StageBar, type Stage} from '../../components/blocks/StageBar';
 import {HistoryList} from '../../components/records/HistoryList';
 import {NextSteps} from '../../components/records/NextSteps';
-import {formatDate, formatMoney, formatNumber} from '../../locales/format';
+import {formatDate, formatMoney} from '../../locales/format';
 import {translate, useTranslate} from '../../locales/i18n';
 import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {describeChannel} from '../customers/channelOptions';
 import {ContactRow} from '../customers/ContactRow';
 import {FollowUpTimeline} from './FollowUpTimeline';
+import {RequestedPartRow} from './RequestedPartRow';
 
 type Segment = 'followUps' | 'inquiry' | 'history';
 
@@ -85,9 +85,7 @@ export function LeadOverview({lead, onTakeStep}: LeadOverviewProps): ReactNode {
         <FollowUpTimeline collection="leads" id={lead.id} firstPage={lead.followUps} />
       )}
       {segment === 'inquiry' &&
-        lead.inquiryLines.map(({text, quantity}, index) => (
-          <ListRow key={index} title={text} amount={formatNumber(quantity)} />
-        ))}
+        lead.inquiryLines.map((part, index) => <RequestedPartRow key={index} part={part} />)}
       {segment === 'history' && <HistoryList collection="leads" id={lead.id} />}
     </>
   );

@@ -119,6 +119,7 @@ const ORDER_EXAMPLES = [
   })),
   defineExample('orders.saveShippingDetails', ['salesperson'], ({partShippedOrder}) => ({
     ...partShippedOrder,
+    incotermPlace: 'Ningbo',
     loadingPort: 'Ningbo',
     dischargePort: 'Jebel Ali',
     buyerReference: 'GL-4471',

@@ -2,6 +2,7 @@ import {pick} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import type {SalesDocument} from '../../../../domain/orders/records';
 import {SHIPPING_DETAIL_FIELDS} from '../../../../domain/orders/salesInput';
+import {TextField} from '../../../components/forms/fields';
 import {FormSheet} from '../../../components/forms/FormScreen';
 import {FieldGroup} from '../../../components/inputs/FieldGroup';
 import {showToast} from '../../../components/overlays/dialogs';
@@ -29,6 +30,12 @@ export function ShippingDetailsSheet({order, onClose}: ShippingDetailsSheetProps
   return (
     <FormSheet title={t('orders.editShippingDetails')} commandForm={commandForm} onClose={onClose}>
       <FieldGroup>
+        <TextField
+          control={commandForm.control}
+          name="incotermPlace"
+          label={t('orders.incotermPlace')}
+          suffix={order.incoterm}
+        />
         <ShippingDetailFields control={commandForm.control} />
       </FieldGroup>
     </FormSheet>

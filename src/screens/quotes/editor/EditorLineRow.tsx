@@ -60,10 +60,11 @@ function MatchedLineRow({line, entry, pricing, lastPrice, onOpen}: LineProps): R
   const quantity = line.quantity || 0;
   const minimum = product?.minOrderQuantity ?? 0;
   const cartonQuantity = roundUpToCartons(quantity, product?.carton.unitsPerCarton ?? 1);
+  const buyerNumber = line.buyerPartNumber === product?.sku ? '' : line.buyerPartNumber;
   const lastCurrency = lastPrice?.currency === pricing.currency ? undefined : lastPrice?.currency;
   return (
     <ListRow
-      title={line.buyerPartNumber || (product?.name ?? t('core.loading'))}
+      title={buyerNumber || (product?.name ?? t('core.loading'))}
       amount={formatMoney(calculateTypedTotal(line), pricing.currency)}
       facts={[
         product?.sku,
