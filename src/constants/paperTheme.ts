@@ -1,11 +1,12 @@
-import {MD3LightTheme, type MD3Theme} from 'react-native-paper';
+// Paper's Babel plugin does not know the name MD3LightTheme, which would bundle the whole library.
+import {DefaultTheme, type MD3Theme} from 'react-native-paper';
 import {colors} from './theme';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: 4,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.navy,
     background: colors.white,
     surface: colors.white,
