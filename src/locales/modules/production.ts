@@ -200,6 +200,7 @@ export const en = {
       done: '{{units}} reported as reworked',
     },
     outOfRange: 'Enter a whole number from 1 to {{max, number}}.',
+    outOfStock: 'A material is short. You can draw once it is in stock.',
     fixQuantity: 'Correct the quantity first.',
     limits: {
       undrawn: 'Material is still to be drawn for {{units}}',
@@ -396,7 +397,7 @@ export const en = {
     sampleRejected:
       'The sample is rejected. Check all {{reported, number}} and confirm that you did.',
     defectsMismatch:
-      'The reasons cover {{explained, number}}, but {{failed, number}} failed. Make them equal.',
+      '{{failed, number}} failed, but the reasons cover {{explained, number}}. Add or correct a reason under Failed units.',
     unknownReason:
       '“{{reason}}” is not in the company’s list of defect reasons. Choose one from the list.',
   },
@@ -584,6 +585,7 @@ export const zh: ChineseMessages<typeof en> = {
     report: {title: '报工', action: '报工 {{units}}', done: '已报工 {{units}}'},
     rework: {title: '返工报工', action: '返工报工 {{units}}', done: '已返工 {{units}}'},
     outOfRange: '请输入 1 到 {{max, number}} 之间的整数。',
+    outOfStock: '物料不足，入库后即可领料。',
     fixQuantity: '请先更正数量。',
     limits: {
       undrawn: '还有 {{units}}未领料',
@@ -764,7 +766,7 @@ export const zh: ChineseMessages<typeof en> = {
     sampleCountOutOfRange: '样本不良数应在 {{min, number}} 到 {{max, number}} 之间。',
     sampleRejected: '抽检不通过，请全检 {{reported, number}} 个并确认。',
     defectsMismatch:
-      '各原因合计 {{explained, number}}，但不合格数为 {{failed, number}}，两者必须相等。',
+      '不合格数为 {{failed, number}}，各原因合计为 {{explained, number}}。请在“不合格品”中添加或更正原因。',
     unknownReason: '“{{reason}}”不在公司的不良原因列表中，请从列表中选择。',
   },
 };

@@ -47,19 +47,19 @@ function UnitCostCards({plan, report}: PlanCostProps): ReactNode {
   const t = useTranslate();
   const {baseCurrency} = useCaller().company;
   const basis = plan.status === 'released' ? 'expected' : 'actual';
+  const division = report.expectedCost
+    ? t(`production.cost.division.${basis}`, {
+        total: formatMoney(report.expectedCost),
+        quantity: report.goodQuantity,
+      })
+    : undefined;
   return (
     <FigureCards
       cards={[
         {
           label: t(`production.cost.unitCost.${basis}`),
           value: formatPrice(report.unitCost, baseCurrency),
-          caption:
-            report.goodQuantity === 0
-              ? t('production.cost.nonePassed')
-              : t(`production.cost.division.${basis}`, {
-                  total: formatMoney(report.expectedCost),
-                  quantity: report.goodQuantity,
-                }),
+          caption: report.goodQuantity === 0 ? t('production.cost.nonePassed') : division,
         },
         {
           label: t('production.cost.planned'),
@@ -95,6 +95,7 @@ export function PlanCost({plan, report}: PlanCostProps): ReactNode {
   const {baseCurrency} = useCaller().company;
   const getOpener = useRecordOpener();
   const {variance, unvaluedSkus} = report;
+  const unvaluedMaterial = plan.materials.find(({sku}) => unvaluedSkus.includes(sku));
   return (
     <>
       <UnitCostCards plan={plan} report={report} />
@@ -102,6 +103,7 @@ export function PlanCost({plan, report}: PlanCostProps): ReactNode {
         <Notice
           title={t('production.cost.unknownTitle', {skus: formatList(unvaluedSkus)})}
           detail={t('production.cost.unknownHelp')}
+          onPress={getOpener('products', unvaluedMaterial?.productId)}
         />
       )}
       <SectionHeading icon="chart-bar" title={t('production.cost.breakdown')} />

@@ -55,7 +55,10 @@ export function useWorkEntry(workOrder: Redacted<WorkOrderDetail>): WorkEntry | 
     }
   };
 
-  const {disabledReason} = report.buttonProps;
+  const isOutOfStock = kind === 'draw' && getDrawableQuantity(workOrder) === 0;
+  const disabledReason = isOutOfStock
+    ? t('production.work.outOfStock')
+    : report.buttonProps.disabledReason;
   return {
     kinds,
     kind,
