@@ -28,9 +28,9 @@ function listPrefixes(terms: readonly string[]): string[] {
   return uniq(prefixes).sort((first, second) => first.length - second.length);
 }
 
-/** "Toyota Hilux N70" gives "Hilux N70" and "N70". Each Han character starts a word. */
+/** "Toyota Hilux N70" gives "Hilux N70" and "N70". Each group of a part number and each Han character starts a word. */
 function listWordSuffixes(text: string): string[] {
-  const words = text.split(/[\s/-]+|(?=[\u4e00-\u9fff])/);
+  const words = text.split(/[\s/.-]+|(?=[\u4e00-\u9fff])/);
   return range(1, Math.min(words.length, MAX_SEARCHED_WORDS)).map(index =>
     words.slice(index).join(' '),
   );
@@ -49,7 +49,7 @@ export function buildSearchPrefixes({
   const names = [name, ...vehicleModels];
   return uniq([
     ...listPrefixes([sku, ...numberSpellings, ...names]),
-    ...listPrefixes(names.flatMap(listWordSuffixes)),
+    ...listPrefixes([sku, ...oemNumbers, ...names].flatMap(listWordSuffixes)),
   ]).slice(0, MAX_PREFIXES_PER_LISTING);
 }
 

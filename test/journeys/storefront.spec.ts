@@ -71,6 +71,7 @@ test('a buyer without JavaScript inquires about a published part, and sales quot
     await page.getByLabel('Email').fill('kwame@accra');
     await page.getByRole('button', {name: 'Send inquiry'}).click();
     await expect(page.getByLabel('Email')).toHaveAccessibleDescription(/Enter an email address/);
+    await expect(page.getByLabel('Email')).toBeInViewport();
     await page.getByLabel('Email').fill('kwame@accra.test');
     await page.getByLabel('Email').press('Enter');
     await expect(page.getByRole('heading', {name: 'Thank you'})).toBeVisible();

@@ -191,6 +191,12 @@ describe('pages', () => {
     expect(await readStructuredData(id)).toMatchObject({'@type': 'Product', name: MARKUP});
   });
 
+  test('offer each word of a search that finds nothing', async () => {
+    expect(await getHtml('?q=corolla+wiper')).toMatch(
+      /href="[^"]*\?q=corolla".*href="[^"]*\?q=wiper"/,
+    );
+  });
+
   test('are in Chinese under zh/', async () => {
     expect(await getHtml('zh/')).toMatch(
       /<html lang="zh-CN">.*<title>产品目录 \| Harbor Brake Works<.*始于 1998 年/s,

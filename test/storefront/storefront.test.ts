@@ -33,6 +33,8 @@ describe('search', () => {
     '1k0615301ab',
     '1K0-615.3',
     '１Ｋ０ ６１５',
+    '615301',
+    '3120',
     'bd 31',
     'skoda oct',
     'Octavia',
@@ -42,7 +44,7 @@ describe('search', () => {
     'A2044211212',
   ])('finds a part by "%s"', text => expect(isFound(text)).toBe(true));
 
-  test.each(['615301', '1K0 615 302', '---'])('does not find a part by "%s"', text => {
+  test.each(['15301', '1K0 615 302', '---'])('does not find a part by "%s"', text => {
     expect(isFound(text)).toBe(false);
   });
 

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {MAX_COUNTED_LISTINGS, type CatalogResult} from '../catalogQuery';
 import {getCatalogPath, getPageHref} from '../links';
@@ -42,6 +43,27 @@ function Hero({site}: {site: Site}): ReactNode {
   );
 }
 
+/** A search matches one field, so "corolla brake" finds nothing where each of its words may. */
+function WordLinks({site, searchText}: Omit<CatalogPageProps, 'result'>): ReactNode {
+  const words = uniq(searchText.match(/\p{L}{3,}/gu) ?? []);
+  return (
+    words.length > 1 && (
+      <p className="words">
+        <span>{site.texts.tryOneWord}</span>
+        {words.map(word => (
+          <a
+            key={word}
+            className="button outline"
+            rel="nofollow"
+            href={getPageHref(site, getCatalogPath(word))}>
+            {word}
+          </a>
+        ))}
+      </p>
+    )
+  );
+}
+
 function NoResults({site, searchText}: CatalogPageProps): ReactNode {
   const {texts} = site;
   const href = getPageHref(site, `inquiry?${new URLSearchParams({part: searchText})}`);
@@ -51,8 +73,9 @@ function NoResults({site, searchText}: CatalogPageProps): ReactNode {
       headingTag="h2"
       title={texts.noMatchTitle}
       help={texts.noMatchHelp}
-      action={{label: texts.askForPart, href}}
-    />
+      action={{label: texts.askForPart, href}}>
+      <WordLinks site={site} searchText={searchText} />
+    </Message>
   ) : (
     <Message
       icon="nut"

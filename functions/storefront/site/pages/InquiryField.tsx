@@ -7,6 +7,7 @@ interface ControlProps {
   name: string;
   defaultValue: string;
   required: boolean;
+  autoFocus: boolean;
   'aria-invalid': boolean;
   'aria-describedby': string | undefined;
 }
@@ -41,6 +42,8 @@ export function InquiryField({
         name,
         defaultValue: form.values[name],
         required: !isOptional,
+        // Browsers scroll to the first such field, which on a phone is far below the notice.
+        autoFocus: error !== undefined,
         'aria-invalid': error !== undefined,
         'aria-describedby': description && descriptionId,
       })}

@@ -14,6 +14,7 @@ interface MessageProps {
   help: string;
   action?: {label: string; href: string};
   headingTag?: 'h1' | 'h2';
+  children?: ReactNode;
 }
 
 export function Message({
@@ -22,12 +23,14 @@ export function Message({
   help,
   action,
   headingTag: Heading = 'h1',
+  children,
 }: MessageProps): ReactNode {
   return (
     <div className={icon === 'check' ? 'message success' : 'message'}>
       <Icon name={icon} />
       <Heading>{title}</Heading>
       <p>{help}</p>
+      {children}
       {action && (
         <a className="button" href={action.href}>
           {action.label}

@@ -41,6 +41,8 @@ label { font-size: 14px; font-weight: 600; }
 .message { display: grid; justify-items: center; gap: 12px; max-width: 520px; margin: auto; padding: 56px 16px; text-align: center; }
 .message .icon { width: 72px; height: 72px; padding: 18px; border-radius: 50%; background: var(--strip); color: var(--navy); }
 .message.success .icon { background: var(--green-soft); color: var(--green); }
+.words { display: flex; flex-wrap: wrap; justify-content: center; gap: 8px; }
+.words span { width: 100%; }
 .message p { margin-bottom: 8px; color: var(--muted); }
 `;
 
