@@ -70,6 +70,22 @@ export async function payPurchaseOrder(company: SimulatedCompany, orderId: strin
   }
 }
 
+/** Pays the order and cancels it. Returns the id of the pending refund from the supplier. */
+export async function cancelPaidPurchaseOrder(
+  company: SimulatedCompany,
+  orderId: string,
+): Promise<string> {
+  await payPurchaseOrder(company, orderId);
+  const order = await company.readVersion('purchaseOrders', orderId);
+  await company.call('buyer', 'purchasing.cancelOrder', {...order, reason: 'No longer needed'});
+  const {payments} = await company.readRecord('purchaseOrders', orderId);
+  const refund = payments.find(({kind}) => kind === 'receivable');
+  if (!refund) {
+    throw new Error(`Cancelling purchase order ${orderId} created no receivable`);
+  }
+  return refund.id;
+}
+
 /** Enters a delivery, by default of everything still to come. Returns the pending note's id. */
 export async function enterDelivery(
   company: SimulatedCompany,

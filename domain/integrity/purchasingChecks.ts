@@ -1,13 +1,13 @@
 import {isEqual, pick, sumBy} from 'es-toolkit';
 import {getSignedAmount} from '../afterSales/cases';
-import {subtractAmounts, ZERO_AMOUNT} from '../core/decimal';
+import {isPositive, subtractAmounts, ZERO_AMOUNT} from '../core/decimal';
 import {isMoneyDocActive, type MoneyDoc} from '../finance/records';
 import {getPlanShare} from '../purchasing/allocations';
 import {derivePlanProgress} from '../purchasing/plans';
 import {getOpenStatus, isOrderOpen} from '../purchasing/progress';
 import type {PurchaseOrder, PurchasePlan} from '../purchasing/records';
 import type {StockDoc} from '../stockDocs/records';
-import {isPosted} from '../stockDocs/rules';
+import {isPosted, isUndecided} from '../stockDocs/rules';
 import {
   checkRule,
   compareFigures,
@@ -31,18 +31,20 @@ export function checkDeliveries({lines}: PurchaseOrder, notes: readonly StockDoc
   ];
 }
 
-/** The paid and the requested amounts, less the supplier's refunds, settle the order exactly. */
+/** The paid and the requested amounts, less the supplier's refunds, settle the order exactly, unless a refund was given up. */
 export function checkSupplierPayments(
   order: PurchaseOrder,
   moneyDocs: readonly MoneyDoc[],
 ): Mismatch[] {
   const payments = moneyDocs.filter(isMoneyDocActive);
+  const dueAmount = order.status === 'cancelled' ? ZERO_AMOUNT : order.purchaseAmount;
+  const settledAmount = subtractAmounts(0, ...payments.map(getSignedAmount));
+  const isRefundGivenUp =
+    isPositive(subtractAmounts(settledAmount, dueAmount)) &&
+    !payments.some(isUndecided) &&
+    moneyDocs.some(({purpose, status}) => purpose === 'supplierRefund' && status === 'withdrawn');
   return [
-    ...compareFigures(
-      'purchaseAmount',
-      order.status === 'cancelled' ? ZERO_AMOUNT : order.purchaseAmount,
-      subtractAmounts(0, ...payments.map(getSignedAmount)),
-    ),
+    ...(isRefundGivenUp ? [] : compareFigures('purchaseAmount', dueAmount, settledAmount)),
     ...checkRule(
       'status',
       !isOrderOpen(order) || order.status === getOpenStatus({...order, payments}),

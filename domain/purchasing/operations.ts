@@ -144,6 +144,11 @@ const orderOperations = {
     input: versionedInputSchema,
     access: BUYER_ACCESS,
   }),
+  /** Gives up a supplier's refund that finance reported as not received, such as a forfeited deposit. */
+  'purchasing.withdrawRefund': defineCommand<ReasonInput, SavedRecord>({
+    input: reasonInputSchema,
+    access: BUYER_ACCESS,
+  }),
   'purchasing.closeOrder': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,
     access: BUYER_ACCESS,

@@ -55,3 +55,10 @@ export function getDuePayments(
     {kind: 'payable', purpose: 'purchaseBalance', purchaseAmount: balance},
   ];
 }
+
+export function isRejectedRefund({
+  purpose,
+  status,
+}: Pick<PurchasePayment, 'purpose' | 'status'>): boolean {
+  return purpose === 'supplierRefund' && status === 'rejected';
+}

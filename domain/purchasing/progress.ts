@@ -17,6 +17,13 @@ export function getReceivableQuantity(line: LineProgress): number {
   return line.quantity - line.receivedQuantity - line.pendingQuantity;
 }
 
+/** Returns the lines that await a delivery, each with the `quantity` still to come. */
+export function getReceivableLines<Line extends LineProgress>(lines: readonly Line[]): Line[] {
+  return lines
+    .map(line => ({...line, quantity: getReceivableQuantity(line)}))
+    .filter(line => line.quantity > 0);
+}
+
 export function isFullyReceived({lines}: OrderProgress): boolean {
   return lines.every(line => line.receivedQuantity === line.quantity);
 }

@@ -1,6 +1,7 @@
 import {AppError} from '../core/errors';
 import {createQuantityLookup, type ProductQuantity} from '../core/productLines';
 import {selectProductLines} from '../stockDocs/rules';
+import type {StockingLine} from './operations';
 import type {ShippingLine, ShippingPlan} from './records';
 import {isPlanOpen} from './shortfalls';
 
@@ -89,4 +90,9 @@ export function splitLines({lines}: PlanLines): {
     .map(line => ({...line, quantity: getUnlockedQuantity(line), lockedQuantity: 0}))
     .filter(line => line.quantity > 0);
   return {readyLines, backorderLines};
+}
+
+/** True when the plan's warehouse has stock that the plan still needs. */
+export function hasLockableStock(lines: readonly StockingLine[]): boolean {
+  return lines.some(line => line.lockedQuantity < line.quantity && line.availableQuantity > 0);
 }

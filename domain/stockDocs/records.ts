@@ -36,6 +36,8 @@ export interface StockDocLine extends ProductSnapshot {
   /** The first of the lots moved, up to this line's share of MAX_LOTS_PER_NOTE. Empty until approval. */
   lots: LotQuantity[];
   lotCount: number;
+  /** Only on a count, whose `quantity` is the difference. */
+  countedQuantity?: number;
   /** Only on a revaluation. `from` is null when the product had no cost. */
   unitCostChange?: {from: Decimal | null; to: Decimal};
   /** Only on an approved return: the part of `quantity` that did not enter stock. */

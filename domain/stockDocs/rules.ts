@@ -2,10 +2,8 @@ import {AppError} from '../core/errors';
 import type {ProductLine, ProductQuantity} from '../core/productLines';
 import type {MoneyDoc} from '../finance/records';
 import {toProductSnapshot, type ProductSnapshot} from '../products/records';
-import type {LedgerEntry} from '../stock/postings';
 import type {MovementSource} from '../stock/records';
-import {toStockDocLines} from './lines';
-import type {StockDoc, StockDocKind, StockDocLine, StockDocStatus} from './records';
+import type {StockDoc, StockDocKind, StockDocStatus} from './records';
 
 /** A production receipt belongs to its inspection, and a revaluation is corrected by another. */
 const IRREVERSIBLE_KINDS: readonly StockDocKind[] = ['productionIn', 'revaluation', 'reversal'];
@@ -62,21 +60,4 @@ export function selectProductLines(
     throw new AppError('stockDocs.noQuantities');
   }
   return lines;
-}
-
-/** Describes the ledger `entries` that undid `original`. A transfer lists only the side that received the goods back. */
-export function buildReversalLines(
-  original: StockDoc,
-  entries: readonly LedgerEntry[],
-): StockDocLine[] {
-  const snapshots = new Map(original.lines.map(line => [line.productId, toProductSnapshot(line)]));
-  return toStockDocLines(
-    entries
-      .filter(entry => entry.quantity !== 0 && entry.warehouseId === original.warehouseId)
-      .reverse()
-      .flatMap(({productId, quantity, totalCost, lots}) => {
-        const snapshot = snapshots.get(productId);
-        return snapshot ? [{...snapshot, quantity, totalCost, lots}] : [];
-      }),
-  );
 }

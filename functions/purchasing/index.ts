@@ -2,7 +2,7 @@ import type {purchasingOperations} from '../../domain/purchasing/operations';
 import type {ServerModule} from '../core/serverModule';
 import {cancelPurchaseOrder, closePurchaseOrder, closePurchaseOrderShort} from './endOrder';
 import {syncOrderQuantities} from './orderTrigger';
-import {mirrorPayment, resendPayments} from './payments';
+import {mirrorPayment, resendPayments, withdrawSupplierRefund} from './payments';
 import {acknowledgeArrival, cancelPurchasePlan, savePurchasePlan} from './plans';
 import {cancelPlansOfDemand, syncPlanIncoming} from './planTriggers';
 import {
@@ -30,6 +30,7 @@ export const purchasingServer: ServerModule<typeof purchasingOperations> = {
     'purchasing.saveOrder': savePurchaseOrder,
     'purchasing.receive': receiveDelivery,
     'purchasing.resendPayments': resendPayments,
+    'purchasing.withdrawRefund': withdrawSupplierRefund,
     'purchasing.closeOrder': closePurchaseOrder,
     'purchasing.closeOrderShort': closePurchaseOrderShort,
     'purchasing.cancelOrder': cancelPurchaseOrder,

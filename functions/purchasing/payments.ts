@@ -2,7 +2,7 @@ import {isEqual} from 'es-toolkit';
 import {AppError} from '../../domain/core/errors';
 import {toSavedRecord} from '../../domain/core/records';
 import {isMoneyDocActive, type MoneyDoc} from '../../domain/finance/records';
-import {getDuePayments, type DuePayment} from '../../domain/purchasing/payments';
+import {getDuePayments, isRejectedRefund, type DuePayment} from '../../domain/purchasing/payments';
 import {getOpenStatus, isOrderOpen} from '../../domain/purchasing/progress';
 import type {PurchaseOrder, PurchasePayment} from '../../domain/purchasing/records';
 import {isUndecided} from '../../domain/stockDocs/rules';
@@ -48,6 +48,20 @@ export const resendPayments: Handler<'purchasing.resendPayments'> = async (conte
     throw new AppError('purchasing.noRejectedPayment');
   }
   await requestDuePayments(context, order);
+  return toSavedRecord(order);
+};
+
+export const withdrawSupplierRefund: Handler<'purchasing.withdrawRefund'> = async (
+  context,
+  {id, reason},
+) => {
+  const order = await context.store.get('purchaseOrders', id);
+  const refund = order.payments.find(isRejectedRefund);
+  if (!refund) {
+    throw new AppError('purchasing.noRejectedPayment');
+  }
+  await withdrawMoneyDoc(context, refund.id);
+  addHistory(context, 'purchaseOrders', id, 'purchasing.refundWithdrawn', {reason});
   return toSavedRecord(order);
 };
 

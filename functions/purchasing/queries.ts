@@ -3,6 +3,7 @@ import {canViewRecord} from '../../domain/access/scope';
 import {mergeProductLines} from '../../domain/core/productLines';
 import {getPaidAmount} from '../../domain/purchasing/payments';
 import {getUnorderedLines} from '../../domain/purchasing/plans';
+import {getReceivableLines} from '../../domain/purchasing/progress';
 import {UNDELIVERED_STATUSES} from '../../domain/purchasing/records';
 import {toPurchaseOrderRow, toPurchasePlanRow} from '../../domain/purchasing/rows';
 import {toStockDocRow} from '../../domain/stockDocs/rows';
@@ -95,8 +96,10 @@ export const summarizePurchasePlan: Summarizer<'purchasePlans'> = ({company}, pl
   });
 };
 
-export const summarizePurchaseOrder: Summarizer<'purchaseOrders'> = ({company}, order) => ({
-  ...summarizeGoods(company, order.supplierName, order),
-  purchaseAmount: order.purchaseAmount,
-  currency: order.currency,
-});
+/** Counts what is still to be delivered, for as long as anything is. */
+export const summarizePurchaseOrder: Summarizer<'purchaseOrders'> = ({company}, order) => {
+  const {supplierName, warehouseId, purchaseAmount, currency} = order;
+  const receivableLines = getReceivableLines(order.lines);
+  const lines = receivableLines.length > 0 ? receivableLines : order.lines;
+  return {...summarizeGoods(company, supplierName, {warehouseId, lines}), purchaseAmount, currency};
+};

@@ -10,12 +10,20 @@ import {postStockDoc} from './postStockDoc';
 
 export const postCount: Handler<'stock.postCount'> = async (context, input) => {
   const warehouse = getWarehouse(context.company, input.warehouseId);
-  const stockDoc = await postStockDoc(context, {...input, kind: 'count'}, (source, stocks) => {
-    const lines = zipWith(stocks, input.lines, (stock, line) =>
-      calculateCountDifference(stock, warehouse, line),
-    );
-    return adjustStock(context, {source, warehouseId: warehouse.id, lines});
-  });
+  const stockDoc = await postStockDoc(
+    context,
+    {...input, kind: 'count'},
+    async (source, stocks) => {
+      const lines = zipWith(stocks, input.lines, (stock, line) =>
+        calculateCountDifference(stock, warehouse, line),
+      );
+      const postedLines = await adjustStock(context, {source, warehouseId: warehouse.id, lines});
+      return zipWith(postedLines, input.lines, (posted, {quantity}) => ({
+        ...posted,
+        countedQuantity: quantity,
+      }));
+    },
+  );
   return toSavedRecord(stockDoc);
 };
 

@@ -1,5 +1,6 @@
+import {buildReversalLines} from '../../domain/stockDocs/lines';
 import type {StockDoc} from '../../domain/stockDocs/records';
-import {buildReversalLines, toMovementSource} from '../../domain/stockDocs/rules';
+import {toMovementSource} from '../../domain/stockDocs/rules';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {reverseMovements} from '../stock/ledger';

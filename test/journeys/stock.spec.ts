@@ -87,7 +87,7 @@ test('a clerk adds a warehouse, transfers stock to it and opens the note', async
   await app.tapButton('Add products');
   await app.tapRow('BD-3120');
   await app.tapButton('Add 1 product');
-  await app.fillFields({Quantity: 101});
+  await app.fillFields({Note: 'Ready for loading', Quantity: 101});
   await app.tapButton('Post transfer');
   await expect(app.getText('Only 100 of BD-3120 are available')).toBeVisible();
   await app.fillFields({Quantity: 40});
@@ -124,13 +124,21 @@ test('a clerk recounts a part that moved during the count, then takes out damage
   await expect(app.getFigure('On hand')).toContainText('105');
 });
 
-test('Finance gives unvalued stock its cost', async ({app, company}) => {
+test('Finance gives unvalued stock a wrong cost and corrects it', async ({app, company}) => {
   await createProduct(company, {...BRAKE_DISC, unitCost: null});
   await app.signIn(company, 'finance');
   await app.tapButton('Products');
   await app.tapRow('BD-3120');
   await app.tapRow('This part has no cost yet');
+  await app.fillFields({'New unit cost': '285', Reason: 'Supplier invoice'});
+  await app.tapButton('Post revaluation');
+  await app.tapTab('Movements');
+  await app.tapRow('ADJ-0001');
+  await app.tapButton('More actions');
+  await app.tapRow('Revalue again');
   await app.fillFields({'New unit cost': '28.5', Reason: 'Supplier invoice'});
   await app.tapButton('Post revaluation');
+  await app.tapButton('Back');
+  await app.tapTab('Stock');
   await expect(app.getFigure('Stock value')).toContainText('¥2,850.00');
 });

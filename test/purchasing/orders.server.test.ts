@@ -1,6 +1,7 @@
 import {SimulatedCompany} from '../../dev/company/SimulatedCompany';
 import {approveMoneyDoc, rejectMoneyDoc} from '../../dev/scenarios/finance';
 import {
+  cancelPaidPurchaseOrder,
   enterDelivery,
   payPurchaseOrder,
   receiveDelivery,
@@ -238,5 +239,25 @@ describe('ending an order', () => {
     await endOrder('purchasing.cancelOrder', orderId);
     const {rows} = await company.call('buyer', 'purchasing.listOrders', {status: 'cancelled'});
     expect(rows[0]?.id).toBe(orderId);
+  });
+});
+
+describe("giving up a supplier's refund", () => {
+  async function withdrawRefund(orderId: string) {
+    const input = await readReasonInput(company, 'purchaseOrders', orderId);
+    return company.call('buyer', 'purchasing.withdrawRefund', input);
+  }
+
+  test("ends the buyer's task once finance has rejected it", async () => {
+    const {orderId} = await placeOrderOfFive(company);
+    await rejectMoneyDoc(company, await cancelPaidPurchaseOrder(company, orderId));
+    await withdrawRefund(orderId);
+    expect((await company.readRecord('purchaseOrders', orderId)).pendingSteps).toEqual([]);
+  });
+
+  test('is refused while finance still expects it', async () => {
+    const {orderId} = await placeOrderOfFive(company);
+    await cancelPaidPurchaseOrder(company, orderId);
+    await expectRefusal(withdrawRefund(orderId), 'purchasing.noRejectedPayment');
   });
 });

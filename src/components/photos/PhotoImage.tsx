@@ -1,13 +1,6 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
-import type {ReactNode} from 'react';
-import {
-  Image,
-  StyleSheet,
-  View,
-  type ImageResizeMode,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {useEffect, useState, type ReactNode} from 'react';
+import {Image, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {toDataUri, type ImageFile} from '../../../domain/media/records';
 import {colors, radius, sizes} from '../../constants/theme';
 import {useTranslate} from '../../locales/i18n';
@@ -21,12 +14,13 @@ export type PhotoContent = string | ImageFile;
 
 interface PhotoImageProps {
   content: PhotoContent;
-  resizeMode?: ImageResizeMode;
-  /** Must give the image its size. */
+  /** Takes its height from the photo's aspect ratio instead of cropping it. */
+  isUncropped?: boolean;
+  /** Must give the image its width, and its height unless `isUncropped` is set. */
   style: StyleProp<ViewStyle>;
 }
 
-export function PhotoImage({content, resizeMode = 'cover', style}: PhotoImageProps): ReactNode {
+export function PhotoImage({content, isUncropped, style}: PhotoImageProps): ReactNode {
   const t = useTranslate();
   const {mediaStore} = useServices();
   const stored = useQuery({
@@ -39,18 +33,24 @@ export function PhotoImage({content, resizeMode = 'cover', style}: PhotoImagePro
       previousQuery?.queryKey[1] === content ? previous : undefined,
   });
   const uri = typeof content === 'string' ? stored.data : toDataUri(content);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  useEffect(() => {
+    if (uri && isUncropped) {
+      Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+    }
+  }, [uri, isUncropped]);
   const placeholder = stored.isError ? (
     <Icon name="image-off-outline" size={sizes.barIcon} color="muted" />
   ) : (
     <Spinner />
   );
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, isUncropped && {aspectRatio}, style]}>
       {uri ? (
         <Image
           accessibilityLabel={t('media.photo')}
           source={{uri}}
-          resizeMode={resizeMode}
+          resizeMode={isUncropped ? 'contain' : 'cover'}
           style={StyleSheet.absoluteFill}
         />
       ) : (

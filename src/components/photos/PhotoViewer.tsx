@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {ScrollView, useWindowDimensions} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useTranslate} from '../../locales/i18n';
 import {layout} from '../base/layout';
 import {ActionBar} from '../frame/ActionBar';
@@ -13,13 +13,12 @@ interface PhotoViewerProps {
   onRemove?: () => unknown;
 }
 
-const WINDOW_HEIGHT_SHARE = 0.6;
 /** Makes the print of a bank slip legible. */
-const ZOOMED_SIZE = {width: 900, height: 900};
+const ZOOMED_STYLE = {width: 1000};
+const FITTED_STYLE = {width: '100%'} as const;
 
 export function PhotoViewer({title, contents, onClose, onRemove}: PhotoViewerProps): ReactNode {
   const t = useTranslate();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
   const [isZoomed, setIsZoomed] = useState(false);
 
   function removePhoto(): void {
@@ -43,20 +42,17 @@ export function PhotoViewer({title, contents, onClose, onRemove}: PhotoViewerPro
           ]}
         />
       }>
-      {contents.map((content, index) =>
-        isZoomed ? (
-          <ScrollView key={index} horizontal style={layout.block}>
-            <PhotoImage content={content} resizeMode="contain" style={ZOOMED_SIZE} />
-          </ScrollView>
-        ) : (
-          <PhotoImage
-            key={index}
-            content={content}
-            resizeMode="contain"
-            style={[layout.block, {height}]}
-          />
-        ),
-      )}
+      {contents.map((content, index) => (
+        <View key={index} style={layout.block}>
+          {isZoomed ? (
+            <ScrollView horizontal>
+              <PhotoImage content={content} isUncropped style={ZOOMED_STYLE} />
+            </ScrollView>
+          ) : (
+            <PhotoImage content={content} isUncropped style={FITTED_STYLE} />
+          )}
+        </View>
+      ))}
     </Sheet>
   );
 }

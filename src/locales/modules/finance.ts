@@ -37,7 +37,7 @@ export const en = {
     excessCollection: 'Refund of unshipped goods',
   },
   steps: {
-    pay: {label: 'Payable', title: 'Pay this amount', approve: 'Pay'},
+    pay: {label: 'Payable', title: 'Make the payment', approve: 'Pay'},
     receive: {label: 'Receivable', title: 'Confirm that the money arrived', approve: 'Confirm'},
     resubmit: {label: 'Refund', title: 'Send the refund again, or withdraw it'},
   },
@@ -93,7 +93,7 @@ export const zh: ChineseMessages<typeof en> = {
     excessCollection: '未发货部分退款',
   },
   steps: {
-    pay: {label: '付款', title: '支付这笔款项', approve: '付款'},
+    pay: {label: '付款', title: '办理付款', approve: '付款'},
     receive: {label: '收款', title: '确认款项已到账', approve: '确认'},
     resubmit: {label: '退款', title: '重新提交或撤回退款'},
   },

@@ -53,6 +53,11 @@ export const en = {
   toCome: '{{units}} to come',
   receiveHelp: 'Enter what arrived in this delivery, or 0. The rest can follow later.',
   createInbound: 'Create inbound note',
+  sendToSupplier: 'Send to supplier',
+  withdrawRefund: {
+    label: 'Give up refund',
+    help: 'The supplier keeps what was paid, and finance stops waiting for it.',
+  },
   cancelOrder: {
     label: 'Cancel order',
     help: 'Unpaid amounts are withdrawn and anything paid is claimed back. Its plans reopen.',
@@ -106,6 +111,7 @@ export const en = {
     returnedToPlan: 'Quantities came back from {{number}}',
     demandCancelled: 'Cancelled together with {{number}}',
     paymentSettled: '{{number}} settled',
+    refundWithdrawn: 'Refund given up: {{reason}}',
   },
   errors: {
     alreadyReceived: 'Goods have been received on this order. Close it short instead.',
@@ -178,6 +184,11 @@ export const zh: ChineseMessages<typeof en> = {
   toCome: '待收 {{units}}',
   receiveHelp: '请填写本次到货数量，未到填 0，其余可稍后再收。',
   createInbound: '生成入库单',
+  sendToSupplier: '发给供应商',
+  withdrawRefund: {
+    label: '放弃退款',
+    help: '已付款项不再向供应商追回，财务无需继续跟进。',
+  },
   cancelOrder: {
     label: '取消订单',
     help: '未付款项将撤回，已付款项将向供应商追回，相关计划会重新打开。',
@@ -231,6 +242,7 @@ export const zh: ChineseMessages<typeof en> = {
     returnedToPlan: '{{number}} 的部分数量已退回计划',
     demandCancelled: '随 {{number}} 一并取消',
     paymentSettled: '{{number}} 已结清',
+    refundWithdrawn: '放弃退款：{{reason}}',
   },
   errors: {
     alreadyReceived: '该订单已有收货，请改用提前结案。',

@@ -85,7 +85,7 @@ export const en = {
     },
     coverShortfall: {
       label: 'Shortfall',
-      title: 'Buy or make what is short',
+      title: 'Lock, buy or make what is short',
     },
     lockArrivals: {
       label: 'Arrival',
@@ -205,7 +205,7 @@ export const zh: ChineseMessages<typeof en> = {
     },
     coverShortfall: {
       label: '缺货',
-      title: '采购或生产缺少的货物',
+      title: '锁定、采购或生产缺少的货物',
     },
     lockArrivals: {
       label: '到货',

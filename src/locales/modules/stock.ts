@@ -111,7 +111,7 @@ export const en = {
       '{{locked, number}} of {{sku}} are locked for orders in {{warehouse}}, so the count cannot be lower. Release them on their shipping plans first.',
     duplicateWarehouse: 'There is already a warehouse called {{name}}.',
     lotAlreadyIssued:
-      'Only {{remaining, number}} of {{sku}} from lot {{lot}} are left in {{warehouse}}. First reverse what took the rest, which the product’s Movements list, or correct the quantity with Adjust stock.',
+      '{{sku}} has already been issued from lot {{lot}}: {{warehouse}} has {{remaining, number}} left. Reverse those issues first (see the product’s Movements), or use Adjust stock.',
     movedDuringCount:
       '{{sku}} moved while you were counting: {{onHand, number}} are now on hand in {{warehouse}}. Check your count and post again.',
     notAvailable:

@@ -35,6 +35,7 @@ export const en = {
   restockHelp: 'Enter what cannot be sold again. The rest goes back into stock.',
   restockCount: 'Restock {{restocked, number}} of {{returned, number}}',
   approveReceipt: 'Approve receipt',
+  counted: '{{quantity, number}} counted',
   scrap: 'Scrap',
   scrapped: '{{quantity, number}} scrapped',
   withdraw: {
@@ -153,6 +154,7 @@ export const zh: ChineseMessages<typeof en> = {
   restockHelp: '请填写无法再销售的数量，其余将重新入库。',
   restockCount: '退回 {{returned, number}}，入库 {{restocked, number}}',
   approveReceipt: '确认收货',
+  counted: '实盘 {{quantity, number}}',
   scrap: '报废',
   scrapped: '报废 {{quantity, number}}',
   withdraw: {

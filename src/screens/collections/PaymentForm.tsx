@@ -40,9 +40,12 @@ interface PaymentFormProps extends CollectionPlan {
   item: CollectionItem | undefined;
 }
 
-function getInitialValues({order, item}: PaymentFormProps): FormValues<PaymentInput> {
+function getInitialValues({order, items, item}: PaymentFormProps): FormValues<PaymentInput> {
   const {id, version} = item ?? order;
-  const paidAmount = item?.paidAmount ?? item?.plannedAmount ?? getOutstanding(order);
+  const paidAmount =
+    item?.paidAmount ??
+    item?.plannedAmount ??
+    subtractAmounts(getOutstanding(order), getSubmittedAmount(items));
   return {
     id,
     version,

@@ -90,7 +90,7 @@ function PurchaseOrderView({detail, refetch}: PurchaseOrderBodyProps): ReactNode
           ]}
         />
       )}
-      <PurchaseOrderActions {...detail} />
+      <PurchaseOrderActions {...detail} onShare={documentSheet.open} />
       {documentSheet.isOpen && (
         <DocumentSheet source={{collection: 'purchaseOrders', id}} onClose={documentSheet.close} />
       )}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Redacted} from '../../../domain/access/hiddenFields';
 import {getEntryName} from '../../../domain/company/directory';
-import {getReceivableQuantity} from '../../../domain/purchasing/progress';
+import {getReceivableLines} from '../../../domain/purchasing/progress';
 import type {PurchaseOrder} from '../../../domain/purchasing/records';
 import {useFreshQuery} from '../../api/useFreshQuery';
 import {Paragraph} from '../../components/blocks/containers';
@@ -21,15 +21,12 @@ function ReceiveGoodsForm({order}: {order: Redacted<PurchaseOrder>}): ReactNode 
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {company} = useCaller();
-  const lines = order.lines.filter(line => getReceivableQuantity(line) > 0);
+  const lines = getReceivableLines(order.lines);
   const commandForm = useCommandForm(
     'purchasing.receive',
     {
       id: order.id,
-      lines: lines.map(line => ({
-        productId: line.productId,
-        quantity: getReceivableQuantity(line),
-      })),
+      lines: lines.map(({productId, quantity}) => ({productId, quantity})),
     },
     {onSaved: ({id}) => navigation.replace('StockDocDetail', {id})},
   );
@@ -53,7 +50,7 @@ function ReceiveGoodsForm({order}: {order: Redacted<PurchaseOrder>}): ReactNode 
           product={line}
           label={t('purchasing.receivedNow')}
           limitText={t('purchasing.toCome', {
-            units: formatUnits(getReceivableQuantity(line), line.unit),
+            units: formatUnits(line.quantity, line.unit),
           })}
         />
       ))}

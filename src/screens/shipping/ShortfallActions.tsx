@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {createQuantityLookup} from '../../../domain/core/productLines';
 import type {ShippingPlanDetail} from '../../../domain/shipping/operations';
 import {getShortfalls} from '../../../domain/shipping/shortfalls';
-import {needsStocking} from '../../../domain/shipping/stocking';
+import {hasLockableStock, needsStocking} from '../../../domain/shipping/stocking';
 import {layout} from '../../components/base/layout';
 import {ButtonRow} from '../../components/frame/ActionBar';
 import {useAccess} from '../../hooks/useAccess';
@@ -27,7 +27,10 @@ export function ShortfallActions({
     .filter(line => line.quantity > 0);
   const routedLines = shortLines.filter(line => line.hasRoute);
   const isOffered =
-    shortLines.length > 0 && !needsStocking(plan) && canCall('shipping.generatePurchasePlan');
+    shortLines.length > 0 &&
+    !needsStocking(plan) &&
+    !hasLockableStock(stockingLines.filter(line => getShortfall(line.productId) > 0)) &&
+    canCall('shipping.generatePurchasePlan');
   return (
     <>
       {isOffered && (

@@ -65,38 +65,26 @@ export function ShortfallSheet({planId, method, lines, onClose}: ShortfallSheetP
         />
       }>
       <Paragraph>{t(`shipping.${method}.help`)}</Paragraph>
-      {lines.map(
-        ({
-          productId,
-          sku,
-          name,
-          quantity,
-          unit,
-          hasRoute,
-          availableQuantity,
-          elsewhereQuantity,
-        }) => (
-          <ListRow
-            key={productId}
-            title={name}
-            amount={formatUnits(quantity, unit)}
-            facts={[
-              sku,
-              method === 'purchase' && hasRoute && t('shipping.canBeMade'),
-              availableQuantity > 0 && t('shipping.available', {quantity: availableQuantity}),
-              elsewhereQuantity > 0 && t('shipping.elsewhere', {quantity: elsewhereQuantity}),
-            ]}
-            onPress={() => toggleProduct(productId)}
-            leading={
-              <SelectionCheckbox
-                name={sku}
-                value={productIds.includes(productId)}
-                onChange={() => toggleProduct(productId)}
-              />
-            }
-          />
-        ),
-      )}
+      {lines.map(({productId, sku, name, quantity, unit, hasRoute, elsewhereQuantity}) => (
+        <ListRow
+          key={productId}
+          title={name}
+          amount={formatUnits(quantity, unit)}
+          facts={[
+            sku,
+            method === 'purchase' && hasRoute && t('shipping.canBeMade'),
+            elsewhereQuantity > 0 && t('shipping.elsewhere', {quantity: elsewhereQuantity}),
+          ]}
+          onPress={() => toggleProduct(productId)}
+          leading={
+            <SelectionCheckbox
+              name={sku}
+              value={productIds.includes(productId)}
+              onChange={() => toggleProduct(productId)}
+            />
+          }
+        />
+      ))}
     </Sheet>
   );
 }

@@ -1,7 +1,12 @@
 import {sumBy} from 'es-toolkit';
 import type {ShippingPlanDetail} from '../../../domain/shipping/operations';
 import {isPlanOpen} from '../../../domain/shipping/shortfalls';
-import {getUnlockedQuantity, hasLocks, needsStocking} from '../../../domain/shipping/stocking';
+import {
+  getUnlockedQuantity,
+  hasLockableStock,
+  hasLocks,
+  needsStocking,
+} from '../../../domain/shipping/stocking';
 import {useCommand} from '../../api/useCommand';
 import type {ButtonProps} from '../../components/base/Button';
 import type {OptionalItems} from '../../components/base/optionalItems';
@@ -72,10 +77,7 @@ export function useStockingActions({
     variant: 'secondary',
     onPress: splitAndSubmit,
   };
-  const hasLockableStock = stockingLines.some(
-    line => line.lockedQuantity < line.quantity && line.availableQuantity > 0,
-  );
-  if (needsStocking(plan) || hasLockableStock) {
+  if (needsStocking(plan) || hasLockableStock(stockingLines)) {
     const label = t(status === 'planned' ? 'shipping.stockOrder' : 'shipping.lockAvailable');
     return [splitAction, {...stock.buttonProps, label, onPress: () => stock.run({id})}];
   }

@@ -43,6 +43,8 @@ export function StockDocLineRow({kind, line}: StockDocLineRowProps): ReactNode {
       amountColor={quantity < 0 ? 'red' : undefined}
       facts={[
         sku,
+        line.countedQuantity !== undefined &&
+          t('stockDocs.counted', {quantity: line.countedQuantity}),
         lotCount > 0 && t('stockDocs.lotCount', {count: lotCount}),
         totalCost && formatMoney(totalCost, company.baseCurrency),
       ]}

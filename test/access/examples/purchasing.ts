@@ -78,6 +78,10 @@ export const PURCHASING_EXAMPLES = [
     BUYERS,
     ({partReceivedPurchase}) => partReceivedPurchase,
   ),
+  defineExample('purchasing.withdrawRefund', BUYERS, ({unrefundedPurchase}) => ({
+    ...unrefundedPurchase,
+    ...WITH_REASON,
+  })),
   defineExample('purchasing.closeOrder', BUYERS, ({receivedPurchase}) => receivedPurchase),
   defineExample('purchasing.closeOrderShort', BUYERS, ({partReceivedPurchase}) => ({
     ...partReceivedPurchase,

@@ -15,6 +15,7 @@ import {
 } from '../../../dev/scenarios/production';
 import {createProduct} from '../../../dev/scenarios/products';
 import {
+  cancelPaidPurchaseOrder,
   createPurchasePlan,
   receiveDelivery,
   savePurchaseOrder,
@@ -157,11 +158,14 @@ export async function createPurchasingRecords(
   await receiveDelivery(company, partReceivedPurchase, [{...line, quantity: 5}]);
   await rejectMoneyDoc(company, await readPaymentId(partReceivedPurchase));
   const paidPayable = await approveMoneyDoc(company, await readPaymentId(receivedPurchase));
+  const unrefundedPurchase = await savePurchaseOrder(company, terms);
+  await rejectMoneyDoc(company, await cancelPaidPurchaseOrder(company, unrefundedPurchase));
   return {
     purchaseOrder,
     receivedPurchase,
     partReceivedPurchase,
     supplierPayment: await readPaymentId(purchaseOrder),
+    unrefundedPurchase,
     paidPayable: paidPayable.id,
     approvedInbound: await receiveDelivery(company, receivedPurchase),
     purchasePlan: await createPurchasePlan(company, {lines: [line]}),

@@ -1,3 +1,4 @@
+import {isRejectedRefund} from '../../../domain/purchasing/payments';
 import {pick} from 'es-toolkit';
 import {sumByProduct, type ProductQuantity} from '../../../domain/core/productLines';
 import {getUnorderedLines, isPlanEditable} from '../../../domain/purchasing/plans';
@@ -123,6 +124,12 @@ export const purchasingCommands = [
     weight: 4,
     filter: order => order.payments.some(payment => payment.status === 'rejected'),
     buildInput: toVersionedInput,
+  }),
+  defineGenerator('purchasing.withdrawRefund', {
+    ...BUYER,
+    weight: 2,
+    filter: order => order.payments.some(isRejectedRefund),
+    buildInput: toReasonInput,
   }),
   defineGenerator('purchasing.closeOrder', {
     ...BUYER,
