@@ -1,5 +1,6 @@
 import {readSheet} from 'read-excel-file/node';
 import type {DocumentKind} from '../../domain/documents/kinds';
+import {findMissingDetails} from '../../domain/documents/missingDetails';
 import {paginateTables} from '../../functions/documents/html/paginate';
 import {renderHtml} from '../../functions/documents/html/renderHtml';
 import {formatCell} from '../../functions/documents/layout/documentLayout';
@@ -127,4 +128,12 @@ describe('an XLSX file', () => {
     issue.masterData.issuer.name = '=1+1';
     expect((await readXlsxRows('quotation', issue)).flat()).toContain('=1+1');
   });
+});
+
+test('an Incoterm without its place is a missing detail', () => {
+  const issue = buildSampleIssue('quotation');
+  const salesTerms = {...issue.content.salesTerms!, incotermPlace: ''};
+  expect(
+    findMissingDetails('quotation', {...issue, content: {...issue.content, salesTerms}}),
+  ).toEqual([{name: 'incotermPlace', skus: []}]);
 });

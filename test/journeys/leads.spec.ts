@@ -74,7 +74,7 @@ test('a follow-up on a lead that is still queued is sent after it', async ({
   await context.setOffline(true);
   await app.fillFields({Company: 'Lagos Truck Spares'});
   await app.tapButton('Save');
-  await expect(app.getText('Not sent yet')).toBeVisible();
+  await expect(app.getText('Not synced yet')).toBeVisible();
   await app.tapButton('Add follow-up');
   await app.fillFields({Note: 'Met at the stand'});
   await app.tapButton('Save');

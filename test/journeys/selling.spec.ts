@@ -212,6 +212,20 @@ test('Close deal can leave both plans for later', async ({app, company}) => {
   await expect(app.getText('Create the shipping plan')).toBeVisible();
 });
 
+test('Close deal plans again when a conflict brings another total', async ({app, company}) => {
+  const customerId = await createCustomer(company);
+  const [line] = await buildLines(company);
+  const id = await createDraftOrder(company, {customerId, lines: [line]});
+  await openFirstRecord(app, company, 'Orders');
+  await app.tapButton('Close deal');
+  await app.fillFields({'Amount 1': 10});
+  await createDraftOrder(company, {id, version: 1, customerId, lines: [{...line, quantity: 100}]});
+  await app.tapButton('Close deal');
+
+  await expect(app.getText('Changed by someone else')).toBeVisible();
+  await expect(app.getField('Amount 1')).toHaveValue('150.00');
+});
+
 test('the packing list fills a container whose size can be edited', async ({app, company}) => {
   await createClosedOrder(company, {lines: await buildLines(company, 105)});
   await openFirstRecord(app, company, 'Orders');

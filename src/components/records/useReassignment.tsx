@@ -6,12 +6,14 @@ import {useCommand} from '../../api/useCommand';
 import {useAccess} from '../../hooks/useAccess';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useTranslate} from '../../locales/i18n';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
+import {useOwnersInScope} from '../frame/OwnerFilter';
 import {showToast} from '../overlays/dialogs';
 import type {MenuItem} from '../overlays/MenuSheet';
 import {MemberPicker} from './MemberPicker';
 
-/** Returns a record's Reassign menu item, and the picker that its screen must render. */
+/** Returns a record's Reassign menu item, and the picker that its screen must render. The screen closes when the new owner is outside the caller's scope. */
 export function useReassignment(
   collection: ReassignInput['collection'],
   {id, version, ownerId: currentOwnerId}: Pick<OwnedRecord, 'id' | 'version' | 'ownerId'>,
@@ -19,12 +21,17 @@ export function useReassignment(
   const t = useTranslate();
   const {company} = useCaller();
   const {canCall} = useAccess();
+  const navigation = useAppNavigation();
+  const ownersInScope = useOwnersInScope(collection);
   const picker = useDisclosure();
   const reassign = useCommand('activity.reassign');
 
   async function reassignTo(ownerId: string): Promise<void> {
     if ((await reassign.run({collection, id, version, ownerId})).status === 'done') {
       showToast(t('core.history.reassigned', {name: getEntryName(company.members, ownerId)}));
+      if (!ownersInScope.some(owner => owner.id === ownerId)) {
+        navigation.goBack();
+      }
     }
   }
 

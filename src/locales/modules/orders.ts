@@ -96,7 +96,6 @@ export const en = {
     total_other: 'Total, {{count, number}} orders',
     notAdded: 'Not in the amount',
     conversion: '{{baseCurrency}}, at each document’s rate',
-    oneProduct: 'With this product',
   },
   close: {
     title: 'Close deal {{number}}',
@@ -213,7 +212,7 @@ export const zh: ChineseMessages<typeof en> = {
     closed: '已成交',
     completed: '已完成',
     cancelled: '已取消',
-    booked: '已成交或已完成',
+    booked: '全部成交',
   },
   stages: {
     draft: '草稿',
@@ -294,7 +293,6 @@ export const zh: ChineseMessages<typeof en> = {
     total_other: '合计 {{count, number}} 笔订单',
     notAdded: '不计入金额',
     conversion: '按各单据汇率折合 {{baseCurrency}}',
-    oneProduct: '含该产品',
   },
   close: {
     title: '成交 {{number}}',

@@ -1,6 +1,8 @@
 import type {ChineseMessages} from '../types';
 
 export const en = {
+  notSynced: 'Not synced yet',
+  notSyncedHint: 'Your changes are saved on this phone. Tap to see or edit them.',
   empty: 'Everything has been sent. Work saved without a connection waits here.',
   fix: 'Fix',
   discardTitle: 'Discard this unsent work?',
@@ -9,6 +11,8 @@ export const en = {
 };
 
 export const zh: ChineseMessages<typeof en> = {
+  notSynced: '尚未同步',
+  notSyncedHint: '修改已保存在本机，点按可查看或编辑。',
   empty: '全部已发送。离线时保存的内容会在这里等待发送。',
   fix: '修改',
   discardTitle: '放弃这项未发送的内容？',

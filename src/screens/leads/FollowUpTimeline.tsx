@@ -34,12 +34,14 @@ interface TimelineEntryProps {
   followUp: FollowUpFields;
   authorName: string;
   pill?: PillProps;
+  isOldest?: boolean;
 }
 
 function TimelineEntry({
   followUp: {method, date, note, nextDate},
   authorName,
   pill,
+  isOldest,
 }: TimelineEntryProps): ReactNode {
   const t = useTranslate();
   return (
@@ -48,7 +50,7 @@ function TimelineEntry({
         <View style={styles.disc}>
           <Icon name={METHOD_ICONS[method]} color="navy" />
         </View>
-        <View style={styles.line} />
+        {!isOldest && <View style={styles.line} />}
       </View>
       <View style={styles.content}>
         <View style={layout.row}>
@@ -94,11 +96,12 @@ export function FollowUpTimeline({collection, id, firstPage}: FollowUpTimelinePr
           pill={getQueuedPill(entry)}
         />
       ))}
-      {followUps.map(followUp => (
+      {followUps.map((followUp, index) => (
         <TimelineEntry
           key={followUp.id}
           followUp={followUp}
           authorName={getEntryName(company.members, followUp.byId)}
+          isOldest={index === followUps.length - 1}
         />
       ))}
       {queued.length + followUps.length === 0 && <Paragraph>{t('leads.noFollowUps')}</Paragraph>}

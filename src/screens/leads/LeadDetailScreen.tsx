@@ -3,11 +3,13 @@ import {getEntryName} from '../../../domain/company/directory';
 import {isLeadOpen} from '../../../domain/leads/records';
 import type {Reply} from '../../api/callOperation';
 import {useApiQuery} from '../../api/useApiQuery';
-import {useQueuedInputs, type QueuedInput} from '../../cache/useOutbox';
+import {useQueuedInputs} from '../../cache/useOutbox';
 import {ActionBar} from '../../components/frame/ActionBar';
+import {useOwnersInScope} from '../../components/frame/OwnerFilter';
 import {Screen} from '../../components/frame/Screen';
 import {ScrollBody} from '../../components/frame/ScrollBody';
 import {Strip, StripItem} from '../../components/frame/Strip';
+import {QueuedSaveNotice} from '../../components/records/QueuedSaveNotice';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useAccess} from '../../hooks/useAccess';
 import {formatCountry} from '../../locales/format';
@@ -17,18 +19,17 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {ContactRow} from '../customers/ContactRow';
 import {LeadOverview} from './LeadOverview';
-import {QueuedRecordScreen, QueuedSaveNotice} from './QueuedRecordScreen';
+import {QueuedRecordScreen} from './QueuedRecordScreen';
 import {useLeadAssignment} from './useLeadAssignment';
 import {useLeadConversion} from './useLeadConversion';
 import {useProspectActions} from './useProspectActions';
 
 interface LeadDetailProps {
   lead: Reply<'leads.get'>;
-  queuedSave: QueuedInput<'leads.save'> | undefined;
   onRefresh: () => Promise<unknown>;
 }
 
-function LeadDetail({lead, queuedSave, onRefresh}: LeadDetailProps): ReactNode {
+function LeadDetail({lead, onRefresh}: LeadDetailProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {company} = useCaller();
@@ -38,7 +39,12 @@ function LeadDetail({lead, queuedSave, onRefresh}: LeadDetailProps): ReactNode {
     isOpen: isLeadOpen(lead),
     canReopen: lead.status === 'lost',
   });
-  const assignment = useLeadAssignment([lead]);
+  const ownersInScope = useOwnersInScope('leads');
+  const assignment = useLeadAssignment([lead], ownerId => {
+    if (!ownersInScope.some(owner => owner.id === ownerId)) {
+      navigation.goBack();
+    }
+  });
   const conversion = useLeadConversion(lead);
   const canAssign = isLeadOpen(lead) && canCall('leads.assign');
   const needsOwner = lead.status === 'new';
@@ -71,7 +77,7 @@ function LeadDetail({lead, queuedSave, onRefresh}: LeadDetailProps): ReactNode {
         />
       </Strip>
       <ScrollBody onRefresh={onRefresh}>
-        {queuedSave && <QueuedSaveNotice queuedSave={queuedSave} onEdit={openForm} />}
+        <QueuedSaveNotice command="leads.save" id={lead.id} onEdit={openForm} />
         <LeadOverview
           lead={lead}
           onTakeStep={nextStepButton ? nextStepButton.onPress : undefined}
@@ -109,7 +115,7 @@ export function LeadDetailScreen({navigation, route}: ScreenProps<'LeadDetail'>)
   }
   return (
     <QueryScreen title={t('leads.lead')} query={query}>
-      {lead => <LeadDetail lead={lead} queuedSave={queuedSave} onRefresh={query.refetch} />}
+      {lead => <LeadDetail lead={lead} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

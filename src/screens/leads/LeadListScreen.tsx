@@ -3,13 +3,12 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import type {LeadFilters} from '../../../domain/leads/operations';
 import {isLeadOpen} from '../../../domain/leads/records';
 import {usePagedQuery, type RowOf} from '../../api/usePagedQuery';
-import {useQueuedInputs} from '../../cache/useOutbox';
 import {getQueuedPill} from '../../components/base/commonPills';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Screen} from '../../components/frame/Screen';
 import {SelectionCheckbox} from '../../components/inputs/SelectionCheckbox';
 import type {EmptyStateProps} from '../../components/states/EmptyState';
-import {RowList} from '../../components/states/RowList';
+import {QueuedRowList} from '../../components/states/QueuedRowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useNameSearch} from '../../hooks/useNameSearch';
 import {formatCountry} from '../../locales/format';
@@ -31,11 +30,7 @@ export function LeadListScreen({navigation}: ScreenProps<'LeadList'>): ReactNode
   const input = {...filters, searchText};
   const leads = usePagedQuery('leads.list', input);
   const exportItem = useExportMenuItem('leads.list', input);
-  const queuedSaves = useQueuedInputs('leads.save');
-  const rows = leads.data?.filter(
-    lead =>
-      !queuedSaves.some(save => save.input.id === lead.id) && (!selectedIds || isLeadOpen(lead)),
-  );
+  const rows = selectedIds ? leads.data?.filter(isLeadOpen) : leads.data;
   const openForm = (): void => navigation.push('LeadForm', {});
   const empty: EmptyStateProps = {
     icon: 'account-search-outline',
@@ -77,18 +72,18 @@ export function LeadListScreen({navigation}: ScreenProps<'LeadList'>): ReactNode
         exportItem,
       ]}>
       <LeadFilterStrips filters={filters} onChange={setFilters} />
-      <RowList
+      <QueuedRowList
+        command="leads.save"
         source={{...leads, data: rows}}
-        header={queuedSaves.map(({input: {id, name, country, channel}, refusal}) => (
+        renderQueuedRow={({input: {id, name, country, channel}, refusal}) => (
           <ListRow
-            key={id}
             title={name}
             facts={[formatCountry(country), describeChannel(channel)]}
             pill={getQueuedPill({refusal})}
             onPress={() => navigation.push('LeadDetail', {id})}
           />
-        ))}
-        empty={queuedSaves.length > 0 ? null : empty}
+        )}
+        empty={empty}
         renderRow={renderRow}
       />
       {selectedIds && (

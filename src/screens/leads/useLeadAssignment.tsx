@@ -12,7 +12,7 @@ import {useCaller} from '../../store/MemberContext';
 /** Returns the button that assigns `leads`, and the picker that its screen must render. */
 export function useLeadAssignment(
   leads: readonly VersionedInput[],
-  onAssigned?: () => void,
+  onAssigned: (ownerId: string) => void,
 ): {button: ButtonProps; picker: ReactNode} {
   const t = useTranslate();
   const {company} = useCaller();
@@ -31,7 +31,7 @@ export function useLeadAssignment(
           name: getEntryName(company.members, ownerId),
         }),
       );
-      onAssigned?.();
+      onAssigned(ownerId);
     }
   }
 

@@ -4,13 +4,14 @@ import type {OpportunityDetail} from '../../../domain/opportunities/operations';
 import {canReopen} from '../../../domain/opportunities/records';
 import {useApiQuery} from '../../api/useApiQuery';
 import {useCommand} from '../../api/useCommand';
-import {useQueuedInputs, type QueuedInput} from '../../cache/useOutbox';
+import {useQueuedInputs} from '../../cache/useOutbox';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {Screen} from '../../components/frame/Screen';
 import {ScrollBody} from '../../components/frame/ScrollBody';
 import {Strip, StripItem} from '../../components/frame/Strip';
 import {OptionPicker} from '../../components/overlays/OptionPicker';
 import {useReassignment} from '../../components/records/useReassignment';
+import {QueuedSaveNotice} from '../../components/records/QueuedSaveNotice';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {useAccess} from '../../hooks/useAccess';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -18,18 +19,17 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation, useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
-import {QueuedRecordScreen, QueuedSaveNotice} from '../leads/QueuedRecordScreen';
+import {QueuedRecordScreen} from '../leads/QueuedRecordScreen';
 import {useProspectActions} from '../leads/useProspectActions';
 import {ExpectedFigures, OpportunityOverview} from './OpportunityOverview';
 import {getStageOptions} from './stageOptions';
 
 interface OpportunityViewProps {
   opportunity: OpportunityDetail;
-  queuedSave: QueuedInput<'opportunities.save'> | undefined;
   onRefresh: () => Promise<unknown>;
 }
 
-function OpportunityView({opportunity, queuedSave, onRefresh}: OpportunityViewProps): ReactNode {
+function OpportunityView({opportunity, onRefresh}: OpportunityViewProps): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const getOpener = useRecordOpener();
@@ -82,7 +82,7 @@ function OpportunityView({opportunity, queuedSave, onRefresh}: OpportunityViewPr
         />
       </Strip>
       <ScrollBody onRefresh={onRefresh}>
-        {queuedSave && <QueuedSaveNotice queuedSave={queuedSave} onEdit={openForm} />}
+        <QueuedSaveNotice command="opportunities.save" id={id} onEdit={openForm} />
         <OpportunityOverview
           opportunity={opportunity}
           onFollowUp={actions.followUpButton ? actions.followUpButton.onPress : undefined}
@@ -142,13 +142,7 @@ export function OpportunityDetailScreen({
   }
   return (
     <QueryScreen title={t('opportunities.opportunity')} query={query}>
-      {opportunity => (
-        <OpportunityView
-          opportunity={opportunity}
-          queuedSave={queuedSave}
-          onRefresh={query.refetch}
-        />
-      )}
+      {opportunity => <OpportunityView opportunity={opportunity} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

@@ -5,14 +5,13 @@ import {
   type OpportunityStatus,
 } from '../../../domain/opportunities/records';
 import {usePagedQuery} from '../../api/usePagedQuery';
-import {useQueuedInputs} from '../../cache/useOutbox';
 import {getQueuedPill} from '../../components/base/commonPills';
 import {ListRow} from '../../components/blocks/ListRow';
 import {Screen} from '../../components/frame/Screen';
 import {SelectFilter} from '../../components/frame/SelectFilter';
 import {Strip} from '../../components/frame/Strip';
 import type {EmptyStateProps} from '../../components/states/EmptyState';
-import {RowList} from '../../components/states/RowList';
+import {QueuedRowList} from '../../components/states/QueuedRowList';
 import {useAccess} from '../../hooks/useAccess';
 import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -31,10 +30,6 @@ export function OpportunityListScreen({navigation}: ScreenProps<'OpportunityList
   const [stage, setStage] = useState<OpportunityStage>();
   const opportunities = usePagedQuery('opportunities.list', {status, stage});
   const exportItem = useExportMenuItem('opportunities.list', {status, stage});
-  const queuedSaves = useQueuedInputs('opportunities.save');
-  const rows = opportunities.data?.filter(
-    row => !queuedSaves.some(save => save.input.id === row.id),
-  );
   const pipeline = opportunities.firstPage?.pipeline ?? [];
   const openForm = (): void => navigation.push('OpportunityForm', {});
   const empty: EmptyStateProps = {
@@ -65,26 +60,22 @@ export function OpportunityListScreen({navigation}: ScreenProps<'OpportunityList
           onChange={setStage}
         />
       </Strip>
-      <RowList
-        source={{...opportunities, data: rows}}
+      <QueuedRowList
+        command="opportunities.save"
+        source={opportunities}
         header={
-          <>
-            {status === 'open' && !stage && (
-              <PipelineChart pipeline={pipeline} onSelect={setStage} />
-            )}
-            {queuedSaves.map(({input: {id, title, expectedAmount}, label, refusal}) => (
-              <ListRow
-                key={id}
-                title={label}
-                amount={formatMoney(expectedAmount, company.baseCurrency)}
-                facts={[title]}
-                pill={getQueuedPill({refusal})}
-                onPress={() => navigation.push('OpportunityDetail', {id})}
-              />
-            ))}
-          </>
+          status === 'open' && !stage && <PipelineChart pipeline={pipeline} onSelect={setStage} />
         }
-        empty={queuedSaves.length > 0 ? null : empty}
+        empty={empty}
+        renderQueuedRow={({input: {id, title, expectedAmount}, label, refusal}) => (
+          <ListRow
+            title={label}
+            amount={formatMoney(expectedAmount, company.baseCurrency)}
+            facts={[title]}
+            pill={getQueuedPill({refusal})}
+            onPress={() => navigation.push('OpportunityDetail', {id})}
+          />
+        )}
         renderRow={opportunity => <OpportunityRow opportunity={opportunity} />}
       />
       <PipelineTotal pipeline={pipeline.filter(totals => !stage || totals.stage === stage)} />

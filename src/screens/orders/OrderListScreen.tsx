@@ -1,10 +1,11 @@
 import {useState, type ReactNode} from 'react';
 import {ORDER_STATUS_FILTERS, type ListOrdersInput} from '../../../domain/orders/operations';
 import {usePagedQuery} from '../../api/usePagedQuery';
+import {useStoredProduct} from '../../cache/catalog/useCatalogStore';
 import {Screen} from '../../components/frame/Screen';
 import {StatusFilter} from '../../components/frame/StatusFilter';
 import {StripItem} from '../../components/frame/Strip';
-import {RowList} from '../../components/states/RowList';
+import {QueuedRowList} from '../../components/states/QueuedRowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
@@ -12,7 +13,7 @@ import {describeChannel} from '../customers/channelOptions';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {ListTotalsBand} from './ListTotalsBand';
 import {OrderRow} from './OrderRow';
-import {QueuedSalesRows} from './QueuedSalesRows';
+import {QueuedSalesRow} from './QueuedSalesRow';
 import {SalesFilterStrips} from './SalesFilterStrips';
 
 export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): ReactNode {
@@ -27,10 +28,11 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
     label: t('orders.new'),
     onPress: () => navigation.push('OrderEditor', {}),
   };
+  const product = useStoredProduct(filters.productId ?? '');
   // These filters come only from the screen that opened the list.
   const subjectLabel = filters.channel
     ? describeChannel(filters.channel)
-    : filters.productId && t('orders.list.oneProduct');
+    : filters.productId && (product?.sku ?? t('orders.product'));
 
   return (
     <Screen
@@ -63,9 +65,10 @@ export function OrderListScreen({navigation, route}: ScreenProps<'OrderList'>): 
           ) : null
         }
       />
-      <RowList
+      <QueuedRowList
         source={orders}
-        header={<QueuedSalesRows command="orders.save" />}
+        command="orders.save"
+        renderQueuedRow={save => <QueuedSalesRow save={save} editorScreen="OrderEditor" />}
         renderRow={order => <OrderRow order={order} />}
         empty={{
           icon: 'cart-outline',

@@ -8,6 +8,7 @@ import {Segments} from '../../components/blocks/Segments';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {Screen} from '../../components/frame/Screen';
 import {HistoryList} from '../../components/records/HistoryList';
+import {QueuedSaveNotice} from '../../components/records/QueuedSaveNotice';
 import {QueryScreen} from '../../components/states/QueryScreen';
 import {RowList} from '../../components/states/RowList';
 import {formatDate} from '../../locales/format';
@@ -51,6 +52,11 @@ function LoadedQuote({quote, currentStock, balance, screen, refetch}: LoadedQuot
         empty={null}
         header={
           <>
+            <QueuedSaveNotice
+              command="quotes.save"
+              id={quote.id}
+              onEdit={() => screen.navigation.push('QuoteEditor', {id: quote.id})}
+            />
             <QuoteProgress quote={quote} />
             <QuoteFigures balance={balance} amounts={costedQuote} />
             <Segments

@@ -4,13 +4,13 @@ import {QUOTE_STATUSES} from '../../../domain/quotes/records';
 import {usePagedQuery} from '../../api/usePagedQuery';
 import {Screen} from '../../components/frame/Screen';
 import {StatusFilter} from '../../components/frame/StatusFilter';
-import {RowList} from '../../components/states/RowList';
+import {QueuedRowList} from '../../components/states/QueuedRowList';
 import {useAccess} from '../../hooks/useAccess';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useExportMenuItem} from '../importExport/useExportMenuItem';
 import {ListTotalsBand} from '../orders/ListTotalsBand';
-import {QueuedSalesRows} from '../orders/QueuedSalesRows';
+import {QueuedSalesRow} from '../orders/QueuedSalesRow';
 import {SalesFilterStrips} from '../orders/SalesFilterStrips';
 import {QuoteRow} from './QuoteRow';
 
@@ -49,9 +49,10 @@ export function QuoteListScreen({navigation}: ScreenProps<'QuoteList'>): ReactNo
           />
         }
       />
-      <RowList
+      <QueuedRowList
         source={quotes}
-        header={<QueuedSalesRows command="quotes.save" />}
+        command="quotes.save"
+        renderQueuedRow={save => <QueuedSalesRow save={save} editorScreen="QuoteEditor" />}
         renderRow={quote => <QuoteRow quote={quote} />}
         empty={{
           icon: 'file-document-edit-outline',

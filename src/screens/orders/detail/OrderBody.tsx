@@ -4,10 +4,11 @@ import {getOutstanding} from '../../../../domain/orders/progress';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {Segments} from '../../../components/blocks/Segments';
 import {HistoryList} from '../../../components/records/HistoryList';
+import {QueuedSaveNotice} from '../../../components/records/QueuedSaveNotice';
 import {RowList} from '../../../components/states/RowList';
 import {formatMoney} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
-import {useRecordOpener} from '../../../navigation/useAppNavigation';
+import {useAppNavigation, useRecordOpener} from '../../../navigation/useAppNavigation';
 import {QuoteLineRow} from '../../quotes/QuoteLineRow';
 import {FiguresWithMargin} from '../salesTotals';
 import {TermsSection} from '../TermsSection';
@@ -28,6 +29,7 @@ interface OrderBodyProps {
 
 export function OrderBody({detail, refetch, onSharePackingList}: OrderBodyProps): ReactNode {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const getOpener = useRecordOpener();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('lines');
   const {order, containerSizes} = detail;
@@ -52,6 +54,11 @@ export function OrderBody({detail, refetch, onSharePackingList}: OrderBodyProps)
       empty={null}
       header={
         <>
+          <QueuedSaveNotice
+            command="orders.save"
+            id={order.id}
+            onEdit={() => navigation.push('OrderEditor', {id: order.id})}
+          />
           <OrderProgress detail={detail} onShowPlans={() => setSegment('plans')} />
           <FiguresWithMargin
             amounts={order}

@@ -1,12 +1,17 @@
 import {compact} from 'es-toolkit';
 import {isPositive, readTypedNumber} from '../../../../domain/core/decimal';
-import {confirmAction} from '../../../components/overlays/dialogs';
+import {AppError} from '../../../../domain/core/errors';
+import {confirmAction, showError} from '../../../components/overlays/dialogs';
 import {translate} from '../../../locales/i18n';
 import type {EditorState} from './useEditorState';
 
 /** Before a document goes to the customer, asks about the lines that the user may have overlooked. */
 export async function confirmOpenLines({form, lines: {entries}}: EditorState): Promise<boolean> {
   const lines = form.getValues('lines');
+  if (lines.every(line => !line.productId)) {
+    showError(new AppError('quotes.nothingOffered'));
+    return false;
+  }
   const unmatchedCount = lines.filter(
     ({id, productId}) => !productId && !entries.some(entry => entry.id === id && entry.isDeclined),
   ).length;
