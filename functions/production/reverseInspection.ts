@@ -1,6 +1,7 @@
 import {toSavedRecord} from '../../domain/core/records';
 import {addReceipt, applyReversal} from '../../domain/production/inspection';
 import {UNINSPECTED_FIELDS} from '../../domain/production/inspectionFindings';
+import {STOCK_DOC_PREFIXES} from '../../domain/stockDocs/records';
 import {getProductLine} from '../../domain/stockDocs/rules';
 import {addHistory} from '../activity/history';
 import type {Handler} from '../core/serverModule';
@@ -17,7 +18,9 @@ export const reverseInspection: Handler<'production.reverseInspection'> = async 
   const [plan, receiptNote] = await Promise.all([
     loadPlanOfStep(store, batch, batch.workOrderId),
     batch.receipt && store.get('stockDocs', batch.receipt.id),
+    // Loaded here so that the reversal note needs no further round trip for them.
     store.get('stock', batch.productId),
+    batch.receipt && store.find('counters', STOCK_DOC_PREFIXES.reversal),
   ]);
   const reopenedPlan = applyReversal(plan, batch);
   const reversal = receiptNote && (await reverseNote(context, receiptNote, reason));

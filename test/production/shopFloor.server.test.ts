@@ -21,6 +21,19 @@ beforeAll(async () => {
   company = await SimulatedCompany.create();
 });
 
+test('the work list filters by work center', async () => {
+  const workCenter = {id: 'press', name: 'Press', minutesPerDay: 480};
+  const workshop = await company.call('planner', 'routes.getWorkshop', {});
+  await company.call('planner', 'routes.saveWorkshop', {...workshop, workCenters: [workCenter]});
+  const {workOrderId} = await setUpPlan(company, {steps: [{workCenterId: workCenter.id}]});
+  await setUpPlan(company);
+  const {rows} = await company.call('worker', 'production.listWorkOrders', {
+    queue: 'ready',
+    workCenterId: workCenter.id,
+  });
+  expect(rows).toMatchObject([{id: workOrderId}]);
+});
+
 describe('drawing', () => {
   test('proposes the oldest lots', async () => {
     const {workOrderId, componentId} = await setUpPlan(company, {component: {onHand: 15}});
@@ -147,6 +160,14 @@ describe('reporting', () => {
     expect(
       (await factory.call('secondWorker', 'production.listOutput', {period})).totals?.earnings,
     ).toBe('20.00');
+  });
+
+  test('a planner lists a worker’s output', async () => {
+    const {batchId} = await setUpBatch(company);
+    const period = {from: company.getToday(), to: company.getToday()};
+    const workerId = await company.getUserId('worker');
+    const {rows} = await company.call('planner', 'production.listOutput', {period, workerId});
+    expect(rows.map(row => row.id)).toContain(batchId);
   });
 
   test('a worker cannot list a colleague’s output', async () => {

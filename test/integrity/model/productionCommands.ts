@@ -34,6 +34,15 @@ function isUndoable(batch: Batch, model: CompanyModel) {
   return canUndoReport(model.getRecord('productionPlans', batch.planId), batch);
 }
 
+function isReversible(batch: Batch, model: CompanyModel) {
+  const {planId, productId, receipt, passedQuantity} = batch;
+  const lot = model.getRecord('stock', productId).lots.find(({lotId}) => lotId === receipt?.id);
+  return (
+    !findReversalRefusal(model.getRecord('productionPlans', planId), batch) &&
+    (!receipt || lot?.quantity === passedQuantity)
+  );
+}
+
 const PLANNER = {caller: 'planner', from: 'productionPlans'} as const;
 const WORKER = {caller: 'worker', from: 'workOrders'} as const;
 
@@ -190,8 +199,7 @@ const shopFloorCommands = [
     weight: 3,
     caller: 'inspector',
     from: 'batches',
-    filter: (batch, model) =>
-      !findReversalRefusal(model.getRecord('productionPlans', batch.planId), batch),
+    filter: isReversible,
     buildInput: toReasonInput,
   }),
   defineGenerator('production.inspectBatch', {
