@@ -3,6 +3,7 @@ import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOutboxEntries} from '../../cache/useOutbox';
 import {colors} from '../../constants/theme';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useTranslate} from '../../locales/i18n';
@@ -41,6 +42,7 @@ export function Screen({
   const route = useRoute();
   const insets = useSafeAreaInsets();
   const isStackRoot = useNavigationState(state => state.routes[0]?.key === route.key);
+  const unsentCount = useOutboxEntries().length;
   const searchStrip = useDisclosure();
   const menuSheet = useDisclosure();
 
@@ -50,7 +52,7 @@ export function Screen({
   }
 
   const leadingAction: IconAction = isStackRoot
-    ? {icon: 'menu', label: t('core.menu'), onPress: openSidebar}
+    ? {icon: 'menu', label: t('core.menu'), badgeCount: unsentCount, onPress: openSidebar}
     : {icon: 'chevron-left', label: t('core.back'), onPress: () => navigation.goBack()};
   const searchAction: IconAction = searchStrip.isOpen
     ? {icon: 'magnify-close', label: t('core.closeSearch'), onPress: closeSearch}

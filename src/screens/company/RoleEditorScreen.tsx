@@ -14,6 +14,7 @@ import {useCommandForm} from '../../hooks/useCommandForm';
 import {useDeleteMenuItem} from '../../hooks/useDeleteMenuItem';
 import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {describeRole} from '../../locales/describe';
+import {formatList} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useCaller} from '../../store/MemberContext';
@@ -36,12 +37,13 @@ function RoleEditor({role}: {role: RoleChoice}): ReactNode {
     pick(role, ['id', 'version', 'name', ...PERMISSION_KEYS]),
     {onSaved: useGoBackAfterSave('company.roleSaved')},
   );
-  const holder = members.find(member => member.roleId === role.id);
+  const holders = members.filter(member => member.roleId === role.id);
+  const activeNames = holders.filter(holder => holder.isActive).map(holder => holder.name);
   const deleteItem = useDeleteMenuItem('company.deleteRole', {
     record: {...role, name: describeRole(role)},
     label: t('company.deleteRole'),
     message: t('company.deleteRoleMessage'),
-    disabledReason: holder && t('company.errors.roleInUse', {name: holder.name}),
+    disabledReason: holders[0] && t('company.errors.roleInUse', {name: holders[0].name}),
     commandForm,
   });
   const {control, form} = commandForm;
@@ -70,6 +72,11 @@ function RoleEditor({role}: {role: RoleChoice}): ReactNode {
           control={control}
           name="name"
           label={t('company.roleName')}
+          hint={
+            activeNames.length > 0
+              ? t('company.roleHolders', {names: formatList(activeNames)})
+              : undefined
+          }
           placeholder={describeRole({name: '', preset})}
         />
       </FieldGroup>

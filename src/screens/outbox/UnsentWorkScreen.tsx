@@ -14,6 +14,7 @@ import {Screen} from '../../components/frame/Screen';
 import {confirmAction} from '../../components/overlays/dialogs';
 import {PhotoImage} from '../../components/photos/PhotoImage';
 import {RowList} from '../../components/states/RowList';
+import {spacing} from '../../constants/theme';
 import {describeRefusal} from '../../locales/describe';
 import {formatDateTime} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -35,6 +36,7 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
   const flushOutbox = useFlushOutbox();
   const entries = useOutboxEntries();
   const kind = getEntryKind(entry);
+  const label = entry.kind === 'command' ? entry.label : '';
   const draftEntry = entry.kind === 'command' && kind === 'draft' ? entry : undefined;
 
   function openEditor(command: CommandEntry): void {
@@ -61,11 +63,11 @@ function EntryCard({entry}: {entry: OutboxEntry}): ReactNode {
     <Card>
       <View style={layout.row}>
         <Text variant="title" numberOfLines={4} selectable style={layout.fill}>
-          {(entry.kind === 'command' && entry.label) || t(`outbox.kinds.${kind}`)}
+          {label || t(`outbox.kinds.${kind}`)}
         </Text>
         <Pill {...getQueuedPill(entry)} />
       </View>
-      <Facts facts={[t(`outbox.kinds.${kind}`), formatDateTime(entry.createdAt)]} />
+      <Facts facts={[label && t(`outbox.kinds.${kind}`), formatDateTime(entry.createdAt)]} />
       {entry.kind === 'photo' && <PhotoImage content={entry.file} style={styles.photo} />}
       {entry.refusal && (
         <Text variant="meta" color="red">
@@ -109,4 +111,4 @@ export function UnsentWorkScreen({navigation}: ScreenProps<'UnsentWork'>): React
   );
 }
 
-const styles = StyleSheet.create({photo: {width: 104, height: 104}});
+const styles = StyleSheet.create({photo: {width: 104, height: 104, marginVertical: spacing.xs}});

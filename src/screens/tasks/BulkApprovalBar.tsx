@@ -1,10 +1,11 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {uniq} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useApi, type ApiClient} from '../../api/ApiClient';
 import {ListRow} from '../../components/blocks/ListRow';
 import {ActionBar} from '../../components/frame/ActionBar';
 import {Sheet} from '../../components/overlays/Sheet';
-import {describeError} from '../../locales/describe';
+import {describeError, describeStep} from '../../locales/describe';
 import {formatReference} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useOfflineReason} from '../../store/connectivity';
@@ -61,7 +62,7 @@ function ResultsSheet({
           pill={
             error
               ? {label: t('core.refused'), tone: 'danger'}
-              : {label: t('core.history.approved'), tone: 'success'}
+              : {label: t('tasks.views.done'), tone: 'success'}
           }
         />
       ))}
@@ -85,6 +86,8 @@ export function BulkApprovalBar({
     onSettled: () => queryClient.invalidateQueries().then(onClear),
   });
 
+  const verbs = uniq(tasks.map(task => describeStep(task.type, 'approve')));
+  const verb = verbs.length === 1 ? verbs[0] : t('tasks.complete');
   if (approval.data) {
     return <ResultsSheet results={approval.data} onClose={approval.reset} />;
   }
@@ -94,7 +97,7 @@ export function BulkApprovalBar({
         actions={[
           {label: t('core.clear'), variant: 'secondary', onPress: onClear},
           {
-            label: t('tasks.approveSelected', {count: tasks.length}),
+            label: t('tasks.approveSelected', {verb, count: tasks.length}),
             onPress: approval.mutate,
             isLoading: approval.isPending,
             disabledReason,

@@ -12,7 +12,7 @@ import {layout} from '../../components/base/layout';
 import {Paragraph} from '../../components/blocks/containers';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {SelectField, TextField} from '../../components/forms/fields';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
@@ -67,19 +67,17 @@ export function ColumnTemplateEditor({template}: {template: SaveColumnsInput}): 
   return (
     <TemplateFormScreen template={template} commandForm={commandForm}>
       <FieldGroup>
-        <FieldRow>
-          <TextField control={control} name="name" label={t('templates.name')} />
-          <SelectField
-            control={control}
-            name="entity"
-            label={t('templates.entity')}
-            options={(kind === 'import' ? IMPORT_ENTITIES : EXPORT_ENTITIES).map(value => ({
-              value,
-              label: t(`importExport.entities.${value}`),
-            }))}
-            onChange={resetColumns}
-          />
-        </FieldRow>
+        <TextField control={control} name="name" label={t('templates.name')} />
+        <SelectField
+          control={control}
+          name="entity"
+          label={t('templates.entity')}
+          options={(kind === 'import' ? IMPORT_ENTITIES : EXPORT_ENTITIES).map(value => ({
+            value,
+            label: t(`importExport.entities.${value}`),
+          }))}
+          onChange={resetColumns}
+        />
       </FieldGroup>
       <SectionHeading icon="table-eye" title={t('importExport.preview')} />
       <ColumnPreview kind={kind} entity={entity} columns={columns} />

@@ -12,7 +12,7 @@ import {
 import type {SaveEmailInput} from '../../../domain/templates/operations';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {SelectField, TextField} from '../../components/forms/fields';
-import {FieldGroup, FieldRow} from '../../components/inputs/FieldGroup';
+import {FieldGroup} from '../../components/inputs/FieldGroup';
 import {useCommandForm} from '../../hooks/useCommandForm';
 import {useGoBackAfterSave} from '../../hooks/useGoBackAfterSave';
 import {useTranslate} from '../../locales/i18n';
@@ -78,19 +78,17 @@ export function EmailTemplateEditor({template}: {template: SaveEmailInput}): Rea
         onPress: () => loadBuiltInText(language),
       }))}>
       <FieldGroup>
-        <FieldRow>
-          <TextField control={control} name="name" label={t('templates.name')} />
-          <SelectField
-            control={control}
-            name="entity"
-            label={t('templates.entity')}
-            options={EMAIL_ENTITIES.map(value => ({
-              value,
-              label: t(`templates.emailEntities.${value}`),
-            }))}
-            onChange={replaceUneditedText}
-          />
-        </FieldRow>
+        <TextField control={control} name="name" label={t('templates.name')} />
+        <SelectField
+          control={control}
+          name="entity"
+          label={t('templates.entity')}
+          options={EMAIL_ENTITIES.map(value => ({
+            value,
+            label: t(`templates.emailEntities.${value}`),
+          }))}
+          onChange={replaceUneditedText}
+        />
         <TextField
           control={control}
           name="subject"
