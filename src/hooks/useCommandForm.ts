@@ -49,7 +49,7 @@ export interface CommandForm<Values extends FieldValues> {
 }
 
 /** Keeps each edited top-level field whole, because `keepDirtyValues` merges arrays by index and so mixes up lines. */
-function resetKeepingEdits<Values extends FieldValues>(
+export function resetKeepingEdits<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   reloadedValues: Values,
   linkedFields: readonly (readonly string[])[],

@@ -90,7 +90,7 @@ describe('count', () => {
       kind: 'count',
       status: 'approved',
       reason: 'Year end',
-      lines: [{quantity, totalCost}],
+      lines: [{countedQuantity, quantity, totalCost}],
     });
     expect((await readStock()).onHand).toBe(countedQuantity);
   });

@@ -24,7 +24,7 @@ import {useRecordOpener} from '../../navigation/useAppNavigation';
 import {useCaller} from '../../store/MemberContext';
 import {CollectionItemActions} from './CollectionItemActions';
 import {describeItem, getItemPill} from './itemText';
-import {OrderBalanceFigures} from './OrderBalanceParts';
+import {OrderBalanceFigures} from './OrderBalanceFigures';
 import {OrderCollections} from './OrderCollections';
 
 function ItemDetails({item, items}: Pick<CollectionItemDetail, 'item' | 'items'>): ReactNode {

@@ -18,7 +18,7 @@ import {useTranslate} from '../../locales/i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {getToday} from '../../store/companyClock';
 import {InstallmentFields} from './InstallmentFields';
-import {OrderBalanceFigures} from './OrderBalanceParts';
+import {OrderBalanceFigures} from './OrderBalanceFigures';
 import {useReloadedPlan} from './useReloadedPlan';
 
 function CollectionPlanForm({order, items, shipDate}: Reply<'collections.getPlan'>): ReactNode {

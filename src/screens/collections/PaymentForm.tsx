@@ -33,7 +33,7 @@ import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {getToday} from '../../store/companyClock';
 import {describeItem} from './itemText';
-import {OrderBalanceFigures} from './OrderBalanceParts';
+import {OrderBalanceFigures} from './OrderBalanceFigures';
 
 interface PaymentFormProps extends CollectionPlan {
   /** Undefined submits an unplanned payment. */

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {CommandForm} from '../../hooks/useCommandForm';
+import {resetKeepingEdits, type CommandForm} from '../../hooks/useCommandForm';
 
 /**
  * Does for `planVersion` what `useCommandForm` does for `version`: an untouched form adopts the reloaded
@@ -12,7 +12,7 @@ export function useReloadedPlan<Values extends {planVersion: number}>(
   const canAdoptPlan = !hasUnsavedChanges || errorMessage !== undefined;
   const adoptPlan = useEffectEvent(() => {
     if (form.getValues().planVersion !== values.planVersion) {
-      form.reset(values, {keepDirtyValues: true});
+      resetKeepingEdits(form, values, []);
     }
   });
   useEffect(() => {

@@ -22,7 +22,7 @@ export function useStockListActions(
 ): StockListActions {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const {hasModule} = useAccess();
+  const {canCall} = useAccess();
   const {role} = useCaller();
   const {count, adjustment, transfer, opening} = useStockDocActions({warehouseId});
   const exportItem = useExportMenuItem('stock.list', {warehouseId});
@@ -41,19 +41,24 @@ export function useStockListActions(
     label: t('stock.importOpening'),
     onPress: () => navigation.push('Import', {entity: 'openingStock'}),
   };
+  const firstProductStep = canCall('products.save')
+    ? {
+        message: t('stock.noProductsHelp'),
+        action: {label: t('stock.openProducts'), onPress: () => navigation.push('ProductList')},
+      }
+    : {message: t('products.emptyReadOnly')};
+  const firstStockStep = {
+    message: t('stock.emptyHelp'),
+    action: opening && {label: opening.label, onPress: opening.onPress},
+  };
+
   return {
     stockDocItems: compact([count, adjustment, transfer, opening]),
     menu: compact([notesItem, warehousesItem, importItem, exportItem]),
     emptyState: {
       icon: 'package-variant-closed',
       title: t('stock.emptyTitle'),
-      message: t(isCatalogEmpty ? 'stock.noProductsHelp' : 'stock.emptyHelp'),
-      action: isCatalogEmpty
-        ? hasModule('products') && {
-            label: t('stock.openProducts'),
-            onPress: () => navigation.push('ProductList'),
-          }
-        : opening && {label: opening.label, onPress: opening.onPress},
+      ...(isCatalogEmpty ? firstProductStep : firstStockStep),
     },
   };
 }

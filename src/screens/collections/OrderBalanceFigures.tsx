@@ -5,6 +5,7 @@ import {convertToCents, isPositive, sumAmounts} from '../../../domain/core/decim
 import {getOutstanding} from '../../../domain/orders/progress';
 import {layout} from '../../components/base/layout';
 import {ProgressBar} from '../../components/blocks/bars';
+import {Paragraph} from '../../components/blocks/containers';
 import {Figures} from '../../components/blocks/Figures';
 import {formatMoney} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
@@ -12,6 +13,7 @@ import {useTranslate} from '../../locales/i18n';
 export function OrderBalanceFigures({order}: {order: OrderBalance}): ReactNode {
   const t = useTranslate();
   const {currency, total, collected, bankFees, writtenOff} = order;
+  const allowance = sumAmounts([bankFees, writtenOff]);
   return (
     <>
       <Figures
@@ -33,10 +35,13 @@ export function OrderBalanceFigures({order}: {order: OrderBalance}): ReactNode {
           total={convertToCents(total)}
           segments={[
             {value: convertToCents(collected), color: 'green'},
-            {value: convertToCents(sumAmounts([bankFees, writtenOff])), color: 'progress'},
+            {value: convertToCents(allowance), color: 'progress'},
           ]}
         />
       </View>
+      {isPositive(allowance) && (
+        <Paragraph>{t('collections.allowance', {amount: allowance, currency})}</Paragraph>
+      )}
     </>
   );
 }
