@@ -31,7 +31,7 @@ export function OwnerFilter({module, value, onChange}: OwnerFilterProps): ReactN
       icon="account-outline"
       title={t('core.owner')}
       options={[
-        {value: undefined, label: t('leads.allOwners')},
+        {value: undefined, label: t('core.allOwners')},
         ...members.map(({id, name}) => ({value: id, label: name})),
       ]}
       value={value}

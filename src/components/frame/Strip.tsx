@@ -6,11 +6,17 @@ import {layout} from '../base/layout';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
+interface StripProps {
+  /** For a screen that gains columns on a tablet. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
 /** A pale blue row under the top bar, holding one or two StripItems or filters. */
-export function Strip({children}: {children: ReactNode}): ReactNode {
+export function Strip({isFullWidth, children}: StripProps): ReactNode {
   return (
     <View style={styles.strip}>
-      <View style={[layout.contentWidth, styles.items]}>{children}</View>
+      <View style={[!isFullWidth && layout.contentWidth, styles.items]}>{children}</View>
     </View>
   );
 }

@@ -2,8 +2,7 @@ import type {ChineseMessages} from '../types';
 
 export const en = {
   appName: 'Axleport',
-  add: 'Add',
-  all: 'All',
+  allOwners: 'All owners',
   allStatuses: 'All statuses',
   apply: 'Apply',
   approve: 'Approve',
@@ -21,7 +20,6 @@ export const en = {
   loading: 'Loading',
   menu: 'Menu',
   more: 'More actions',
-  no: 'No',
   none: 'None',
   ok: 'OK',
   reject: 'Reject',
@@ -38,7 +36,6 @@ export const en = {
   selectNamed: 'Select {{name}}',
   share: 'Share',
   showMore: 'Show more',
-  yes: 'Yes',
   amount: 'Amount',
   country: 'Country',
   currency: 'Currency',
@@ -164,8 +161,7 @@ export const en = {
 
 export const zh: ChineseMessages<typeof en> = {
   appName: 'Axleport',
-  add: '添加',
-  all: '全部',
+  allOwners: '全部负责人',
   allStatuses: '全部状态',
   apply: '应用',
   approve: '批准',
@@ -183,7 +179,6 @@ export const zh: ChineseMessages<typeof en> = {
   loading: '加载中',
   menu: '菜单',
   more: '更多操作',
-  no: '否',
   none: '无',
   ok: '知道了',
   reject: '驳回',
@@ -200,7 +195,6 @@ export const zh: ChineseMessages<typeof en> = {
   selectNamed: '选择{{name}}',
   share: '分享',
   showMore: '显示更多',
-  yes: '是',
   amount: '金额',
   country: '国家/地区',
   currency: '币种',

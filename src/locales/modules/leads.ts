@@ -8,7 +8,6 @@ export const en = {
   edit: 'Edit lead',
   empty: 'Add a buyer who has shown interest, and follow them up from here.',
   allChannels: 'All channels',
-  allOwners: 'All owners',
   unassigned: 'Unassigned',
   statuses: {
     new: 'New',
@@ -92,7 +91,6 @@ export const zh: ChineseMessages<typeof en> = {
   edit: '编辑线索',
   empty: '添加有意向的买家，并在这里持续跟进。',
   allChannels: '全部渠道',
-  allOwners: '全部负责人',
   unassigned: '未分配',
   statuses: {
     new: '新线索',

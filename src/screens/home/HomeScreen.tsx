@@ -49,7 +49,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
           onPress: () => navigation.push('Reminders'),
         },
       ]}>
-      <Strip>
+      <Strip isFullWidth>
         <StripItem icon="domain" label={company.name} />
         <PeriodFilter value={period} onChange={setPeriod} />
       </Strip>
