@@ -35,7 +35,7 @@ export const en = {
     fromStock: '{{count, number}} more from stock',
     plan: 'Plan',
     planForStock: 'Plan for stock',
-    help: 'What closed orders need of products with a route, less stock and what is already on its way.',
+    help: 'What customers have ordered of the products you make, less stock and what is already on its way.',
     empty: 'Every ordered product with a route is in stock or on its way.',
   },
   requirements: {

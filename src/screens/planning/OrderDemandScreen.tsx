@@ -3,8 +3,8 @@ import type {UncoveredNeed} from '../../../domain/planning/demand';
 import {useApiQuery} from '../../api/useApiQuery';
 import {useCommand} from '../../api/useCommand';
 import {Button} from '../../components/base/Button';
-import {Paragraph} from '../../components/blocks/containers';
 import {ListRow} from '../../components/blocks/ListRow';
+import {Notice} from '../../components/blocks/Notice';
 import {Screen} from '../../components/frame/Screen';
 import {RowList} from '../../components/states/RowList';
 import {formatReference, formatUnits} from '../../locales/format';
@@ -69,7 +69,16 @@ export function OrderDemandScreen({navigation}: ScreenProps<'OrderDemand'>): Rea
       <RowList
         source={{data: rows, error, refetch}}
         renderRow={need => <NeedRow need={need} />}
-        footer={Boolean(rows?.length) && <Paragraph>{t('planning.demand.help')}</Paragraph>}
+        header={
+          Boolean(rows?.length) && (
+            <Notice
+              tone="info"
+              icon="cart-outline"
+              title={t('planning.demand.notice', {count: rows?.length})}
+              detail={t('planning.demand.help')}
+            />
+          )
+        }
         empty={{
           icon: 'cart-check',
           message: t('planning.demand.empty'),

@@ -84,7 +84,7 @@ export function WorkerOutputScreen({navigation, route}: ScreenProps<'WorkerOutpu
           message: t('production.output.empty'),
           action: !workerId && {
             label: t('production.myWork.show.ready'),
-            onPress: () => navigation.replace('ProductionBoard', {segment: 'myWork'}),
+            onPress: () => navigation.popTo('ProductionBoard', {segment: 'myWork'}),
           },
         }}
       />

@@ -4,6 +4,7 @@ import type {PlanDetail} from '../../../../domain/production/replies';
 import {useApiQuery} from '../../../api/useApiQuery';
 import {Figures} from '../../../components/blocks/Figures';
 import {Notice} from '../../../components/blocks/Notice';
+import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {Segments} from '../../../components/blocks/Segments';
 import {ActionBar} from '../../../components/frame/ActionBar';
 import {Screen} from '../../../components/frame/Screen';
@@ -79,13 +80,13 @@ function PlanPage({plan, initialSegment, onRefresh}: PlanPageProps): ReactNode {
         name={plan.name}
         onPress={getOpener('products', plan.productId)}
       />
+      {plan.endedDate && (
+        <Strip>
+          <StripItem icon="flag-checkered" label={formatPlanStatus(plan)} />
+          <StripItem icon="calendar" label={formatDate(plan.endedDate)} />
+        </Strip>
+      )}
       <ScrollBody onRefresh={onRefresh}>
-        {plan.endedDate && (
-          <Strip>
-            <StripItem icon="flag-checkered" label={formatPlanStatus(plan)} />
-            <StripItem icon="calendar" label={formatDate(plan.endedDate)} />
-          </Strip>
-        )}
         <Figures
           figures={
             plan.status === 'draft' || plan.status === 'cancelled'
@@ -102,7 +103,9 @@ function PlanPage({plan, initialSegment, onRefresh}: PlanPageProps): ReactNode {
           }
         />
         <PlanNotice plan={plan} />
-        {segments.length > 1 && (
+        {plan.status === 'cancelled' ? (
+          <SectionHeading icon="history" title={t('core.historyTitle')} />
+        ) : (
           <Segments
             options={segments.map(value => ({
               value,

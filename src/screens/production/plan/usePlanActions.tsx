@@ -51,7 +51,8 @@ export function usePlanActions(plan: Redacted<PlanDetail>): PlanActions {
   const input = {id: plan.id, version: plan.version};
   const isRunning = plan.status === 'released';
   const canTopUp = plan.topUpQuantity > 0 && canCall('production.topUp');
-  const canAssign = isRunning && canCall('production.assign');
+  const openSteps = plan.steps.filter(({status}) => status === 'open' || status === 'inProgress');
+  const canAssign = openSteps.length > 0 && canCall('production.assign');
   const assignAction = {
     label: t('production.plan.assignAll'),
     onPress: () => setSheetName('assign'),
@@ -95,7 +96,7 @@ export function usePlanActions(plan: Redacted<PlanDetail>): PlanActions {
     }
     if (canAssign && !canTopUp && !nextWorkButton) {
       return [
-        plan.steps.every(step => step.assigneeId === null) && {...assignAction, variant: 'primary'},
+        openSteps.every(step => step.assigneeId === null) && {...assignAction, variant: 'primary'},
       ];
     }
     return [

@@ -64,11 +64,11 @@ function WorkOrderPage({workOrder, onRefresh}: WorkOrderPageProps): ReactNode {
         name={workOrder.name}
         onPress={getOpener('products', workOrder.productId)}
       />
+      <Strip>
+        <StripItem icon="cog-outline" label={formatStepPosition(workOrder)} />
+        <StripItem icon="calendar" label={t('core.dueOn', {date: workOrder.dueDate})} />
+      </Strip>
       <ScrollBody onRefresh={onRefresh}>
-        <Strip>
-          <StripItem icon="cog-outline" label={formatStepPosition(workOrder)} />
-          <StripItem icon="calendar" label={t('core.dueOn', {date: workOrder.dueDate})} />
-        </Strip>
         <Figures
           figures={[
             toCountFigure(t('production.ready'), workOrder.readyQuantity, 'navy'),
