@@ -4,14 +4,17 @@ import {toSavedRecord, type SavedRecord} from '../../domain/core/records';
 import {getTemplateFields} from '../../domain/templates/columnTemplates';
 import {assertPlaceholdersValid} from '../../domain/templates/emailTemplates';
 import {MAX_TEMPLATES, type Template} from '../../domain/templates/records';
+import {assertUniqueName} from '../company/uniqueName';
 import type {Handler} from '../core/serverModule';
 import type {RecordFields, UnitOfWork} from '../core/UnitOfWork';
+import {loadTemplates} from './queries';
 
 async function saveTemplate(
   store: UnitOfWork,
   {id, version}: VersionedInput,
   fields: RecordFields<Template>,
 ): Promise<SavedRecord> {
+  assertUniqueName(await loadTemplates(store, fields.kind, fields.entity), {id, name: fields.name});
   if (version > 0) {
     if ((await store.get('templates', id)).kind !== fields.kind) {
       throw new AppError('core.notFound');

@@ -3,10 +3,14 @@ import {useEffect, useState} from 'react';
 import {useLocalData} from '../store/MemberContext';
 import {ignorePermissionDenied} from './listenerErrors';
 
-const NO_DOCUMENTS: never[] = [];
-
-/** Listens to `documentQuery`, which must be stable. Firestore's cache does not survive a restart, so the app keeps its own. */
-export function useLiveDocuments<Document>(cacheKey: string, documentQuery: Query): Document[] {
+/**
+ * Listens to `documentQuery`, which must be stable. Returns undefined until the first result.
+ * Firestore's cache does not survive a restart, so the app keeps its own.
+ */
+export function useLiveDocuments<Document>(
+  cacheKey: string,
+  documentQuery: Query,
+): Document[] | undefined {
   const {cache} = useLocalData();
   const [documents, setDocuments] = useState<Document[]>();
 
@@ -31,5 +35,5 @@ export function useLiveDocuments<Document>(cacheKey: string, documentQuery: Quer
     );
   }, [cache, cacheKey, documentQuery]);
 
-  return documents ?? NO_DOCUMENTS;
+  return documents;
 }

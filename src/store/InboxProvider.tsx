@@ -9,8 +9,12 @@ import {useServices} from '../services/ServicesContext';
 import {useCaller} from './MemberContext';
 
 const CLOCK_TICK_MS = 60_000;
+/** One instance, so that a clock tick does not reschedule the notifications. */
+const NO_REMINDERS: Reminder[] = [];
 
 export interface Inbox {
+  /** False while the task lists are empty only because nothing has arrived yet. */
+  areTasksLoaded: boolean;
   openTasks: Task[];
   /** Open tasks, less those that only wait for a future reminder. */
   todoTasks: Task[];
@@ -57,10 +61,11 @@ export function InboxProvider({children}: {children: ReactNode}): ReactNode {
 
   const inbox = useMemo(
     () => ({
-      openTasks,
-      todoTasks: openTasks.filter(task => isTaskAvailable(task, now)),
-      reminders,
-      dueReminders: reminders.filter(reminder => reminder.fireAt <= now),
+      areTasksLoaded: openTasks !== undefined,
+      openTasks: openTasks ?? [],
+      todoTasks: openTasks?.filter(task => isTaskAvailable(task, now)) ?? [],
+      reminders: reminders ?? NO_REMINDERS,
+      dueReminders: reminders?.filter(reminder => reminder.fireAt <= now) ?? [],
     }),
     [openTasks, reminders, now],
   );

@@ -13,7 +13,7 @@ function saveEmail(fields: Partial<SaveEmailInput>) {
   return company.call('admin', 'templates.saveEmail', {
     id: createId(),
     version: 0,
-    name: 'Short',
+    name: createId(),
     entity: 'quote',
     subject: '{{number}}',
     body: 'Attached.',
@@ -25,7 +25,7 @@ function saveColumns(fields: Partial<SaveColumnsInput>) {
   return company.call('admin', 'templates.saveColumns', {
     id: createId(),
     version: 0,
-    name: 'Price list',
+    name: createId(),
     kind: 'export',
     entity: 'products',
     columns: [{field: 'sku', heading: 'Code'}],
@@ -45,6 +45,11 @@ test('an unknown placeholder is an error when saving', () =>
   expectRefusal(saveEmail({body: 'Dear {{custmer}}'}), 'templates.unknownPlaceholder', {
     name: 'custmer',
   }));
+
+test('two templates for one list cannot share a name', async () => {
+  await saveColumns({name: 'Catalogue'});
+  await expectRefusal(saveColumns({name: 'catalogue'}), 'company.nameTaken');
+});
 
 test('an edit keeps the order of the columns', async () => {
   const {id, version} = await saveColumns({entity: 'stock'});

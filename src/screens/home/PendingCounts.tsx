@@ -7,7 +7,7 @@ import {Grid} from '../../components/blocks/Grid';
 import {SectionHeading} from '../../components/blocks/SectionHeading';
 import {colors, radius, spacing} from '../../constants/theme';
 import {describeStep} from '../../locales/describe';
-import {formatNumber} from '../../locales/format';
+import {formatNumber, UNKNOWN_FIGURE} from '../../locales/format';
 import {useTranslate} from '../../locales/i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useInbox} from '../../store/InboxProvider';
@@ -17,13 +17,13 @@ export function PendingCounts(): ReactNode {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const {role} = useCaller();
-  const {todoTasks} = useInbox();
+  const {todoTasks, areTasksLoaded} = useInbox();
   return (
     <>
       <SectionHeading
         icon="checkbox-marked-circle-outline"
         title={t('home.pending')}
-        count={todoTasks.length}
+        count={areTasksLoaded ? todoTasks.length : undefined}
         action={{label: t('core.seeAll'), onPress: () => navigation.push('TaskList')}}
       />
       <Grid minCellWidth={88}>
@@ -34,7 +34,7 @@ export function PendingCounts(): ReactNode {
             onPress={() => navigation.push('TaskList', {type})}
             style={styles.tile}>
             <Text variant="figure" color={count > 0 ? 'navy' : 'muted'}>
-              {formatNumber(count)}
+              {areTasksLoaded ? formatNumber(count) : UNKNOWN_FIGURE}
             </Text>
             <Text variant="caption" align="center">
               {describeStep(type, 'label')}
