@@ -63,6 +63,17 @@ test("a supplier's amount reaches the buyer but not the warehouse clerk", async 
   );
 });
 
+test.each([
+  ['finance', expect.stringContaining('Harbour Commercial Bank')],
+  ['warehouseClerk', null],
+] as const)(
+  "a pending payable has the supplier's bank details only for a payer: %s",
+  async (caller, bankDetails) => {
+    const id = await createSupplierPayable();
+    expect(await company.call(caller, 'finance.get', {id})).toMatchObject({bankDetails});
+  },
+);
+
 test("the buyer does not find a customer's refund", async () => {
   const {id} = await createRejectedRefund();
   await expectRefusal(company.call('buyer', 'finance.get', {id}), 'core.notFound');

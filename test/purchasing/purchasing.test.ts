@@ -68,6 +68,13 @@ describe('getDuePayments', () => {
     ]);
   });
 
+  test('a refund whose payment was reversed is owed back to the supplier', () => {
+    const refund = {...paidDeposit, kind: 'receivable', purpose: 'supplierRefund'} as const;
+    expect(getDueAmounts({status: 'cancelled', payments: [refund]})).toEqual([
+      ['purchaseBalance', '30.00'],
+    ]);
+  });
+
   test('a cancelled unpaid order has nothing due', () => {
     expect(getDueAmounts({status: 'cancelled'})).toEqual([]);
   });

@@ -102,7 +102,7 @@ export const en = {
   statement: {
     title: 'Statement',
     share: 'Share statement',
-    openingBalance: 'Opening balance',
+    openingBalance: 'Opening',
     closingBalance: 'Closing balance',
     transactions: 'Transactions',
     charged: 'Charged',

@@ -95,7 +95,7 @@ export const en = {
     },
     correctPayment: {
       label: 'Rejected',
-      title: 'Correct the order or send its payment again',
+      title: 'Resolve the rejected payment',
     },
     close: {
       label: 'To close',
@@ -226,7 +226,7 @@ export const zh: ChineseMessages<typeof en> = {
     },
     correctPayment: {
       label: '被驳回',
-      title: '修改订单或重新提交付款',
+      title: '处理被驳回的款项',
     },
     close: {
       label: '待结案',
