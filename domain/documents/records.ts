@@ -79,6 +79,14 @@ export interface DocumentIssue extends StoredRecord {
   masterData: MasterData;
 }
 
+/** Customs expects a shipment's documents to be dated no later than its shipping date. */
+export function getDocumentDate({
+  content: {date, shipment},
+  issueDate,
+}: DocumentIssue): CalendarDate {
+  return shipment && shipment.shipDate < issueDate ? shipment.shipDate : (date ?? issueDate);
+}
+
 export interface DocumentsRecords {
   documentIssues: DocumentIssue;
   /** Copies of the logos that issues use, by media key, because replacing a logo deletes its file. */

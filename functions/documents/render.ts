@@ -2,7 +2,7 @@ import {AppError} from '../../domain/core/errors';
 import {formatMoney} from '../../domain/core/numberFormat';
 import {SOURCE_DEFINITIONS} from '../../domain/documents/kinds';
 import type {FileOptions, RenderedFile} from '../../domain/documents/operations';
-import type {DocumentIssue} from '../../domain/documents/records';
+import {getDocumentDate, type DocumentIssue} from '../../domain/documents/records';
 import type {ImageFile} from '../../domain/media/records';
 import type {EmailValues} from '../../domain/templates/emailTemplates';
 import {loadStatement} from '../collections/reports';
@@ -28,15 +28,13 @@ async function renderFile(
     : {format, file: await renderXlsx(layout, logo, baseName)};
 }
 
-function getEmailValues(
-  {content, masterData, issueDate}: DocumentIssue,
-  texts: DocumentTexts,
-): EmailValues {
+function getEmailValues(issue: DocumentIssue, texts: DocumentTexts): EmailValues {
+  const {content, masterData} = issue;
   const {quote, shipment, purchase} = content;
   return {
     partyName: masterData.counterparty.name,
     number: content.number,
-    date: formatDocumentDate(content.date ?? issueDate, texts),
+    date: formatDocumentDate(getDocumentDate(issue), texts),
     buyerReference: content.salesTerms?.buyerReference,
     validUntil: quote && formatDocumentDate(quote.validUntil, texts),
     orderNumber: shipment?.orderNumber,

@@ -137,3 +137,10 @@ test('an Incoterm without its place is a missing detail', () => {
     findMissingDetails('quotation', {...issue, content: {...issue.content, salesTerms}}),
   ).toEqual([{name: 'incotermPlace', skus: []}]);
 });
+
+test('an invoice issued after its shipment takes the shipping date', () => {
+  const issue = {...buildSampleIssue('commercialInvoice'), issueDate: '2030-01-01'};
+  const {fields} = buildLayout('commercialInvoice', issue);
+  const getText = (label: string) => fields.find(field => field.label === label)!.text;
+  expect(getText('Date')).toBe(getText('Shipping date'));
+});

@@ -4,7 +4,7 @@ import {isPositive} from '../../../domain/core/decimal';
 import {formatPercent} from '../../../domain/core/numberFormat';
 import type {DocumentKind} from '../../../domain/documents/kinds';
 import {findMissingDetails, isInvoice} from '../../../domain/documents/missingDetails';
-import type {DocumentIssue} from '../../../domain/documents/records';
+import {getDocumentDate, type DocumentIssue} from '../../../domain/documents/records';
 import {PAYMENT_TERMS_TEXTS} from '../../../domain/orders/terms';
 import {buildIssuerBlock, buildPartyBlock, formatBankDetails, toLabeledTexts} from './blocks';
 import type {DocumentLayout, LabeledText} from './documentLayout';
@@ -25,12 +25,12 @@ function buildFields(
   issue: DocumentIssue,
   texts: DocumentTexts,
 ): LabeledText[] {
-  const {date, currency, salesTerms, quote, shipment, purchase} = issue.content;
+  const {currency, salesTerms, quote, shipment, purchase} = issue.content;
   const {products, warehouseName} = issue.masterData;
   const hasPrices = kind !== 'packingList';
   const origins = uniq(compact(products.map(product => product.origin)));
   return toLabeledTexts([
-    [texts.date, formatDocumentDate(date ?? issue.issueDate, texts)],
+    [texts.date, formatDocumentDate(getDocumentDate(issue), texts)],
     [texts.validUntil, quote && formatDocumentDate(quote.validUntil, texts)],
     [texts.orderNumber, shipment?.orderNumber],
     [texts.buyerReference, salesTerms?.buyerReference],

@@ -6,14 +6,19 @@ interface GridProps {
   /** At the default text size. Larger text gives fewer columns. */
   minCellWidth: number;
   gap?: number;
+  /** Uses the fewest columns that need no further row, so that few cells fill the width. */
+  isBalanced?: boolean;
   children: ReactNode;
 }
 
 /** Equal cells in as many columns as fit. */
-export function Grid({minCellWidth, gap = spacing.sm, children}: GridProps): ReactNode {
+export function Grid({minCellWidth, gap = spacing.sm, isBalanced, children}: GridProps): ReactNode {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - 2 * spacing.gutter + gap);
-  const columnCount = Math.max(1, Math.floor(width / (minCellWidth * window.fontScale)));
+  const maxColumnCount = Math.max(1, Math.floor(width / (minCellWidth * window.fontScale)));
+  const cellCount = Children.toArray(children).length;
+  const rowCount = Math.ceil(cellCount / maxColumnCount);
+  const columnCount = isBalanced ? Math.ceil(cellCount / rowCount) : maxColumnCount;
   return (
     <View
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}

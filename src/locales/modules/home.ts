@@ -13,7 +13,7 @@ export const en = {
     pipeline: 'Pipeline',
     toShip: 'Plans to ship',
     shipped: 'Plans shipped',
-    inProduction: 'Plans in work',
+    inProduction: 'In production',
     plansFinished: 'Plans finished',
     toOrder: 'Plans to order',
     openPurchases: 'Deliveries due',

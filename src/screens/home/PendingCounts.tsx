@@ -26,7 +26,7 @@ export function PendingCounts(): ReactNode {
         count={areTasksLoaded ? todoTasks.length : undefined}
         action={{label: t('core.seeAll'), onPress: () => navigation.push('TaskList')}}
       />
-      <Grid minCellWidth={88}>
+      <Grid minCellWidth={88} isBalanced>
         {countPendingByType(role, todoTasks).map(({type, count}) => (
           <Touchable
             key={type}

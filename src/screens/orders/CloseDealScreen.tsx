@@ -101,16 +101,11 @@ function CloseDealForm({order, onSaved}: {order: SalesDocument; onSaved: () => v
 
 export function CloseDealScreen({navigation, route}: ScreenProps<'CloseDeal'>): ReactNode {
   const t = useTranslate();
-  const {orderId, isNewOrder} = route.params;
-  const query = useApiQuery('orders.get', {id: orderId});
+  const query = useApiQuery('orders.get', {id: route.params.orderId});
 
   function showOrder(): void {
     showToast(t('orders.close.done'));
-    if (isNewOrder) {
-      navigation.replace('OrderDetail', {id: orderId});
-    } else {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   return (

@@ -19,12 +19,13 @@ export function OrderEditorScreen({
   const title = stored ? t('orders.detailTitle', {number: stored.number}) : t('orders.new');
 
   function openSavedOrder(id: string, shouldCloseDeal: boolean): void {
-    if (shouldCloseDeal) {
-      navigation.replace('CloseDeal', {orderId: id, isNewOrder: !stored});
-    } else if (stored) {
-      navigation.goBack();
+    if (stored) {
+      navigation.popTo('OrderDetail', {id});
     } else {
       navigation.replace('OrderDetail', {id});
+    }
+    if (shouldCloseDeal) {
+      navigation.push('CloseDeal', {orderId: id});
     }
   }
 

@@ -10,8 +10,7 @@ export type OrdersScreenParams = {
   OrderList: Omit<ListOrdersInput, 'cursor'> | undefined;
   OrderDetail: RecordParams;
   OrderEditor: SalesEditorParams;
-  /** `isNewOrder` means that no OrderDetail lies beneath this screen. */
-  CloseDeal: {orderId: string; isNewOrder?: boolean};
+  CloseDeal: {orderId: string};
 };
 
 export const ordersScreens: ScreenTable<OrdersScreenParams> = {

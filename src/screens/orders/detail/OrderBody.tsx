@@ -1,18 +1,16 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import type {VisibleOrderDetail} from '../../../../domain/orders/orderDetail';
-import {getOutstanding} from '../../../../domain/orders/progress';
 import {SectionHeading} from '../../../components/blocks/SectionHeading';
 import {Segments} from '../../../components/blocks/Segments';
 import {HistoryList} from '../../../components/records/HistoryList';
 import {QueuedSaveNotice} from '../../../components/records/QueuedSaveNotice';
 import {RowList} from '../../../components/states/RowList';
-import {formatMoney} from '../../../locales/format';
 import {useTranslate} from '../../../locales/i18n';
 import {useAppNavigation, useRecordOpener} from '../../../navigation/useAppNavigation';
 import {QuoteLineRow} from '../../quotes/QuoteLineRow';
-import {FiguresWithMargin} from '../salesTotals';
 import {TermsSection} from '../TermsSection';
 import {ContainerSection} from './ContainerSection';
+import {OrderFigures} from './OrderFigures';
 import {CancelledLines, CostSection, OrderLineRow} from './OrderLines';
 import {PackedLineRow, PackingSummary, usePacking} from './OrderPacking';
 import {OrderCases, OrderPlans} from './OrderPlans';
@@ -60,24 +58,7 @@ export function OrderBody({detail, refetch, onSharePackingList}: OrderBodyProps)
             onEdit={() => navigation.push('OrderEditor', {id: order.id})}
           />
           <OrderProgress detail={detail} onShowPlans={() => setSegment('plans')} />
-          <FiguresWithMargin
-            amounts={order}
-            figures={
-              order.closedDate === null
-                ? []
-                : [
-                    {
-                      label: t('orders.collected'),
-                      value: formatMoney(order.collected, order.currency),
-                      color: 'green',
-                    },
-                    {
-                      label: t('orders.outstanding'),
-                      value: formatMoney(getOutstanding(order), order.currency),
-                    },
-                  ]
-            }
-          />
+          <OrderFigures order={order} />
           <Segments
             options={SEGMENTS.map(value => ({value, label: t(`orders.segments.${value}`)}))}
             value={segment}
