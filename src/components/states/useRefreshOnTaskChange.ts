@@ -1,5 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import type {QueryName} from '../../../domain/registry/operations';
 import {useInbox} from '../../store/InboxProvider';
 
@@ -11,8 +11,11 @@ export function useRefreshOnTaskChange(name: QueryName): void {
     todoTasks.length,
     ...openTasks.map(task => `${task.id}@${task.updatedAt}`),
   ].join();
-  useEffect(
-    () => () => void queryClient.invalidateQueries({queryKey: [name]}),
-    [queryClient, name, fingerprint],
-  );
+  const lastFingerprint = useRef(fingerprint);
+  useEffect(() => {
+    if (fingerprint !== lastFingerprint.current) {
+      lastFingerprint.current = fingerprint;
+      void queryClient.invalidateQueries({queryKey: [name]});
+    }
+  }, [queryClient, name, fingerprint]);
 }
