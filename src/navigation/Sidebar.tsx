@@ -74,7 +74,7 @@ export function Sidebar(): ReactNode {
   }
 
   return (
-    <Overlay label={t('core.menu')} onClose={closeSidebar}>
+    <Overlay label={t('core.menu')} entersFrom="left" onClose={closeSidebar}>
       <View
         style={[
           styles.panel,
