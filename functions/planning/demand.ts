@@ -63,7 +63,7 @@ export const planDemand: Handler<'planning.planDemand'> = async (
   const freeStock = getFreeStock([stock], openPlans);
   // Other shipments affect the result only by taking free stock first.
   const shipments = freeStock.some(({quantity}) => quantity > 0)
-    ? await loadWaitingShipments(store)
+    ? await loadWaitingShipments(store, productId)
     : [shippingPlan];
   const {id, number, orderId, orderNumber, warehouseId, shipDate} = shippingPlan;
   const need = findUncoveredNeeds(shipments.flatMap(getShipmentNeeds), freeStock).find(
