@@ -58,7 +58,7 @@ export async function createProduct(
 }
 
 /** Sets a typed unit cost. A first cost also values the stock on hand. Refuses to overwrite a moving average. */
-export async function setUnitCost(
+async function setUnitCost(
   context: CompanyContext,
   productId: string,
   unitCost: Decimal | null,

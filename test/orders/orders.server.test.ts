@@ -9,6 +9,7 @@ import {
 } from '../../dev/scenarios/orders';
 import {createProduct, editProduct, type ProductOptions} from '../../dev/scenarios/products';
 import {shipPlan, shipReadyPart, stockPlan} from '../../dev/scenarios/shipping';
+import {addOpeningStock} from '../../dev/scenarios/stock';
 import {VALUATION_BATCH_SIZE} from '../../functions/stock/applyFirstCost';
 import {expectRefusal} from '../support/expectRefusal';
 
@@ -140,6 +141,25 @@ describe('an unknown cost', () => {
     await editProduct(company, productId, {unitCost: '2.50'});
     const orders = await Promise.all(orderIds.map(readOrder));
     expect(orders.map(order => order.totalCost)).toEqual(orderIds.map(() => '25.00'));
+  });
+
+  test('is filled in by the next stock change when the server failed after saving it', async () => {
+    const productId = await createProduct(company, {unitCost: null});
+    const {orderId} = await createClosedOrder(company, buildOptions(productId));
+    const {firestore} = company.environment;
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    const transactionSpy = jest
+      .spyOn(firestore, 'runTransaction')
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error('Connection lost'));
+    await expect(editProduct(company, productId, {unitCost: '2.50'})).rejects.toThrow(
+      'Connection lost',
+    );
+    transactionSpy.mockRestore();
+
+    await addOpeningStock(company, {productId, quantity: 1, unitCost: '2.50'});
+
+    expect((await readOrder(orderId)).totalCost).toBe('25.00');
   });
 });
 
