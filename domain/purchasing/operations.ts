@@ -5,6 +5,7 @@ import {
   pageKeys,
   reasonInputSchema,
   versionedInputSchema,
+  versionedKeys,
   type IdInput,
   type Page,
   type PageInput,
@@ -14,7 +15,13 @@ import {
 import {defineCommand, defineQuery, type AccessRule, type Target} from '../core/operation';
 import type {ProductLine} from '../core/productLines';
 import type {SavedRecord} from '../core/records';
-import {createEnumSchema, createObjectSchema, idSchema, periodSchema} from '../core/schemas';
+import {
+  createEnumSchema,
+  createObjectSchema,
+  dateSchema,
+  idSchema,
+  periodSchema,
+} from '../core/schemas';
 import type {MoneyDocRow} from '../finance/moneyDocRow';
 import type {DocumentLink} from '../registry/records';
 import type {StockDocRow} from '../stockDocs/rows';
@@ -65,6 +72,10 @@ export interface PurchaseOrderDetail {
   paidPurchaseAmount: Decimal;
   moneyDocs: MoneyDocRow[];
   deliveries: StockDocRow[];
+}
+
+export interface RescheduleDeliveryInput extends VersionedInput {
+  expectedDate: CalendarDate;
 }
 
 const PLAN_TARGET: Target = {collection: 'purchasePlans', relation: 'viewer'};
@@ -148,6 +159,10 @@ const orderOperations = {
   'purchasing.withdrawRefund': defineCommand<ReasonInput, SavedRecord>({
     input: reasonInputSchema,
     access: BUYER_ACCESS,
+  }),
+  'purchasing.reschedule': defineCommand<RescheduleDeliveryInput, SavedRecord>({
+    input: createObjectSchema({...versionedKeys, expectedDate: dateSchema}),
+    access: {...BUYER_ACCESS, target: {...ORDER_TARGET, relation: 'owner'}},
   }),
   'purchasing.closeOrder': defineCommand<VersionedInput, SavedRecord>({
     input: versionedInputSchema,

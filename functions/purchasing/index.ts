@@ -14,7 +14,7 @@ import {
   summarizePurchaseOrder,
   summarizePurchasePlan,
 } from './queries';
-import {syncOrderWithInboundNote, receiveDelivery} from './receiving';
+import {receiveDelivery, rescheduleDelivery, syncOrderWithInboundNote} from './receiving';
 import {savePurchaseOrder} from './saveOrder';
 
 export const purchasingServer: ServerModule<typeof purchasingOperations> = {
@@ -29,6 +29,7 @@ export const purchasingServer: ServerModule<typeof purchasingOperations> = {
     'purchasing.getOrder': getPurchaseOrder,
     'purchasing.saveOrder': savePurchaseOrder,
     'purchasing.receive': receiveDelivery,
+    'purchasing.reschedule': rescheduleDelivery,
     'purchasing.resendPayments': resendPayments,
     'purchasing.withdrawRefund': withdrawSupplierRefund,
     'purchasing.closeOrder': closePurchaseOrder,

@@ -4,6 +4,7 @@ import {getOpenStatus, isOrderOpen} from '../../domain/purchasing/progress';
 import {applyInboundChange} from '../../domain/purchasing/receipts';
 import type {PurchaseOrder} from '../../domain/purchasing/records';
 import {selectProductLines} from '../../domain/stockDocs/rules';
+import {addHistory} from '../activity/history';
 import type {Handler} from '../core/serverModule';
 import type {UnitOfWork} from '../core/UnitOfWork';
 import {createStockDoc} from '../stockDocs/createStockDoc';
@@ -16,6 +17,15 @@ export async function getOpenOrder(store: UnitOfWork, id: string): Promise<Purch
   }
   return order;
 }
+
+export const rescheduleDelivery: Handler<'purchasing.reschedule'> = async (
+  context,
+  {id, expectedDate},
+) => {
+  await getOpenOrder(context.store, id);
+  addHistory(context, 'purchaseOrders', id, 'purchasing.rescheduled', {date: expectedDate});
+  return toSavedRecord(context.store.update('purchaseOrders', id, {expectedDate}));
+};
 
 /** `syncOrderWithInboundNote` checks the quantities against the order, as it does for a corrected note. */
 export const receiveDelivery: Handler<'purchasing.receive'> = async (context, {id, lines}) => {

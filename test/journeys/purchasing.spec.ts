@@ -39,6 +39,22 @@ test('a plan made by hand merges with another into one order at the last price',
   await expect(app.getRow('40 × 2.50')).toContainText('¥100.00');
 });
 
+test('the buyer moves the date of the rest of a part delivery', async ({app, company}) => {
+  const productId = await createProduct(company, PADS);
+  const orderId = await savePurchaseOrder(company, {lines: [{productId, quantity: 5}]});
+  await receiveDelivery(company, orderId, [{productId, quantity: 3}]);
+  await openModuleAs(app, company, 'buyer', 'Purchasing');
+  await app.tapTab('Purchase orders');
+  await app.tapRow('PO-0001');
+  await app.tapButton('More actions');
+  await app.tapButton('Change expected date');
+  await app.selectDate('Expected', '2031-05-20');
+  await app.tapButton('Save');
+  await app.tapTab('History');
+
+  await expect(app.getText('Now expected on 20 May 2031')).toBeVisible();
+});
+
 test('closing a paid order short claims the difference from the supplier', async ({
   app,
   company,

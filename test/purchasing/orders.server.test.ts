@@ -261,3 +261,13 @@ describe("giving up a supplier's refund", () => {
     await expectRefusal(withdrawRefund(orderId), 'purchasing.noRejectedPayment');
   });
 });
+
+test("a new expected date after a part delivery moves the clerk's task", async () => {
+  const {orderId} = await receiveThreeOfFive();
+  await company.call('buyer', 'purchasing.reschedule', {
+    ...(await company.readVersion('purchaseOrders', orderId)),
+    expectedDate: '2031-05-20',
+  });
+  const {pendingSteps} = await company.readRecord('purchaseOrders', orderId);
+  expect(pendingSteps).toMatchObject([{type: 'purchasing.receive', dueDate: '2031-05-20'}]);
+});

@@ -24,6 +24,7 @@ import {useCaller} from '../../store/MemberContext';
 import {DocumentSheet} from '../documents/DocumentSheet';
 import {PurchaseOrderActions} from './PurchaseOrderActions';
 import {PurchaseOrderBody, type PurchaseOrderBodyProps} from './PurchaseOrderBody';
+import {RescheduleSheet} from './RescheduleSheet';
 
 function PurchaseOrderView({detail, refetch}: PurchaseOrderBodyProps): ReactNode {
   const t = useTranslate();
@@ -33,7 +34,9 @@ function PurchaseOrderView({detail, refetch}: PurchaseOrderBodyProps): ReactNode
   const getOpener = useRecordOpener();
   const documentSheet = useDisclosure();
   const endSheet = useDisclosure();
+  const rescheduleSheet = useDisclosure();
   const {order} = detail;
+  const isAwaitingGoods = isOrderOpen(order) && !isFullyReceived(order);
   const {id, currency, exchangeRate, purchaseAmount} = order;
   const ending = hasReceipts(order) ? 'closeOrderShort' : 'cancelOrder';
   return (
@@ -54,8 +57,13 @@ function PurchaseOrderView({detail, refetch}: PurchaseOrderBodyProps): ReactNode
             label: t('core.edit'),
             onPress: () => navigation.push('PurchaseOrderEditor', {id}),
           },
-        isOrderOpen(order) &&
-          !isFullyReceived(order) &&
+        isAwaitingGoods &&
+          canCall('purchasing.reschedule', order) && {
+            icon: 'calendar-edit',
+            label: t('purchasing.reschedule'),
+            onPress: rescheduleSheet.open,
+          },
+        isAwaitingGoods &&
           canCall(`purchasing.${ending}`) && {
             icon: 'close-circle-outline',
             label: t(`purchasing.${ending}.label`),
@@ -94,6 +102,7 @@ function PurchaseOrderView({detail, refetch}: PurchaseOrderBodyProps): ReactNode
       {documentSheet.isOpen && (
         <DocumentSheet source={{collection: 'purchaseOrders', id}} onClose={documentSheet.close} />
       )}
+      {rescheduleSheet.isOpen && <RescheduleSheet order={order} onClose={rescheduleSheet.close} />}
       {endSheet.isOpen && (
         <ReasonSheet
           operation={`purchasing.${ending}`}

@@ -69,6 +69,10 @@ export const PURCHASING_EXAMPLES = [
     ...fixture.purchaseOrder,
     ...buildOrderFields(fixture),
   })),
+  defineExample('purchasing.reschedule', ['buyer'], ({purchaseOrder, today}) => ({
+    ...purchaseOrder,
+    expectedDate: today,
+  })),
   defineExample('purchasing.receive', CLERKS, ({purchaseOrder, boughtPart}) => ({
     id: purchaseOrder.id,
     lines: [{productId: boughtPart.id, quantity: 1}],
