@@ -4,6 +4,7 @@ import path from 'node:path';
 import {differenceWith, isEqual} from 'es-toolkit';
 import {PROJECT_ID} from '../dev/emulators/address';
 import {COLLECTION_NAMES, getRecordDefinition} from '../domain/registry/records';
+import {JSON_FIELD} from '../functions/core/recordEncoding';
 
 const INDEXES_PATH = 'firestore.indexes.json';
 const COLLECTIONS_WITH_TTL = ['requests', 'catalogChanges'];
@@ -31,8 +32,8 @@ function readEmulatorReport(emulatorConfigPath: string): IndexFile {
 function collectRequiredIndexes(emulatorConfigPath: string): IndexFile {
   const {indexes, fieldOverrides} = readEmulatorReport(emulatorConfigPath);
   const exemptions = COLLECTION_NAMES.flatMap(collectionGroup => {
-    const {unindexedFields = [], jsonFields = []} = getRecordDefinition(collectionGroup);
-    return [...unindexedFields, ...jsonFields].map(fieldPath => ({
+    const {unindexedFields = [], jsonFields} = getRecordDefinition(collectionGroup);
+    return (jsonFields ? [...unindexedFields, JSON_FIELD] : unindexedFields).map(fieldPath => ({
       collectionGroup,
       fieldPath,
       indexes: [],

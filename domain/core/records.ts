@@ -72,8 +72,8 @@ export interface RecordDefinition<T> {
   /** Bulky fields that no query filters or sorts by. */
   unindexedFields?: readonly string[];
   /**
-   * Arrays and objects that are stored as unindexed JSON text, because the Firestore SDK validates and encodes
-   * every nested value on its own. No query, `merge`, security rule or listener may use them.
+   * Fields that are stored together as one unindexed JSON text, because Firestore encodes and indexes every value
+   * on its own. No query, `merge`, security rule or listener may use them.
    */
   jsonFields?: readonly string[];
 }

@@ -84,7 +84,24 @@ export interface StockRecords {
 }
 
 export const stockRecords: RecordDefinitions<StockRecords> = {
-  stock: {modules: ['stock', 'products'], isScoped: false, jsonFields: ['levels', 'lots']},
+  stock: {
+    modules: ['stock', 'products'],
+    isScoped: false,
+    jsonFields: [
+      'productId',
+      'name',
+      'unit',
+      'locked',
+      'incoming',
+      'levels',
+      'unitCost',
+      'stockCost',
+      'isAwaitingValuation',
+      'lots',
+      'lotPageCount',
+      'movementCount',
+    ],
+  },
   lotPages: {modules: [], isScoped: false, jsonFields: ['lots']},
   movements: {modules: ['stock', 'products'], isScoped: false, jsonFields: ['lots']},
 };

@@ -45,7 +45,7 @@ export class CompanyDatabase {
     const query = buildQuery(this.getCollection(collection), spec);
     const snapshot = await (this.transaction ? this.transaction.get(query) : query.get());
     this.reportReads(snapshot.size);
-    return snapshot.docs.map(document => decodeRecord(collection, document.data()));
+    return snapshot.docs.map(document => decodeRecord(document.data()));
   }
 
   async aggregate<T>(
@@ -88,9 +88,9 @@ export class CompanyDatabase {
       ? this.transaction.getAll(...references)
       : this.environment.firestore.getAll(...references));
     this.reportReads(links.length);
-    return links.map(({collection}, index) => {
-      const data = snapshots[index]?.data();
-      return data && decodeRecord(collection, data);
+    return snapshots.map(snapshot => {
+      const data = snapshot.data();
+      return data && decodeRecord(data);
     });
   }
 

@@ -1,25 +1,22 @@
+import {pick, pickBy} from 'es-toolkit';
 import type {DocumentData} from 'firebase-admin/firestore';
 import type {StoredRecord} from '../../domain/core/records';
 import {getRecordDefinition, type CollectionName} from '../../domain/registry/records';
 
-/** Returns the Firestore document of `record`, with its `jsonFields` as text. */
-export function encodeRecord(collection: CollectionName, record: object): DocumentData {
-  const data: Record<string, unknown> = {...record};
-  for (const field of getRecordDefinition(collection).jsonFields ?? []) {
-    if (field in data) {
-      data[field] = JSON.stringify(data[field]);
-    }
+/** The document field that holds a record's `jsonFields`. */
+export const JSON_FIELD = 'json';
+
+export function encodeRecord(collection: CollectionName, record: DocumentData): DocumentData {
+  const {jsonFields} = getRecordDefinition(collection);
+  if (!jsonFields) {
+    return record;
   }
-  return data;
+  return {
+    [JSON_FIELD]: JSON.stringify(pick(record, jsonFields)),
+    ...pickBy(record, (_value, field) => !jsonFields.includes(String(field))),
+  };
 }
 
-export function decodeRecord(collection: CollectionName, data: DocumentData): StoredRecord {
-  const record = {...data};
-  for (const field of getRecordDefinition(collection).jsonFields ?? []) {
-    const json: unknown = record[field];
-    if (typeof json === 'string') {
-      record[field] = JSON.parse(json) as unknown;
-    }
-  }
-  return record as StoredRecord;
+export function decodeRecord({[JSON_FIELD]: json = '{}', ...fields}: DocumentData): StoredRecord {
+  return Object.assign(JSON.parse(json as string) as StoredRecord, fields);
 }
