@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useFieldArray, type Control} from 'react-hook-form';
+import {useFieldArray, type Control, type UseFieldArrayReturn} from 'react-hook-form';
 import {
   EMPTY_ADDRESS,
   EMPTY_CONTACT,
@@ -17,6 +17,27 @@ import {ContactFields} from './ContactFields';
 
 interface ListFieldsProps {
   control: Control<SaveCustomerInput>;
+}
+
+interface EntryButtonsProps extends Pick<UseFieldArrayReturn, 'move' | 'remove'> {
+  index: number;
+  removeLabel: string;
+}
+
+function EntryButtons({index, removeLabel, move, remove}: EntryButtonsProps): ReactNode {
+  const t = useTranslate();
+  return (
+    <ButtonRow
+      actions={[
+        index > 0 && {
+          variant: 'link',
+          label: t('customers.moveToTop'),
+          onPress: () => move(index, 0),
+        },
+        {variant: 'link', icon: 'close', label: removeLabel, onPress: () => remove(index)},
+      ]}
+    />
+  );
 }
 
 export function ContactListFields({control}: ListFieldsProps): ReactNode {
@@ -39,20 +60,11 @@ export function ContactListFields({control}: ListFieldsProps): ReactNode {
         <FieldGroup key={field.id}>
           <ContactFields control={control} getPath={name => `contacts.${index}.${name}`} />
           {fields.length > 1 && (
-            <ButtonRow
-              actions={[
-                index > 0 && {
-                  variant: 'link',
-                  label: t('customers.moveToTop'),
-                  onPress: () => move(index, 0),
-                },
-                {
-                  variant: 'link',
-                  icon: 'close',
-                  label: t('customers.removeContact'),
-                  onPress: () => remove(index),
-                },
-              ]}
+            <EntryButtons
+              index={index}
+              removeLabel={t('customers.removeContact')}
+              move={move}
+              remove={remove}
             />
           )}
         </FieldGroup>
@@ -93,20 +105,11 @@ export function AddressListFields({control}: ListFieldsProps): ReactNode {
             multiline
             autoFocus={field.text === ''}
           />
-          <ButtonRow
-            actions={[
-              index > 0 && {
-                variant: 'link',
-                label: t('customers.moveToTop'),
-                onPress: () => move(index, 0),
-              },
-              {
-                variant: 'link',
-                icon: 'close',
-                label: t('customers.removeAddress'),
-                onPress: () => remove(index),
-              },
-            ]}
+          <EntryButtons
+            index={index}
+            removeLabel={t('customers.removeAddress')}
+            move={move}
+            remove={remove}
           />
         </FieldGroup>
       ))}
