@@ -24,6 +24,8 @@ export class AppDriver {
   async signIn(company: SimulatedCompany, key: StaffKey) {
     await this.submitSignIn((await company.getIdentity(key)).email, TEST_PASSWORD);
     await expect(this.page.getByRole('tab', {name: /^(Home|首页)$/})).toBeVisible();
+    // The heading gains its count once the task listener has started.
+    await expect(this.page.getByRole('heading', {name: /^(My pending|我的待办)$/})).toBeHidden();
     this.tapCount = 0;
   }
 
