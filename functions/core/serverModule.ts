@@ -12,7 +12,10 @@ export type Handler<Name extends OperationName> = (
   input: InputOf<Name>,
 ) => Awaitable<ResultOf<Name>>;
 
-/** Reacts to a changed record inside the same transaction, after the handler. */
+/**
+ * Reacts to a changed record inside the same transaction, after the handler. The triggers of one change run
+ * concurrently, so that their reads overlap, and no two of them may write the same field.
+ */
 export type Trigger<Name extends CollectionName> = (
   context: CompanyContext,
   change: Change<RecordOf<Name>>,

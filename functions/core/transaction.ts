@@ -22,9 +22,8 @@ export async function runTriggers(context: CompanyContext): Promise<void> {
     changes = context.store.takeNewChanges()
   ) {
     for (const change of changes) {
-      for (const trigger of context.environment.registry.getTriggers(change.collection)) {
-        await trigger(context, change);
-      }
+      const triggers = context.environment.registry.getTriggers(change.collection);
+      await Promise.all(triggers.map(trigger => trigger(context, change)));
     }
   }
 }

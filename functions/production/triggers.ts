@@ -55,23 +55,30 @@ function withdrawDemand(context: CompanyContext, plan: ProductionPlan, number: s
   }
 }
 
-export const handlePlanChange: Trigger<'productionPlans'> = async (context, change) => {
-  const {before, after} = change;
-  await Promise.all([
-    syncIncoming(context, change),
-    before && after && syncWorkOrders(context.store, before, after),
-    after && trackUnknownCosts(context.store, after.id),
-  ]);
+async function withdrawChildPlans(
+  context: CompanyContext,
+  {before, after, ...link}: Change<ProductionPlan>,
+): Promise<void> {
   if (
     after &&
     before?.status !== after.status &&
     (after.status === 'cancelled' || after.isClosedEarly)
   ) {
     const childPlans = await context.store.query('productionPlans', {
-      filters: getLinkFilters('demand', change),
+      filters: getLinkFilters('demand', link),
     });
     childPlans.forEach(plan => withdrawDemand(context, plan, after.number));
   }
+}
+
+export const handlePlanChange: Trigger<'productionPlans'> = async (context, change) => {
+  const {before, after} = change;
+  await Promise.all([
+    syncIncoming(context, change),
+    before && after && syncWorkOrders(context.store, before, after),
+    after && trackUnknownCosts(context.store, after.id),
+    withdrawChildPlans(context, change),
+  ]);
 };
 
 export const handleOrderChange: Trigger<'orders'> = async (context, change) => {

@@ -1,5 +1,6 @@
 import {diffQuantities, type ProductQuantity} from '../../domain/core/productLines';
 import type {PurchasePlan} from '../../domain/purchasing/records';
+import type {Supply} from '../../domain/stock/supplies';
 import {addHistory} from '../activity/history';
 import type {CompanyContext} from '../core/context';
 import {getLinkFilters} from '../core/linkFilters';
@@ -12,6 +13,8 @@ interface DemandPlan {
   number: string;
   status: string;
   isClosedEarly?: boolean;
+  /** Only a shipping plan lists its supplies. */
+  supplies?: Supply[];
 }
 
 function isAbandoned(plan: DemandPlan | undefined): boolean {
@@ -23,7 +26,7 @@ export async function cancelPlansOfDemand(
   context: CompanyContext,
   {before, after, ...demand}: Change<DemandPlan>,
 ): Promise<void> {
-  if (!after || !isAbandoned(after) || isAbandoned(before)) {
+  if (!after || !isAbandoned(after) || isAbandoned(before) || after.supplies?.length === 0) {
     return;
   }
   const plans = await context.store.query('purchasePlans', {
