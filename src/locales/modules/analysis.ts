@@ -82,7 +82,7 @@ export const zh: ChineseMessages<typeof en> = {
     followedUp: '转化率 {{rate}}',
   },
   funnelHelp: '统计本期新建的线索，含已流失的。点按条形可查看明细。',
-  noLeads: '本期没有新建线索。请更换时间范围，或添加线索。',
+  noLeads: '本期没有新线索，请更换期间或添加线索。',
   spend: '获客投入',
   spendPerCustomer: '平均获客成本',
   spent: '投入 {{amount, money}}',

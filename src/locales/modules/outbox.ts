@@ -13,7 +13,7 @@ export const en = {
 export const zh: ChineseMessages<typeof en> = {
   notSynced: '尚未同步',
   notSyncedHint: '修改已保存在本机，点按可查看或编辑。',
-  empty: '全部已发送。离线时保存的内容会在这里等待发送。',
+  empty: '全部已发送。离线保存的内容会显示在这里。',
   fix: '修改',
   discardTitle: '放弃这项未发送的内容？',
   discardMessage: '它只保存在本机，放弃后无法恢复。',

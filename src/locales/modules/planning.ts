@@ -110,7 +110,7 @@ export const zh: ChineseMessages<typeof en> = {
     fromStock: '另有 {{count, number}} 由库存满足',
     plan: '排产',
     planForStock: '备库生产',
-    help: '已成交订单对自制产品的需求，已扣除库存和在途数量。',
+    help: '成交订单所需的自制产品，已扣除库存和在途。',
     empty: '订单中的自制产品均已有库存或在途。',
   },
   requirements: {

@@ -147,7 +147,7 @@ export const zh: ChineseMessages<typeof en> = {
   createOrder: '生成采购订单',
   placeOrder: '下单',
   orderPlans_other: '将 {{count, number}} 个计划生成一张订单',
-  noPlans: '暂无采购计划。计划可由缺货生成，也可手动新建。',
+  noPlans: '暂无采购计划，可由缺货生成或手动新建。',
   noOrders: '暂无采购订单。采购员通常根据计划向供应商下单。',
   neededFor: '用于 {{number}}',
   forStock: '备库',

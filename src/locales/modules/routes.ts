@@ -116,7 +116,7 @@ export const zh: ChineseMessages<typeof en> = {
   componentCount_other: '{{count}} 种物料',
   title: '工艺路线',
   missingTitle: '还没有工艺路线',
-  missingHelp: '为该产品设置工序和物料后，即可在自己的车间生产。',
+  missingHelp: '设置工序和物料后，即可自行生产该产品。',
   create: '创建工艺路线',
   edit: '编辑工艺路线',
   planProduction: '安排生产',

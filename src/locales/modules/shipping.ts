@@ -163,7 +163,7 @@ export const zh: ChineseMessages<typeof en> = {
   cartonCount_other: '{{count, number}} 箱',
   photos: '照片',
   stockingPhotos: '备货照片',
-  photosHelp: '仓库拍摄的外箱、唛头和装柜照片，可让订单团队了解备货进度。',
+  photosHelp: '外箱、唛头和装柜照片可让订单团队了解备货进度。',
   canBeMade: '可自制',
   selectProduct: '请至少勾选一个产品。',
   alreadyCovered: '该缺口已有在途供应。',

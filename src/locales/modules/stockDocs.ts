@@ -127,7 +127,7 @@ export const zh: ChineseMessages<typeof en> = {
   note: '库存单据',
   kind: '单据类型',
   allKinds: '全部类型',
-  empty: '每次发货、收货、盘点和调拨都会在这里留下单据。',
+  empty: '发货、收货、盘点和调拨的单据都在这里。',
   openShipping: '前往发货',
   details: '详情',
   lines: '明细',

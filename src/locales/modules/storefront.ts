@@ -64,7 +64,7 @@ export const zh: ChineseMessages<typeof en> = {
   onTitle: '网站已上线',
   onHelp: '网站地址：{{slug}}',
   offTitle: '网站未开启',
-  offHelp: '开启后，买家即可查找已上架的配件并发送询盘。',
+  offHelp: '开启后，买家即可查找配件并发送询盘。',
   openSite: '打开网站',
   openPage: '打开产品页',
   shareLink: '分享链接',

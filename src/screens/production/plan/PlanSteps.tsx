@@ -68,7 +68,7 @@ export function PlanSteps({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
           key={step.id}
           testID="list-row"
           onPress={getOpener('workOrders', step.workOrderId)}
-          style={[layout.gutter, styles.step]}>
+          style={[layout.gutter, styles.step, index === 0 && styles.firstStep]}>
           <StepMarker step={step} position={index + 1} isLast={index === plan.steps.length - 1} />
           <View style={styles.body}>
             <View style={layout.row}>
@@ -102,6 +102,7 @@ export function PlanSteps({plan}: {plan: Redacted<PlanDetail>}): ReactNode {
 
 const styles = StyleSheet.create({
   step: {flexDirection: 'row', gap: spacing.md},
+  firstStep: {marginTop: spacing.md},
   body: {flex: 1, gap: spacing.xs, paddingBottom: spacing.gutter},
   rail: {alignItems: 'center'},
   marker: {
