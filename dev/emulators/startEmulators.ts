@@ -56,6 +56,15 @@ async function warmFunctionWorkers(): Promise<void> {
   await Promise.all(range(FUNCTION_WORKER_COUNT).map(() => fetch(url, {method: 'OPTIONS'})));
 }
 
+/** When the CLI is stopped while it reloads the functions, it leaves their discovery process running. */
+function killProcessGroup(groupId: number): void {
+  try {
+    process.kill(-groupId, 'SIGKILL');
+  } catch {
+    // The group is already empty.
+  }
+}
+
 /** Starts the Auth, Firestore and Functions emulators and resolves once they accept requests. */
 export async function startEmulators({
   workingDirectory,
@@ -94,6 +103,9 @@ export async function startEmulators({
   const stop = runOnce(async () => {
     cli.kill('SIGINT');
     await exit;
+    if (cli.pid) {
+      killProcessGroup(cli.pid);
+    }
     rmSync(temporaryDirectory, {recursive: true, force: true});
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
