@@ -21,9 +21,15 @@ export function loadOpenPlans(store: UnitOfWork, productId?: string): Promise<Pr
 }
 
 /** Returns the shipping plans, with `productId` or any product, that are not fully locked, soonest first. */
-export function loadWaitingShipments(store: UnitOfWork, productId?: string): Promise<ShippingPlan[]> {
+export function loadWaitingShipments(
+  store: UnitOfWork,
+  productId?: string,
+): Promise<ShippingPlan[]> {
   return store.query('shippingPlans', {
-    filters: [['productIds', 'array-contains', productId], ['status', 'in', ['planned', 'stocking']]],
+    filters: [
+      ['productIds', 'array-contains', productId],
+      ['status', 'in', ['planned', 'stocking']],
+    ],
     orderBy: ['shipDate', 'asc'],
     limit: MAX_OPEN_PLANS,
   });
